@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+export const alertSchema = z.object({
+  id: z.string(),
+  machineId: z.string(),
+  kind: z.enum(['pump', 'fan', 'oil_low', 'oil_empty', 'offline']),
+  message: z.string(),
+  at: z.string(),
+  read: z.boolean(),
+});
+
+export const alertPageSchema = z.object({
+  alerts: z.array(alertSchema),
+  next: z.string().nullable().describe('Pass it as `before` for the following page'),
+});
+
+export type Alert = z.output<typeof alertSchema>;
+export type AlertKind = Alert['kind'];
+export type AlertPage = z.output<typeof alertPageSchema>;

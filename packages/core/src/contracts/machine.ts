@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { slotShapeSchema } from './slots';
+import { typedLine, wholeNumber } from './text';
+
+export const powerSchema = z.enum(['on', 'off'], 'Must be "on" or "off"');
+export const intensitySchema = wholeNumber('Intensity', { min: 1, max: 10 });
+
+/** Only the shape: the server knows which zones exist. */
+export const timeZoneSchema = z.string('Must be a time zone, such as Europe/Berlin')
+  .trim()
+  .regex(/^[a-z][\w+\-/]{0,63}$/i, 'Must be a time zone, such as Europe/Berlin');
+
+export const serialSchema = z.string('Must be 20 hex digits').trim().toUpperCase().regex(/^[0-9A-F]{20}$/, 'Must be 20 hex digits');
+
+export const zoneOffsetSchema = z.object({
+  offsetMinutes: z.number(),
+  next: z.object({ atUtcMs: z.number(), offsetMinutes: z.number() }).nullable(),
+});
+
+export const machineSchema = z.object({
+  id: z.string(),
+  serial: z.string(),
+  ownerId: z.string(),
+  version: z.number().describe('Rises with every change that a user can see. Keep the highest'),
+  name: z.string(),
+  place: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  timeZone: z.string(),
+  offset: zoneOffsetSchema,
+  firmware: z.string(),
+  connected: z.boolean(),
+  online: z.boolean(),
+  lastSeen: z.string(),
+  createdAt: z.string(),
+  power: powerSchema,
+  intensity: z.number(),
+  slots: z.array(slotShapeSchema),
+  fault: z.enum(['none', 'pump', 'fan', 'oil_empty', 'offline']),
+  unknownFault: z.string().nullable().describe('A fault from newer firmware that this server has no name for'),
+  oilPercent: z.number(),
+  role: z.enum(['owner', 'guest']),
+  grant: z.object({ endsAt: z.string(), canEditSchedule: z.boolean() }).nullable(),
+});
+
+export const machineLabelSchema = z.object({
+  name: typedLine('Name', { min: 1, max: 24 }),
+  place: typedLine('Place', { min: 0, max: 60 }),
+});
+
+export const machineChangesSchema = machineLabelSchema.extend({
+  lat: z.number('Must be a number').min(-90, 'Must be from -90 to 90').max(90, 'Must be from -90 to 90').nullable(),
+  lng: z.number('Must be a number').min(-180, 'Must be from -180 to 180').max(180, 'Must be from -180 to 180').nullable(),
+  timeZone: timeZoneSchema,
+}).partial();
+
+export const claimRequestSchema = z.object({ serial: serialSchema, secret: z.string('Must be text').min(1).max(256) });
+export const claimSchema = z.object({ claim: z.string(), broker: z.string() });
+export const machineRegistrationSchema = z.object({
+  serial: serialSchema,
+  timeZone: timeZoneSchema,
+  claim: z.string().max(256).optional().describe('If given, only a report under this very claim counts'),
+});
+
+export type Power = z.output<typeof powerSchema>;
+export type Machine = z.output<typeof machineSchema>;
+export type MachineChanges = z.output<typeof machineChangesSchema>;
+export type MachineRegistration = z.output<typeof machineRegistrationSchema>;
+export type Claim = z.output<typeof claimSchema>;

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+const WHOLE_MESSAGE = 'Enter whole millilitres, such as 250';
+const RANGE_MESSAGE = 'Capacity must be from 50 to 5,000 ml';
+
+/** Reads `250`, `250 ml` and `250,0`. `1.000` could be one or a thousand, so it is not guessed. */
+const typedCapacitySchema = z.string().transform((typed) => {
+  const match = /^(\d+)(?:[.,]0{1,2})?(?:ml)?$/.exec(typed.replace(/\s/g, '').toLowerCase());
+  return match ? Number(match[1]) : Number.NaN;
+});
+
+export const oilChangesSchema = z.object({
+  capacityMl: z.union([z.number(), typedCapacitySchema], WHOLE_MESSAGE)
+    .pipe(z.int(WHOLE_MESSAGE).min(50, RANGE_MESSAGE).max(5000, RANGE_MESSAGE)),
+});
+
+export const oilStateSchema = z.object({
+  machineId: z.string(),
+  capacityMl: z.number(),
+  remainingMl: z.number(),
+  mlPerWorkSecAtLevel1: z.number(),
+  lastResetAt: z.string(),
+  percent: z.number(),
+  daysLeft: z.number().nullable(),
+});
+
+export type OilState = z.output<typeof oilStateSchema>;

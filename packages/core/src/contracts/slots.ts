@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { findOverlap, MAX_SLOTS, normaliseTimeOfDay, WEEKDAY_NAMES } from '../rules/schedule';
+import { wholeNumber } from './text';
+
+const TIME_MESSAGE = 'Enter a time such as 09:00';
+const TIME_OF_DAY = /^(?:(?:[01]\d|2[0-3]):[0-5]\d|24:00)$/;
+const timeOfDaySchema = z.string(TIME_MESSAGE).overwrite(normaliseTimeOfDay).regex(TIME_OF_DAY, { error: TIME_MESSAGE, abort: true });
+
+/** A slot's shape alone, which is all that a machine's report is held to. */
+export const slotShapeSchema = z.object({
+  start: timeOfDaySchema,
+  end: timeOfDaySchema,
+  workSec: wholeNumber('Work seconds', { min: 5, max: 600 }),
+  pauseSec: wholeNumber('Pause seconds', { min: 5, max: 3600 }),
+  days: z.array(wholeNumber('A day', { min: 1, max: 7 })).max(7, 'A week has 7 days').overwrite(days => [...new Set(days)].sort()),
+  enabled: z.boolean('Must be true or false'),
+});
+
+function backwardsMessage(start: string, end: string): string {
+  if (start === end || start === '24:00')
+    return 'End must be after start';
+  return end === '00:00'
+    ? 'End must be after start. For midnight, use 24:00'
+    : `End must be after start. To run overnight, use two slots: ${start}–24:00 and 00:00–${end}`;
+}
+
+export const slotSchema = slotShapeSchema.superRefine(({ start, end, days, enabled }, context) => {
+  if (end <= start)
+    context.addIssue({ code: 'custom', path: ['end'], message: backwardsMessage(start, end) });
+  if (enabled && days.length === 0)
+    context.addIssue({ code: 'custom', path: ['days'], message: 'Choose at least one day' });
+});
+
+export const slotsSchema = z.array(slotSchema, 'Must be a list of slots')
+  .max(MAX_SLOTS, { error: `A machine has at most ${MAX_SLOTS} slots`, abort: true })
+  .superRefine((slots, context) => {
+    const overlap = findOverlap(slots);
+    if (overlap) {
+      const message = `Slots ${overlap.first + 1} and ${overlap.second + 1} overlap on ${WEEKDAY_NAMES[overlap.day - 1]}`;
+      context.addIssue({ code: 'custom', path: [overlap.second], message });
+    }
+  });
+
+export const storedSlotSchema = slotShapeSchema.extend({ id: z.string(), machineId: z.string(), index: z.int() });

@@ -1,0 +1,81 @@
+import { DAY, MINUTE } from '../clock';
+
+export type Slot = {
+  start: string;
+  end: string;
+  workSec: number;
+  pauseSec: number;
+  /** 1 is Monday, 7 is Sunday. */
+  days: number[];
+  enabled: boolean;
+};
+
+export const MAX_SLOTS = 4;
+export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+
+/** The rhythm of a machine that has no slots. */
+export const ALL_DAY_RHYTHM = { workSec: 15, pauseSec: 120 };
+
+/** Turns `9:00`, `9.00`, `0900`, `9h` and `9 pm` into `HH:mm`. Other text comes back as it is. */
+export function normaliseTimeOfDay(typed: string): string {
+  const match = /^(\d{1,2}?)[:.,h]?(\d{2})?(?:([ap])\.?m\.?)?$/.exec(typed.replace(/\s/g, '').toLowerCase());
+  if (!match)
+    return typed;
+  const [, hourText, minutes = '00', half] = match;
+  let hour = Number(hourText);
+  if (half) {
+    if (hour < 1 || hour > 12)
+      return typed;
+    hour = (hour % 12) + (half === 'p' ? 12 : 0);
+  }
+  return `${String(hour).padStart(2, '0')}:${minutes}`;
+}
+
+/** The first two enabled slots that share time on some day. Slots that only touch don't. */
+export function findOverlap(slots: Slot[]): { first: number; second: number; day: number } | undefined {
+  for (const [second, later] of slots.entries()) {
+    for (const [first, earlier] of slots.slice(0, second).entries()) {
+      const day = earlier.days.find(each => later.days.includes(each));
+      if (day && earlier.enabled && later.enabled && earlier.start < later.end && later.start < earlier.end)
+        return { first, second, day };
+    }
+  }
+}
+
+export function sameSlots(left: Slot[], right: Slot[]): boolean {
+  const describe = (slot: Slot) => [slot.start, slot.end, slot.workSec, slot.pauseSec, slot.enabled, slot.days].join();
+  return left.length === right.length && left.map(describe).join(';') === right.map(describe).join(';');
+}
+
+// Below, a "wall" time is Unix ms plus the zone's offset, so plain arithmetic reads the wall clock.
+
+function sinceMidnight(time: string): number {
+  return (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) * MINUTE;
+}
+
+export function weekdayAt(wallMs: number): number {
+  // Day 0, 1 January 1970, was a Thursday.
+  return ((Math.floor(wallMs / DAY) + 3) % 7) + 1;
+}
+
+export function slotAt(slots: Slot[], wallMs: number): Slot | undefined {
+  const time = wallMs % DAY;
+  const day = weekdayAt(wallMs);
+  return slots.find(slot => slot.enabled && slot.days.includes(day) && sinceMidnight(slot.start) <= time && time < sinceMidnight(slot.end));
+}
+
+/** The first wall time, from the given one on, that is inside an enabled slot. Infinity without one. */
+export function firstTimeInSlot(slots: Slot[], wallMs: number): number {
+  const midnight = wallMs - (wallMs % DAY);
+  const today = weekdayAt(wallMs);
+  let first = Infinity;
+  for (const slot of slots) {
+    for (const day of slot.enabled ? slot.days : []) {
+      let dayStart = midnight + ((day - today + 7) % 7) * DAY;
+      if (dayStart + sinceMidnight(slot.end) <= wallMs)
+        dayStart += 7 * DAY;
+      first = Math.min(first, Math.max(wallMs, dayStart + sinceMidnight(slot.start)));
+    }
+  }
+  return first;
+}
