@@ -1,0 +1,28 @@
+import type { Claim, Power, Slot } from '@scent/core';
+
+/** All that a diffuser keeps through a power cut. */
+export type Flash = {
+  secret: string;
+  boot: number;
+  /** Where it connects to, and its password there. */
+  binding: Claim | null;
+  pairing: boolean;
+  power: Power;
+  intensity: number;
+  slots: Slot[];
+  name: string;
+  mlPerWorkSecAtLevel1: number;
+  /** Lifetime totals for levels 1 to 10. */
+  workSec: number[];
+  /** The last command that it carried out, of each type. */
+  done: Record<string, { id: string; seq: number }>;
+};
+
+/** What a `reset` command puts back. */
+export function factorySettings() {
+  return { binding: null, pairing: false, power: 'off', intensity: 5, slots: [], name: '' } satisfies Partial<Flash>;
+}
+
+export function newFlash(secret: string): Flash {
+  return { secret, boot: 0, mlPerWorkSecAtLevel1: 0.001, workSec: Array.from<number>({ length: 10 }).fill(0), done: {}, ...factorySettings() };
+}

@@ -1,0 +1,3 @@
+export * from './diffuser';
+export * from './flash';
+export * from './simulated-machine';
