@@ -1,0 +1,66 @@
+import type { MQEmitter } from 'mqemitter';
+import type { Context } from '../context';
+import type { Bulletin } from '../news';
+import { randomUUID } from 'node:crypto';
+import { Redis } from 'ioredis';
+import redisEmitter from 'mqemitter-redis';
+import { messageOf, StartupError } from '../startup-error';
+
+const NEWS_CHANNEL = 'scent/news';
+
+/**
+ * Joins the other servers through Redis: aedes's cluster mode carries commands to the server that
+ * holds a machine's connection, and news wakes held polls. Redis stores nothing. While it is away
+ * messages are dropped rather than queued, since commands are repeated and polls look again.
+ */
+export async function joinCluster({ news, log }: Context, url: string): Promise<{ emitter: MQEmitter; close: () => void }> {
+  const connect = () => new Redis(url, { lazyConnect: true, maxRetriesPerRequest: null, retryStrategy: () => 250 });
+  const [subConn, pubConn] = [connect(), connect()];
+  const close = () => [subConn, pubConn].forEach(connection => connection.disconnect());
+  const emitter = redisEmitter({ subConn, pubConn, matchEmptyLevels: true });
+  let lastError: unknown;
+  (emitter as unknown as { state: NodeJS.EventEmitter }).state.on('error', (error: unknown) => {
+    if (!lastError)
+      log.warn({ reason: messageOf(error) }, 'Redis is not reachable');
+    lastError = error;
+  });
+  try {
+    await Promise.all([subConn.connect(), pubConn.connect()]);
+  }
+  catch (error) {
+    close();
+    throw new StartupError(`Can't reach Redis (${messageOf(lastError ?? error)}). Check REDIS_URL.`);
+  }
+  subConn.on('ready', () => {
+    lastError = undefined;
+    news.wakeAll();
+  });
+
+  // aedes stops reading from a machine until these call back, so they must not wait for Redis.
+  const patient = Object.create(emitter) as MQEmitter;
+  patient.emit = (message, done) => {
+    // A report has been taken by the server that received it, and nobody may subscribe to one.
+    if (pubConn.status === 'ready' && !message.topic.endsWith('/reports'))
+      emitter.emit(message, () => {});
+    done?.();
+  };
+  patient.on = (topic, listener, done) => {
+    emitter.on(topic, listener);
+    setImmediate(() => done?.());
+    return patient;
+  };
+  patient.removeListener = (topic, listener, done) => {
+    emitter.removeListener(topic, listener);
+    setImmediate(() => done?.());
+  };
+  patient.close = done => done();
+
+  const serverId = randomUUID();
+  news.relay = bulletin => patient.emit({ topic: NEWS_CHANNEL, serverId, bulletin: JSON.stringify(bulletin) });
+  patient.on(NEWS_CHANNEL, (message, done) => {
+    if (message.serverId !== serverId)
+      news.hear(JSON.parse(message.bulletin as string) as Bulletin);
+    done();
+  });
+  return { emitter: patient, close };
+}

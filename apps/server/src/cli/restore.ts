@@ -1,0 +1,89 @@
+import type { Database } from '../db/database';
+import type { StorageSettings } from '../db/storage';
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { pino } from 'pino';
+import { isoTime, systemClock } from '../context';
+import { copyData, deleteAllData } from '../db/copy';
+import { inTransaction } from '../db/database';
+import { migrate, readFormat } from '../db/migrations';
+import { openSqlite } from '../db/sqlite';
+import { openStorage } from '../db/storage';
+import { failCommands } from '../features/commands/open-commands';
+import { changeEveryMachine } from '../features/machines/every-machine';
+import { isRemoved } from '../features/machines/machine-record';
+import { parseRecord } from '../features/machines/machine-store';
+import { createContext } from '../features/machines/start-fleet';
+import { awaitReconnection } from '../features/reports/presence';
+import { messageOf, StartupError } from '../startup-error';
+
+export type RestoredGrant = { machine: string; owner: string; guestEmail: string; endsAt: string };
+
+const log = pino({ level: 'silent' });
+
+/** Nothing that was under way when the backup was made may go on now. */
+async function bringUpToDate(backup: Database): Promise<void> {
+  await migrate(backup);
+  await changeEveryMachine(createContext({ db: backup, clock: systemClock, log, send: () => {} }), (record, turn) => {
+    failCommands(turn, record, () => 'timeout');
+    awaitReconnection(record, turn);
+    record.version = Math.max(record.version, turn.now);
+    if (isRemoved(record))
+      turn.machines.delete(record.id);
+  });
+}
+
+async function liveGrants(db: Database): Promise<RestoredGrant[]> {
+  const rows = await db.sql.selectFrom('grants')
+    .innerJoin('machines', 'machines.id', 'grants.machineId')
+    .innerJoin('users', 'users.id', 'grants.ownerId')
+    .select(['machines.record', 'users.email as owner', 'guestEmail', 'endsAt'])
+    .where('revoked', '=', 0)
+    .where('endsAt', '>', systemClock.now())
+    .orderBy('owner')
+    .execute();
+  return rows.map(({ record, owner, guestEmail, endsAt }) => ({ machine: parseRecord(record).name, owner, guestEmail, endsAt: isoTime(endsAt) }));
+}
+
+async function replaceData(settings: StorageSettings, backup: Database, { replace }: { replace: boolean }): Promise<void> {
+  const storage = await openStorage(settings, log);
+  try {
+    await inTransaction(storage.db, async (tx) => {
+      if (!replace && await tx.sql.selectFrom('users').select('id').limit(1).executeTakeFirst())
+        throw new StartupError('The database has data, which a restore would replace. Back it up first, then add --replace.');
+      await deleteAllData(tx);
+      await copyData(backup, tx);
+    });
+  }
+  finally {
+    await storage.close();
+  }
+}
+
+/** Replaces all data with a backup's, or changes nothing. Resolves with the grants that are in force again. */
+export async function restore(settings: StorageSettings, file: string, options: { replace: boolean }): Promise<RestoredGrant[]> {
+  // The work is done on a copy, so the backup itself stays as it is.
+  const scratch = mkdtempSync(join(tmpdir(), 'scent-restore-'));
+  let backup: Database | undefined;
+  try {
+    try {
+      copyFileSync(file, join(scratch, 'backup.db'));
+      backup = openSqlite(join(scratch, 'backup.db'));
+      const { rows: [check] } = await sql<{ integrity_check: string }>`pragma integrity_check`.execute(backup.sql);
+      if (check?.integrity_check !== 'ok' || await readFormat(backup) === 0)
+        throw new Error('it is empty or damaged');
+    }
+    catch (error) {
+      throw error instanceof StartupError ? error : new StartupError(`Can't read ${file} as a backup: ${messageOf(error)}`);
+    }
+    await bringUpToDate(backup);
+    await replaceData(settings, backup, options);
+    return await liveGrants(backup);
+  }
+  finally {
+    await backup?.sql.destroy();
+    rmSync(scratch, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,68 @@
+import type { Database } from './database';
+import { sql } from 'kysely';
+import { StartupError } from '../startup-error';
+import { inTransaction } from './database';
+
+/** Each entry takes the format one version further. A released entry never changes. */
+const MIGRATIONS: string[][] = [
+  [
+    `create table users (
+      id text primary key, email text not null unique, "emailConfirmed" integer not null, "passwordHash" text not null,
+      "displayName" text not null, "timeZone" text not null, "pushToken" text, notifications integer not null,
+      "createdAt" bigint not null)`,
+    `create table sessions ("tokenHash" text primary key, "userId" text not null, "expiresAt" bigint not null)`,
+    `create index sessions_by_user on sessions ("userId")`,
+    `create table "mailedCodes" (
+      "userId" text not null, purpose text not null, "codeHash" text not null, "expiresAt" bigint not null,
+      attempts integer not null, primary key ("userId", purpose))`,
+    `create table claims (hash text primary key, serial text not null, "userId" text not null, "expiresAt" bigint not null)`,
+    `create table machines (
+      id text primary key, serial text not null unique, "ownerId" text, version bigint not null, "dueAt" bigint not null,
+      record text not null)`,
+    `create index machines_by_owner on machines ("ownerId", id)`,
+    `create index machines_by_due on machines ("dueAt")`,
+    `create table commands (
+      "userId" text not null, id text not null, "machineId" text not null, type text not null, payload text not null,
+      state text not null, reason text, "createdAt" bigint not null, primary key (id, "userId"))`,
+    `create index commands_by_age on commands ("createdAt")`,
+    `create table grants (
+      id text primary key, "machineId" text not null, "ownerId" text not null, "guestEmail" text not null,
+      "startsAt" bigint not null, "endsAt" bigint not null, "canEditSchedule" integer not null, revoked integer not null)`,
+    `create index grants_by_machine on grants ("machineId", "guestEmail")`,
+    `create index grants_by_guest on grants ("guestEmail", "endsAt")`,
+    `create table alerts (
+      id text primary key, "userId" text not null, "machineId" text not null, kind text not null, message text not null,
+      at bigint not null, read integer not null)`,
+    `create index alerts_by_user on alerts ("userId", id)`,
+    `create index alerts_unread on alerts ("userId", read)`,
+    `create index alerts_by_machine on alerts ("machineId")`,
+  ],
+];
+
+export const FORMAT_VERSION = MIGRATIONS.length;
+const MIGRATION_LOCK = 0x5CE27;
+
+/** 0 for an empty database. Only reads, so a database that it refuses stays untouched. */
+export async function readFormat(db: Database): Promise<number> {
+  const { rows } = await (db.shared
+    ? sql`select 1 where to_regclass('format') is not null`
+    : sql`select 1 from sqlite_master where name = 'format'`).execute(db.sql);
+  const version = rows.length > 0 ? (await db.sql.selectFrom('format').select('version').executeTakeFirstOrThrow()).version : 0;
+  if (version > FORMAT_VERSION)
+    throw new StartupError(`The database has format ${version}, from a newer release. This server reads up to format ${FORMAT_VERSION}: upgrade it.`);
+  return version;
+}
+
+export async function migrate(db: Database): Promise<void> {
+  await inTransaction(db, async (tx) => {
+    if (tx.shared)
+      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(tx.sql);
+    const version = await readFormat(tx);
+    if (version === FORMAT_VERSION)
+      return;
+    for (const statement of ['create table if not exists format (version integer not null)', ...MIGRATIONS.slice(version).flat()])
+      await sql.raw(statement).execute(tx.sql);
+    await tx.sql.deleteFrom('format').execute();
+    await tx.sql.insertInto('format').values({ version: FORMAT_VERSION }).execute();
+  });
+}

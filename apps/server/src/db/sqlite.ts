@@ -1,0 +1,15 @@
+import type { Database } from './database';
+import type { Tables } from './tables';
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+/** Opens a file, `:memory:` or a serialised database. */
+export function openSqlite(source: string | Buffer, options?: Sqlite.Options): Database {
+  const connection = new Sqlite(source, options);
+  // A reopened file falls back to NORMAL, which can lose the last commits in a power cut.
+  connection.pragma('synchronous = FULL');
+  const statements = new LRUCache<string, Sqlite.Statement>({ max: 300, memoMethod: text => connection.prepare(text) });
+  const database = { prepare: (text: string) => statements.memo(text), close: () => connection.close() };
+  return { sql: new Kysely<Tables>({ dialect: new SqliteDialect({ database }) }), shared: false };
+}

@@ -1,0 +1,16 @@
+import type { MachineCommand } from '@scent/core';
+import type { Database } from '../../db/database';
+import type { AlertRow } from '../../db/tables';
+import type { UserOutcome } from '../../news';
+import type { MachineRecord } from './machine-record';
+
+/** One transaction over some machines. What it gathers is stored together, and sent only after the commit. */
+export type Turn = {
+  tx: Database;
+  now: number;
+  /** The machines asked for, locked. Edit them in place, add one, or delete one. */
+  machines: Map<string, MachineRecord>;
+  outcomes: UserOutcome[];
+  alerts: AlertRow[];
+  outgoing: { serial: string; command: MachineCommand }[];
+};

@@ -1,0 +1,28 @@
+import type { Api, ApiContext } from '../../http/api';
+import { oilChangesSchema, oilStateSchema } from '@scent/core';
+import { idParams, ownedMachine } from '../../http/api';
+import { asOwner, readMachine } from '../grants/access';
+import { oilView, refill } from './oil-ledger';
+
+const oilSchema = { params: idParams, response: { 200: oilStateSchema } };
+
+export function oilRoutes(api: Api, context: ApiContext): void {
+  api.get('/machines/:id/oil', { schema: { ...oilSchema, summary: 'How much oil is left' } }, async ({ caller, params }) => {
+    const { record } = await readMachine(context, caller, params.id);
+    return oilView(record, context.clock.now());
+  });
+
+  api.patch('/machines/:id/oil', {
+    schema: { ...oilSchema, summary: 'Change the bottle\'s capacity', body: oilChangesSchema },
+  }, request => asOwner(context, ownedMachine(request), (record, { now }) => {
+    record.oil.capacityMl = request.body.capacityMl;
+    return oilView(record, now);
+  }));
+
+  api.post('/machines/:id/oil/reset', {
+    schema: { ...oilSchema, summary: 'Note that the bottle is full again' },
+  }, request => asOwner(context, ownedMachine(request), (record, { now }) => {
+    refill(record, now);
+    return oilView(record, now);
+  }));
+}

@@ -1,0 +1,57 @@
+import type { AddressInfo, Server, Socket } from 'node:net';
+import { once } from 'node:events';
+import { BlockList, isIP } from 'node:net';
+import { messageOf, StartupError } from './startup-error';
+
+export type Tls = { cert: Buffer; key: Buffer };
+
+const MAX_CONNECTIONS = 25_000;
+
+const familyOf = (address: string) => (isIP(address) === 6 ? 'ipv6' : 'ipv4');
+
+/** Takes addresses and CIDR ranges, and throws on anything else. */
+export function addressSet(ranges: string[]): (address: string | undefined) => boolean {
+  const list = new BlockList();
+  for (const range of ranges) {
+    const [address = '', bits] = range.split('/');
+    list.addSubnet(address, bits ? Number(bits) : isIP(address) === 6 ? 128 : 32, familyOf(address));
+  }
+  return address => Boolean(address && isIP(address) && list.check(address, familyOf(address)));
+}
+
+const isLoopbackAddress = addressSet(['127.0.0.0/8', '::1']);
+
+export function isLoopback(host: string): boolean {
+  return host === 'localhost' || isLoopbackAddress(host);
+}
+
+export function hostInUrl(host: string): string {
+  return isIP(host) === 6 ? `[${host}]` : host;
+}
+
+export type Listening = {
+  host: string;
+  port: number;
+  /** The setting to name if the port can't be had. */
+  setting: string;
+  /** Behind a proxy that ends TLS, nobody else may reach the plain port. */
+  onlyFrom?: string[];
+};
+
+/** Resolves with the port, which matters when 0 was asked for. */
+export async function listen(server: Server, { host, port, setting, onlyFrom }: Listening): Promise<number> {
+  server.maxConnections = MAX_CONNECTIONS;
+  if (onlyFrom) {
+    const isProxy = addressSet(onlyFrom);
+    server.prependListener('connection', (socket: Socket) => isProxy(socket.remoteAddress) || socket.destroy());
+  }
+  try {
+    await once(server.listen({ host, port, backlog: 4096 }), 'listening');
+    return (server.address() as AddressInfo).port;
+  }
+  catch (error) {
+    throw new StartupError((error as NodeJS.ErrnoException).code === 'EADDRINUSE'
+      ? `Port ${port} is in use. Stop what is using it, or set ${setting} to another port.`
+      : `Can't listen on ${host} port ${port} (${messageOf(error)}). Check HOST and ${setting}.`);
+  }
+}

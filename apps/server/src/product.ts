@@ -1,0 +1,4 @@
+import manifest from '../../../package.json';
+
+export const PRODUCT = manifest.name;
+export const VERSION = manifest.version;

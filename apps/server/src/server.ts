@@ -1,0 +1,86 @@
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import type { Broker } from './broker/broker';
+import type { Context, ServerClock } from './context';
+import type { Mailer } from './mail/mailer';
+import type { Settings } from './settings';
+import { join } from 'node:path';
+import { pino } from 'pino';
+import { startBroker } from './broker/broker';
+import { createMqttPort } from './broker/mqtt-port';
+import { systemClock } from './context';
+import { openStorage } from './db/storage';
+import { createContext, startFleet } from './features/machines/start-fleet';
+import { createApp } from './http/app';
+import { outboxMailer, smtpMailer } from './mail/mailer';
+import { hostInUrl, listen } from './network';
+import { startPruning } from './prune';
+
+export type ServerOptions = {
+  clock?: ServerClock;
+  log?: Logger;
+  mailer?: Mailer;
+  webRoot?: string;
+  confirmsByItself?: boolean;
+  /** Lets the stand-in add its routes before the server listens. */
+  extend?: (app: FastifyInstance) => void;
+};
+
+export type RunningServer = { url: string; brokerUrl: string; context: Context; close: () => Promise<void> };
+
+/** Connections still open this long after a stop are cut. */
+const SHUTDOWN_GRACE_MS = 2000;
+
+export function mailerFor({ smtpUrl, mailFrom, dataDir }: Settings): Mailer {
+  if (smtpUrl)
+    return smtpMailer(smtpUrl, mailFrom);
+  return dataDir ? outboxMailer(join(dataDir, 'outbox'), mailFrom) : async () => {};
+}
+
+/** The API, the broker and their database, in one process. */
+export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
+  const { host, tls, trustedProxies } = settings;
+  const { clock = systemClock, log = pino({ level: settings.logLevel }), mailer = mailerFor(settings), confirmsByItself = false } = options;
+  const cleanUps: (() => unknown)[] = [];
+  const close = async () => {
+    for (const cleanUp of cleanUps.splice(0).reverse())
+      await cleanUp();
+  };
+
+  try {
+    const storage = await openStorage(settings, log);
+    cleanUps.push(storage.close);
+    let broker: Broker | undefined;
+    const context = createContext({ db: storage.db, clock, log, send: (serial, command) => broker?.send(serial, command) });
+    const cluster = settings.redisUrl ? await (await import('./broker/cluster')).joinCluster(context, settings.redisUrl) : undefined;
+    cleanUps.push(() => cluster?.close());
+    cleanUps.push(await startFleet(context), startPruning(context));
+
+    broker = await startBroker(context, cluster?.emitter);
+    const mqtt = createMqttPort(broker.aedes, tls);
+    cleanUps.push(mqtt.close, broker.close);
+    const mqttPort = await listen(mqtt.server, { host, port: settings.mqttPort, setting: 'MQTT_PORT', onlyFrom: trustedProxies });
+    const brokerUrl = (hostname: string) => settings.brokerUrl ?? `${tls ? 'mqtts' : 'mqtt'}://${hostname}:${mqttPort}`;
+
+    const app = await createApp({ ...context, mailer, brokerUrl, confirmsByItself }, { tls, trustedProxies, webRoot: options.webRoot });
+    options.extend?.(app);
+    await app.ready();
+    cleanUps.push(async () => {
+      context.news.stop();
+      const closed = new Promise(resolve => app.server.close(resolve));
+      const closeIdle = setInterval(() => app.server.closeIdleConnections(), 20);
+      const cut = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+      await Promise.all([closed, app.close()]);
+      clearInterval(closeIdle);
+      clearTimeout(cut);
+    });
+    const port = await listen(app.server, { host, port: settings.port, setting: 'PORT', onlyFrom: trustedProxies });
+
+    const ownName = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : hostInUrl(host);
+    return { url: `${tls ? 'https' : 'http'}://${ownName}:${port}`, brokerUrl: brokerUrl(ownName), context, close };
+  }
+  catch (error) {
+    await close();
+    throw error;
+  }
+}
