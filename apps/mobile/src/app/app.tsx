@@ -1,0 +1,53 @@
+import type { FallbackProps } from 'react-error-boundary';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { EmptyState } from '@/components/base/empty-state';
+import { Button } from '@/components/ui/button';
+import { ColorsContext, useThemeColors } from '@/components/ui/colors';
+import { ICON_FONT } from '@/components/ui/icon';
+import { t } from '@/lib/i18n';
+import { useSession } from '@/stores/session/session-store';
+import { Navigator } from './navigator';
+import '../global.css';
+
+const FONTS = { Inter_400Regular, Inter_500Medium, Inter_700Bold, ...ICON_FONT };
+
+function Crashed({ resetErrorBoundary }: FallbackProps) {
+  return (
+    <View className="flex-1 justify-center">
+      <EmptyState icon="alert-triangle" title={t('common.crashed')} help={t('common.crashedHelp')}>
+        <Button label={t('common.tryAgain')} onPress={resetErrorBoundary} />
+      </EmptyState>
+    </View>
+  );
+}
+
+export function App() {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const token = useSession(state => state.session?.token);
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ColorsContext value={useThemeColors()}>
+            <View className="flex-1 bg-page">
+              <StatusBar />
+              <ErrorBoundary FallbackComponent={Crashed}>
+                {/* The key gives each sign-in fresh stores, so nothing in memory outlasts it. */}
+                {(fontsLoaded || fontError) && <Navigator key={token} token={token} />}
+              </ErrorBoundary>
+            </View>
+          </ColorsContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

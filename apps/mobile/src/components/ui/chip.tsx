@@ -1,0 +1,28 @@
+import type { IconName } from './icon';
+import type { TouchableProps } from './touchable';
+import { View } from 'react-native';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const LOOKS = {
+  plain: { box: 'border-line bg-card', tone: 'ink' },
+  warn: { box: 'border-warn-soft bg-warn-soft', tone: 'warn' },
+  selected: { box: 'border-ink bg-ink', tone: 'on-ink' },
+} as const;
+
+type ChipProps = TouchableProps & { label: string; selected?: boolean; warn?: boolean; icon?: IconName };
+
+/** A tab, a weekday or a suggestion, by its role. */
+export function Chip({ label, selected = false, warn = false, icon, role = 'button', ...props }: ChipProps) {
+  const { box, tone } = LOOKS[selected ? 'selected' : warn ? 'warn' : 'plain'];
+  const state = role === 'tab' ? { 'aria-selected': selected } : role === 'checkbox' && { 'aria-checked': selected };
+  return (
+    <Touchable role={role} aria-label={label} className="min-h-11 min-w-11 justify-center rounded-full" {...state} {...props}>
+      <View className={`min-h-9 max-w-64 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${box}`}>
+        {icon && <Icon name={icon} size={14} tone={tone} />}
+        <Text variant="label" tone={tone} numberOfLines={1} className="shrink">{label}</Text>
+      </View>
+    </Touchable>
+  );
+}

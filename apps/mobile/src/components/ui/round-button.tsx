@@ -1,0 +1,41 @@
+import type { IconName } from './icon';
+import { Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { tick } from '@/lib/haptics';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const SPRING = { damping: 18, stiffness: 380, mass: 0.8 };
+const MAX_BADGE = 99;
+
+type RoundButtonProps = { icon: IconName; label: string; onPress: () => void; badge?: number };
+
+/** The floating button of a header. */
+export function RoundButton({ icon, label, onPress, badge = 0 }: RoundButtonProps) {
+  const scale = useSharedValue(1);
+  const spring = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      className="size-11 items-center justify-center rounded-full"
+      onPressIn={() => scale.set(withSpring(0.86, SPRING))}
+      onPressOut={() => scale.set(withSpring(1, SPRING))}
+      onPress={() => {
+        tick();
+        onPress();
+      }}
+    >
+      <Animated.View style={spring}>
+        <View className="size-10 items-center justify-center rounded-full bg-raised shadow-sm">
+          <Icon name={icon} />
+        </View>
+      </Animated.View>
+      {badge > 0 && (
+        <View className="absolute top-0 right-0 min-w-5 items-center rounded-full bg-danger px-1 py-0.5">
+          <Text variant="small" tone="on-ink" maxFontSizeMultiplier={1.3}>{badge > MAX_BADGE ? `${MAX_BADGE}+` : badge}</Text>
+        </View>
+      )}
+    </Pressable>
+  );
+}

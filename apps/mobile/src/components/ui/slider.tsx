@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { tick } from '@/lib/haptics';
+import { onKeys } from './keys';
+import { Text } from './text';
+
+const STEPS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+type SliderProps = { label: string; value: number; onRelease: (value: number) => void; disabled?: boolean };
+
+/** From 1 to 10. It follows the finger, and tells only on release. */
+export function Slider({ label, value, onRelease, disabled = false }: SliderProps) {
+  const [width, setWidth] = useState(1);
+  const [held, setHeld] = useState<number>();
+  const shown = held ?? value;
+
+  const clamp = (step: number) => Math.min(STEPS.length, Math.max(1, step));
+  const stepAt = (x: number) => clamp(Math.ceil((x / width) * STEPS.length));
+  function choose(step: number) {
+    if (disabled || step === value)
+      return;
+    tick();
+    onRelease(step);
+  }
+  const up = () => choose(clamp(value + 1));
+  const down = () => choose(clamp(value - 1));
+
+  // Sideways only, so that the page still scrolls under a finger that starts here.
+  const drag = Gesture.Pan().runOnJS(true).enabled(!disabled).activeOffsetX([-4, 4]).failOffsetY([-16, 16]);
+  drag.onUpdate(({ x }) => setHeld(stepAt(x))).onEnd(({ x }, finished) => finished && choose(stepAt(x))).onFinalize(() => setHeld(undefined));
+  const tap = Gesture.Tap().runOnJS(true).enabled(!disabled).maxDuration(5000).maxDistance(16);
+  tap.onEnd(({ x }, finished) => finished && choose(stepAt(x)));
+
+  return (
+    <View className={`gap-1 ${disabled ? 'opacity-40' : ''}`}>
+      <View aria-hidden className="flex-row items-baseline justify-between">
+        <Text variant="label">{label}</Text>
+        <Text variant="title">{shown}</Text>
+      </View>
+      <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+        <View
+          accessible
+          focusable
+          collapsable={false}
+          role="slider"
+          aria-label={label}
+          aria-disabled={disabled}
+          aria-valuemin={1}
+          aria-valuemax={STEPS.length}
+          aria-valuenow={shown}
+          aria-valuetext={String(shown)}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'increment' ? up() : down())}
+          {...onKeys({ ArrowRight: up, ArrowUp: up, ArrowLeft: down, ArrowDown: down })}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          className="h-11 flex-row items-center"
+        >
+          <View className="absolute inset-x-0 h-7 rounded-full bg-fill" />
+          <View className="absolute left-0 h-7 rounded-full bg-accent" style={{ width: `${shown * 10}%` }} />
+          {STEPS.map(step => (
+            <View key={step} className="flex-1 items-center">
+              <View className={step === shown ? 'size-8 rounded-full border-4 border-on-accent bg-accent' : `size-1 rounded-full ${step < shown ? 'bg-on-accent' : 'bg-edge'}`} />
+            </View>
+          ))}
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}

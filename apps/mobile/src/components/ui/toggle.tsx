@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { tick } from '@/lib/haptics';
+import { Touchable } from './touchable';
+
+type ToggleProps = { label: string; value: boolean; onChange: (value: boolean) => void; disabled?: boolean };
+
+export function Toggle({ label, value, onChange, disabled = false }: ToggleProps) {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      className={`h-11 justify-center rounded-full ${disabled ? 'opacity-40' : ''}`}
+      onPress={() => {
+        tick();
+        onChange(!value);
+      }}
+    >
+      <View className={`h-8 w-13 justify-center rounded-full border px-1 ${value ? 'border-accent bg-accent' : 'border-edge bg-fill'}`}>
+        <Animated.View style={{ transform: [{ translateX: value ? 20 : 0 }], transitionProperty: 'transform', transitionDuration: 150, width: 22 }}>
+          <View className={`size-5.5 rounded-full ${value ? 'bg-on-accent' : 'bg-edge'}`} />
+        </Animated.View>
+      </View>
+    </Touchable>
+  );
+}

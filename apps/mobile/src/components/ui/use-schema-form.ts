@@ -1,0 +1,63 @@
+import type { AnyFormApi } from '@tanstack/react-form';
+import type { z } from 'zod';
+import { revalidateLogic, useField, useForm, useStore } from '@tanstack/react-form';
+import { useState } from 'react';
+
+type Problem = { message: string; field?: string };
+
+export type SchemaForm<Values> = {
+  api: AnyFormApi;
+  defaults: Values;
+  /** Why the last submission failed, until something is edited. */
+  problem: Problem | undefined;
+  busy: boolean;
+  edited: boolean;
+  submit: () => void;
+  /** Submits, and on success runs this instead of `onDone`. */
+  submitThen: (next: () => void) => void;
+};
+
+type Options<Values, Parsed> = {
+  schema: z.ZodType<Parsed, Values>;
+  defaults: NoInfer<Values>;
+  /** An error that it throws is shown, beside its `field` if the form has that. */
+  onSubmit: (parsed: Parsed) => unknown;
+  onDone?: () => void;
+};
+
+/** Checks on submit, and from then on with each edit. What was typed stays, whatever fails. */
+export function useSchemaForm<Values extends object, Parsed>({ schema, defaults: initial, onSubmit, onDone }: Options<Values, Parsed>): SchemaForm<Values> {
+  const [defaults] = useState(initial);
+  const [failure, setFailure] = useState<{ problem: Problem; values: Values }>();
+  const api = useForm({
+    defaultValues: defaults,
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: schema },
+    onSubmitMeta: {} as { next?: () => void },
+    async onSubmit({ value: values, meta }) {
+      setFailure(undefined);
+      try {
+        await onSubmit(schema.parse(values));
+        (meta.next ?? onDone)?.();
+      }
+      catch (error) {
+        setFailure({ problem: error as Problem, values });
+      }
+    },
+  });
+  const busy = useStore(api.store, state => state.isSubmitting);
+  const edited = useStore(api.store, state => !state.isDefaultValue);
+  const problem = useStore(api.store, state => (state.values === failure?.values ? failure.problem : undefined));
+  const submitThen = (next?: () => void) => void (busy || api.handleSubmit({ next }));
+  return { api: api as AnyFormApi, defaults, problem, busy, edited, submitThen, submit: () => submitThen() };
+}
+
+export function useFormField<Values, Name extends keyof Values & string>({ api, problem }: SchemaForm<Values>, name: Name) {
+  const field = useField({ form: api, name });
+  const [issue] = field.state.meta.errors as (Problem | undefined)[];
+  return {
+    value: field.state.value as Values[Name],
+    onChange: field.handleChange as (value: Values[Name]) => void,
+    error: issue?.message ?? (problem?.field === name ? problem.message : undefined),
+  };
+}

@@ -1,0 +1,53 @@
+import type { Alert, AlertPage } from '@scent/core';
+import type { Stored } from '@/lib/storage';
+import { listNames } from '@/features/control/wording';
+import { t } from '@/lib/i18n';
+
+const ALERTS_CHECKED = 200;
+const SUMMARY_FROM = 4;
+
+export type PushMessage = { title: string; body?: string; machineId?: string };
+
+/** How alerts reach the user. A version with a push vendor would give a token from `register`. */
+export type PushChannel = {
+  register: () => Promise<string | null>;
+  /** Returns what stops the handler. */
+  onMessage: (handler: (message: PushMessage) => unknown) => () => void;
+};
+
+type LocalParts = {
+  fetchAlerts: (page: { limit: number }) => Promise<AlertPage>;
+  /** The ids of the alerts that the last check saw, newest first. */
+  seen: Stored<string[]>;
+  askPermission: () => Promise<void>;
+  wanted: () => boolean;
+};
+
+function messagesFor(alerts: Alert[]): PushMessage[] {
+  if (alerts.length >= SUMMARY_FROM)
+    return [{ title: t('alerts.summary', { count: alerts.length }), body: listNames(alerts.map(({ message }) => message)) }];
+  return alerts.map(({ message, machineId }) => ({ title: message, machineId })).reverse();
+}
+
+/** The channel with no vendor: `check` turns polled alerts into messages, once each. */
+export function createLocalPushChannel({ fetchAlerts, seen, askPermission, wanted }: LocalParts): PushChannel & { check: () => Promise<void> } {
+  const handlers = new Set<(message: PushMessage) => unknown>();
+  return {
+    register: () => askPermission().then(() => null),
+    onMessage(handler) {
+      handlers.add(handler);
+      return () => void handlers.delete(handler);
+    },
+    async check() {
+      const { alerts } = await fetchAlerts({ limit: ALERTS_CHECKED });
+      // Read and written with no wait between, so that two checks at once can't both tell.
+      const before = seen.read();
+      seen.write([...new Set([...alerts.map(({ id }) => id), ...before ?? []])].sort().reverse().slice(0, ALERTS_CHECKED));
+      // What was there before this phone signed in is not news. Nor is what is older than all it remembers.
+      const oldestRemembered = before?.[ALERTS_CHECKED - 1] ?? '';
+      const fresh = before && wanted() ? alerts.filter(({ id, read }) => !read && id > oldestRemembered && !before.includes(id)) : [];
+      for (const message of messagesFor(fresh))
+        await Promise.all(Array.from(handlers, handler => handler(message)));
+    },
+  };
+}

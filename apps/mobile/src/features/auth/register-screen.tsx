@@ -1,0 +1,23 @@
+import { registerSchema } from '@scent/core';
+import { EMAIL_INPUT, FormInput, FormSubmit } from '@/components/ui/form';
+import { useSchemaForm } from '@/components/ui/use-schema-form';
+import { accountApi } from '@/lib/api/account';
+import { phoneTimeZone } from '@/lib/dates';
+import { t } from '@/lib/i18n';
+import { startSession } from '@/stores/session/session-store';
+import { AuthPage } from './components/auth-page';
+
+export function RegisterScreen() {
+  const form = useSchemaForm({
+    schema: registerSchema,
+    defaults: { email: '', password: '' },
+    onSubmit: credentials => accountApi.register({ ...credentials, timeZone: phoneTimeZone() }).then(startSession),
+  });
+  return (
+    <AuthPage title={t('auth.register')} help={t('auth.registerHelp')}>
+      <FormInput form={form} name="email" label={t('auth.email')} {...EMAIL_INPUT} />
+      <FormInput form={form} name="password" label={t('auth.password')} hint={t('auth.passwordHint')} secret autoComplete="new-password" />
+      <FormSubmit form={form} label={t('auth.register')} />
+    </AuthPage>
+  );
+}

@@ -1,0 +1,21 @@
+import type { NavigationAction } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { t } from '@/lib/i18n';
+
+/** Asks before the user leaves a screen with changes that were never sent. */
+export function LeaveGuard({ unsent }: { unsent: boolean }) {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(unsent, ({ data }) => setLeaving(data.action));
+  return leaving && (
+    <ConfirmSheet
+      title={t('schedule.leaveTitle')}
+      message={t('schedule.leaveHelp')}
+      action={t('common.discard')}
+      onConfirm={() => navigation.dispatch(leaving)}
+      onClose={() => setLeaving(undefined)}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type { ErrorBody } from '@scent/core';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
+import { SECOND } from '@scent/core';
+import axios from 'axios';
+import { t } from '@/lib/i18n';
+import { expireToken, useSession } from '@/stores/session/session-store';
+
+/** A call that failed, in words for the user. */
+export class ApiProblem extends Error {
+  readonly code: string;
+  readonly field?: string;
+
+  constructor({ code, message, field }: ErrorBody) {
+    // The message goes beside its field, so it needn't name it again.
+    super(field && message.startsWith(`${field}: `) ? message.slice(field.length + 2) : message);
+    this.code = code;
+    this.field = field;
+  }
+}
+
+export const noAnswer = (): ApiProblem => new ApiProblem({ code: 'network', message: t('common.unreachable') });
+
+/** Resolves with any answer of our own server's. A proxy's or a Wi-Fi portal's is no answer. */
+export async function request<Body>(config: AxiosRequestConfig, { server, token }: { server: string; token?: string }): Promise<AxiosResponse<Body>> {
+  const response = await axios.request<Body>({
+    baseURL: server,
+    timeout: 15 * SECOND,
+    validateStatus: null,
+    ...config,
+    headers: { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) },
+  }).catch(() => undefined);
+  // A proxy may limit the rate, or answer "not modified", on the server's behalf.
+  if (!response || (!response.headers['server-time'] && response.status !== 429 && response.status !== 304))
+    throw noAnswer();
+  return response;
+}
+
+/** A call as the signed-in user. It throws an ApiProblem unless it succeeds. */
+export async function call<Body>(method: string, url: string, config: AxiosRequestConfig = {}): Promise<Body> {
+  const { server, session } = useSession.getState();
+  const { status, data } = await request<Body>({ method, url, ...config }, { server, token: session?.token });
+  if (status < 300)
+    return data;
+  const refusal = data as Partial<ErrorBody> | undefined;
+  if (refusal?.code === 'unauthorized' && session)
+    expireToken(session.token);
+  throw refusal?.code && refusal.message ? new ApiProblem(refusal as ErrorBody) : noAnswer();
+}

@@ -1,0 +1,21 @@
+import type { Claim, Grant, GrantRequest, Machine, MachineChanges, MachineRegistration, OilState } from '@scent/core';
+import { call } from './client';
+
+export const machinesApi = {
+  claim: (data: { serial: string; secret: string }) => call<Claim>('POST', '/claims', { data }),
+  register: (data: MachineRegistration) => call<Machine>('POST', '/machines', { data }),
+  update: (id: string, data: MachineChanges) => call<Machine>('PATCH', `/machines/${id}`, { data }),
+  remove: (id: string) => call<void>('DELETE', `/machines/${id}`),
+};
+
+export const oilApi = {
+  get: (id: string) => call<OilState>('GET', `/machines/${id}/oil`),
+  setCapacity: (id: string, capacityMl: number) => call<OilState>('PATCH', `/machines/${id}/oil`, { data: { capacityMl } }),
+  reset: (id: string) => call<OilState>('POST', `/machines/${id}/oil/reset`, { data: {} }),
+};
+
+export const grantsApi = {
+  list: (id: string) => call<{ grants: Grant[] }>('GET', `/machines/${id}/grants`),
+  create: (id: string, data: GrantRequest) => call<Grant>('POST', `/machines/${id}/grants`, { data }),
+  revoke: ({ id, machineId }: Grant) => call<void>('DELETE', `/machines/${machineId}/grants/${id}`),
+};

@@ -1,0 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
+export function useTextScale(): number {
+  return useWindowDimensions().fontScale;
+}

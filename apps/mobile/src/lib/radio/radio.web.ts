@@ -1,0 +1,1 @@
+export { standInRadio as radio } from './stand-in-radio';

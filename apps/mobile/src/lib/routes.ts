@@ -1,0 +1,25 @@
+type OfMachine = { machineId: string };
+
+export type Routes = {
+  SignIn: undefined;
+  Register: undefined;
+  ResetPassword: undefined;
+  MachineList: undefined;
+  MachineDetail: OfMachine;
+  Schedule: OfMachine;
+  Oil: OfMachine;
+  Sharing: OfMachine;
+  MachineSettings: OfMachine;
+  /** With a serial, that machine is paired again to change its Wi-Fi. */
+  AddMachine: { serial: string } | undefined;
+  Alerts: undefined;
+  Account: undefined;
+};
+
+declare global {
+  // eslint-disable-next-line ts/no-namespace -- how React Navigation takes an app's routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line ts/consistent-type-definitions
+    interface RootParamList extends Routes {}
+  }
+}

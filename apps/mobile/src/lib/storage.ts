@@ -1,0 +1,27 @@
+import type { MMKV } from 'react-native-mmkv';
+import type { z } from 'zod';
+import { createMMKV } from 'react-native-mmkv';
+import { encryptionSettings } from './encryption';
+
+/** The token and everything cached. Signing out empties it. */
+export const accountStorage = createMMKV({ id: 'account', ...encryptionSettings() });
+
+/** What outlasts a sign-out: the server's address. */
+export const deviceStorage = createMMKV({ id: 'device' });
+
+export type Stored<Value> = { read: () => Value | undefined; write: (value: Value) => void };
+
+/** One JSON value under one key. A key's format never changes: a new format takes a new key, and a migration. */
+export function stored<Value>(storage: MMKV, key: string, schema: z.ZodType<Value>): Stored<Value> {
+  return {
+    read() {
+      try {
+        return schema.parse(JSON.parse(storage.getString(key) ?? ''));
+      }
+      catch {
+        return undefined;
+      }
+    },
+    write: value => storage.set(key, JSON.stringify(value)),
+  };
+}

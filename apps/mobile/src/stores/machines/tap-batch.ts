@@ -1,0 +1,103 @@
+import type { BatchAnswer, BatchItem, Cancel, Clock, FailureReason } from '@scent/core';
+import type { ServerClock } from './server-clock';
+import type { Answer, Transport } from './transport';
+import { ACK_MARGIN_MS, COMMAND_LIFETIME_MS, MAX_BATCH, REPEAT_EVERY_MS, RETRY_EXPIRED_MS } from '@scent/core';
+
+export type BatchParts = {
+  transport: Transport;
+  clock: Clock;
+  serverClock: ServerClock;
+  /** The phone's own date. Only used to notice that the phone has slept. */
+  wallNow: () => number;
+  onAnswer: (batch: TapBatch, answer: Answer<BatchAnswer>) => void;
+  onDeadline: (batch: TapBatch) => void;
+};
+
+/** The commands of one tap, one machine's or many. It repeats those still open until its ten seconds are up. */
+export class TapBatch {
+  readonly open: Map<string, BatchItem>;
+  /** What to blame if the deadline comes first. */
+  trouble: FailureReason = 'timeout';
+
+  private readonly deadline: number;
+  private readonly wallDeadline: number;
+  private readonly requests = new AbortController();
+  private readonly cancelDeadline: Cancel;
+  private cancelRepeat: Cancel | undefined;
+  private expiresAt: number | undefined;
+  private mayHaveSlept = false;
+
+  constructor(private readonly parts: BatchParts, items: BatchItem[], private readonly order: { clientId: string; seq: number }) {
+    this.open = new Map(items.map(item => [item.id, item]));
+    this.deadline = parts.clock.now() + COMMAND_LIFETIME_MS;
+    this.wallDeadline = parts.wallNow() + COMMAND_LIFETIME_MS;
+    this.cancelDeadline = parts.clock.after(COMMAND_LIFETIME_MS, () => this.expire());
+  }
+
+  /** Sends what is still open now, and again every two seconds. */
+  send(): void {
+    const { clock, serverClock, transport } = this.parts;
+    this.repeatIn(REPEAT_EVERY_MS);
+    if (this.requests.signal.aborted)
+      return;
+    if (!this.mayHaveSlept)
+      this.expiresAt = serverClock.at(this.deadline) ?? this.expiresAt;
+
+    if (this.expiresAt === undefined) {
+      if (!this.mayHaveSlept)
+        this.request(transport.ping(this.requests.signal), ({ serverTime }) => serverTime && this.expiresAt === undefined && this.send());
+      return;
+    }
+    const items = [...this.open.values()];
+    const expiresAt = new Date(this.expiresAt).toISOString();
+    for (let from = 0; from < items.length; from += MAX_BATCH) {
+      this.request(transport.send({ commands: items.slice(from, from + MAX_BATCH), ...this.order, expiresAt }, this.requests.signal), (answer) => {
+        this.parts.onAnswer(this, answer);
+        // The refusal came with a fresh reading of the server's clock, so another try may be in time.
+        const refusedAsLate = answer.body?.commands.some(({ id, reason }) => reason === 'expired' && this.open.has(id));
+        if (refusedAsLate && !this.mayHaveSlept && clock.now() < this.deadline - ACK_MARGIN_MS)
+          this.repeatIn(RETRY_EXPIRED_MS);
+      });
+    }
+  }
+
+  /** The monotonic clock may stand still from here on, so the expiry must never be worked out again. */
+  enterBackground(): void {
+    this.mayHaveSlept = true;
+  }
+
+  returnFromBackground(): void {
+    if (this.parts.wallNow() >= this.wallDeadline || this.parts.clock.now() >= this.deadline)
+      this.expire();
+  }
+
+  stop(): void {
+    this.cancelDeadline();
+    this.cancelRepeat?.();
+    this.requests.abort();
+  }
+
+  private expire(): void {
+    this.stop();
+    this.parts.onDeadline(this);
+  }
+
+  private repeatIn(delayMs: number): void {
+    this.cancelRepeat?.();
+    if (!this.requests.signal.aborted)
+      this.cancelRepeat = this.parts.clock.after(delayMs, () => this.send());
+  }
+
+  private request<Body>(call: Promise<Answer<Body>>, onAnswer: (answer: Answer<Body>) => unknown): void {
+    call.then((answer) => {
+      if (this.requests.signal.aborted)
+        return;
+      this.parts.serverClock.note(answer.serverTime);
+      this.trouble = answer.status === 200 ? 'timeout' : 'network';
+      onAnswer(answer);
+    }, () => {
+      if (!this.requests.signal.aborted)
+        this.trouble = 'network';
+    });
+  }
+}
