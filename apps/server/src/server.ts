@@ -7,6 +7,7 @@ import type { Settings } from './settings';
 import { join } from 'node:path';
 import { pino } from 'pino';
 import { startBroker } from './broker/broker';
+import { joinCluster } from './broker/cluster';
 import { createMqttPort } from './broker/mqtt-port';
 import { systemClock } from './context';
 import { openStorage } from './db/storage';
@@ -52,7 +53,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     cleanUps.push(storage.close);
     let broker: Broker | undefined;
     const context = createContext({ db: storage.db, clock, log, send: (serial, command) => broker?.send(serial, command) });
-    const cluster = settings.redisUrl ? await (await import('./broker/cluster')).joinCluster(context, settings.redisUrl) : undefined;
+    const cluster = settings.redisUrl ? await joinCluster(context, settings.redisUrl) : undefined;
     cleanUps.push(() => cluster?.close());
     cleanUps.push(await startFleet(context), startPruning(context));
 

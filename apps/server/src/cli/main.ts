@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { VERSION } from '../product';

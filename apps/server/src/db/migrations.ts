@@ -45,7 +45,7 @@ const MIGRATION_LOCK = 0x5CE27;
 /** 0 for an empty database. Only reads, so a database that it refuses stays untouched. */
 export async function readFormat(db: Database): Promise<number> {
   const { rows } = await (db.shared
-    ? sql`select 1 where to_regclass('format') is not null`
+    ? sql`select 1 from pg_tables where schemaname = current_schema() and tablename = 'format'`
     : sql`select 1 from sqlite_master where name = 'format'`).execute(db.sql);
   const version = rows.length > 0 ? (await db.sql.selectFrom('format').select('version').executeTakeFirstOrThrow()).version : 0;
   if (version > FORMAT_VERSION)

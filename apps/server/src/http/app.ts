@@ -7,7 +7,7 @@ import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import { SECOND } from '@scent/core';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { ApiError } from '../api-error';
@@ -62,7 +62,7 @@ export async function createApp(context: Omit<ApiContext, 'limits'>, { tls, trus
   const app = Fastify({
     ...(tls && { https: tls }),
     loggerInstance: context.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30 * SECOND,

@@ -1,0 +1,90 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { commandsTopic, reportsTopic } from '@scent/core';
+import { describe, expect, it } from 'vitest';
+import { power, WAIT } from '../testing/http-client';
+import { connectAs, handMadeMachine } from '../testing/machines';
+import { testServer } from '../testing/test-server';
+
+async function scene() {
+  const rig = await testServer();
+  const { owner, machine: neighbour } = await rig.ownerWithMachine();
+  const machine = await handMadeMachine(owner);
+  const view = async ({ id } = machine) => (await owner.get('/machines')).body.machines.find(listed => listed.id === id);
+  const expectNeighbourWorks = async () => expect((await owner.post(`${neighbour.path}/commands`, power('on'), WAIT)).body.command.state).toBe('acked');
+  return { rig, owner, neighbour, machine, view, expectNeighbourWorks };
+}
+
+describe('a machine speaks only for itself', () => {
+  it('needs its own serial and claim', async () => {
+    const { machine, neighbour, expectNeighbourWorks } = await scene();
+    for (const options of [{ password: 'guess' }, { password: undefined }, { clientId: neighbour.serial }, { clientId: neighbour.serial, username: neighbour.serial }])
+      await expect(connectAs(machine, options)).rejects.toThrow(/Not authorized/);
+    await expectNeighbourWorks();
+  });
+
+  it('can subscribe to nothing but its own commands', async () => {
+    const { machine, neighbour } = await scene();
+    for (const topic of ['#', 'machines/+/commands', '$SYS/#', 'scent/news', commandsTopic(neighbour.serial), reportsTopic(neighbour.serial)])
+      await expect(machine.client.subscribeAsync(topic), topic).rejects.toThrow();
+  });
+
+  it.each([reportsTopic, commandsTopic])('is cut off for publishing as another', async (topicOf) => {
+    const { machine, neighbour, view } = await scene();
+    machine.client.publish(topicOf(neighbour.serial), JSON.stringify({ id: 'x', boot: 1, rev: 999, uptimeMs: 1, applyBy: 9000, seq: 99, power: 'on', type: 'power', payload: { power: 'on' } }));
+    await expect.poll(view).toMatchObject({ connected: false });
+    expect([(await view(neighbour)).power, neighbour.flash.power]).toEqual(['off', 'off']);
+  });
+
+  it('cannot acknowledge another machine\'s command', async () => {
+    const { owner, machine } = await scene();
+    const other = await handMadeMachine(owner);
+    const { command } = (await owner.post(`${other.path}/commands`, power('on'))).body;
+    await expect.poll(() => other.commands.at(-1)?.type).toBe('power');
+    await machine.report({ intensity: 9, ack: { id: other.commands.at(-1).id, ok: true } });
+    await expect.poll(async () => (await owner.get('/machines')).body.machines[1].intensity).toBe(9);
+    expect((await owner.get(`/commands/${command.id}`)).body.command.state).toBe('sent');
+  });
+});
+
+describe('reports', () => {
+  it('logs malformed ones, which harm nothing', async () => {
+    const { rig, machine, view, expectNeighbourWorks } = await scene();
+    const before = await view();
+    const malformed = ['', 'not json', 'null', '[]', '{"boot":"1"}', '{"boot":1,"rev":1e99,"uptimeMs":1,"seq":0,"power":"on"}', '['.repeat(8000), Buffer.from([0xFF, 0xFE])];
+    for (const payload of malformed)
+      await machine.publish(payload);
+    await expect.poll(() => rig.logs.filter(line => line.includes('malformed report'))).toHaveLength(malformed.length);
+    expect(await view()).toEqual(before);
+    await expectNeighbourWorks();
+  });
+
+  it('keeps a machine with newer firmware under control', async () => {
+    const { owner, machine, view } = await scene();
+    const newer = { firmware: '2.0.0', humidity: 40, fault: 'heater', intensity: 12, slots: 'v2' };
+    await machine.report({ ...newer, power: 'standby' });
+    await expect.poll(view).toMatchObject({ firmware: '2.0.0', unknownFault: 'heater', power: 'off', intensity: 5 });
+    const answer = owner.post(`${machine.path}/commands`, power('on'), WAIT);
+    await expect.poll(() => machine.commands.at(-1)?.type).toBe('power');
+    await machine.report({ ...newer, power: 'on', ack: { id: machine.commands.at(-1).id, ok: true, tookMs: 3 } });
+    expect((await answer).body).toMatchObject({ command: { state: 'acked' }, machine: { power: 'on' } });
+  });
+
+  it.each([
+    ['one over 16 KiB', machine => machine.report({ power: 'on', padding: 'x'.repeat(17_000) })],
+    ['a flood', ({ client, report }) => client.stream.setMaxListeners(0) && Array.from({ length: 12_100 }, () => report().catch(() => {}))],
+  ])('cuts a machine off for %s', async (_what, misbehave) => {
+    const { machine, view, expectNeighbourWorks } = await scene();
+    void misbehave(machine);
+    await expect.poll(view).toMatchObject({ connected: false, power: 'off' });
+    await expectNeighbourWorks();
+  });
+
+  it('does not buffer a huge packet from a client that has not signed in', async () => {
+    const { settings } = await testServer();
+    const socket = connect(settings.mqttPort, '127.0.0.1').on('error', () => {}).resume();
+    await once(socket, 'connect');
+    socket.write(Buffer.concat([Buffer.from([0x10, 0xFF, 0xFF, 0xFF, 0x7F]), Buffer.alloc(300_000)]));
+    await expect.poll(() => socket.destroyed, { timeout: 8000 }).toBe(true);
+  });
+});

@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, MINUTE } from '@scent/core';
+import { expect, it } from 'vitest';
+import { z } from 'zod';
+import { PASSWORD, power, WAIT } from '../testing/http-client';
+import { codeIn, testServer } from '../testing/test-server';
+
+const OK = 'ok';
+const ROLES = ['nobody', 'stranger', 'pending', 'unconfirmed', 'expired', 'revoked', 'guest', 'scheduler', 'owner'];
+const outsiders = { nobody: 'unauthorized', stranger: 'not_found', pending: 'access_expired', unconfirmed: 'access_expired', expired: 'access_expired', revoked: 'access_expired' };
+const forAll = outcome => Object.fromEntries(ROLES.map(role => [role, outcome]));
+
+const ANYONE = forAll(OK);
+const SIGNED_IN = { ...ANYONE, nobody: 'unauthorized' };
+const GUESTS = { ...ANYONE, ...outsiders };
+const SCHEDULERS = { ...GUESTS, guest: 'forbidden' };
+const OWNER = { ...SCHEDULERS, scheduler: 'forbidden' };
+const onlyOwnerOr = refusal => ({ ...forAll(refusal), nobody: 'unauthorized', owner: OK });
+
+async function freshCode(rig, ask) {
+  const sent = rig.mails.length;
+  await ask();
+  await expect.poll(() => rig.mails.length).toBe(sent + 1);
+  return codeIn(rig.mails.at(-1));
+}
+
+/** Every route, with who may use it and how to call it. Those that take something away come last. */
+const TABLE = {
+  'GET /health': { may: ANYONE },
+  'GET /openapi.json': { may: ANYONE },
+  'POST /auth/register': { may: ANYONE, body: () => ({ email: `${randomUUID()}@example.com`, password: PASSWORD }) },
+  'POST /auth/login': { may: ANYONE, body: ({ owner }) => ({ email: owner.email, password: PASSWORD }) },
+  'POST /auth/reset': { may: ANYONE, body: () => ({ email: `${randomUUID()}@example.com` }) },
+  'POST /auth/reset/complete': {
+    may: ANYONE,
+    async body({ rig }) {
+      const { email } = await rig.signUp();
+      return { email, password: PASSWORD, code: await freshCode(rig, () => rig.nobody.post('/auth/reset', { email })) };
+    },
+  },
+  'GET /me': { may: SIGNED_IN },
+  'PATCH /me': { may: SIGNED_IN, body: () => ({ displayName: 'Someone' }) },
+  'GET /machines': { may: SIGNED_IN },
+  'POST /claims': { may: onlyOwnerOr('owned_by_other'), body: ({ machine }) => ({ serial: machine.serial, secret: machine.flash.secret }) },
+  'POST /machines': { may: onlyOwnerOr('owned_by_other'), body: ({ machine }) => ({ serial: machine.serial, timeZone: 'UTC' }) },
+  'PATCH /machines/{id}': { may: OWNER, body: () => ({ name: 'Renamed' }) },
+  'POST /machines/{id}/commands': { may: GUESTS, body: () => power('on') },
+  'POST /machines/{id}/commands (schedule)': { may: SCHEDULERS, body: () => ({ id: randomUUID(), type: 'schedule', payload: { slots: [] } }) },
+  'POST /commands': { may: GUESTS, body: ({ machine }) => ({ commands: [power('off', { machineId: machine.id })] }) },
+  'POST /commands (schedule)': { may: SCHEDULERS, body: ({ machine }) => ({ commands: [{ id: randomUUID(), machineId: machine.id, type: 'schedule', payload: { slots: [] } }] }) },
+  'GET /commands/{id}': { may: onlyOwnerOr('not_found'), id: ({ commandId }) => commandId },
+  'GET /machines/{id}/schedule': { may: GUESTS },
+  'PUT /machines/{id}/schedule': { may: SCHEDULERS, body: () => ({ slots: [] }) },
+  'GET /machines/{id}/oil': { may: GUESTS },
+  'PATCH /machines/{id}/oil': { may: OWNER, body: () => ({ capacityMl: 300 }) },
+  'POST /machines/{id}/oil/reset': { may: OWNER },
+  'GET /machines/{id}/grants': { may: OWNER },
+  'POST /machines/{id}/grants': { may: OWNER, body: ({ rig }) => rig.window({ email: 'friend@example.com' }) },
+  'DELETE /machines/{id}/grants/{grantId}': { may: OWNER },
+  'GET /alerts': { may: SIGNED_IN },
+  'POST /alerts/{id}/read': { may: onlyOwnerOr('not_found'), id: ({ alertId }) => alertId },
+  'POST /alerts/read': { may: SIGNED_IN, body: ({ alertId }) => ({ upTo: alertId }) },
+  'DELETE /machines/{id}': { may: OWNER },
+  'POST /auth/confirm': { may: SIGNED_IN },
+  'POST /auth/confirm/complete': { may: SIGNED_IN, body: async ({ rig }, user) => ({ code: user.token && await freshCode(rig, () => user.post('/auth/confirm')) }) },
+  'POST /auth/logout': { may: SIGNED_IN, spareToken: true },
+  'POST /auth/logout-all': { may: SIGNED_IN },
+};
+
+async function cast(rig) {
+  const { owner, machine } = await rig.ownerWithMachine();
+  const users = { nobody: rig.nobody, owner, stranger: await rig.confirmedUser(), unconfirmed: await rig.signUp() };
+  const windows = { unconfirmed: {}, pending: { from: DAY, to: 2 * DAY }, expired: { to: MINUTE / 2 }, revoked: {}, guest: {}, scheduler: { canEditSchedule: true } };
+  const grants = {};
+  for (const [role, window] of Object.entries(windows))
+    grants[role] = (await owner.post(`${machine.path}/grants`, rig.window(users[role] ??= await rig.confirmedUser(), window))).body;
+  await owner.delete(`${machine.path}/grants/${grants.revoked.id}`);
+  await rig.clock.skip(MINUTE / 2);
+
+  machine.diffuser.setFault('fan');
+  const commandId = (await owner.post(`${machine.path}/commands`, power('on'), WAIT)).body.command.id;
+  const [{ id: alertId }] = (await owner.get('/alerts')).body.alerts;
+  return { rig, users, owner, machine, commandId, alertId, grantId: grants.pending.id };
+}
+
+it('lets each kind of user do on each route just what the table says, and answers as described', async () => {
+  const rig = await testServer();
+  const scene = await cast(rig);
+  const { paths } = (await rig.nobody.get('/openapi.json')).body;
+  const routes = Object.entries(paths).flatMap(([path, methods]) => Object.keys(methods).map(method => `${method.toUpperCase()} ${path}`));
+  expect(Object.keys(TABLE).filter(route => !route.includes('(')).sort(), 'every route is in the table').toEqual(routes.sort());
+
+  for (const [route, { may, body, id = () => scene.machine.id, spareToken }] of Object.entries(TABLE)) {
+    const [method, pattern] = route.split(' ');
+    const outcomes = {};
+    for (const role of ROLES) {
+      const user = scene.users[role];
+      const spare = spareToken && user.token && (await rig.nobody.post('/auth/login', { email: user.email, password: PASSWORD })).body.token;
+      const path = pattern.replace('{id}', id(scene)).replace('{grantId}', scene.grantId);
+      const answer = await user.call(method)(path, await body?.(scene, user), { ...method !== 'GET' && WAIT, ...spare && { Authorization: `Bearer ${spare}` } });
+      outcomes[role] = answer.status < 300 ? answer.body?.commands?.[0]?.reason ?? OK : answer.body.code;
+
+      expect(Number(answer.headers.get('Server-Time'))).toBeGreaterThan(0);
+      if (role in outsiders)
+        expect(answer.text, `${route} tells ${role} nothing of the machine`).not.toContain(scene.machine.serial);
+      const described = paths[pattern][method.toLowerCase()].responses[answer.status]?.content?.['application/json'].schema;
+      if (described && answer.body)
+        expect(z.fromJSONSchema(described, { defaultTarget: 'openapi-3.0' }).safeParse(answer.body).error, route).toBeUndefined();
+    }
+    expect(outcomes, route).toEqual(may);
+  }
+});
+
+it('has no stand-in routes', async () => {
+  const { nobody } = await testServer();
+  expect((await nobody.get('/sim/machines')).status).toBe(404);
+});

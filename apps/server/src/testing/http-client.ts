@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+
+export const PASSWORD = 'correct horse battery';
+
+/** Calls the API as curl would. */
+export function httpClient(url, token) {
+  const call = method => async (path, body, headers = {}) => {
+    const response = await fetch(url + path, {
+      method,
+      headers: { ...token && { Authorization: `Bearer ${token}` }, ...body !== undefined && { 'Content-Type': 'application/json' }, ...headers },
+      body: typeof body === 'string' ? body : JSON.stringify(body),
+    });
+    const text = await response.text();
+    return { status: response.status, headers: response.headers, text, body: response.headers.get('content-type')?.includes('json') && text ? JSON.parse(text) : undefined };
+  };
+  return { url, token, call, get: (path, headers) => call('GET')(path, undefined, headers), post: call('POST'), put: call('PUT'), patch: call('PATCH'), delete: call('DELETE') };
+}
+
+export async function signUp(url, email = `${randomUUID()}@example.com`) {
+  const { body } = await httpClient(url).post('/auth/register', { email, password: PASSWORD });
+  return { ...httpClient(url, body.token), ...body.user };
+}
+
+export const WAIT = { Prefer: 'wait=12' };
+
+export function power(value, extra = {}) {
+  return { id: randomUUID(), type: 'power', payload: { power: value }, ...extra };
+}

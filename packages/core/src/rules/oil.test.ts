@@ -1,0 +1,29 @@
+import { describe, expect, it } from 'vitest';
+import { DAY, HOUR } from '../clock';
+import { oilChangesSchema } from '../contracts/oil';
+import { addUse, daysLeft, oilPercent, oilUsed, remainingMl } from './oil';
+
+describe('oil', () => {
+  it('costs the rate times the level per second, and is floored at 0', () => {
+    expect(oilUsed([1000, 0, 0, 0, 10_000, 0, 0, 0, 0, 100], 0.001)).toBeCloseTo(52);
+    expect(remainingMl({ capacityMl: 200, usedMl: 250 })).toBe(0);
+  });
+
+  it('shows 0 % only when it is empty', () => {
+    expect([199.9, 199.999_999_9].map(usedMl => oilPercent({ capacityMl: 200, usedMl }))).toEqual([1, 0]);
+  });
+
+  it.each([[2 * HOUR, 9], [3 * DAY, 27], [30 * DAY, 270]])('after %i ms of even use, 20 ml of 200 leave %i days', (span, days) => {
+    const from = Date.parse('2027-01-06T15:00:00Z');
+    const history = addUse({}, 20, { from, to: from + span });
+    expect(daysLeft({ capacityMl: 200, usedMl: 20, history, trackedSince: from }, from + span)).toBe(days);
+  });
+
+  it.each([['250 ml', 250], [' 250ML ', 250], ['250,0', 250], ['1 000', 1000], [5000, 5000]])('reads a capacity of %j', (typed, ml) => {
+    expect(oilChangesSchema.parse({ capacityMl: typed }).capacityMl).toBe(ml);
+  });
+
+  it.each(['187,5', 187.5, '1.000', '1,000', '', 'a lot', null])('asks for whole millilitres instead of guessing at %j', (typed) => {
+    expect(oilChangesSchema.safeParse({ capacityMl: typed }).error.issues[0].message).toBe('Enter whole millilitres, such as 250');
+  });
+});
