@@ -19,7 +19,7 @@ export function Chip({ label, selected = false, warn = false, icon, role = 'butt
   const state = role === 'tab' ? { 'aria-selected': selected } : role === 'checkbox' && { 'aria-checked': selected };
   return (
     <Touchable role={role} aria-label={label} className="min-h-11 min-w-11 justify-center rounded-full" {...state} {...props}>
-      <View className={`min-h-9 max-w-64 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${box}`}>
+      <View className={`min-h-9 max-w-84 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${box}`}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
         <Text variant="label" tone={tone} numberOfLines={1} className="shrink">{label}</Text>
       </View>

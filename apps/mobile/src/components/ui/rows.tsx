@@ -44,11 +44,11 @@ export function Row({ icon, tile, title, details = [], value, label, onPress, ch
     <>
       <View className={`size-9 items-center justify-center rounded-xl ${TILES[tile]}`}><Icon name={icon} size={18} /></View>
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className="shrink">
+        <View className="max-w-full shrink">
           <Text variant="label" tone={tile === 'rose' && onPress && lines.length === 0 ? 'danger' : 'ink'}>{title}</Text>
           {lines.map(line => <Text key={line} variant="note" tone="muted">{line}</Text>)}
         </View>
-        {value !== undefined && <Text variant="note" tone="muted" className="shrink">{value}</Text>}
+        {value !== undefined && <Text variant="note" tone="muted" className="max-w-full shrink">{value}</Text>}
       </View>
       {onPress && !children && <Icon name="chevron-right" size={18} tone="muted" />}
     </>

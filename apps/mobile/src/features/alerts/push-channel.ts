@@ -4,7 +4,6 @@ import { listNames } from '@/features/control/wording';
 import { t } from '@/lib/i18n';
 
 const ALERTS_CHECKED = 200;
-const SUMMARY_FROM = 4;
 
 export type PushMessage = { title: string; body?: string; machineId?: string };
 
@@ -23,10 +22,12 @@ type LocalParts = {
   wanted: () => boolean;
 };
 
-function messagesFor(alerts: Alert[]): PushMessage[] {
-  if (alerts.length >= SUMMARY_FROM)
-    return [{ title: t('alerts.summary', { count: alerts.length }), body: listNames(alerts.map(({ message }) => message)) }];
-  return alerts.map(({ message, machineId }) => ({ title: message, machineId })).reverse();
+/** Alerts that come together are one summary. */
+function messageFor(alerts: Alert[]): PushMessage | undefined {
+  const [first] = alerts;
+  if (alerts.length > 1)
+    return { title: t('alerts.summary', { count: alerts.length }), body: listNames(alerts.map(({ message }) => message)) };
+  return first && { title: first.message, machineId: first.machineId };
 }
 
 /** The channel with no vendor: `check` turns polled alerts into messages, once each. */
@@ -46,7 +47,8 @@ export function createLocalPushChannel({ fetchAlerts, seen, askPermission, wante
       // What was there before this phone signed in is not news. Nor is what is older than all it remembers.
       const oldestRemembered = before?.[ALERTS_CHECKED - 1] ?? '';
       const fresh = before && wanted() ? alerts.filter(({ id, read }) => !read && id > oldestRemembered && !before.includes(id)) : [];
-      for (const message of messagesFor(fresh))
+      const message = messageFor(fresh);
+      if (message)
         await Promise.all(Array.from(handlers, handler => handler(message)));
     },
   };

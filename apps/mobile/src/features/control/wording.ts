@@ -2,6 +2,7 @@ import type { FailureReason, Machine, Setting } from '@scent/core';
 import type { MachineEntry } from '@/stores/machines/machine-entry';
 import type { Group } from '@/stores/machines/machines-state';
 import { runStatus } from '@scent/core';
+import { joinCounts } from '@/lib/counts';
 import { formatWallTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 import { reachOf } from '@/stores/machines/machine-entry';
@@ -51,8 +52,8 @@ export function groupResultText({ setting, members }: Group): string {
   const done = all.filter(({ state }) => state === 'done').length;
   const failures = all.filter(({ state }) => state === 'failed').map(({ reason }) => GROUP_REASONS.find(known => known === reason) ?? 'other');
   const counted = GROUP_REASONS.map(reason => ({ reason, count: failures.filter(failure => failure === reason).length }));
-  return [
+  return joinCounts([
     ...(done > 0 ? [t(`group.done.${setting.type}`, { ...setting.payload, count: done })] : []),
     ...counted.filter(({ count }) => count > 0).map(({ reason, count }) => t(`group.failed.${reason}`, { count })),
-  ].join(' · ');
+  ]);
 }

@@ -1,5 +1,6 @@
 import type { MachineEntry } from '@/stores/machines/machine-entry';
 import { tidyText } from '@scent/core';
+import { joinCounts } from '@/lib/counts';
 import { t } from '@/lib/i18n';
 import { reachOf } from '@/stores/machines/machine-entry';
 
@@ -35,8 +36,6 @@ export function summaryOf(entries: Iterable<MachineEntry | undefined>): string {
     const reach = reachOf(entry.confirmed);
     counts[reach !== 'online' ? reach : entry.open.power ? 'waiting' : entry.confirmed.power]++;
   }
-  return (Object.keys(counts) as (keyof typeof counts)[])
-    .filter(kind => counts[kind] > 0)
-    .map(kind => t(`list.summary.${kind}`, { count: counts[kind] }))
-    .join(' · ');
+  const present = (Object.keys(counts) as (keyof typeof counts)[]).filter(kind => counts[kind] > 0);
+  return joinCounts(present.map(kind => t(`list.summary.${kind}`, { count: counts[kind] })));
 }

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { EmptyState } from '@/components/base/empty-state';
 import { QueryStatus } from '@/components/base/query-status';
 import { Page } from '@/components/layout/page';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { machineScreen } from '@/features/control/machine-screen';
@@ -25,7 +25,7 @@ function GrantRow({ grant, onRevoke }: { grant: Grant; onRevoke: () => void }) {
   ];
   return (
     <Row icon="user" tile={TILES[state]} title={email} details={details}>
-      {(state === 'active' || state === 'pending') && <Button variant="link" label={t('sharing.revoke')} aria-label={t('sharing.revokeFor', { email })} onPress={onRevoke} />}
+      {(state === 'active' || state === 'pending') && <IconButton icon="user-x" label={t('sharing.revokeFor', { email })} onPress={onRevoke} />}
     </Row>
   );
 }

@@ -62,11 +62,11 @@ export function ListToolbar({ view, selection }: { view: ListView; selection: Se
       <View className="min-h-11 flex-row items-center">
         {view.search === null ? <Tabs view={view} /> : <SearchBox view={view} />}
       </View>
-      <View className="min-h-11 flex-row items-center pr-2 pl-4">
+      <View className="min-h-11 flex-row flex-wrap items-center pr-2 pl-4">
         {selection.chosen
           ? (
               <>
-                <Text variant="label" className="flex-1">{t('group.selected', { count: selection.ids.length })}</Text>
+                <Text variant="label" className="grow">{t('group.selected', { count: selection.ids.length })}</Text>
                 <Button variant="link" label={t(allChosen ? 'group.selectNone' : 'group.selectAll')} onPress={() => selection.choose(allChosen ? [] : all)} />
                 <Button variant="link" label={t('common.cancel')} onPress={selection.end} />
               </>

@@ -82,7 +82,8 @@ function CardFace({ entry, id, selected, onOpen, onSelect }: MachineCardProps & 
   const lit = shown.power === 'on' && reach === 'online';
   const until = shown.grant && t('machine.until', { when: formatDateTime(shown.grant.endsAt) });
   const frame = selected ? 'border-ink bg-card' : reach === 'offline' ? 'border-dashed border-edge' : 'border-line bg-card';
-  const label = [shown.name, shown.place, reach === 'online' && t('machine.reach.online'), status.text, t('machine.level', { level: shown.intensity }), t('machine.oil', { percent: shown.oilPercent }), until];
+  const place = shown.place || t('list.noPlace');
+  const label = [shown.name, place, status.text, until, t('machine.level', { level: shown.intensity }), t('machine.oil', { percent: shown.oilPercent }), reach === 'online' && t('machine.reach.online')];
 
   return (
     <View testID="machine-card" className={`m-1.5 overflow-hidden rounded-xl border ${frame}`}>
@@ -98,15 +99,15 @@ function CardFace({ entry, id, selected, onOpen, onSelect }: MachineCardProps & 
       >
         <View className="-mt-1 mb-2 -ml-2"><DiffuserPicture size={54} on={lit} faded={reach === 'offline'} /></View>
         <Text variant="name" numberOfLines={1}>{shown.name}</Text>
-        <Text variant="small" tone="muted" numberOfLines={1} className="mb-1">{shown.place || t('list.noPlace')}</Text>
+        <Text variant="small" tone="muted" numberOfLines={1} className="mb-1">{place}</Text>
         <StatusLine reach={reach} status={status} />
         {until && <Text variant="small" tone="muted" className="mt-1">{until}</Text>}
-        <Meters intensity={shown.intensity} oilPercent={shown.oilPercent} hidden={miss !== undefined} />
+        <Meters intensity={shown.intensity} oilPercent={shown.oilPercent} hidden={miss !== undefined && !selecting} />
       </Touchable>
       <View className={`absolute top-2 right-2 ${selecting ? 'pointer-events-none' : ''}`}>
         {selecting ? <SelectedMark selected={selected} /> : <PowerButton entry={entry} size="card" />}
       </View>
-      {miss && <MissedMark machine={shown} miss={miss} />}
+      {miss && !selecting && <MissedMark machine={shown} miss={miss} />}
     </View>
   );
 }

@@ -18,7 +18,7 @@ const SUGGESTIONS = 6;
 
 type Props = { form: ReturnType<typeof useDetailsForm> };
 
-export const coordinatesText = ({ lat, lng }: Coordinates): string => t('settings.coordinates', { lat: lat.toFixed(4), lng: lng.toFixed(4) });
+export const coordinatesText = ({ lat, lng }: Coordinates): string => `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
 
 function PlaceField({ form }: Props) {
   const { store } = useControl();

@@ -43,12 +43,12 @@ export function SlotSheet({ title, slot, onDone, onDelete, onClose }: SlotSheetP
             value={times[name].value}
             onChangeText={times[name].onChange}
             invalid={Boolean(times[name].error)}
-            accessory={<IconButton icon={picking === name ? 'chevron-up' : 'clock'} label={t(`schedule.pick.${name}`)} onPress={() => toggleWheels(name)} />}
+            accessory={TimeWheels && <IconButton icon={picking === name ? 'chevron-up' : 'clock'} label={t(`schedule.pick.${name}`)} onPress={() => toggleWheels(name)} />}
           />
         ))}
       </View>
       <ErrorText>{times.start.error ?? times.end.error}</ErrorText>
-      {picking && <TimeWheels key={picking} value={times[picking].value} onChange={times[picking].onChange} />}
+      {picking && TimeWheels && <TimeWheels key={picking} value={times[picking].value} onChange={times[picking].onChange} />}
       <View className="flex-row gap-3">
         <FormInput form={form} name="workSec" label={t('schedule.work')} className="flex-1" keyboardType="number-pad" />
         <FormInput form={form} name="pauseSec" label={t('schedule.pause')} className="flex-1" keyboardType="number-pad" />

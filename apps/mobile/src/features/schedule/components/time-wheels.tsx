@@ -7,8 +7,7 @@ const numbersBelow = (limit: number) => Array.from({ length: limit }, (_, value)
 const HOURS = numbersBelow(25);
 const MINUTES = numbersBelow(60);
 
-/** A quicker way to fill a time field. The field itself serves keyboards and screen readers. */
-export function TimeWheels({ value, onChange }: { value: string; onChange: (time: string) => void }) {
+function Wheels({ value, onChange }: { value: string; onChange: (time: string) => void }) {
   const { ink, edge } = useColors();
   const [, hour = '00', minute = '00'] = /^([01]\d|2[0-4]):([0-5]\d)$/.exec(normaliseTimeOfDay(value)) ?? [];
   const look = { width: 88, itemHeight: 44, visibleItemCount: 3, itemTextStyle: { color: ink, fontFamily: 'Inter_500Medium' }, overlayItemStyle: { backgroundColor: edge, opacity: 0.18 } };
@@ -19,3 +18,6 @@ export function TimeWheels({ value, onChange }: { value: string; onChange: (time
     </View>
   );
 }
+
+/** A quicker way to fill a time field, where there is one. The field itself serves keyboards and screen readers. */
+export const TimeWheels = Wheels as typeof Wheels | null;

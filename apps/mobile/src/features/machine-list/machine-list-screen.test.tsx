@@ -1,0 +1,61 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useStatus } from '@/features/control/hooks/use-status';
+import { machine, showScreen } from '@/testing/machines';
+import { MachineListScreen } from './machine-list-screen';
+
+// Each card calls this hook once whenever it is drawn.
+jest.mock('@/features/control/hooks/use-status', () => ({ useStatus: jest.fn(jest.requireActual('@/features/control/hooks/use-status').useStatus) }));
+// Jest has no layout, so the list is told a screen's size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 200, height: 180 }),
+}));
+
+const NAMES = ['Hall', 'Study', 'Kitchen', 'Bath'];
+
+function drawnSinceLastAsked() {
+  const names = useStatus.mock.calls.map(([entry]) => entry.confirmed.name);
+  useStatus.mockClear();
+  return names;
+}
+
+async function showList() {
+  const shown = showScreen(MachineListScreen, NAMES.map(name => machine(name)));
+  await screen.findByText('Bath');
+  await shown.answerPoll();
+  expect(new Set(drawnSinceLastAsked())).toEqual(new Set(NAMES));
+  return shown;
+}
+
+it('draws one card for a tap, and that card again for its acknowledgement', async () => {
+  const { sent, answerPoll } = await showList();
+  fireEvent.press(screen.getByRole('switch', { name: 'Study power' }));
+  expect(screen.getByRole('switch', { name: 'Study power' })).toBeChecked();
+  expect(screen.getByText('Switching on…')).toBeOnTheScreen();
+  expect(drawnSinceLastAsked()).toEqual(['Study']);
+
+  await answerPoll({ machines: [machine('Study', { power: 'on', version: 2 })], commands: [{ id: sent[0].commands[0].id, machineId: 'Study', state: 'acked' }] });
+  expect(screen.getByText('Diffusing')).toBeOnTheScreen();
+  expect(drawnSinceLastAsked()).toEqual(['Study']);
+});
+
+it('draws no card for a heartbeat, even if the whole list comes again', async () => {
+  const { answerPoll } = await showList();
+  await answerPoll();
+  await answerPoll({ partial: false, machines: NAMES.map(name => machine(name, { lastSeen: new Date().toISOString() })) });
+  expect(drawnSinceLastAsked()).toEqual([]);
+});
+
+it('does not count a machine as off until it has said so, and marks it when it never does', async () => {
+  const { clock, answerPoll } = await showList();
+  await answerPoll({ machines: [machine('Hall', { power: 'on', version: 2 }), machine('Bath', { connected: false, version: 2 })] });
+  fireEvent.press(screen.getByRole('switch', { name: 'Hall power' }));
+  expect(screen.getByTestId('summary')).toHaveTextContent('2 off · 1 switching · 1 not responding');
+  await act(() => clock.advance(9000));
+  await answerPoll();
+  await act(() => clock.advance(1000));
+  expect(screen.getByTestId('summary')).toHaveTextContent('1 on · 2 off · 1 not responding');
+  expect(screen.getByRole('button', { name: 'Didn\'t switch off. Retry Hall' })).toBeEnabled();
+});

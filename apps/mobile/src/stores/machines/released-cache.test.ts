@@ -1,0 +1,22 @@
+import { accountStorage, deviceStorage } from '@/lib/storage';
+import released from './fixtures/phone-1.json';
+
+jest.mock('@/lib/notifications', () => ({}));
+jest.mock('@/lib/background-task', () => ({ defineBackgroundTask: () => {} }));
+
+// The fixture is what release 1.0.0 stored. It never changes: a later release must open it whole.
+it('opens everything that a phone stored with release 1.0.0', () => {
+  Object.entries(released.account).forEach(([key, value]) => accountStorage.set(key, value));
+  Object.entries(released.device).forEach(([key, value]) => deviceStorage.set(key, value));
+  const wasStored = key => JSON.parse(released.account[key]);
+
+  const { useSession, endSession } = require('@/stores/session/session-store');
+  expect(useSession.getState()).toMatchObject({ session: wasStored('session'), server: JSON.parse(released.device.server) });
+  expect(require('./machine-cache').cachedMachines.read()).toMatchObject(wasStored('machines'));
+  expect(require('./tap-numbers').numberTap(1)).toMatchObject({ clientId: wasStored('last-tap').clientId, seq: wasStored('last-tap').seq + 1 });
+  expect(require('@/features/alerts/alert-delivery').seenAlerts.read()).toEqual(wasStored('seen-alerts'));
+  expect(require('@/features/sharing/hooks/use-grant-form').lastGrant.read()).toEqual(wasStored('last-grant'));
+
+  endSession();
+  expect([accountStorage.getAllKeys(), deviceStorage.getAllKeys()]).toEqual([[], ['server']]);
+});

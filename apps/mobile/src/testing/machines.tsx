@@ -1,0 +1,46 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, render } from '@testing-library/react-native';
+import { MachineControl } from '@/stores/machines/machine-control';
+import { numberTap } from '@/stores/machines/tap-numbers';
+import { ControlContext } from '@/stores/machines/use-machines';
+import { FakeClock } from '../../../../packages/core/src/testing/fake-clock';
+import released from '../stores/machines/fixtures/phone-1.json';
+
+const [template] = JSON.parse(released.account.machines);
+
+export function machine(name, fields = {}) {
+  return { ...template, id: name, name, place: 'Home', power: 'off', slots: [], fault: 'none', version: 1, online: true, connected: true, role: 'owner', grant: null, ...fields };
+}
+
+/** Shows a screen over the real control logic. The test plays the server, by answering the held poll. */
+export function showScreen(Screen, machines) {
+  const polls = [];
+  const sent = [];
+  const clock = new FakeClock();
+  const control = new MachineControl({
+    clock,
+    wallNow: clock.now,
+    random: () => 0,
+    numberTap,
+    cached: machines,
+    transport: { poll: () => new Promise(answer => polls.push(answer)), send: request => new Promise(() => sent.push(request)), ping: () => new Promise(() => {}) },
+    onNotice: () => {},
+    onSignedOut: () => {},
+  });
+  control.resume();
+  const Stack = createNativeStackNavigator();
+  render(
+    <QueryClientProvider client={new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } })}>
+      <ControlContext value={control}>
+        <NavigationContainer><Stack.Navigator><Stack.Screen name="Tested" component={Screen} /></Stack.Navigator></NavigationContainer>
+      </ControlContext>
+    </QueryClientProvider>,
+  );
+  const answerPoll = list => act(async () => {
+    const body = list && { machines: [], partial: true, removed: [], commands: [], unreadAlerts: 0, newestAlertId: null, awaitingConfirmation: false, ...list };
+    polls.at(-1)({ status: body ? 200 : 304, etag: String(polls.length), serverTime: clock.now(), body });
+  });
+  return { sent, clock, answerPoll };
+}
