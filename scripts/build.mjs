@@ -12,13 +12,13 @@ const web = join(root, 'dist/web');
 const webInputs = ['apps/mobile/src', 'apps/mobile/assets', 'apps/mobile/app.json', 'apps/mobile/index.ts', 'apps/mobile/metro.config.js', 'packages/core/src', 'package-lock.json'];
 await whenChanged({ inputs: webInputs, stamp: 'dist/web/.built' }, () => {
   rmSync(web, { recursive: true, force: true });
-  // To stderr, as `npm pack` promises its stdout to the tarball's name.
-  run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', web], { cwd: join(root, 'apps/mobile'), stdio: ['ignore', 2, 2] });
+  console.error('Building the web app…');
+  run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', web], { cwd: join(root, 'apps/mobile'), stdio: ['ignore', 'ignore', 'inherit'] });
   for (const name of readdirSync(web, { recursive: true }).filter(name => /\.(?:js|css|ttf)$/.test(name)))
     writeFileSync(join(web, `${name}.gz`), gzipSync(readFileSync(join(web, name))));
 });
 
-await whenChanged({ inputs: ['apps/server/src', 'packages/core/src', 'packages/simulator/src', 'package.json', 'package-lock.json'], stamp: 'dist/.built' }, () => build({
+await whenChanged({ inputs: ['apps/server/src', 'packages/core/src', 'packages/simulator/src', 'package.json', 'package-lock.json', 'scripts/build.mjs'], stamp: 'dist/.built' }, () => build({
   entryPoints: { cli: join(root, 'apps/server/src/cli/main.ts') },
   outdir: join(root, 'dist'),
   bundle: true,
@@ -26,5 +26,4 @@ await whenChanged({ inputs: ['apps/server/src', 'packages/core/src', 'packages/s
   format: 'esm',
   target: 'node20',
   external: Object.keys(dependencies),
-  banner: { js: '#!/usr/bin/env node' },
 }));

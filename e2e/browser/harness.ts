@@ -1,0 +1,92 @@
+import { join } from 'node:path';
+import { expect as baseExpect, chromium } from '@playwright/test';
+import { afterAll, onTestFinished } from 'vitest';
+import { readSettings } from '../../apps/server/src/settings';
+import { startStandIn } from '../../apps/server/src/stand-in/stand-in';
+import { httpClient, PASSWORD, signUp } from '../../apps/server/src/testing/http-client';
+import { SkippingClock } from '../../apps/server/src/testing/skipping-clock';
+import { root } from '../../scripts/fingerprint.mjs';
+
+/** Long enough for a rollback, on a busy machine. */
+export const expect = baseExpect.configure({ timeout: 20_000 });
+
+let browser;
+afterAll(async () => (await browser)?.close());
+
+/** What a test does with the app on one phone. */
+function phoneOn(page) {
+  const button = name => page.getByRole('button', { name, exact: typeof name === 'string' });
+  const card = name => page.getByTestId('machine-card').filter({ has: page.getByText(name, { exact: true }) });
+  return {
+    page,
+    button,
+    card,
+    field: label => page.getByRole('textbox', { name: label, exact: true }),
+    text: text => page.getByText(text).filter({ visible: true }).first(),
+    power: name => page.getByRole('switch', { name: `${name} power`, exact: true }),
+    toast: page.getByTestId('toast'),
+    summary: page.getByTestId('summary'),
+    result: page.getByTestId('group-result'),
+    sheet: page.getByRole('dialog'),
+    heard: () => page.getByRole('log', { includeHidden: true }).locator('p').allTextContents(),
+    tap: name => button(name).last().click(),
+    open: name => card(name).getByText(name, { exact: true }).click(),
+    async fill(fields) {
+      for (const [label, value] of Object.entries(fields))
+        await page.getByLabel(label, { exact: true }).and(page.locator('input')).filter({ visible: true }).fill(value);
+    },
+    async signIn({ email, password = PASSWORD }) {
+      await this.fill({ 'E-mail': email, 'Password': password });
+      await this.tap('Sign in');
+      await expect(page.getByRole('heading', { name: 'Machines', exact: true })).toBeVisible();
+    },
+  };
+}
+
+/** A fresh stand-in with the built web app, for one test. */
+export async function standIn({ start } = {}) {
+  const clock = new SkippingClock(start);
+  const settings = readSettings({ PORT: '0', MQTT_PORT: '0', LOG_LEVEL: 'silent' });
+  const { url, close } = await startStandIn(settings, { memory: true, lan: false, webRoot: join(root, 'dist/web'), clock });
+  onTestFinished(close);
+  const sim = httpClient(`${url}/sim`);
+
+  const handleOf = ({ serial, machineId }) => ({
+    serial,
+    id: machineId,
+    set: conditions => sim.patch(`/machines/${serial}`, conditions),
+    do: (action, body = {}) => sim.post(`/machines/${serial}/${action}`, body),
+    state: async () => (await sim.get(`/machines/${serial}`)).body,
+  });
+
+  return {
+    url,
+    clock,
+    sim,
+    signUp: email => signUp(url, email),
+    /** Without an owner, they are in pairing mode. */
+    addMachines: async (owner, machines) => (await sim.post('/machines', { owner: owner?.email, ...machines })).body.machines.map(handleOf),
+    demoMachines: async () => Object.fromEntries((await sim.get('/machines')).body.machines.map(machine => [machine.name, handleOf(machine)])),
+
+    /** Each phone is a browser context of its own, with its own storage. */
+    async phone(account, options = {}) {
+      browser ??= chromium.launch({ executablePath: process.env.CHROMIUM, args: ['--disable-background-networking'] });
+      const context = await (await browser).newContext({ viewport: { width: 390, height: 844 }, timezoneId: 'UTC', ...options });
+      const page = await context.newPage();
+      const errors = [];
+      page.setDefaultTimeout(20_000);
+      page.on('pageerror', error => errors.push(error.message));
+      onTestFinished(async ({ task }) => {
+        if (task.result?.state === 'fail')
+          await page.screenshot({ path: join(root, 'test-results', `${task.name.replace(/\W+/g, '-').slice(0, 60)}.png`) });
+        await context.close();
+        expect(errors).toEqual([]);
+      });
+      await page.goto(url);
+      const phone = phoneOn(page);
+      if (account)
+        await phone.signIn(account);
+      return phone;
+    },
+  };
+}

@@ -1,0 +1,111 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE } from '@scent/core';
+import { expect, it, onTestFinished } from 'vitest';
+import { httpClient, power, signUp, WAIT } from '../../apps/server/src/testing/http-client';
+import { pairedMachine } from '../../apps/server/src/testing/machines';
+import { freePort } from '../../apps/server/src/testing/scratch';
+import { sharedServices } from '../../apps/server/src/testing/services';
+import { testServer } from '../../apps/server/src/testing/test-server';
+import { freshSettings, running } from '../system/command-line';
+
+async function startRedis(port) {
+  const redis = spawn('redis-server', ['--bind', '127.0.0.1', '--port', port, '--save', '']);
+  onTestFinished(() => redis.kill('SIGKILL'));
+  await new Promise(resolve => redis.stdout.on('data', text => String(text).includes('Ready to accept') && resolve()));
+  return { kill: () => once(redis.kill('SIGKILL') && redis, 'exit') };
+}
+
+/** Two server processes on one database. The phone talks to the first, and the machines to the second. */
+async function twoServers() {
+  const redisPort = await freePort();
+  const redis = await startRedis(redisPort);
+  const shared = { ...await sharedServices(), REDIS_URL: `redis://127.0.0.1:${redisPort}` };
+  const settings = [{ ...await freshSettings(), ...shared }, { ...await freshSettings(), ...shared }];
+  const [phoneSide, machineSide] = await Promise.all(settings.map(each => running(['serve'], each)));
+  const phone = await signUp(phoneSide.url);
+  const viaMachineSide = httpClient(machineSide.url, phone.token);
+  const machines = await Promise.all(Array.from({ length: 12 }, () => pairedMachine(viaMachineSide)));
+
+  return {
+    redis,
+    phoneSide,
+    machineSide,
+    phone,
+    viaMachineSide,
+    machines,
+    restartRedis: () => startRedis(redisPort),
+    batch: value => ({ commands: machines.map(({ id }) => power(value, { machineId: id })) }),
+    withholdAcks: withholdAcks => machines.forEach(({ conditions }) => Object.assign(conditions, { withholdAcks })),
+    /** What a load balancer does when a server dies. */
+    moveMachines: () => machines.forEach(machine => machine.bind({ ...machine.flash.binding, broker: `mqtt://127.0.0.1:${settings[0].MQTT_PORT}` })),
+    powers: () => new Set(machines.map(({ flash }) => flash.power)),
+  };
+}
+
+const outcomesOf = ({ body }) => new Set(body.commands.map(({ state, reason }) => reason ?? state));
+
+it('carries commands, acknowledgements and news between the servers, in one order', async () => {
+  const { phone, viaMachineSide, machines, batch, powers } = await twoServers();
+  expect(outcomesOf(await phone.post('/commands', batch('on'), WAIT))).toEqual(new Set(['acked']));
+
+  const poll = phone.get('/machines?only=changes', { 'If-None-Match': (await phone.get('/machines')).headers.get('ETag'), 'Prefer': 'wait=25' });
+  await sleep(200);
+  machines[3].diffuser.pressButton();
+  expect((await Promise.race([poll, sleep(15_000, {})])).body, 'woken well before its hold ends').toMatchObject({ machines: [{ id: machines[3].id, power: 'off' }] });
+
+  // Twenty taps of one phone race each other, each sent to both servers.
+  const taps = Array.from({ length: 20 }, (_, seq) => ({ ...batch(seq % 2 ? 'off' : 'on'), clientId: 'phone', seq }));
+  const answers = await Promise.all(taps.flatMap(tap => [phone, viaMachineSide].map(server => server.post('/commands', tap, WAIT))));
+  expect(new Set(answers.map(({ status }) => status))).toEqual(new Set([200]));
+  expect([outcomesOf(answers.at(-1)), powers()]).toEqual([new Set(['acked']), new Set(['off'])]);
+});
+
+it('finishes a batch when the machines\' server is killed', async () => {
+  const { phone, machineSide, batch, withholdAcks, moveMachines, powers } = await twoServers();
+  withholdAcks(true);
+  const answer = phone.post('/commands', batch('on'), WAIT);
+  await sleep(300);
+  await machineSide.stop('SIGKILL');
+  withholdAcks(false);
+  moveMachines();
+  expect([outcomesOf(await answer), powers()]).toEqual([new Set(['acked']), new Set(['on'])]);
+});
+
+it('takes over the repeats and timeouts of a killed server that had answered the phone', async () => {
+  const { phone, phoneSide, viaMachineSide, machines, batch, withholdAcks } = await twoServers();
+  withholdAcks(true);
+  const { commands } = (await phone.post('/commands', batch('on'))).body;
+  await phoneSide.stop('SIGKILL');
+  machines.slice(1).forEach(({ conditions }) => conditions.withholdAcks = false);
+  const stateOf = async ({ id }) => (await viaMachineSide.get(`/commands/${id}`)).body.command.state;
+  await expect.poll(() => Promise.all(commands.map(stateOf)), { interval: 200 }).toEqual(['failed', ...machines.slice(1).map(() => 'acked')]);
+});
+
+it('stays truthful while Redis is down, and finishes a batch once it is back', async () => {
+  const { phone, machines, redis, restartRedis, batch, powers } = await twoServers();
+  await redis.kill();
+  machines[0].diffuser.setFault('pump');
+  await expect.poll(async () => (await phone.get('/machines')).body.machines.find(({ id }) => id === machines[0].id).fault).toBe('pump');
+
+  const answer = phone.post('/commands', batch('on'), WAIT);
+  await sleep(2500);
+  await restartRedis();
+  expect([outcomesOf(await answer), powers()]).toEqual([new Set(['acked']), new Set(['on'])]);
+  expect(outcomesOf(await phone.post('/commands', batch('off'), WAIT))).toEqual(new Set(['acked']));
+  expect((await phone.get('/alerts')).body.alerts).toHaveLength(1);
+});
+
+it('sends no alert twice when both servers see machines go offline at the same moment', async () => {
+  const env = await sharedServices();
+  const servers = [await testServer({ env }), await testServer({ env })];
+  const owner = await servers[0].signUp();
+  const machines = await Promise.all(Array.from({ length: 20 }, () => pairedMachine(owner)));
+  machines.forEach(machine => machine.unplug());
+  await expect.poll(async () => (await owner.get('/machines')).body.machines.some(({ connected }) => connected)).toBe(false);
+  servers.forEach(({ clock }) => clock.jump(11 * MINUTE));
+  await expect.poll(async () => (await servers[0].rows('alerts')).length).toBeGreaterThanOrEqual(20);
+  await Promise.all(servers.map(({ clock }) => clock.skip(MINUTE)));
+  expect((await servers[0].rows('alerts')).map(({ machineId }) => machineId).sort()).toEqual(machines.map(({ id }) => id).sort());
+});

@@ -1,0 +1,109 @@
+import { copyFileSync, existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { describe, expect, it } from 'vitest';
+import { DEMO_ACCOUNT } from '../../apps/server/src/stand-in/demo-data';
+import { httpClient, power, signUp, WAIT } from '../../apps/server/src/testing/http-client';
+import { scratchFolder } from '../../apps/server/src/testing/scratch';
+import { freshSettings, launch, running } from './command-line';
+
+const oneLine = text => ({ status: 1, stderr: expect.stringMatching(new RegExp(`^[^\\n]*${text}[^\\n]*\\n$`)) });
+const demoUser = async ({ url }) => httpClient(url, (await httpClient(url).post('/auth/login', DEMO_ACCOUNT)).body.token);
+
+describe('serve', () => {
+  it('serves the app and its description, keeps its files private, and stops cleanly with a poll held', async () => {
+    const settings = await freshSettings();
+    const server = await running(['serve'], settings);
+    const user = await signUp(server.url);
+    expect((await user.get('/')).text).toContain('<div id="root">');
+    expect((await user.get('/openapi.json')).body.paths).toHaveProperty('/commands');
+    const files = ['.', ...readdirSync(settings.DATA_DIR)];
+    expect(files.filter(name => statSync(join(settings.DATA_DIR, name)).mode & 0o077)).toEqual([]);
+
+    const poll = user.get('/machines', { 'If-None-Match': (await user.get('/machines')).headers.get('ETag'), 'Prefer': 'wait=25' });
+    await Promise.all([user.get('/me'), user.get('/me')]);
+    expect(await server.stop('SIGTERM')).toMatchObject({ status: 0, stderr: '' });
+    expect((await poll).status).toBe(304);
+    expect(readdirSync(settings.DATA_DIR)).not.toContain('scent.db-wal');
+    expect(server.stdout).not.toContain(user.token);
+  });
+
+  it('gives one clear line for a port in use, a folder in use, or one that cannot be written', async () => {
+    const taken = await freshSettings();
+    await running(['serve'], taken);
+    const attempt = async (changes, args = ['serve']) => launch(args, { ...await freshSettings(), ...changes }).ended;
+    expect(await attempt({ PORT: taken.PORT })).toMatchObject(oneLine('in use.*set PORT'));
+    expect(await attempt({ MQTT_PORT: taken.MQTT_PORT }, ['demo'])).toMatchObject(oneLine('in use.*set MQTT_PORT'));
+    expect(await attempt({ DATA_DIR: taken.DATA_DIR })).toMatchObject(oneLine('Another server'));
+    expect(await attempt({ DATA_DIR: join(taken.DATA_DIR, 'scent.db', 'below') })).toMatchObject(oneLine('Can\'t write to the data folder'));
+    expect(await attempt({ HOST: '0.0.0.0' })).toMatchObject(oneLine('needs TLS'));
+  });
+
+  it('refuses a newer or a damaged database, and leaves it untouched', async () => {
+    const settings = await freshSettings();
+    const file = join(settings.DATA_DIR, 'scent.db');
+    await (await running(['serve'], settings)).stop('SIGTERM');
+    for (const [spoil, message] of [[() => new Sqlite(file).exec('update format set version = 99').close(), 'newer release'], [() => writeFileSync(file, 'x'.repeat(5000)), 'Can\'t open the database']]) {
+      spoil();
+      const before = readFileSync(file);
+      expect(await launch(['serve'], settings).ended).toMatchObject(oneLine(message));
+      expect(readFileSync(file).equals(before)).toBe(true);
+    }
+  });
+
+  // The fixture is what release 1.0.0 stored. It never changes: a later release must open it whole.
+  it('opens the database of release 1.0.0', async () => {
+    const settings = await freshSettings();
+    mkdirSync(settings.DATA_DIR);
+    copyFileSync(new URL('fixtures/format-1.db', import.meta.url), join(settings.DATA_DIR, 'scent.db'));
+    const user = await demoUser(await running(['serve'], settings));
+    const { machines } = (await user.get('/machines')).body;
+    expect(machines.map(({ name, place, power, intensity, oilPercent, slots }) => [name, place, power, intensity, oilPercent, slots.length].join())).toEqual([
+      'Reception,Lobby,on,6,82,0',
+      'Entrance,Lobby,on,4,55,0',
+      'Treatment room,Spa,on,3,94,0',
+      'Sauna lounge,Spa,off,5,35,0',
+      'Breakfast room,Restaurant,on,2,71,1',
+      'Bar,Restaurant,off,7,100,0',
+    ]);
+    expect((await user.get(`/machines/${machines[0].id}/grants`)).body.grants).toMatchObject([{ guestEmail: 'guest@example.com' }]);
+    expect((await user.get('/alerts')).body.alerts.at(-1)).toMatchObject({ kind: 'pump', message: 'Bar has a pump fault' });
+  });
+});
+
+describe('demo', () => {
+  it('keeps its machines and their state across a kill, apart from a real server\'s data', async () => {
+    const settings = await freshSettings();
+    const first = await running(['demo'], settings);
+    const user = await demoUser(first);
+    const { id } = (await user.get('/machines')).body.machines.at(-1);
+    await user.post(`/machines/${id}/commands`, power('on'), WAIT);
+    await first.stop('SIGINT');
+    await (await running(['demo'], settings)).stop('SIGKILL');
+
+    await running(['demo'], settings);
+    await expect.poll(async () => (await user.get('/machines')).body.machines.filter(({ connected }) => connected)).toHaveLength(6);
+    expect((await user.get('/machines')).body.machines.at(-1).power).toBe('on');
+    expect((await user.post(`/machines/${id}/commands`, power('off'), WAIT)).body.command.state).toBe('acked');
+    expect(readdirSync(settings.DATA_DIR)).toEqual(['demo']);
+  });
+
+  it('writes nothing with --memory', async () => {
+    const settings = await freshSettings();
+    const demo = await running(['demo', '--memory'], settings);
+    expect(demo.stdout).toContain(`${DEMO_ACCOUNT.email} / ${DEMO_ACCOUNT.password}`);
+    await demo.stop('SIGINT');
+    expect(existsSync(settings.DATA_DIR)).toBe(false);
+  });
+});
+
+it('backs up while the server runs, and restores only once it has stopped', async () => {
+  const settings = await freshSettings();
+  const file = join(scratchFolder(), 'backup.db');
+  const server = await running(['serve'], settings);
+  await signUp(server.url);
+  expect(await launch(['backup', file], settings).ended).toMatchObject({ status: 0 });
+  expect(await launch(['restore', file, '--replace'], settings).ended).toMatchObject(oneLine('Another server'));
+  await server.stop('SIGTERM');
+  expect(await launch(['restore', file, '--replace'], settings).ended).toMatchObject({ status: 0, stdout: expect.stringContaining('Everyone is signed out') });
+});

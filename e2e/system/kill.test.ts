@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { isSettled } from '@scent/core';
+import Sqlite from 'better-sqlite3';
+import { expect, it } from 'vitest';
+import { signUp } from '../../apps/server/src/testing/http-client';
+import { pairedMachine } from '../../apps/server/src/testing/machines';
+import { freshSettings, running } from './command-line';
+
+const ROUNDS = 50;
+
+it('loses nothing that it answered for and leaves nothing open, over 50 rounds of kill -9 in mid-batch', { timeout: 600_000 }, async () => {
+  const settings = await freshSettings();
+  let server = await running(['serve'], settings);
+  const owner = await signUp(server.url);
+  const machines = await Promise.all(Array.from({ length: 30 }, () => pairedMachine(owner)));
+  // Answers spread over time, so that each kill finds some commands settled and some open.
+  machines.forEach((machine, index) => machine.conditions.delayMs = index * 2);
+  const answered = new Map();
+
+  async function keepSwitching(round) {
+    for (let batch = 0; ; batch++) {
+      const commands = machines.map(({ id }) => ({ id: randomUUID(), machineId: id, type: 'intensity', payload: { intensity: ((round + batch) % 10) + 1 } }));
+      for (const _repeat of [1, 2, 3]) {
+        (await owner.post('/commands', { commands })).body.commands.forEach(command => answered.set(command.id, command));
+        await sleep(8);
+      }
+    }
+  }
+
+  function readCommands() {
+    const file = new Sqlite(join(settings.DATA_DIR, 'scent.db'), { readonly: true });
+    const rows = file.prepare('select id, state from commands').all();
+    file.close();
+    return rows;
+  }
+
+  let roundsCutMidBatch = 0;
+  for (let round = 0; round < ROUNDS; round++) {
+    await expect.poll(async () => (await owner.get('/machines')).body.machines.every(({ connected }) => connected)).toBe(true);
+    const switching = keepSwitching(round).catch(() => {});
+    await sleep(40 + ((round * 37) % 90));
+    await server.stop('SIGKILL');
+    await switching;
+    roundsCutMidBatch += Number(readCommands().some(row => !isSettled(row)));
+    server = await running(['serve'], settings);
+  }
+
+  await expect.poll(() => readCommands().filter(row => !isSettled(row)), { interval: 200 }).toEqual([]);
+  const stored = new Map(readCommands().map(({ id, state }) => [id, state]));
+  expect([...answered.values()].filter(command => (isSettled(command) ? stored.get(command.id) !== command.state : !stored.has(command.id)))).toEqual([]);
+  expect([...answered.values()].filter(({ state }) => state === 'acked').length).toBeGreaterThan(ROUNDS);
+  expect(roundsCutMidBatch).toBeGreaterThan(ROUNDS * 0.8);
+  await expect.poll(async () => Object.fromEntries((await owner.get('/machines')).body.machines.map(({ id, intensity }) => [id, intensity])))
+    .toEqual(Object.fromEntries(machines.map(({ id, flash }) => [id, flash.intensity])));
+});
