@@ -4,6 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { describe, expect, it } from 'vitest';
 import { DEMO_ACCOUNT } from '../../apps/server/src/stand-in/demo-data';
 import { httpClient, power, signUp, WAIT } from '../../apps/server/src/testing/http-client';
+import { pairedMachine } from '../../apps/server/src/testing/machines';
 import { scratchFolder } from '../../apps/server/src/testing/scratch';
 import { freshSettings, launch, running } from './command-line';
 
@@ -26,6 +27,23 @@ describe('serve', () => {
     expect((await poll).status).toBe(304);
     expect(readdirSync(settings.DATA_DIR)).not.toContain('scent.db-wal');
     expect(server.stdout).not.toContain(user.token);
+  });
+
+  it('refuses floods under a cap on memory, and still switches', async () => {
+    const server = await running(['serve'], { ...await freshSettings(), NODE_OPTIONS: '--max-old-space-size=128' });
+    const user = await signUp(server.url);
+    const machine = await pairedMachine(user);
+    const statusesOf = async (count, call) => new Set(await Promise.all(Array.from({ length: count }, () => call().then(({ status }) => status, () => 'cut off'))));
+    const tooMany = JSON.stringify({ commands: Array.from({ length: 300_000 }).fill({}) });
+    expect(await statusesOf(100, () => user.post('/commands', tooMany))).toEqual(new Set([400]));
+    expect([...await statusesOf(20, () => user.post('/commands', 'x'.repeat(20_000_000)))].filter(status => status !== 413 && status !== 'cut off')).toEqual([]);
+
+    const held = { 'If-None-Match': (await user.get('/machines')).headers.get('ETag'), 'Prefer': 'wait=25' };
+    const polls = Array.from({ length: 200 }, () => user.get('/machines', held));
+    expect((await Promise.race(polls)).status).toBe(429);
+    expect((await user.post(`${machine.path}/commands`, power('on'), WAIT)).body.command.state).toBe('acked');
+    await Promise.all(polls);
+    expect((await user.get('/machines')).status).toBe(200);
   });
 
   it('gives one clear line for a port in use, a folder in use, or one that cannot be written', async () => {

@@ -22,7 +22,7 @@ import { scheduleRoutes } from '../features/schedule/routes';
 import { PRODUCT, VERSION } from '../product';
 import { authenticate } from './authenticate';
 import { sendError } from './errors';
-import { createLimits, MAX_BODY_BYTES } from './limits';
+import { Limits, MAX_BODY_BYTES } from './limits';
 
 export type AppOptions = { tls?: Tls; trustedProxies?: string[]; webRoot?: string };
 
@@ -36,7 +36,7 @@ function addApi(scope: FastifyInstance, context: ApiContext): void {
       await authenticate(context, request);
     const limit = config.limit ?? (config.public ? undefined : 'other');
     if (limit)
-      await context.limits(limit, reply);
+      await context.limits.admit(limit, config.public ? request.ip : request.caller.id, reply);
     reply.header('Cache-Control', 'no-store');
   });
 
@@ -90,11 +90,10 @@ export async function createApp(context: Omit<ApiContext, 'limits'>, { tls, trus
     },
     transform: jsonSchemaTransform,
   });
-  const limits = await createLimits(app);
   await app.register(async (scope) => {
     // Any origin may call: a token is sent by the app's own code, never by the browser unasked.
     await scope.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: ['ETag', 'Server-Time', 'Retry-After'], maxAge: 7200 });
-    await scope.register(async api => addApi(api, { ...context, limits }));
+    await scope.register(async api => addApi(api, { ...context, limits: new Limits() }));
   });
   if (webRoot)
     await app.register(scope => addWebApp(scope, webRoot));

@@ -1,38 +1,64 @@
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import rateLimit from '@fastify/rate-limit';
-import { HOUR, MINUTE } from '@scent/core';
+import type { FastifyReply } from 'fastify';
+import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../api-error';
 
 export const MAX_BODY_BYTES = 16 * 1024;
 export const MAX_BATCH_BODY_BYTES = 1024 * 1024;
 
-const byAccount = (request: FastifyRequest): string => request.caller.id;
-const byAddress = (request: FastifyRequest): string => request.ip;
-const byEmail = (request: FastifyRequest): string => (request.routeOptions.config.public ? request.body as { email: string } : request.caller).email;
+/** Held requests and bodies on their way take memory, which no rate alone would bound. */
+const MAX_REQUESTS_AT_ONCE = 128;
+const BUSY_RETRY_SEC = 5;
 
-// Switching has an allowance of its own, so that nothing else can use it up.
+// Durations are in seconds. Switching has an allowance of its own, so that nothing else can use it up.
 const RATES = {
-  commands: { max: 6000, timeWindow: MINUTE, keyGenerator: byAccount },
-  polls: { max: 6000, timeWindow: MINUTE, keyGenerator: byAccount },
-  other: { max: 3000, timeWindow: MINUTE, keyGenerator: byAccount },
-  signedOut: { max: 600, timeWindow: 10 * MINUTE, keyGenerator: byAddress },
-  signInFromAddress: { max: 10, timeWindow: 5 * MINUTE, keyGenerator: (request: FastifyRequest) => `${byEmail(request)} ${byAddress(request)}` },
-  signInFromAnywhere: { max: 200, timeWindow: HOUR, keyGenerator: byEmail },
-  mail: { max: 5, timeWindow: HOUR, keyGenerator: byEmail },
+  commands: { points: 6000, duration: 60 },
+  polls: { points: 6000, duration: 60 },
+  other: { points: 3000, duration: 60 },
+  signedOut: { points: 600, duration: 600 },
+  signInFromAddress: { points: 10, duration: 300 },
+  signInFromAnywhere: { points: 200, duration: 3600 },
+  mail: { points: 5, duration: 3600 },
 };
 
 export type LimitName = keyof typeof RATES;
-export type Limits = (name: LimitName, reply: FastifyReply) => Promise<void>;
 
-/** Counts are kept in memory, for each server by itself. */
-export async function createLimits(app: FastifyInstance): Promise<Limits> {
-  await app.register(rateLimit, { global: false, cache: 50_000 });
-  const counters = new Map(Object.entries(RATES).map(([name, rate]) => [name, app.createRateLimit(rate)]));
-  return async (name, reply) => {
-    const count = await counters.get(name)?.(reply.request);
-    if (count && !count.isAllowed && count.isExceeded) {
-      reply.header('Retry-After', count.ttlInSeconds);
-      throw new ApiError('rate_limited', { message: `Too many attempts. Try again in ${Math.ceil(count.ttl / MINUTE)} min` });
-    }
-  };
+function refuse(reply: FastifyReply, waitSec: number): never {
+  reply.header('Retry-After', waitSec);
+  throw new ApiError('rate_limited', { message: `Too many attempts. Try again in ${waitSec > 90 ? `${Math.ceil(waitSec / 60)} min` : `${waitSec} s`}` });
+}
+
+/** Counts are kept in memory, for each server by itself. A key is an account, an e-mail or an IP address. */
+export class Limits {
+  private readonly rates = Object.fromEntries(Object.entries(RATES).map(([name, rate]) => [name, new RateLimiterMemory(rate)])) as Record<LimitName, RateLimiterMemory>;
+  private readonly atOnce = new Map<string, number>();
+
+  async count(name: LimitName, key: string, reply: FastifyReply): Promise<void> {
+    await this.rates[name].consume(key).catch((refusal: unknown) => {
+      if (refusal instanceof RateLimiterRes)
+        refuse(reply, Math.ceil(refusal.msBeforeNext / 1000));
+      throw refusal;
+    });
+  }
+
+  /** Takes one count back, for an attempt that turned out to be a good one. */
+  async forgive(name: LimitName, key: string): Promise<void> {
+    await this.rates[name].reward(key);
+  }
+
+  /** Counts a request, and holds its place until it ends. */
+  async admit(name: LimitName, key: string, reply: FastifyReply): Promise<void> {
+    await this.count(name, key, reply);
+    const lane = `${name} ${key}`;
+    const running = this.atOnce.get(lane) ?? 0;
+    if (running >= MAX_REQUESTS_AT_ONCE)
+      refuse(reply, BUSY_RETRY_SEC);
+    // One whose caller has hung up already will never say that it closed.
+    if (reply.raw.closed)
+      return;
+    this.atOnce.set(lane, running + 1);
+    reply.raw.once('close', () => {
+      const left = (this.atOnce.get(lane) ?? 1) - 1;
+      return left > 0 ? this.atOnce.set(lane, left) : this.atOnce.delete(lane);
+    });
+  }
 }

@@ -24,7 +24,7 @@ describe('signing in', () => {
       expect(kept).not.toContain(secret);
   });
 
-  it('answers a wrong password and an unknown address alike, and limits the tries', async () => {
+  it('answers a wrong password and an unknown address alike, and limits only the failed tries', async () => {
     const rig = await testServer();
     const [{ email }, other] = [await rig.signUp(), await rig.signUp()];
     const attempt = (address, password = 'a wrong guess') => rig.nobody.post('/auth/login', { email: address, password });
@@ -32,7 +32,8 @@ describe('signing in', () => {
     for (let tries = 1; tries < 10; tries++)
       expect((await attempt(email)).status).toBe(401);
     expect((await attempt(email.toUpperCase(), PASSWORD)).status).toBe(429);
-    expect((await attempt(other.email, PASSWORD)).status).toBe(200);
+    for (let phones = 0; phones < 12; phones++)
+      expect((await attempt(other.email, PASSWORD)).status).toBe(200);
   });
 
   it('renews a token by use, and lets an unused one lapse', async () => {

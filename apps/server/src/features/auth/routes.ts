@@ -21,17 +21,21 @@ export function authRoutes(api: Api, context: ApiContext): void {
   api.post('/auth/login', {
     config: signedOut,
     schema: { summary: 'Sign in', security: [], body: signInSchema, response: { 200: sessionSchema } },
-  }, async ({ body }, reply) => {
-    await limits('signInFromAddress', reply);
-    await limits('signInFromAnywhere', reply);
-    return signIn(context, body);
+  }, async ({ body, ip }, reply) => {
+    // Counted before the check, so that guesses sent together can't pass the limit.
+    const counts = [['signInFromAddress', `${body.email} ${ip}`], ['signInFromAnywhere', body.email]] as const;
+    for (const [name, key] of counts)
+      await limits.count(name, key, reply);
+    const session = await signIn(context, body);
+    await Promise.all(counts.map(([name, key]) => limits.forgive(name, key)));
+    return session;
   });
 
   api.post('/auth/reset', {
     config: signedOut,
     schema: { summary: 'Mail a code for a new password, if the address has an account', security: [], body: resetRequestSchema, response: noContent },
   }, async ({ body }, reply) => {
-    await limits('mail', reply);
+    await limits.count('mail', body.email, reply);
     await reply.code(204).send(null);
     // After the answer, so that neither its timing nor a failure tells who has an account.
     await mailCode(context, mailer, { email: body.email, purpose: 'reset' }).catch(logMailFailure);
@@ -45,7 +49,7 @@ export function authRoutes(api: Api, context: ApiContext): void {
   api.post('/auth/confirm', {
     schema: { summary: 'Mail a code to confirm the caller\'s address', response: noContent },
   }, async ({ caller }, reply) => {
-    await limits('mail', reply);
+    await limits.count('mail', caller.email, reply);
     await mailCode(context, mailer, { email: caller.email, purpose: 'confirm' }).catch((error: unknown) => {
       logMailFailure(error);
       throw new ApiError('mail_failed');
