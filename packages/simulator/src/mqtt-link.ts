@@ -9,6 +9,13 @@ export type LinkEvents = {
   onCommand: (command: unknown) => void;
 };
 
+export type LinkOptions = {
+  /** The certificate to trust, if the system doesn't. */
+  ca?: Buffer;
+  /** The contract's is 0. The benchmark also runs a peer at 1. */
+  qos?: 0 | 1;
+};
+
 export type Link = { close: () => void };
 
 function parsed(payload: Buffer): unknown {
@@ -21,7 +28,7 @@ function parsed(payload: Buffer): unknown {
 }
 
 /** A machine's own MQTT connection. It keeps trying until it is closed. */
-export function openLink({ serial, broker, claim, ca }: Claim & { serial: string; ca?: Buffer }, { onUp, onDown, onCommand }: LinkEvents): Link {
+export function openLink({ serial, broker, claim, ca, qos = 0 }: Claim & LinkOptions & { serial: string }, { onUp, onDown, onCommand }: LinkEvents): Link {
   const client = mqtt.connect(broker, {
     protocolVersion: 4,
     clean: true,
@@ -37,11 +44,11 @@ export function openLink({ serial, broker, claim, ca }: Claim & { serial: string
     queueQoSZero: false,
     ca,
   });
-  const send = (report: Report) => void client.publish(reportsTopic(serial), JSON.stringify(report));
+  const send = (report: Report) => void client.publish(reportsTopic(serial), JSON.stringify(report), { qos });
 
   client.on('connect', () => {
     (client.stream as Socket).setNoDelay(true);
-    client.subscribe(commandsTopic(serial), error => error ?? onUp(send));
+    client.subscribe(commandsTopic(serial), { qos }, error => error ?? onUp(send));
   });
   client.on('message', (_topic, payload) => onCommand(parsed(payload)));
   client.on('close', onDown);

@@ -1,7 +1,7 @@
 import type { Claim, Clock, Report } from '@scent/core';
 import type { Endpoint, Wifi, WifiStatus } from '@scent/core/provisioning';
 import type { Flash } from './flash';
-import type { Link } from './mqtt-link';
+import type { Link, LinkOptions } from './mqtt-link';
 import { Diffuser } from './diffuser';
 import { openLink } from './mqtt-link';
 import { PairingPeer } from './pairing-peer';
@@ -24,13 +24,12 @@ export type Conditions = {
   pairingScript: typeof PAIRING_SCRIPTS[number];
 };
 
-export type MachineOptions = {
+export type MachineOptions = LinkOptions & {
   flash: Flash;
   clock: Clock;
   store?: () => void;
   /** Connects here instead of to the stored address. */
   broker?: () => string;
-  ca?: Buffer;
 };
 
 /** A diffuser with its plug, its radios and their faults. */
@@ -105,8 +104,8 @@ export class SimulatedMachine {
     const { diffuser, conditions, flash: { binding } } = this;
     if (!diffuser || !binding)
       return;
-    const { broker = () => binding.broker, ca } = this.options;
-    const link = this.link = openLink({ serial: diffuser.serial, broker: broker(), claim: binding.claim, ca }, {
+    const { broker = () => binding.broker, ca, qos } = this.options;
+    const link = this.link = openLink({ serial: diffuser.serial, broker: broker(), claim: binding.claim, ca, qos }, {
       onUp: (send) => {
         this.connected = true;
         diffuser.connected(report => this.sendOver(send, report));

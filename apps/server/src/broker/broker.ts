@@ -5,6 +5,8 @@ import type { SendToMachine } from '../features/machines/fleet';
 import type { MachineSession } from '../features/pairing/admission';
 import { commandsTopic, MAX_MQTT_MESSAGE_BYTES, MINUTE, reportsTopic, SECOND, serialSchema } from '@scent/core';
 import { Aedes } from 'aedes';
+import createEmitter from 'mqemitter';
+import { generate } from 'mqtt-packet';
 import { admitMachine } from '../features/pairing/admission';
 import { linkClosed } from '../features/reports/presence';
 import { takeReport } from '../features/reports/take-report';
@@ -24,6 +26,13 @@ function refusal(returnCode: number): AuthenticateError {
   return Object.assign(new Error('Connection refused'), { returnCode });
 }
 
+/** A report is taken where it arrives and nobody may subscribe to one, so routing it would be wasted work. */
+function withoutReports(emitter: MQEmitter): MQEmitter {
+  const emit = emitter.emit.bind(emitter);
+  emitter.emit = (message, done) => (message.topic.endsWith('/reports') ? done?.() : emit(message, done));
+  return emitter;
+}
+
 /** The embedded MQTT broker. Each machine may publish its own reports and hear its own commands, no more. */
 export async function startBroker(context: Context, cluster?: MQEmitter): Promise<Broker> {
   const { clock, log } = context;
@@ -38,7 +47,7 @@ export async function startBroker(context: Context, cluster?: MQEmitter): Promis
   }
 
   const aedes = await Aedes.createBroker({
-    mq: cluster,
+    mq: withoutReports(cluster ?? createEmitter({ concurrency: 100, matchEmptyLevels: true })),
     connectTimeout: 10 * SECOND,
     preConnect(_client, packet, done) {
       // Nothing is kept for a machine that is away: no stored session, and no last will.
@@ -91,18 +100,17 @@ export async function startBroker(context: Context, cluster?: MQEmitter): Promis
       linkClosed(context, connection.session).catch(logFailure);
   });
 
-  // QoS 0 may lose a message. The command is repeated until the machine answers.
-  const ignoreLoss = () => {};
   return {
     aedes,
     close: () => new Promise(resolve => aedes.close(resolve)),
     send(serial, command) {
       const packet = { cmd: 'publish', topic: commandsTopic(serial), payload: JSON.stringify(command), qos: 0, dup: false, retain: false } as const;
       const client = bySerial.get(serial);
-      if (client && connections.get(client)?.subscribed)
-        client.publish(packet, ignoreLoss);
-      else
-        aedes.publish(packet, ignoreLoss);
+      // QoS 0 may lose a message, so none is queued for a stalled socket: the command is repeated.
+      if (!client || !connections.get(client)?.subscribed)
+        aedes.publish(packet, () => {});
+      else if (!client.conn.writableNeedDrain)
+        client.conn.write(generate(packet));
     },
   };
 }

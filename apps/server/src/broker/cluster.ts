@@ -39,8 +39,7 @@ export async function joinCluster({ news, log }: Context, url: string): Promise<
   // aedes stops reading from a machine until these call back, so they must not wait for Redis.
   const patient = Object.create(emitter) as MQEmitter;
   patient.emit = (message, done) => {
-    // A report has been taken by the server that received it, and nobody may subscribe to one.
-    if (pubConn.status === 'ready' && !message.topic.endsWith('/reports'))
+    if (pubConn.status === 'ready')
       emitter.emit(message, () => {});
     done?.();
   };

@@ -1,5 +1,6 @@
 import type { Database } from '../db/database';
 import type { StorageSettings } from '../db/storage';
+import type { MachineProfile } from '../features/machines/machine-record';
 import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -14,7 +15,6 @@ import { openStorage } from '../db/storage';
 import { failCommands } from '../features/commands/open-commands';
 import { changeEveryMachine } from '../features/machines/every-machine';
 import { isRemoved } from '../features/machines/machine-record';
-import { parseRecord } from '../features/machines/machine-store';
 import { createContext } from '../features/machines/start-fleet';
 import { awaitReconnection } from '../features/reports/presence';
 import { messageOf, StartupError } from '../startup-error';
@@ -39,12 +39,12 @@ async function liveGrants(db: Database): Promise<RestoredGrant[]> {
   const rows = await db.sql.selectFrom('grants')
     .innerJoin('machines', 'machines.id', 'grants.machineId')
     .innerJoin('users', 'users.id', 'grants.ownerId')
-    .select(['machines.record', 'users.email as owner', 'guestEmail', 'endsAt'])
+    .select(['machines.profile', 'users.email as owner', 'guestEmail', 'endsAt'])
     .where('revoked', '=', 0)
     .where('endsAt', '>', systemClock.now())
     .orderBy('owner')
     .execute();
-  return rows.map(({ record, owner, guestEmail, endsAt }) => ({ machine: parseRecord(record).name, owner, guestEmail, endsAt: isoTime(endsAt) }));
+  return rows.map(({ profile, owner, guestEmail, endsAt }) => ({ machine: (JSON.parse(profile) as MachineProfile).name, owner, guestEmail, endsAt: isoTime(endsAt) }));
 }
 
 async function replaceData(settings: StorageSettings, backup: Database, { replace }: { replace: boolean }): Promise<void> {

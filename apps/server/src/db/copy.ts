@@ -8,6 +8,7 @@ const ROWS_PER_PAGE = 500;
 const KEPT: Partial<Record<keyof Tables, string[]>> = {
   users: ['id'],
   machines: ['id'],
+  machineStates: ['id'],
   grants: ['id'],
   alerts: ['id'],
   commands: ['id', 'userId'],

@@ -16,11 +16,10 @@ const MIGRATIONS: string[][] = [
       "userId" text not null, purpose text not null, "codeHash" text not null, "expiresAt" bigint not null,
       attempts integer not null, primary key ("userId", purpose))`,
     `create table claims (hash text primary key, serial text not null, "userId" text not null, "expiresAt" bigint not null)`,
-    `create table machines (
-      id text primary key, serial text not null unique, "ownerId" text, version bigint not null, "dueAt" bigint not null,
-      record text not null)`,
+    `create table machines (id text primary key, serial text not null unique, "ownerId" text, profile text not null)`,
     `create index machines_by_owner on machines ("ownerId", id)`,
-    `create index machines_by_due on machines ("dueAt")`,
+    // `dueAt` has no index: it changes with every write, and is searched far less often.
+    `create table "machineStates" (id text primary key, version bigint not null, "dueAt" bigint not null, state text not null)`,
     `create table commands (
       "userId" text not null, id text not null, "machineId" text not null, type text not null, payload text not null,
       state text not null, reason text, "createdAt" bigint not null, primary key (id, "userId"))`,

@@ -9,6 +9,8 @@ export function openSqlite(source: string | Buffer, options?: Sqlite.Options): D
   const connection = new Sqlite(source, options);
   // A reopened file falls back to NORMAL, which can lose the last commits in a power cut.
   connection.pragma('synchronous = FULL');
+  // A group command rewrites the same pages again and again, so they are copied back from the log less often.
+  connection.pragma('wal_autocheckpoint = 8000');
   const statements = new LRUCache<string, Sqlite.Statement>({ max: 300, memoMethod: text => connection.prepare(text) });
   const database = { prepare: (text: string) => statements.memo(text), close: () => connection.close() };
   return { sql: new Kysely<Tables>({ dialect: new SqliteDialect({ database }) }), shared: false };

@@ -56,8 +56,9 @@ export type Tables = {
   mailedCodes: { userId: string; purpose: CodePurpose; codeHash: string; expiresAt: number; attempts: number };
   /** Claims that no machine has used yet. */
   claims: { hash: string; serial: string; userId: string; expiresAt: number };
-  /** `record` is a MachineRecord as JSON. The other columns repeat what is searched by. */
-  machines: { id: string; serial: string; ownerId: string | null; version: number; dueAt: number; record: string };
+  // The two halves of a MachineRecord, as JSON. The other columns repeat what is searched by.
+  machines: { id: string; serial: string; ownerId: string | null; profile: string };
+  machineStates: { id: string; version: number; dueAt: number; state: string };
   commands: CommandRow;
   grants: GrantRow;
   alerts: AlertRow;

@@ -12,7 +12,7 @@ function settle(turn: Turn, record: MachineRecord, { command, state, reason }: E
   if (command.from) {
     const { userId, id } = command.from;
     turn.outcomes.push({ userId, id, machineId: record.id, state, reason });
-    record.taps = record.taps.map(tap => (tap.id === id && tap.userId === userId ? { ...tap, state, reason } : tap));
+    record.taps = record.taps.map(tap => (tap.id === id && tap.userId === userId ? Object.assign(tap, { state, reason }) : tap));
   }
 }
 

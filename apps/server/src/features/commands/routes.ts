@@ -1,5 +1,6 @@
 import type { Api, ApiContext } from '../../http/api';
 import { batchAnswerSchema, batchRequestSchema, commandAnswerSchema, commandRequestSchema } from '@scent/core';
+import { z } from 'zod';
 import { idParams } from '../../http/api';
 import { holdingOf, preferHeader } from '../../http/holding';
 import { MAX_BATCH_BODY_BYTES } from '../../http/limits';
@@ -9,7 +10,7 @@ export function commandRoutes(api: Api, context: ApiContext): void {
   api.post('/commands', {
     config: { limit: 'commands' },
     bodyLimit: MAX_BATCH_BODY_BYTES,
-    schema: { summary: 'Send commands to many machines; each ends by itself', headers: preferHeader, body: batchRequestSchema, response: { 200: batchAnswerSchema } },
+    schema: { summary: 'Send commands to many machines; each ends by itself', headers: preferHeader, body: z.compile(batchRequestSchema), response: { 200: batchAnswerSchema } },
   }, ({ caller, body }, reply) => submitCommands(context, caller, { ...body, ...holdingOf(reply) }));
 
   api.post('/machines/:id/commands', {

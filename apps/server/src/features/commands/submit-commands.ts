@@ -10,6 +10,9 @@ import { loadAccess, viewMachine, viewMachines } from '../grants/access';
 import { acceptCommand } from './accept-command';
 import { findCommands, insertCommands } from './command-queries';
 
+const SMALLEST_PART = 32;
+const MOST_PARTS = 4;
+
 export type Submission = BatchRequest & { waitMs?: number; signal?: AbortSignal };
 
 function storedCommand({ id, machineId, type, payload, state, reason, createdAt }: CommandRow): Command {
@@ -40,6 +43,12 @@ async function acceptAll(turn: Turn, caller: Caller, { items, tap }: { items: Ba
   return commands;
 }
 
+/** A large batch is stored in a few parts, so that the first machines act while the rest is being stored. */
+function inParts(items: BatchItem[]): BatchItem[][] {
+  const size = Math.max(SMALLEST_PART, Math.ceil(items.length / MOST_PARTS));
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, part) => items.slice(part * size, (part + 1) * size));
+}
+
 /** Every command from a client comes through here. One tap is a batch of one. */
 export async function submitCommands(context: Context, caller: Caller, submission: Submission): Promise<BatchAnswer> {
   const { db, clock, fleet, news } = context;
@@ -57,7 +66,12 @@ export async function submitCommands(context: Context, caller: Caller, submissio
   const watch = news.watch({ signal, onOutcome: outcome => outcome.userId === caller.id && heard.set(outcome.id, outcome) });
   watch.follow(caller.id);
   try {
-    const commands = await fleet.change(machineIds, turn => acceptAll(turn, caller, { items, tap }));
+    const parts = inParts(items);
+    const commands = (await Promise.all(parts.map((part, index) => fleet.change(
+      part.map(item => item.machineId),
+      turn => acceptAll(turn, caller, { items: part, tap }),
+      { endsTurn: index < parts.length - 1 },
+    )))).flat();
     const stillOpen = (command: Command) => {
       const outcome = isSettled(command) ? undefined : heard.get(command.id);
       if (outcome) {

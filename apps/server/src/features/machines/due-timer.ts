@@ -3,6 +3,8 @@ import type { Context } from '../../context';
 import { MINUTE, SECOND } from '@scent/core';
 
 const MACHINES_PER_TURN = 1000;
+/** Each look reads every machine's row, so machines that fall due close together share one. */
+const SHORTEST_WAIT_MS = 50;
 
 /** Gives each machine a turn when it falls due: a repeat, a timeout, going offline, a change of offset. */
 export function startDueTimer({ db, clock, fleet, log }: Context): Cancel {
@@ -28,12 +30,12 @@ export function startDueTimer({ db, clock, fleet, log }: Context): Cancel {
 
   /** Resolves with when to look again. */
   async function serveDue(): Promise<number> {
-    const machines = db.sql.selectFrom('machines').select(['id', 'dueAt']).orderBy('dueAt');
-    const due = await machines.where('dueAt', '<=', clock.now()).limit(MACHINES_PER_TURN).execute();
+    const states = db.sql.selectFrom('machineStates');
+    const due = await states.select('id').orderBy('dueAt').where('dueAt', '<=', clock.now()).limit(MACHINES_PER_TURN).execute();
     if (due.length > 0)
       await fleet.change(due.map(({ id }) => id), () => {});
-    const first = stopped ? undefined : await machines.limit(1).executeTakeFirst();
-    return first?.dueAt ?? Number.MAX_SAFE_INTEGER;
+    const first = stopped ? undefined : await states.select(({ fn }) => fn.min('dueAt').as('dueAt')).executeTakeFirst();
+    return Math.max(first?.dueAt ?? Number.MAX_SAFE_INTEGER, clock.now() + SHORTEST_WAIT_MS);
   }
 
   fleet.onDue = wakeBy;

@@ -3,13 +3,13 @@ import type { ServerClock } from '../../context';
 import type { Database } from '../../db/database';
 import type { News } from '../../news';
 import type { MachineRecord } from './machine-record';
-import type { StoredMachine } from './machine-store';
+import type { MachineWrite } from './machine-store';
 import type { Turn } from './turn';
 import { ApiError } from '../../api-error';
 import { inTransaction } from '../../db/database';
 import { insertAlerts } from '../alerts/alert-queries';
 import { saveOutcomes } from '../commands/command-queries';
-import { MachineStore } from './machine-store';
+import { MachineStore, writeFor } from './machine-store';
 import { visibleState } from './machine-view';
 import { catchUp, followUp, nextDue } from './upkeep';
 
@@ -20,6 +20,7 @@ type FleetParts = { db: Database; clock: ServerClock; news: News; send: SendToMa
 type Job = {
   ids: string[];
   work: (turn: Turn) => unknown;
+  endsTurn: boolean;
   resolve: (result: never) => void;
   reject: (error: unknown) => void;
 };
@@ -40,10 +41,13 @@ export class Fleet {
 
   constructor(private readonly parts: FleetParts) {}
 
-  /** `work` may refuse by throwing an ApiError before it changes anything. It may be run again after a rollback. */
-  change<Result>(ids: string[], work: (turn: Turn) => Result | Promise<Result>): Promise<Result> {
+  /**
+   * Work is done in the order asked. It may refuse by throwing an ApiError before it changes
+   * anything, and may be run again after a rollback. With `endsTurn`, it doesn't wait for later work.
+   */
+  change<Result>(ids: string[], work: (turn: Turn) => Result | Promise<Result>, { endsTurn } = { endsTurn: false }): Promise<Result> {
     return new Promise((resolve, reject) => {
-      if (this.waiting.push({ ids, work, resolve, reject }) === 1 && !this.running)
+      if (this.waiting.push({ ids, work, endsTurn, resolve, reject }) === 1 && !this.running)
         this.schedule();
     });
   }
@@ -65,8 +69,7 @@ export class Fleet {
 
   private schedule(): void {
     this.parts.clock.soon(() => {
-      const jobs = this.waiting;
-      this.waiting = [];
+      const jobs = this.waiting.splice(0, this.waiting.findIndex(job => job.endsTurn) + 1 || Infinity);
       this.running = this.run(jobs).then(() => {
         this.running = undefined;
         if (this.waiting.length > 0)
@@ -123,7 +126,7 @@ export class Fleet {
     }
 
     const userIds = new Set<string>();
-    const changed: (StoredMachine & { dueAt: number })[] = [];
+    const writes: MachineWrite[] = [];
     for (const record of turn.machines.values()) {
       followUp(turn, record);
       const seenBefore = before.get(record.id);
@@ -132,18 +135,16 @@ export class Fleet {
         record.version = Math.max(record.version + 1, turn.now);
         userIds.add(record.ownerId ?? record.claim.userId);
       }
-      const json = JSON.stringify(record);
-      const dueAt = nextDue(record);
-      const previous = stored.get(record.id);
-      if (json !== previous?.json)
-        changed.push({ record, json, dueAt });
+      const write = writeFor(record, stored.get(record.id), nextDue(record));
+      if (write)
+        writes.push(write);
     }
     for (const { userId } of [...turn.outcomes, ...turn.alerts])
       userIds.add(userId);
 
     await saveOutcomes(tx, turn.outcomes);
     await insertAlerts(tx, turn.alerts);
-    await this.store.save(tx, changed, [...stored.keys()].filter(id => !turn.machines.has(id)));
-    return { turn, results, userIds, dueAt: changed.reduce((first, { dueAt }) => Math.min(first, dueAt), Infinity) };
+    await this.store.save(tx, writes, [...stored.keys()].filter(id => !turn.machines.has(id)));
+    return { turn, results, userIds, dueAt: writes.reduce((first, { dueAt }) => Math.min(first, dueAt), Infinity) };
   }
 }

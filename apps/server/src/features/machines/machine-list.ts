@@ -73,9 +73,9 @@ export class MachineLists {
     grants.forEach(grant => watch.follow(grant.ownerId));
     const activeGrants = new Map(grants.filter(grant => stateOfGrant(grant, caller.emailConfirmed, now) === 'active').map(grant => [grant.machineId, grant]));
 
-    const versions = db.sql.selectFrom('machines').select(['id', 'version']).orderBy('id');
+    const versions = db.sql.selectFrom('machines').innerJoin('machineStates', 'machineStates.id', 'machines.id').select(['machines.id', 'version']).orderBy('machines.id');
     const owned = await versions.where('ownerId', '=', caller.id).execute();
-    const shared = activeGrants.size > 0 ? await versions.where('id', 'in', liveGrants.select('machineId')).execute() : [];
+    const shared = activeGrants.size > 0 ? await versions.where('machines.id', 'in', liveGrants.select('machineId')).execute() : [];
     const stamps = owned.map(({ id, version }) => `${id}:${version}`);
     for (const { id, version } of shared) {
       const grant = activeGrants.get(id);

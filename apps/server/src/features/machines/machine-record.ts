@@ -39,23 +39,28 @@ export type OilLedger = {
   trackedSince: number;
 };
 
-/** Everything about one machine. It is stored as JSON, so a change to its shape needs a migration. */
-export type MachineRecord = {
+/** What seldom changes. An object in it is replaced, never edited: that is how a change is noticed. */
+export type MachineProfile = {
   id: string;
   serial: string;
   /** Null from joining until it is registered, and again from removal until it is reset. */
   ownerId: string | null;
-  claim: { hash: string; userId: string };
-  version: number;
+  claim: Readonly<{ hash: string; userId: string }>;
   createdAt: number;
-
   name: string;
   place: string;
   lat: number | null;
   lng: number | null;
   timeZone: string;
-  offset: ZoneOffset;
+  offset: Readonly<ZoneOffset>;
+  firmware: string;
+  slots: Slot[];
+  oil: Readonly<OilLedger>;
+};
 
+/** What each command and report changes. It is kept small and stored apart, as writing it is most of their cost. */
+export type MachineState = {
+  version: number;
   /** The connection that its newest report came by, while that is up. */
   link: string | null;
   online: boolean;
@@ -65,13 +70,10 @@ export type MachineRecord = {
   boot: number;
   rev: number;
   uptimeMs: number;
-  firmware: string;
   power: Power;
   intensity: number;
-  slots: Slot[];
   fault: string;
 
-  oil: OilLedger;
   /** Incidents that the owner has been told of. */
   alerted: AlertKind[];
   /** No offline alert before this, as the silence may be the server's own downtime. */
@@ -83,6 +85,9 @@ export type MachineRecord = {
   owed: Duty[];
   taps: LatestTap[];
 };
+
+/** Everything about one machine. Both halves are stored as JSON, so a change to their shape needs a migration. */
+export type MachineRecord = MachineProfile & MachineState;
 
 export function newMachineRecord(serial: string, claim: MachineRecord['claim'], now: number): MachineRecord {
   return {

@@ -8,7 +8,6 @@ import { asOwner, OWNER } from '../grants/access';
 import { refreshOffset } from '../local-time/machine-time';
 import { knownTimeZone } from '../local-time/zone-offset';
 import { newMachineRecord } from './machine-record';
-import { setOwner } from './machine-store';
 import { machineView } from './machine-view';
 
 export async function updateMachine(context: Context, machine: OwnedMachine, changes: MachineChanges): Promise<Machine> {
@@ -36,7 +35,6 @@ export function removeMachine(context: Context, machine: OwnedMachine): Promise<
     await tx.sql.deleteFrom('grants').where('machineId', '=', record.id).execute();
     await tx.sql.deleteFrom('alerts').where('machineId', '=', record.id).execute();
     turn.alerts = turn.alerts.filter(alert => alert.machineId !== record.id);
-    await setOwner(tx, record, null);
 
     // Only what it takes to reach the machine is kept, until it has been reset.
     const { id, version, link, lastSeen, boot, rev, uptimeMs, seq } = record;

@@ -1,32 +1,53 @@
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
-import type { MachineRecord } from './machine-record';
+import type { MachineProfile, MachineRecord, MachineState } from './machine-record';
 import { LRUCache } from 'lru-cache';
 import { insertMany, queryByKeys } from '../../db/bulk';
+import { newMachineRecord } from './machine-record';
 
-/** A record with the JSON that the database holds for it. */
-export type StoredMachine = { record: MachineRecord; json: string };
+/** A record, with what the database holds for it: its profile, and its state as JSON. */
+export type StoredMachine = { record: MachineRecord; profile: MachineProfile; state: string };
 
-const selectRecords = (db: Database, ids: string[]) => db.sql.selectFrom('machines').select('record').where('id', 'in', ids);
-const readRecords = queryByKeys(selectRecords);
-// Every server locks in the same order, so none waits for another in a circle.
-const lockRecords = queryByKeys((db, ids) => selectRecords(db, ids).orderBy('id').forUpdate());
-const deleteRecords = queryByKeys((db, ids) => db.sql.deleteFrom('machines').where('id', 'in', ids));
-// `ownerId` is left to `setOwner`: naming it here would rewrite its index on every report.
-const saveRecords = insertMany('machines', ['id', 'serial', 'ownerId', 'version', 'dueAt', 'record'], ['version', 'dueAt', 'record']);
+export type MachineWrite = StoredMachine & { dueAt: number; profileChanged: boolean };
 
-export function parseRecord(json: string): MachineRecord {
-  return JSON.parse(json) as MachineRecord;
+function selectMachines(db: Database) {
+  return db.sql.selectFrom('machines').innerJoin('machineStates', 'machineStates.id', 'machines.id').select(['profile', 'state']);
 }
 
-export async function setOwner(tx: Database, record: MachineRecord, ownerId: string | null): Promise<void> {
-  record.ownerId = ownerId;
-  await tx.sql.updateTable('machines').set({ ownerId }).where('id', '=', record.id).execute();
+const readRecords = queryByKeys((db, ids) => selectMachines(db).where('machines.id', 'in', ids));
+// Every server locks in the same order, so none waits for another in a circle.
+const lockRecords = queryByKeys((db, ids) => selectMachines(db).where('machines.id', 'in', ids).orderBy('machines.id').forUpdate());
+const deleteProfiles = queryByKeys((db, ids) => db.sql.deleteFrom('machines').where('id', 'in', ids));
+const deleteStates = queryByKeys((db, ids) => db.sql.deleteFrom('machineStates').where('id', 'in', ids));
+const saveProfiles = insertMany('machines', ['id', 'serial', 'ownerId', 'profile'], ['ownerId', 'profile']);
+const saveStates = insertMany('machineStates', ['id', 'version', 'dueAt', 'state'], ['version', 'dueAt', 'state']);
+
+function parseRecord(row: { profile: string; state: string }): MachineRecord {
+  const profile = JSON.parse(row.profile) as MachineProfile;
+  // Laid over a new record, so that all records have one shape. V8 reads spread objects many times slower.
+  return Object.assign(newMachineRecord(profile.serial, profile.claim, 0), profile, JSON.parse(row.state) as MachineState);
+}
+
+function profileOf({ id, serial, ownerId, claim, createdAt, name, place, lat, lng, timeZone, offset, firmware, slots, oil }: MachineRecord): MachineProfile {
+  return { id, serial, ownerId, claim, createdAt, name, place, lat, lng, timeZone, offset, firmware, slots, oil };
+}
+
+function stateOf({ version, link, online, lastSeen, boot, rev, uptimeMs, power, intensity, fault, alerted, quietUntil, seq, open, owed, taps }: MachineRecord): MachineState {
+  return { version, link, online, lastSeen, boot, rev, uptimeMs, power, intensity, fault, alerted, quietUntil, seq, open, owed, taps };
+}
+
+/** What must be written to bring the database up to the record, if anything. */
+export function writeFor(record: MachineRecord, before: StoredMachine | undefined, dueAt: number): MachineWrite | undefined {
+  const profile = profileOf(record);
+  const state = JSON.stringify(stateOf(record));
+  const old = Object.values(before?.profile ?? {});
+  const profileChanged = Object.values(profile).some((value, index) => value !== old[index]);
+  return profileChanged || state !== before?.state ? { record, profile, state, dueAt, profileChanged } : undefined;
 }
 
 export async function findBySerial(db: Database, serial: string): Promise<MachineRecord | undefined> {
-  const row = await db.sql.selectFrom('machines').select('record').where('serial', '=', serial).executeTakeFirst();
-  return row && parseRecord(row.record);
+  const row = await selectMachines(db).where('serial', '=', serial).executeTakeFirst();
+  return row && parseRecord(row);
 }
 
 /** Loads and saves records. A server that has the database to itself keeps them parsed in memory. */
@@ -44,21 +65,23 @@ export class MachineStore {
         missing.push(id);
     }
     const select = lock && db.shared ? lockRecords : readRecords;
-    for (const { record: json } of await select(db, missing.sort())) {
-      const record = parseRecord(json);
-      found.set(record.id, { record, json });
+    for (const row of await select(db, missing.sort())) {
+      const record = parseRecord(row);
+      found.set(record.id, { record, profile: profileOf(record), state: row.state });
     }
     return found;
   }
 
-  async save(tx: Database, changed: (StoredMachine & { dueAt: number })[], deletedIds: string[]): Promise<void> {
-    await deleteRecords(tx, deletedIds);
-    await saveRecords(tx, changed.map(({ record: { id, serial, ownerId, version }, dueAt, json }): Tables['machines'] => (
-      { id, serial, ownerId, version, dueAt, record: json }
+  async save(tx: Database, writes: MachineWrite[], deletedIds: string[]): Promise<void> {
+    await deleteProfiles(tx, deletedIds);
+    await deleteStates(tx, deletedIds);
+    await saveProfiles(tx, writes.filter(write => write.profileChanged).map(({ profile }): Tables['machines'] => (
+      { id: profile.id, serial: profile.serial, ownerId: profile.ownerId, profile: JSON.stringify(profile) }
     )));
+    await saveStates(tx, writes.map(({ record: { id, version }, dueAt, state }) => ({ id, version, dueAt, state })));
     this.forget(deletedIds);
-    for (const stored of tx.shared ? [] : changed)
-      this.cache.set(stored.record.id, stored);
+    for (const write of tx.shared ? [] : writes)
+      this.cache.set(write.record.id, write);
   }
 
   /** After a rollback, the records in memory may hold edits that the database doesn't. */

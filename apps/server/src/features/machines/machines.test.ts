@@ -73,7 +73,7 @@ describe('an idle fleet', () => {
       rig.clock.jump(DAY);
       machine.diffuser.addWork(1, 3000);
       await expect.poll(view).toMatchObject({ oilPercent: Math.round(100 - day * 1.5) });
-      sizes.push((await rig.rows('machines'))[0].record.length);
+      sizes.push((await rig.rows('machines'))[0].profile.length);
     }
     expect(Math.max(...sizes.slice(16))).toBeLessThan(Math.max(...sizes.slice(8, 16)) + 200);
 

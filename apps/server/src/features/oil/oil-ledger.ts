@@ -1,5 +1,5 @@
 import type { OilState, Report } from '@scent/core';
-import type { MachineRecord } from '../machines/machine-record';
+import type { MachineRecord, OilLedger } from '../machines/machine-record';
 import { addUse, daysLeft, oilPercent, oilUsed, remainingMl } from '@scent/core';
 import { isoTime } from '../../context';
 
@@ -7,33 +7,26 @@ export function isOutOfOil(record: MachineRecord): boolean {
   return remainingMl(record.oil) === 0;
 }
 
-/** Counts the work since the last report. Call it before the record takes on the report's boot and time. */
-export function countWork(record: MachineRecord, report: Report, now: number): void {
-  const { oil } = record;
-  const { totals } = oil;
-  oil.rate = report.mlPerWorkSecAtLevel1 ?? oil.rate;
-  if (!report.workSec)
-    return;
+/** The ledger after the work since the last report. It is the same object if that changes nothing. */
+export function countWork({ oil, boot, lastSeen }: MachineRecord, report: Report, now: number): OilLedger {
+  const { workSec: totals, mlPerWorkSecAtLevel1: rate = oil.rate } = report;
+  const rated = rate === oil.rate ? oil : { ...oil, rate };
+  if (!totals)
+    return rated;
+  const added = totals.map((seconds, level) => seconds - (oil.totals?.[level] ?? seconds));
+  // In a later boot the machine has lost its totals and counts anew. Within one boot they can't fall.
+  if (added.some(seconds => seconds < 0))
+    return report.boot === boot ? rated : { ...rated, totals };
+  if (oil.totals && !oil.resetWhileAway && added.every(seconds => seconds === 0))
+    return rated;
 
-  const added = report.workSec.map((seconds, level) => seconds - (totals?.[level] ?? seconds));
-  if (added.some(seconds => seconds < 0)) {
-    // In a later boot the machine has lost its totals and counts anew. Within one boot they can't fall.
-    if (report.boot !== record.boot)
-      oil.totals = report.workSec;
-    return;
-  }
-  const ml = oilUsed(added, oil.rate);
-  if (ml > 0) {
-    const spansReset = oil.resetWhileAway && now > record.lastSeen;
-    oil.usedMl += spansReset ? (ml * (now - oil.lastResetAt)) / (now - record.lastSeen) : ml;
-    oil.history = addUse(oil.history, ml, { from: record.lastSeen, to: now });
-  }
-  oil.totals = report.workSec;
-  oil.resetWhileAway = false;
+  const ml = oilUsed(added, rate);
+  const shareSinceReset = oil.resetWhileAway && now > lastSeen ? Math.min(1, (now - oil.lastResetAt) / (now - lastSeen)) : 1;
+  return { ...rated, totals, resetWhileAway: false, usedMl: oil.usedMl + ml * shareSinceReset, history: addUse(oil.history, ml, { from: lastSeen, to: now }) };
 }
 
 export function refill(record: MachineRecord, now: number): void {
-  Object.assign(record.oil, { usedMl: 0, lastResetAt: now, resetWhileAway: record.link === null });
+  record.oil = { ...record.oil, usedMl: 0, lastResetAt: now, resetWhileAway: record.link === null };
   record.alerted = record.alerted.filter(kind => kind !== 'oil_low');
 }
 

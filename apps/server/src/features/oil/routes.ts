@@ -15,7 +15,7 @@ export function oilRoutes(api: Api, context: ApiContext): void {
   api.patch('/machines/:id/oil', {
     schema: { ...oilSchema, summary: 'Change the bottle\'s capacity', body: oilChangesSchema },
   }, request => asOwner(context, ownedMachine(request), (record, { now }) => {
-    record.oil.capacityMl = request.body.capacityMl;
+    record.oil = { ...record.oil, capacityMl: request.body.capacityMl };
     return oilView(record, now);
   }));
 

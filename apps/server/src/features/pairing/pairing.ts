@@ -9,7 +9,7 @@ import { OWNER } from '../grants/access';
 import { refreshOffset } from '../local-time/machine-time';
 import { knownTimeZone } from '../local-time/zone-offset';
 import { fullBottle, isRemoved } from '../machines/machine-record';
-import { findBySerial, setOwner } from '../machines/machine-store';
+import { findBySerial } from '../machines/machine-store';
 import { machineView } from '../machines/machine-view';
 
 export const MAX_MACHINES_PER_ACCOUNT = 5000;
@@ -48,7 +48,7 @@ export async function registerMachine({ db, fleet }: Context, caller: Caller, re
     const { owned } = await tx.sql.selectFrom('machines').select(({ fn }) => fn.countAll<number>().as('owned')).where('ownerId', '=', caller.id).executeTakeFirstOrThrow();
     if (owned >= MAX_MACHINES_PER_ACCOUNT)
       throw new ApiError('limit_reached', { message: `An account can have at most ${MAX_MACHINES_PER_ACCOUNT} machines` });
-    await setOwner(tx, record, caller.id);
+    record.ownerId = caller.id;
     record.createdAt = now;
     record.timeZone = timeZone;
     record.oil = { ...fullBottle(now), rate: record.oil.rate, totals: record.oil.totals };

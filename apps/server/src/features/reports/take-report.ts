@@ -4,6 +4,7 @@ import type { MachineRecord } from '../machines/machine-record';
 import type { Turn } from '../machines/turn';
 import type { MachineSession } from '../pairing/admission';
 import { reportSchema, sameSlots } from '@scent/core';
+import { z } from 'zod';
 import { messageOf } from '../../startup-error';
 import { raiseAlerts } from '../alerts/incidents';
 import { takeAck } from '../commands/open-commands';
@@ -11,12 +12,14 @@ import { dutyDone, owe, switchOffForOil } from '../commands/own-commands';
 import { refreshOffset } from '../local-time/machine-time';
 import { countWork, isOutOfOil } from '../oil/oil-ledger';
 
+const compiledReportSchema = z.compile(reportSchema);
+
 function isNewer(report: Report, record: MachineRecord): boolean {
   return report.boot > record.boot || (report.boot === record.boot && report.rev > record.rev);
 }
 
 function takeState(record: MachineRecord, report: Report, now: number): void {
-  countWork(record, report, now);
+  record.oil = countWork(record, report, now);
   record.boot = report.boot;
   record.rev = report.rev;
   record.uptimeMs = report.uptimeMs;
@@ -69,7 +72,7 @@ function applyReport(turn: Turn, session: MachineSession, report: Report): boole
 
 function parseReport(json: string): Report | string {
   try {
-    const { data, error } = reportSchema.safeParse(JSON.parse(json));
+    const { data, error } = compiledReportSchema.safeParse(JSON.parse(json));
     return data ?? error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; ');
   }
   catch (error) {
