@@ -93,7 +93,7 @@ describe('faults seen in other products', () => {
     await world.advance(50 * SECOND);
     expect(polls()).toBe(pollsBefore);
     expect(phone.entry(machine).confirmed.power).toBe('off');
-    expect(phone).toMatchObject({ signOuts: 0, toasts: [], state: { server: 'reachable' } });
+    expect(phone).toMatchObject({ signOuts: 0, toasts: [], state: { server: 'unknown' } });
     await world.advance(10 * SECOND);
     expect(polls()).toBe(pollsBefore + 1);
   });

@@ -14,7 +14,7 @@ const LOOKS = {
 
 /** Runs in the page. Finds what sticks out sideways, and what is too small for a thumb. */
 function layoutFaults() {
-  const shown = [...document.querySelectorAll('[role=button], [role=switch], [role=tab], [role=checkbox], [role=slider], input')].filter(node => node.checkVisibility());
+  const shown = [...document.querySelectorAll('[role=button], [role=switch], [role=tab], [role=checkbox], [role=slider], input')].filter(node => node.checkVisibility({ visibilityProperty: true }));
   return shown.flatMap((node) => {
     const { width, height, left, right } = node.getBoundingClientRect();
     const sticksOut = node.role !== 'tab' && (left < -1 || right > window.innerWidth + 1);

@@ -71,6 +71,7 @@ export class MachineControl {
       return;
     this.active = true;
     this.serverClock.forget();
+    this.update(change => change.state.server = 'unknown');
     [...this.batches].forEach(batch => batch.returnFromBackground());
     this.poller.start();
   }
@@ -245,7 +246,7 @@ export class MachineControl {
     const reconnected = this.pollFailed;
     this.pollFailed = false;
     this.update((change) => {
-      change.state.server = 'reachable';
+      change.state.server = status === 429 ? 'unknown' : 'reachable';
       if (body) {
         change.takeList(body);
         body.commands.forEach(outcome => this.takeOutcome(change, outcome));

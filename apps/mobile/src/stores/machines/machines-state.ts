@@ -13,6 +13,7 @@ export type MachinesState = Pick<MachineList, 'unreadAlerts' | 'newestAlertId' |
   group: Group | null;
   /** False until the cache or the server has given a list. */
   loaded: boolean;
+  /** While it is unknown, the list may be stale, and switches still work. */
   server: 'unknown' | 'reachable' | 'unreachable';
   /** The current minute in Unix ms, by the server's clock where that is known. */
   minute: number;

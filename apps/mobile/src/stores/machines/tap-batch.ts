@@ -3,6 +3,9 @@ import type { ServerClock } from './server-clock';
 import type { Answer, Transport } from './transport';
 import { ACK_MARGIN_MS, COMMAND_LIFETIME_MS, MAX_BATCH, REPEAT_EVERY_MS, RETRY_EXPIRED_MS } from '@scent/core';
 
+/** A phone opens only a few connections to one server, and stalled attempts must not use them up. */
+const ATTEMPTS_AT_ONCE = 2;
+
 export type BatchParts = {
   transport: Transport;
   clock: Clock;
@@ -21,11 +24,13 @@ export class TapBatch {
 
   private readonly deadline: number;
   private readonly wallDeadline: number;
-  private readonly requests = new AbortController();
+  /** The latest attempts, newest first. */
+  private readonly attempts: AbortController[] = [];
   private readonly cancelDeadline: Cancel;
   private cancelRepeat: Cancel | undefined;
   private expiresAt: number | undefined;
   private mayHaveSlept = false;
+  private stopped = false;
 
   constructor(private readonly parts: BatchParts, items: BatchItem[], private readonly order: { clientId: string; seq: number }) {
     this.open = new Map(items.map(item => [item.id, item]));
@@ -37,21 +42,23 @@ export class TapBatch {
   /** Sends what is still open now, and again every two seconds. */
   send(): void {
     const { clock, serverClock, transport } = this.parts;
-    this.repeatIn(REPEAT_EVERY_MS);
-    if (this.requests.signal.aborted)
+    if (this.stopped)
       return;
+    this.repeatIn(REPEAT_EVERY_MS);
+    this.attempts.unshift(new AbortController());
+    this.attempts.splice(ATTEMPTS_AT_ONCE).forEach(attempt => attempt.abort());
     if (!this.mayHaveSlept)
       this.expiresAt = serverClock.at(this.deadline) ?? this.expiresAt;
 
     if (this.expiresAt === undefined) {
       if (!this.mayHaveSlept)
-        this.request(transport.ping(this.requests.signal), ({ serverTime }) => serverTime && this.expiresAt === undefined && this.send());
+        this.request(transport.ping, ({ serverTime }) => serverTime && this.expiresAt === undefined && this.send());
       return;
     }
     const items = [...this.open.values()];
     const expiresAt = new Date(this.expiresAt).toISOString();
     for (let from = 0; from < items.length; from += MAX_BATCH) {
-      this.request(transport.send({ commands: items.slice(from, from + MAX_BATCH), ...this.order, expiresAt }, this.requests.signal), (answer) => {
+      this.request(signal => transport.send({ commands: items.slice(from, from + MAX_BATCH), ...this.order, expiresAt }, signal), (answer) => {
         this.parts.onAnswer(this, answer);
         // The refusal came with a fresh reading of the server's clock, so another try may be in time.
         const refusedAsLate = answer.body?.commands.some(({ id, reason }) => reason === 'expired' && this.open.has(id));
@@ -74,7 +81,8 @@ export class TapBatch {
   stop(): void {
     this.cancelDeadline();
     this.cancelRepeat?.();
-    this.requests.abort();
+    this.stopped = true;
+    this.attempts.splice(0).forEach(attempt => attempt.abort());
   }
 
   private expire(): void {
@@ -84,19 +92,20 @@ export class TapBatch {
 
   private repeatIn(delayMs: number): void {
     this.cancelRepeat?.();
-    if (!this.requests.signal.aborted)
+    if (!this.stopped)
       this.cancelRepeat = this.parts.clock.after(delayMs, () => this.send());
   }
 
-  private request<Body>(call: Promise<Answer<Body>>, onAnswer: (answer: Answer<Body>) => unknown): void {
-    call.then((answer) => {
-      if (this.requests.signal.aborted)
+  private request<Body>(call: (signal: AbortSignal) => Promise<Answer<Body>>, onAnswer: (answer: Answer<Body>) => unknown): void {
+    const { signal } = this.attempts[0]!;
+    call(signal).then((answer) => {
+      if (signal.aborted)
         return;
       this.parts.serverClock.note(answer.serverTime);
       this.trouble = answer.status === 200 ? 'timeout' : 'network';
       onAnswer(answer);
     }, () => {
-      if (!this.requests.signal.aborted)
+      if (!signal.aborted)
         this.trouble = 'network';
     });
   }

@@ -1,13 +1,14 @@
 import type { MachineEntry } from '@/stores/machines/machine-entry';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { css } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { tick } from '@/lib/haptics';
 import { t } from '@/lib/i18n';
 import { useControl, useServerUnreachable } from '@/stores/machines/use-machines';
 
-const TURN = { from: { transform: [{ rotate: '0deg' }] }, to: { transform: [{ rotate: '360deg' }] } };
+// Made once and shared, as a group action starts a ring on every card.
+const TURN = css.keyframes({ from: { transform: [{ rotate: '0deg' }] }, to: { transform: [{ rotate: '360deg' }] } });
 const SIZES = { card: { outer: 'size-12', inner: 'size-10', icon: 19 }, large: { outer: 'size-24', inner: 'size-21', icon: 36 } };
 
 function WaitingRing() {

@@ -6,7 +6,7 @@ import { Chip } from '@/components/ui/chip';
 import { useColors } from '@/components/ui/colors';
 import { Text } from '@/components/ui/text';
 import { t } from '@/lib/i18n';
-import { useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
+import { useMachines } from '@/stores/machines/use-machines';
 import { useAttentionCount } from '../hooks/use-list-view';
 import { summaryOf } from '../list-view';
 
@@ -49,7 +49,7 @@ function SearchBox({ view: { search, setSearch } }: { view: ListView }) {
 
 function Summary({ ids }: { ids: string[] }) {
   const summary = useMachines(({ entries }) => summaryOf(ids.map(id => entries.get(id))));
-  const stale = useServerUnreachable() && summary !== '';
+  const stale = useMachines(state => state.server !== 'reachable') && summary !== '';
   return <Text testID="summary" variant="note" tone="muted" className="flex-1">{stale ? t('list.summaryStale', { summary }) : summary}</Text>;
 }
 

@@ -19,14 +19,16 @@ import { t } from '@/lib/i18n';
 import { firstMiss, reachOf } from '@/stores/machines/machine-entry';
 import { useControl, useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
 
-const Wash = memo(({ on }: { on: boolean }) => {
+const Lime = memo(() => {
   const { accent } = useColors();
-  return (
-    <Animated.View style={{ position: 'absolute', inset: 0, pointerEvents: 'none', opacity: on ? 1 : 0, transitionProperty: 'opacity', transitionDuration: 300 }}>
-      <LinearGradient colors={[`${accent}38`, `${accent}00`]} style={{ flex: 1 }} />
-    </Animated.View>
-  );
+  return <LinearGradient colors={[`${accent}38`, `${accent}00`]} style={{ flex: 1 }} />;
 });
+
+const Wash = memo(({ on }: { on: boolean }) => (
+  <Animated.View style={{ position: 'absolute', inset: 0, pointerEvents: 'none', opacity: on ? 1 : 0, transitionProperty: 'opacity', transitionDuration: 300 }}>
+    <Lime />
+  </Animated.View>
+));
 
 const Meters = memo(({ intensity, oilPercent, hidden }: Pick<Machine, 'intensity' | 'oilPercent'> & { hidden: boolean }) => (
   <View className={`mt-2 min-h-8 justify-end gap-1.5 ${hidden ? 'opacity-0' : ''}`}>
