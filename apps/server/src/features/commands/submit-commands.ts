@@ -67,10 +67,10 @@ export async function submitCommands(context: Context, caller: Caller, submissio
   watch.follow(caller.id);
   try {
     const parts = inParts(items);
-    const commands = (await Promise.all(parts.map((part, index) => fleet.change(
+    const commands = (await Promise.all(parts.map(part => fleet.change(
       part.map(item => item.machineId),
       turn => acceptAll(turn, caller, { items: part, tap }),
-      { endsTurn: index < parts.length - 1 },
+      { endsTurn: parts.length > 1 },
     )))).flat();
     const stillOpen = (command: Command) => {
       const outcome = isSettled(command) ? undefined : heard.get(command.id);
