@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@scent/core';
 import dayjs from 'dayjs';
 import { it } from 'vitest';
+import { codeIn, testServer } from '../../apps/server/src/testing/test-server';
 import { expect, standIn } from './harness';
 
 async function ownerWithMachine() {
@@ -92,6 +93,47 @@ it('acceptance 10: a pump fault gives a notification, an alert and a banner', as
   await expect(phone.button('Alerts, 0 unread')).toBeVisible();
 });
 
+it('keeps the Account toggle, and then shows an alert only on the bell', async () => {
+  const { owner, machine, phone } = await ownerWithMachine();
+  await phone.tap('Account');
+  await phone.page.getByRole('switch', { name: 'Notifications' }).click();
+  await phone.tap(/^Name/);
+  await phone.fill({ Name: ' Night  desk ' });
+  await phone.tap('Save');
+  await expect(phone.button('Name, Night desk')).toBeVisible();
+  expect((await owner.get('/me')).body).toMatchObject({ displayName: 'Night desk', notifications: false });
+
+  await phone.tap('Back');
+  const looked = phone.page.waitForResponse(/alerts\?limit/);
+  await machine.set({ fault: 'fan' });
+  await looked;
+  await phone.tap('Alerts, 1 unread');
+  await expect(phone.text('Hall has a fan fault')).toBeVisible();
+  await expect(phone.toast).toBeHidden();
+});
+
+it('has a guest confirm their address with the mailed code before a shared machine appears', async () => {
+  const stand = await standIn();
+  const rig = await testServer();
+  const { owner, machine } = await rig.ownerWithMachine();
+  const guest = await rig.signUp();
+  await owner.patch(machine.path, { name: 'Hall' });
+  await owner.post(`${machine.path}/grants`, rig.window(guest));
+  const phone = await stand.phone();
+  await phone.tap(/^Server/);
+  await phone.fill({ 'Server address': rig.url });
+  await phone.tap('Check and use');
+  await expect(phone.sheet).toBeHidden();
+  await phone.signIn(guest);
+
+  await phone.tap('Confirm');
+  await phone.tap('Send code');
+  await expect(phone.text('A code is on its way')).toBeVisible();
+  await phone.fill({ 'Code from the e-mail': codeIn(rig.mails[0]) });
+  await phone.sheet.getByRole('button', { name: 'Confirm' }).click();
+  await expect(phone.card('Hall')).toBeVisible();
+});
+
 it('pages through many alerts, which come as one summary', async () => {
   const { stand, owner, phone } = await ownerWithMachine();
   const rooms = await stand.addMachines(owner, { name: 'Room', count: 60 });
@@ -118,7 +160,7 @@ it('resets a password with the mailed code, which signs the other phone out', as
   await phone.tap('Set password');
   await expect(phone.text('That code is wrong')).toBeVisible();
   const [mail] = (await stand.sim.get('/outbox')).body.mails;
-  await phone.fill({ 'Code from the e-mail': /\d{8}/.exec(mail.text)[0] });
+  await phone.fill({ 'Code from the e-mail': codeIn(mail) });
   await phone.tap('Set password');
   await expect(phone.card('Hall')).toBeVisible();
   await expect(oldPhone.text('Your sign-in has expired')).toBeVisible();

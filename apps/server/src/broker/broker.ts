@@ -13,7 +13,7 @@ import { takeReport } from '../features/reports/take-report';
 import { messageOf } from '../startup-error';
 
 /** Far above a machine's need, and low enough that one gone wild can't crowd out the rest. */
-export const MAX_REPORTS_PER_MINUTE = 12_000;
+const MAX_REPORTS_PER_MINUTE = 12_000;
 
 const SERVER_UNAVAILABLE = 3;
 const NOT_AUTHORIZED = 5;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const alertSchema = z.object({
+const alertSchema = z.object({
   id: z.string(),
   machineId: z.string(),
   kind: z.enum(['pump', 'fan', 'oil_low', 'oil_empty', 'offline']),

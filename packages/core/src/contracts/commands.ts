@@ -49,14 +49,14 @@ export const batchRequestSchema = z.object({
   ...tapFields,
 });
 
-export const outcomeSchema = z.object({
+const outcomeSchema = z.object({
   id: z.string(),
   machineId: z.string(),
   state: z.enum(['queued', 'sent', 'acked', 'failed']),
   reason: z.string().optional(),
 });
 
-export const commandSchema = outcomeSchema.extend({
+const commandSchema = outcomeSchema.extend({
   type: z.enum(['power', 'intensity', 'schedule']),
   payload: z.record(z.string(), z.unknown()),
   createdAt: z.string(),

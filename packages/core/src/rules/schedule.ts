@@ -53,7 +53,7 @@ function sinceMidnight(time: string): number {
   return (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) * MINUTE;
 }
 
-export function weekdayAt(wallMs: number): number {
+function weekdayAt(wallMs: number): number {
   // Day 0, 1 January 1970, was a Thursday.
   return ((Math.floor(wallMs / DAY) + 3) % 7) + 1;
 }

@@ -30,8 +30,6 @@ const text = tv({
   defaultVariants: { variant: 'body', tone: 'ink' },
 });
 
-export type Tone = NonNullable<VariantProps<typeof text>['tone']>;
-
 export function Text({ variant, tone, className, ...props }: NativeTextProps & VariantProps<typeof text>) {
   return <NativeText className={text({ variant, tone, className })} {...props} />;
 }

@@ -2,7 +2,6 @@ import { registerSchema } from '@scent/core';
 import { EMAIL_INPUT, FormInput, FormSubmit } from '@/components/ui/form';
 import { useSchemaForm } from '@/components/ui/use-schema-form';
 import { accountApi } from '@/lib/api/account';
-import { phoneTimeZone } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 import { startSession } from '@/stores/session/session-store';
 import { AuthPage } from './components/auth-page';
@@ -11,7 +10,7 @@ export function RegisterScreen() {
   const form = useSchemaForm({
     schema: registerSchema,
     defaults: { email: '', password: '' },
-    onSubmit: credentials => accountApi.register({ ...credentials, timeZone: phoneTimeZone() }).then(startSession),
+    onSubmit: credentials => accountApi.register(credentials).then(startSession),
   });
   return (
     <AuthPage title={t('auth.register')} help={t('auth.registerHelp')}>

@@ -25,7 +25,7 @@ export function missedText({ type, payload }: Setting): string {
   return t(`control.missed.${type}`, { ...payload });
 }
 
-export function runStatusText(machine: Machine, now: number): string {
+function runStatusText(machine: Machine, now: number): string {
   const status = runStatus(machine, now);
   return t(`machine.status.${status.kind}`, { when: status.kind === 'next_run' && formatWallTime(status.wallMs) });
 }

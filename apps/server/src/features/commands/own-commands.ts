@@ -1,6 +1,7 @@
 import type { Duty, MachineRecord, OpenCommand } from '../machines/machine-record';
 import type { Turn } from '../machines/turn';
 import { COMMAND_LIFETIME_MS } from '@scent/core';
+import { isOutOfOil } from '../oil/oil-ledger';
 import { failCommands, openCommand } from './open-commands';
 
 /** Notes that the machine must be told something. It stays owed until the machine has answered. */
@@ -25,7 +26,9 @@ export function openOwedCommands(turn: Turn, record: MachineRecord): void {
     openOwn(turn, record, { type });
 }
 
-export function switchOffForOil(turn: Turn, record: MachineRecord): void {
+export function switchOffIfEmpty(turn: Turn, record: MachineRecord): void {
+  if (record.ownerId === null || !isOutOfOil(record))
+    return;
   failCommands(turn, record, ({ what }) => what.type === 'power' && what.payload.power === 'on' && 'oil_empty');
   if (record.power === 'on')
     openOwn(turn, record, { type: 'power', payload: { power: 'off' } });

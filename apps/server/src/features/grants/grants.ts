@@ -11,7 +11,7 @@ import { flag } from '../../db/tables';
 import { failCommands } from '../commands/open-commands';
 import { asOwner, stateOfGrant } from './access';
 
-export const MAX_LIVE_GRANTS = 200;
+const MAX_LIVE_GRANTS = 200;
 const MAX_GRANTS_LISTED = 500;
 
 /** An address counts as a person's only once they have confirmed it. */

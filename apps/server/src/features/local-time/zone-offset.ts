@@ -25,8 +25,7 @@ export function zoneOffset(timeZone: string, now: number): ZoneOffset {
 /** Puts the letter case right. An alias stays as it is, so that it still equals the phone's name for it. */
 export function knownTimeZone(typed: string): string {
   try {
-    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions();
-    return timeZone.toLowerCase() === typed.toLowerCase() ? timeZone : typed;
+    return new Temporal.ZonedDateTime(0n, typed).timeZoneId;
   }
   catch {
     throw invalid('timeZone', `${typed} is not a time zone. Use a name such as Europe/Berlin`);

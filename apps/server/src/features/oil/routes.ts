@@ -1,6 +1,7 @@
 import type { Api, ApiContext } from '../../http/api';
 import { oilChangesSchema, oilStateSchema } from '@scent/core';
 import { idParams, ownedMachine } from '../../http/api';
+import { switchOffIfEmpty } from '../commands/own-commands';
 import { asOwner, readMachine } from '../grants/access';
 import { oilView, refill } from './oil-ledger';
 
@@ -14,9 +15,10 @@ export function oilRoutes(api: Api, context: ApiContext): void {
 
   api.patch('/machines/:id/oil', {
     schema: { ...oilSchema, summary: 'Change the bottle\'s capacity', body: oilChangesSchema },
-  }, request => asOwner(context, ownedMachine(request), (record, { now }) => {
+  }, request => asOwner(context, ownedMachine(request), (record, turn) => {
     record.oil = { ...record.oil, capacityMl: request.body.capacityMl };
-    return oilView(record, now);
+    switchOffIfEmpty(turn, record);
+    return oilView(record, turn.now);
   }));
 
   api.post('/machines/:id/oil/reset', {

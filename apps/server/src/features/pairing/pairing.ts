@@ -12,7 +12,7 @@ import { fullBottle, isRemoved } from '../machines/machine-record';
 import { findBySerial } from '../machines/machine-store';
 import { machineView } from '../machines/machine-view';
 
-export const MAX_MACHINES_PER_ACCOUNT = 5000;
+const MAX_MACHINES_PER_ACCOUNT = 5000;
 const CLAIM_LIFETIME_MS = 10 * MINUTE;
 
 function refuseIfForeign(record: MachineRecord | undefined, caller: Caller): void {

@@ -8,9 +8,9 @@ import { z } from 'zod';
 import { messageOf } from '../../startup-error';
 import { raiseAlerts } from '../alerts/incidents';
 import { takeAck } from '../commands/open-commands';
-import { dutyDone, owe, switchOffForOil } from '../commands/own-commands';
+import { dutyDone, owe, switchOffIfEmpty } from '../commands/own-commands';
 import { refreshOffset } from '../local-time/machine-time';
-import { countWork, isOutOfOil } from '../oil/oil-ledger';
+import { countWork } from '../oil/oil-ledger';
 
 const compiledReportSchema = z.compile(reportSchema);
 
@@ -64,8 +64,8 @@ function applyReport(turn: Turn, session: MachineSession, report: Report): boole
   }
   if (settled)
     dutyDone(record, settled);
-  if (newer && record.ownerId !== null && isOutOfOil(record))
-    switchOffForOil(turn, record);
+  if (newer)
+    switchOffIfEmpty(turn, record);
   raiseAlerts(turn, record);
   return true;
 }
