@@ -71,6 +71,15 @@ describe('pairing', () => {
     expect((await pair()).serial).toBe(machine.serial);
   });
 
+  it('is given up after 10 minutes by a machine that has a network to go back to', async () => {
+    const { rig, machine, pair } = await scene();
+    await pair();
+    await expect.poll(() => machine.advertising).toBe(false);
+    machine.holdButton();
+    rig.clock.jump(600 * SECOND);
+    await expect.poll(() => [machine.connected, machine.advertising]).toEqual([true, false]);
+  });
+
   it('changes nothing on a machine of another account, or on another machine than was meant', async () => {
     const { rig, machine, pair } = await scene();
     await pair();

@@ -1,13 +1,17 @@
-import type { Claim, Clock, Report } from '@scent/core';
+import type { Cancel, Claim, Clock, Report } from '@scent/core';
 import type { Endpoint, Wifi, WifiStatus } from '@scent/core/provisioning';
 import type { Flash } from './flash';
 import type { Link, LinkOptions } from './mqtt-link';
+import { MINUTE } from '@scent/core';
 import { Diffuser } from './diffuser';
 import { openLink } from './mqtt-link';
 import { PairingPeer } from './pairing-peer';
 
 /** The network that simulated machines can see, unless they are given another. */
 export const DEMO_WIFI: Wifi = { ssid: 'Demo', password: 'demo-wifi' };
+
+/** If nobody pairs it in this time, a machine goes back to the network that it had. */
+const PAIRING_GIVEN_UP_MS = 10 * MINUTE;
 
 export const PAIRING_SCRIPTS = ['none', 'wrong_password', 'not_found', 'timeout'] as const;
 
@@ -43,6 +47,7 @@ export class SimulatedMachine {
 
   private link: Link | undefined;
   private peer: PairingPeer | undefined;
+  private cancelGivingUp: Cancel | undefined;
 
   constructor(private readonly options: MachineOptions) {
     this.flash = options.flash;
@@ -78,6 +83,7 @@ export class SimulatedMachine {
     this.endPairingSession();
     this.flash.pairing = true;
     this.options.store?.();
+    this.cancelGivingUp = this.options.clock.after(PAIRING_GIVEN_UP_MS, () => this.connect());
   }
 
   bind(binding: Claim): void {
@@ -119,6 +125,7 @@ export class SimulatedMachine {
   }
 
   disconnect(): void {
+    this.cancelGivingUp?.();
     this.link?.close();
     this.link = undefined;
   }
