@@ -15,7 +15,7 @@ export async function notificationsAllowed(): Promise<boolean> {
   return (await Notifications.getPermissionsAsync()).granted;
 }
 
-/** Asks the user, unless they have answered before. */
+/** Asks the user, if the system still allows asking. */
 export async function askForNotifications(): Promise<void> {
   // Android 13 shows its prompt only once a channel exists.
   if (Platform.OS === 'android')
