@@ -116,8 +116,11 @@ export class MachineControl {
     const { entries, group } = this.store.getState();
     const bySetting = new Map<Setting, string[]>();
     for (const { machineId, setting } of missed) {
-      if (entries.get(machineId)?.missed[setting.type]?.setting === setting)
-        bySetting.set(setting, [...bySetting.get(setting) ?? [], machineId]);
+      if (entries.get(machineId)?.missed[setting.type]?.setting !== setting)
+        continue;
+      const machineIds = bySetting.get(setting) ?? [];
+      machineIds.push(machineId);
+      bySetting.set(setting, machineIds);
     }
     bySetting.forEach((machineIds, setting) => this.tap(machineIds, setting, setting === group?.setting ? 'same' : 'none'));
   }

@@ -48,3 +48,8 @@ export function initialState(cached: Machine[] | undefined, minute: number): Mac
 export function membersIn({ members }: Group, state: GroupMember['state']): string[] {
   return [...members].filter(([, member]) => member.state === state).map(([machineId]) => machineId);
 }
+
+/** Changes whenever an alert comes or is read, on any phone. */
+export function alertStanding({ newestAlertId, unreadAlerts }: MachinesState): string {
+  return `${newestAlertId} ${unreadAlerts}`;
+}

@@ -1,6 +1,5 @@
 import type { Grant, GrantRequest } from '@scent/core';
 import type { Context } from '../../context';
-import type { Database } from '../../db/database';
 import type { GrantRow } from '../../db/tables';
 import type { OwnedMachine } from './access';
 import { randomUUID } from 'node:crypto';
@@ -8,6 +7,7 @@ import { grantEndProblem } from '@scent/core';
 import { ApiError, invalid } from '../../api-error';
 import { isoTime } from '../../context';
 import { flag } from '../../db/tables';
+import { findUserByEmail } from '../auth/accounts';
 import { failCommands } from '../commands/open-commands';
 import { asOwner, stateOfGrant } from './access';
 
@@ -27,10 +27,6 @@ function grantView(grant: GrantRow, confirmedGuestId: string | null, now: number
     canEditSchedule: grant.canEditSchedule === 1,
     state: stateOfGrant(grant, confirmedGuestId !== null, now),
   };
-}
-
-function findGuest(db: Database, email: string) {
-  return db.sql.selectFrom('users').select(['id', 'emailConfirmed']).where('email', '=', email).executeTakeFirst();
 }
 
 export function listGrants(context: Context, machine: OwnedMachine): Promise<Grant[]> {
@@ -73,7 +69,7 @@ export async function createGrant(context: Context, machine: OwnedMachine, reque
       throw new ApiError('limit_reached', { message: `A machine can have at most ${MAX_LIVE_GRANTS} current and future grants` });
 
     await tx.sql.insertInto('grants').values(grant).execute();
-    const guest = await findGuest(tx, grant.guestEmail);
+    const guest = await findUserByEmail(tx, grant.guestEmail);
     return { view: grantView(grant, guest?.emailConfirmed ? guest.id : null, now), guest };
   });
   if (guest)
@@ -83,16 +79,16 @@ export async function createGrant(context: Context, machine: OwnedMachine, reque
 
 export async function revokeGrant(context: Context, machine: OwnedMachine, grantId: string): Promise<void> {
   const guest = await asOwner(context, machine, async (record, turn) => {
-    const grants = turn.tx.sql.updateTable('grants').where('id', '=', grantId).where('machineId', '=', record.id);
-    const grant = await grants.set({ revoked: 1 }).where('revoked', '=', 0).returningAll().executeTakeFirst();
-    if (!grant) {
-      if (!await grants.set({ revoked: 1 }).returning('id').executeTakeFirst())
-        throw new ApiError('not_found');
+    // The turn has the machine locked, so no other revocation comes between this read and the write.
+    const grant = await turn.tx.sql.selectFrom('grants').selectAll().where('id', '=', grantId).where('machineId', '=', record.id).executeTakeFirst();
+    if (!grant)
+      throw new ApiError('not_found');
+    if (grant.revoked)
       return;
-    }
-    const guest = await findGuest(turn.tx, grant.guestEmail);
+    await turn.tx.sql.updateTable('grants').set({ revoked: 1 }).where('id', '=', grant.id).execute();
+    const guest = await findUserByEmail(turn.tx, grant.guestEmail);
     // The guest's open commands may rest on another grant, if this one was past or still to come.
-    if (guest && stateOfGrant({ ...grant, revoked: 0 }, true, turn.now) === 'active')
+    if (guest && stateOfGrant(grant, true, turn.now) === 'active')
       failCommands(turn, record, command => command.from?.userId === guest.id && 'access_expired');
     return guest;
   });

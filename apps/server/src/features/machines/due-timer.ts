@@ -1,8 +1,8 @@
 import type { Cancel } from '@scent/core';
 import type { Context } from '../../context';
 import { MINUTE, SECOND } from '@scent/core';
+import { MACHINES_PER_TURN } from './turn';
 
-const MACHINES_PER_TURN = 1000;
 /** Each look reads every machine's row, so machines that fall due close together share one. */
 const SHORTEST_WAIT_MS = 50;
 

@@ -1,8 +1,7 @@
 import type { Context } from '../../context';
 import type { MachineRecord } from './machine-record';
 import type { Turn } from './turn';
-
-const MACHINES_PER_TURN = 1000;
+import { MACHINES_PER_TURN } from './turn';
 
 export async function changeEveryMachine({ db, fleet }: Context, work: (record: MachineRecord, turn: Turn) => void): Promise<void> {
   const ids = (await db.sql.selectFrom('machines').select('id').execute()).map(({ id }) => id);

@@ -14,3 +14,6 @@ export type Turn = {
   alerts: AlertRow[];
   outgoing: { serial: string; command: MachineCommand }[];
 };
+
+/** Work on very many machines goes in turns of this size, so that commands get in between. */
+export const MACHINES_PER_TURN = 1000;

@@ -5,6 +5,7 @@ import { showToast } from '@/components/ui/toast';
 import { useProfile } from '@/features/account/hooks/use-profile';
 import { t } from '@/lib/i18n';
 import { clearNotifications, notificationsAllowed, onNotificationTap } from '@/lib/notifications';
+import { alertStanding } from '@/stores/machines/machines-state';
 import { useControl, useMachines } from '@/stores/machines/use-machines';
 import { useSession } from '@/stores/session/session-store';
 import { pushChannel, seenAlerts, setBackgroundChecks } from '../alert-delivery';
@@ -21,19 +22,20 @@ function useAlertChecks(): void {
     let timer: ReturnType<typeof setTimeout> | undefined;
     let checked: string | undefined;
     function check() {
-      const { newestAlertId, unreadAlerts, server } = store.getState();
-      const standing = `${newestAlertId} ${unreadAlerts}`;
+      const state = store.getState();
+      const standing = alertStanding(state);
       timer = undefined;
-      if (server !== 'reachable' || standing === checked)
+      if (state.server !== 'reachable' || standing === checked)
         return;
       checked = standing;
       timer = setTimeout(check, REST_MS);
       pushChannel.check().catch(() => checked = undefined);
     }
-    const unsubscribe = store.subscribe(({ newestAlertId, unreadAlerts, server }) => {
+    const unsubscribe = store.subscribe((state) => {
+      const { newestAlertId, server } = state;
       if (server === 'reachable' && newestAlertId === null && !seenAlerts.read())
         seenAlerts.write([]);
-      if (newestAlertId !== null && `${newestAlertId} ${unreadAlerts}` !== checked)
+      if (newestAlertId !== null && alertStanding(state) !== checked)
         timer ??= setTimeout(check, GATHER_MS);
     });
     return () => {

@@ -3,6 +3,7 @@ import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { showToast } from '@/components/ui/toast';
 import { alertsApi } from '@/lib/api/alerts';
+import { alertStanding } from '@/stores/machines/machines-state';
 import { useMachines } from '@/stores/machines/use-machines';
 
 export function useAlerts() {
@@ -16,8 +17,7 @@ export function useAlerts() {
   const { data, refetch } = query;
   const alerts = useMemo(() => data?.pages.flatMap(page => page.alerts) ?? [], [data]);
 
-  // The poll says when an alert comes, or is read on another phone.
-  const standing = useMachines(state => `${state.newestAlertId} ${state.unreadAlerts}`);
+  const standing = useMachines(alertStanding);
   useEffect(() => void refetch(), [standing, refetch]);
 
   const { mutate } = useMutation({
