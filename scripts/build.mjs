@@ -19,7 +19,7 @@ await whenChanged({ inputs: webInputs, stamp: 'dist/web/.built' }, () => {
 });
 
 await whenChanged({ inputs: ['apps/server/src', 'packages/core/src', 'packages/simulator/src', 'package.json', 'package-lock.json', 'scripts/build.mjs'], stamp: 'dist/.built' }, () => build({
-  entryPoints: { cli: join(root, 'apps/server/src/cli/main.ts') },
+  entryPoints: { 'cli': join(root, 'apps/server/src/cli/main.ts'), 'broker-thread': join(root, 'apps/server/src/cli/broker-thread.ts') },
   outdir: join(root, 'dist'),
   bundle: true,
   platform: 'node',

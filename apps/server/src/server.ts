@@ -1,14 +1,13 @@
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
-import type { Broker } from './broker/broker';
+import type { Broker, BrokerHost } from './broker/contract';
 import type { Context, ServerClock } from './context';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
 import { join } from 'node:path';
 import { pino } from 'pino';
-import { startBroker } from './broker/broker';
-import { joinCluster } from './broker/cluster';
-import { createMqttPort } from './broker/mqtt-port';
+import { createBroker } from './broker/broker';
+import { brokerHost } from './broker/host';
 import { systemClock } from './context';
 import { openStorage } from './db/storage';
 import { createContext, startFleet } from './features/machines/start-fleet';
@@ -21,6 +20,7 @@ export type ServerOptions = {
   clock?: ServerClock;
   log?: Logger;
   mailer?: Mailer;
+  makeBroker?: (host: BrokerHost) => Broker;
   webRoot?: string;
   confirmsByItself?: boolean;
   /** Lets the stand-in add its routes before the server listens. */
@@ -40,8 +40,8 @@ export function mailerFor({ smtpUrl, mailFrom, dataDir }: Settings): Mailer {
 
 /** The API, the broker and their database, in one process. */
 export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
-  const { host, tls, trustedProxies } = settings;
-  const { clock = systemClock, log = pino({ level: settings.logLevel }), mailer = mailerFor(settings), confirmsByItself = false } = options;
+  const { host, tls, trustedProxies, redisUrl } = settings;
+  const { clock = systemClock, log = pino({ level: settings.logLevel }), mailer = mailerFor(settings), makeBroker = createBroker, confirmsByItself = false } = options;
   const cleanUps: (() => unknown)[] = [];
   const close = async () => {
     for (const cleanUp of cleanUps.splice(0).reverse())
@@ -52,15 +52,13 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     const storage = await openStorage(settings, log);
     cleanUps.push(storage.close);
     let broker: Broker | undefined;
-    const context = createContext({ db: storage.db, clock, log, send: (serial, command) => broker?.send(serial, command) });
-    const cluster = settings.redisUrl ? await joinCluster(context, settings.redisUrl) : undefined;
-    cleanUps.push(() => cluster?.close());
+    const context = createContext({ db: storage.db, clock, log, send: commands => broker?.send(commands) });
     cleanUps.push(await startFleet(context), startPruning(context));
 
-    broker = await startBroker(context, cluster?.emitter);
-    const mqtt = createMqttPort(broker.aedes, tls);
-    cleanUps.push(mqtt.close, broker.close);
-    const mqttPort = await listen(mqtt.server, { host, port: settings.mqttPort, setting: 'MQTT_PORT', onlyFrom: trustedProxies });
+    broker = makeBroker(brokerHost(context, session => broker?.drop(session)));
+    cleanUps.push(broker.close);
+    const mqttPort = await broker.start({ host, tls, trustedProxies, redisUrl, mqttPort: settings.mqttPort });
+    context.news.relay = redisUrl ? broker.relayNews : undefined;
     const brokerUrl = (hostname: string) => settings.brokerUrl ?? `${tls ? 'mqtts' : 'mqtt'}://${hostname}:${mqttPort}`;
 
     const app = await createApp({ ...context, mailer, brokerUrl, confirmsByItself }, { tls, trustedProxies, webRoot: options.webRoot });

@@ -5,9 +5,13 @@ import { describe, expect, it } from 'vitest';
 import { power, WAIT } from '../testing/http-client';
 import { connectAs, handMadeMachine } from '../testing/machines';
 import { testServer } from '../testing/test-server';
+import { brokerOnThread } from './thread';
+
+/** The built program, as a thread can't load TypeScript. Other tests run the broker on their own thread. */
+const makeBroker = host => brokerOnThread(new URL('../../../../dist/broker-thread.js', import.meta.url), host);
 
 async function scene() {
-  const rig = await testServer();
+  const rig = await testServer({ makeBroker });
   const { owner, machine: neighbour } = await rig.ownerWithMachine();
   const machine = await handMadeMachine(owner);
   const view = async ({ id } = machine) => (await owner.get('/machines')).body.machines.find(listed => listed.id === id);
@@ -36,6 +40,14 @@ describe('a machine speaks only for itself', () => {
     expect([(await view(neighbour)).power, neighbour.flash.power]).toEqual(['off', 'off']);
   });
 
+  it('is cut off once it has been removed and has answered the reset', async () => {
+    const { owner, machine } = await scene();
+    await owner.delete(machine.path);
+    await expect.poll(() => machine.commands.at(-1)?.type).toBe('reset');
+    await machine.report({ ack: { id: machine.commands.at(-1).id, ok: true } });
+    await expect.poll(() => machine.client.connected).toBe(false);
+  });
+
   it('cannot acknowledge another machine\'s command', async () => {
     const { owner, machine } = await scene();
     const other = await handMadeMachine(owner);
@@ -57,6 +69,14 @@ describe('reports', () => {
     await expect.poll(() => rig.logs.filter(line => line.includes('malformed report'))).toHaveLength(malformed.length);
     expect(await view()).toEqual(before);
     await expectNeighbourWorks();
+  });
+
+  it('takes a burst of them in order, and then the closing of the link', async () => {
+    const { machine, view } = await scene();
+    for (let count = 1; count <= 100; count++)
+      void machine.report({ firmware: `1.0.${count}` });
+    await machine.client.endAsync();
+    await expect.poll(view).toMatchObject({ firmware: '1.0.100', connected: false });
   });
 
   it('keeps a machine with newer firmware under control', async () => {
@@ -81,7 +101,7 @@ describe('reports', () => {
   });
 
   it('does not buffer a huge packet from a client that has not signed in', async () => {
-    const { settings } = await testServer();
+    const { settings } = await testServer({ makeBroker });
     const socket = connect(settings.mqttPort, '127.0.0.1').on('error', () => {}).resume();
     await once(socket, 'connect');
     socket.write(Buffer.concat([Buffer.from([0x10, 0xFF, 0xFF, 0xFF, 0x7F]), Buffer.alloc(300_000)]));

@@ -1,6 +1,6 @@
 import type { MQEmitter } from 'mqemitter';
-import type { Context } from '../context';
 import type { Bulletin } from '../news';
+import type { Broker, BrokerHost } from './contract';
 import { randomUUID } from 'node:crypto';
 import { Redis } from 'ioredis';
 import redisEmitter from 'mqemitter-redis';
@@ -8,12 +8,14 @@ import { messageOf, StartupError } from '../startup-error';
 
 const NEWS_CHANNEL = 'scent/news';
 
+export type Cluster = Pick<Broker, 'relayNews'> & { emitter: MQEmitter; close: () => void };
+
 /**
  * Joins the other servers through Redis: aedes's cluster mode carries commands to the server that
  * holds a machine's connection, and news wakes held polls. Redis stores nothing. While it is away
  * messages are dropped rather than queued, since commands are repeated and polls look again.
  */
-export async function joinCluster({ news, log }: Context, url: string): Promise<{ emitter: MQEmitter; close: () => void }> {
+export async function joinCluster(host: BrokerHost, url: string): Promise<Cluster> {
   const connect = () => new Redis(url, { lazyConnect: true, maxRetriesPerRequest: null, retryStrategy: () => 250 });
   const [subConn, pubConn] = [connect(), connect()];
   const close = () => [subConn, pubConn].forEach(connection => connection.disconnect());
@@ -21,7 +23,7 @@ export async function joinCluster({ news, log }: Context, url: string): Promise<
   let lastError: unknown;
   (emitter as unknown as { state: NodeJS.EventEmitter }).state.on('error', (error: unknown) => {
     if (!lastError)
-      log.warn({ reason: messageOf(error) }, 'Redis is not reachable');
+      host.warn({ reason: messageOf(error) }, 'Redis is not reachable');
     lastError = error;
   });
   try {
@@ -33,7 +35,7 @@ export async function joinCluster({ news, log }: Context, url: string): Promise<
   }
   subConn.on('ready', () => {
     lastError = undefined;
-    news.wakeAll();
+    host.hearNews(null);
   });
 
   // aedes stops reading from a machine until these call back, so they must not wait for Redis.
@@ -55,11 +57,10 @@ export async function joinCluster({ news, log }: Context, url: string): Promise<
   patient.close = done => done();
 
   const serverId = randomUUID();
-  news.relay = bulletin => patient.emit({ topic: NEWS_CHANNEL, serverId, bulletin: JSON.stringify(bulletin) });
   patient.on(NEWS_CHANNEL, (message, done) => {
     if (message.serverId !== serverId)
-      news.hear(JSON.parse(message.bulletin as string) as Bulletin);
+      host.hearNews(JSON.parse(message.bulletin as string) as Bulletin);
     done();
   });
-  return { emitter: patient, close };
+  return { emitter: patient, close, relayNews: bulletin => patient.emit({ topic: NEWS_CHANNEL, serverId, bulletin: JSON.stringify(bulletin) }) };
 }

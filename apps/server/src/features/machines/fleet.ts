@@ -1,10 +1,9 @@
-import type { MachineCommand } from '@scent/core';
 import type { ServerClock } from '../../context';
 import type { Database } from '../../db/database';
 import type { News } from '../../news';
 import type { MachineRecord } from './machine-record';
 import type { MachineWrite } from './machine-store';
-import type { Turn } from './turn';
+import type { Outgoing, Turn } from './turn';
 import { ApiError } from '../../api-error';
 import { inTransaction } from '../../db/database';
 import { insertAlerts } from '../alerts/alert-queries';
@@ -13,9 +12,9 @@ import { MachineStore, writeFor } from './machine-store';
 import { visibleState } from './machine-view';
 import { catchUp, followUp, nextDue } from './upkeep';
 
-export type SendToMachine = (serial: string, command: MachineCommand) => void;
+export type SendToMachines = (commands: Outgoing[]) => void;
 
-type FleetParts = { db: Database; clock: ServerClock; news: News; send: SendToMachine };
+type FleetParts = { db: Database; clock: ServerClock; news: News; send: SendToMachines };
 
 type Job = {
   ids: string[];
@@ -94,8 +93,8 @@ export class Fleet {
       return;
     }
     const { turn, results, userIds, dueAt } = committed;
-    for (const { serial, command } of turn.outgoing)
-      this.parts.send(serial, command);
+    if (turn.outgoing.length > 0)
+      this.parts.send(turn.outgoing);
     if (userIds.size > 0)
       this.parts.news.publish({ userIds: [...userIds], outcomes: turn.outcomes });
     this.onDue?.(dueAt);

@@ -1,12 +1,12 @@
 import type { Context } from '../../context';
-import type { SendToMachine } from './fleet';
+import type { SendToMachines } from './fleet';
 import { News } from '../../news';
 import { awaitReconnection } from '../reports/presence';
 import { startDueTimer } from './due-timer';
 import { changeEveryMachine } from './every-machine';
 import { Fleet } from './fleet';
 
-type Parts = Pick<Context, 'db' | 'clock' | 'log'> & { send: SendToMachine };
+type Parts = Pick<Context, 'db' | 'clock' | 'log'> & { send: SendToMachines };
 
 export function createContext({ db, clock, log, send }: Parts): Context {
   const news = new News(clock);

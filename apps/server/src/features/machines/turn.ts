@@ -4,6 +4,8 @@ import type { AlertRow } from '../../db/tables';
 import type { UserOutcome } from '../../news';
 import type { MachineRecord } from './machine-record';
 
+export type Outgoing = { serial: string; command: MachineCommand };
+
 /** One transaction over some machines. What it gathers is stored together, and sent only after the commit. */
 export type Turn = {
   tx: Database;
@@ -12,7 +14,7 @@ export type Turn = {
   machines: Map<string, MachineRecord>;
   outcomes: UserOutcome[];
   alerts: AlertRow[];
-  outgoing: { serial: string; command: MachineCommand }[];
+  outgoing: Outgoing[];
 };
 
 /** Work on very many machines goes in turns of this size, so that commands get in between. */

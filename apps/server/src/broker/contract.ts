@@ -1,0 +1,31 @@
+import type { Outgoing } from '../features/machines/turn';
+import type { MachineSession } from '../features/pairing/admission';
+import type { Bulletin } from '../news';
+import type { Settings } from '../settings';
+
+// The broker runs on a thread of its own, so only plain data passes between it and the rest of the server.
+
+export type BrokerSettings = Pick<Settings, 'host' | 'mqttPort' | 'tls' | 'trustedProxies' | 'redisUrl'>;
+
+/** A report as it came, or null when the link has closed. */
+export type Arrival = { session: MachineSession; report: string | null };
+
+/** What the broker asks of the server. */
+export type BrokerHost = {
+  admit: (serial: string, claim: string) => Promise<MachineSession | undefined>;
+  /** Resolves once they are queued, in order. */
+  take: (arrivals: Arrival[]) => Promise<void>;
+  /** Another server's news, or null if some may have been missed. */
+  hearNews: (bulletin: Bulletin | null) => void;
+  warn: (details: { serial?: string; reason: string }, message: string) => void;
+};
+
+export type Broker = {
+  /** Resolves with the port. */
+  start: (settings: BrokerSettings) => Promise<number>;
+  send: (commands: Outgoing[]) => void;
+  drop: (session: MachineSession) => void;
+  /** Carries this server's news to the others. */
+  relayNews: (bulletin: Bulletin) => void;
+  close: () => Promise<void>;
+};
