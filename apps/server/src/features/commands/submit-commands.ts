@@ -10,8 +10,8 @@ import { loadAccess, viewMachine, viewMachines } from '../grants/access';
 import { acceptCommand } from './accept-command';
 import { findCommands, insertCommands } from './command-queries';
 
-const SMALLEST_PART = 32;
-const MOST_PARTS = 4;
+const FIRST_PART = 25;
+const PART_GROWTH = 3;
 
 export type Submission = BatchRequest & { waitMs?: number; signal?: AbortSignal };
 
@@ -43,10 +43,12 @@ async function acceptAll(turn: Turn, caller: Caller, { items, tap }: { items: Ba
   return commands;
 }
 
-/** A large batch is stored in a few parts, so that the first machines act while the rest is being stored. */
-function inParts(items: BatchItem[]): BatchItem[][] {
-  const size = Math.max(SMALLEST_PART, Math.ceil(items.length / MOST_PARTS));
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, part) => items.slice(part * size, (part + 1) * size));
+/**
+ * A large batch is stored in parts, so that the first machines act while the rest is being stored.
+ * They grow, as each costs a sync to disk.
+ */
+function inParts(items: BatchItem[], size = FIRST_PART): BatchItem[][] {
+  return items.length <= size ? [items] : [items.slice(0, size), ...inParts(items.slice(size), size * PART_GROWTH)];
 }
 
 /** Every command from a client comes through here. One tap is a batch of one. */
