@@ -66,5 +66,7 @@ export function acceptCommand(turn: Turn, tap: Tap, { item, access }: { item: Ba
   const { userId, clientId, clientSeq } = tap;
   others.push({ id: item.id, state: verdict.state, reason: verdict.reason ?? undefined, userId, clientId, clientSeq, type: item.type, at: turn.now });
   record.taps = others.slice(-MAX_TAPS_KEPT);
+  if (verdict.state === 'failed')
+    turn.tapsEnded.add(record.id);
   return verdict;
 }

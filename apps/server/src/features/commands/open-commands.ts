@@ -12,7 +12,11 @@ function settle(turn: Turn, record: MachineRecord, { command, state, reason }: E
   if (command.from) {
     const { userId, id } = command.from;
     turn.outcomes.push({ userId, id, machineId: record.id, state, reason });
-    record.taps = record.taps.map(tap => (tap.id === id && tap.userId === userId ? Object.assign(tap, { state, reason }) : tap));
+    const tap = record.taps.find(latest => latest.id === id && latest.userId === userId);
+    if (tap) {
+      Object.assign(tap, { state, reason });
+      turn.tapsEnded.add(record.id);
+    }
   }
 }
 

@@ -103,7 +103,7 @@ export class Fleet {
 
   private async takeTurn(tx: Database, ids: Set<string>, jobs: Job[]): Promise<Committed> {
     const stored = await this.store.load(tx, ids, { lock: true });
-    const turn: Turn = { tx, now: this.parts.clock.now(), machines: new Map(), outcomes: [], alerts: [], outgoing: [] };
+    const turn: Turn = { tx, now: this.parts.clock.now(), machines: new Map(), outcomes: [], tapsEnded: new Set(), alerts: [], outgoing: [] };
     const before = new Map<string, unknown[]>();
     for (const [id, { record }] of stored) {
       turn.machines.set(id, record);
@@ -129,7 +129,7 @@ export class Fleet {
     for (const record of turn.machines.values()) {
       followUp(turn, record);
       const seenBefore = before.get(record.id);
-      if (visibleState(record).some((value, index) => value !== seenBefore?.[index])) {
+      if (turn.tapsEnded.has(record.id) || visibleState(record).some((value, index) => value !== seenBefore?.[index])) {
         // From the clock, so that it doesn't fall even when the database is restored.
         record.version = Math.max(record.version + 1, turn.now);
         userIds.add(record.ownerId ?? record.claim.userId);

@@ -66,6 +66,5 @@ export function visibleState(record: MachineRecord): unknown[] {
     oilPercent(record.oil),
     record.oil.capacityMl,
     record.oil.lastResetAt,
-    record.taps,
   ];
 }

@@ -32,6 +32,23 @@ describe('the held poll', () => {
     expect((await held(owner, change, { query: '?only=changes' })).body).toMatchObject({ removed: [other.id], commands: [{ id: command.id, state: 'acked' }] });
   });
 
+  it('is not woken by a tap that is still open, but by its end or a refusal, even if the machine is as it was', async () => {
+    const rig = await testServer();
+    const { owner, machine, view } = await rig.ownerWithMachine();
+    const first = await owner.get('/machines');
+    machine.conditions.withholdAcks = true;
+    const { command } = (await owner.post(`${machine.path}/commands`, power('off'))).body;
+    expect((await held(owner, first, { wait: 0 })).status).toBe(304);
+    machine.conditions.withholdAcks = false;
+    expect((await held(owner, first)).body.commands).toMatchObject([{ id: command.id, state: 'acked' }]);
+
+    machine.diffuser.addWork(10, 100_000);
+    await expect.poll(view).toMatchObject({ fault: 'oil_empty' });
+    const [empty, refused] = [await owner.get('/machines'), power('on')];
+    await owner.post(`${machine.path}/commands`, refused);
+    expect((await held(owner, empty, { wait: 0 })).body.commands).toMatchObject([{ id: refused.id, reason: 'oil_empty' }]);
+  });
+
   it('sends the whole list for a tag that it does not know, such as another user\'s', async () => {
     const rig = await testServer();
     const [{ owner }, { owner: other, machine }] = [await rig.ownerWithMachine(), await rig.ownerWithMachine()];

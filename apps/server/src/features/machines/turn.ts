@@ -13,6 +13,8 @@ export type Turn = {
   /** The machines asked for, locked. Edit them in place, add one, or delete one. */
   machines: Map<string, MachineRecord>;
   outcomes: UserOutcome[];
+  /** The machines on which a phone's latest tap has ended. Polls tell of that, and of no tap that is still open. */
+  tapsEnded: Set<string>;
   alerts: AlertRow[];
   outgoing: Outgoing[];
 };
