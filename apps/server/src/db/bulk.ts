@@ -19,6 +19,12 @@ function compiledBySize<Row>(build: (db: Database, size: number) => Compilable<R
   };
 }
 
+/** A query that is compiled once. `build` uses stand-in values; the real ones are passed in the same order. */
+export function preparedQuery<Row>(build: (db: Database) => Compilable<Row>) {
+  const run = compiledBySize(build);
+  return (db: Database, parameters: unknown[]): Promise<Row[]> => run(db, 1, parameters);
+}
+
 /**
  * A query whose last parameters are a list of keys. `build` is given stand-in keys and may use
  * stand-in values before them; the real ones are passed in the same order as `leading`.

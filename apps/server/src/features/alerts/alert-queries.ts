@@ -27,12 +27,15 @@ export async function listAlerts(db: Database, userId: string, { before, limit }
   return { alerts, next: rows.length > limit ? alerts.at(-1)?.id ?? null : null };
 }
 
-export async function summariseAlerts(db: Database, userId: string): Promise<{ unreadAlerts: number; newestAlertId: string | null }> {
-  const own = db.sql.selectFrom('alerts').where('userId', '=', userId);
-  const unread = own.select('read').where('read', '=', 0).limit(MAX_UNREAD_COUNTED).as('unread');
+const selectSummary = preparedQuery((db) => {
+  const own = db.sql.selectFrom('alerts').where('userId', '=', '');
+  const unread = own.select('read').where('read', '=', sql.lit(0)).limit(sql.lit(MAX_UNREAD_COUNTED)).as('unread');
   return db.sql.selectFrom(unread)
-    .select(({ fn }) => [fn.countAll<number>().as('unreadAlerts'), own.select('id').orderBy('id', 'desc').limit(1).as('newestAlertId')])
-    .executeTakeFirstOrThrow();
+    .select(({ fn }) => [fn.countAll<number>().as('unreadAlerts'), own.select('id').orderBy('id', 'desc').limit(sql.lit(1)).as('newestAlertId')]);
+});
+
+export async function summariseAlerts(db: Database, userId: string): Promise<{ unreadAlerts: number; newestAlertId: string | null }> {
+  return (await selectSummary(db, [userId, userId]))[0]!;
 }
 
 /** False if the user has no such alert. */

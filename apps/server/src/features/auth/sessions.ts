@@ -1,15 +1,15 @@
 import type { Caller, Context } from '../../context';
 import type { Database } from '../../db/database';
 import { DAY } from '@scent/core';
-import { queryByKeys } from '../../db/bulk';
+import { preparedQuery } from '../../db/bulk';
 import { hashOf, newSecret } from '../../secrets';
 
 const SESSION_LIFETIME_MS = 90 * DAY;
 
-const selectSessions = queryByKeys((db, hashes) => db.sql.selectFrom('sessions')
+const selectSessions = preparedQuery(db => db.sql.selectFrom('sessions')
   .innerJoin('users', 'users.id', 'sessions.userId')
   .select(['users.id', 'users.email', 'users.emailConfirmed', 'sessions.expiresAt'])
-  .where('tokenHash', 'in', hashes));
+  .where('tokenHash', '=', ''));
 
 export async function startSession(db: Database, userId: string, now: number): Promise<string> {
   const token = newSecret();

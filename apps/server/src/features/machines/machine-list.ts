@@ -1,12 +1,11 @@
 import type { MachineList, Outcome } from '@scent/core';
 import type { Caller, Context } from '../../context';
-import type { GrantRow } from '../../db/tables';
 import type { Watch } from '../../news';
+import type { Outline } from './list-outline';
 import { isSettled } from '@scent/core';
 import { LRUCache } from 'lru-cache';
-import { hashOf } from '../../secrets';
-import { summariseAlerts } from '../alerts/alert-queries';
-import { OWNER, stateOfGrant } from '../grants/access';
+import { OWNER } from '../grants/access';
+import { compareStamps, readOutline } from './list-outline';
 import { machineView } from './machine-view';
 
 export type ListRequest = {
@@ -21,19 +20,6 @@ export type ListRequest = {
 
 /** Without `list`, nothing changed. */
 export type ListAnswer = { etag: string; list?: MachineList };
-
-/** What a list would hold, without reading any machine whole. */
-type Outline = {
-  etag: string;
-  /** `id:version`, or `id:version:grant` for a shared machine. */
-  stamps: string[];
-  activeGrants: Map<string, GrantRow>;
-  extras: Pick<MachineList, 'unreadAlerts' | 'newestAlertId' | 'awaitingConfirmation'>;
-  /** When a grant next starts or ends. */
-  changesAt: number;
-};
-
-const idOf = (stamp: string): string => stamp.slice(0, stamp.indexOf(':'));
 
 /** Answers `GET /machines`: holds it until something changes, and can send just the change. */
 export class MachineLists {
@@ -65,40 +51,14 @@ export class MachineLists {
   }
 
   private async outline(caller: Caller, watch: Watch): Promise<Outline> {
-    const { db, clock } = this.context;
-    const now = clock.now();
-    const liveGrants = db.sql.selectFrom('grants').where('guestEmail', '=', caller.email).where('endsAt', '>', now).where('revoked', '=', 0);
-    const grants = await liveGrants.selectAll().execute();
-    // A shared machine's news goes out under its owner. Following comes before reading, so none is missed.
-    grants.forEach(grant => watch.follow(grant.ownerId));
-    const activeGrants = new Map(grants.filter(grant => stateOfGrant(grant, caller.emailConfirmed, now) === 'active').map(grant => [grant.machineId, grant]));
-
-    const versions = db.sql.selectFrom('machines').innerJoin('machineStates', 'machineStates.id', 'machines.id').select(['machines.id', 'version']).orderBy('machines.id');
-    const owned = await versions.where('ownerId', '=', caller.id).execute();
-    const shared = activeGrants.size > 0 ? await versions.where('machines.id', 'in', liveGrants.select('machineId')).execute() : [];
-    const stamps = owned.map(({ id, version }) => `${id}:${version}`);
-    for (const { id, version } of shared) {
-      const grant = activeGrants.get(id);
-      if (grant)
-        stamps.push(`${id}:${version}:${grant.id}`);
-    }
-
-    const extras = { ...await summariseAlerts(db, caller.id), awaitingConfirmation: !caller.emailConfirmed && grants.length > 0 };
-    const joined = stamps.join();
-    // Weak, because `lastSeen` moves without a new version.
-    const etag = `W/"${hashOf(joined + JSON.stringify(extras)).slice(0, 22)}"`;
-    this.sent.set(caller.id + etag, joined);
-    const changesAt = grants.reduce((first, { startsAt, endsAt }) => Math.min(first, startsAt > now ? startsAt : endsAt), Infinity);
-    return { etag, stamps, activeGrants, extras, changesAt };
+    const outline = await readOutline(this.context, caller, watch);
+    this.sent.set(caller.id + outline.etag, outline.stamps);
+    return outline;
   }
 
   private async list(caller: Caller, { stamps, activeGrants, extras }: Outline, previous: string | undefined): Promise<MachineList> {
-    const had = new Set(previous ? previous.split(',') : []);
-    const changedIds = stamps.filter(stamp => !had.delete(stamp)).map(idOf);
-    const gone = new Set(Array.from(had, idOf));
-    changedIds.forEach(id => gone.delete(id));
-
-    const records = (await this.context.fleet.read(changedIds)).filter(record => record.ownerId !== null);
+    const { changed, removed } = compareStamps(stamps, previous);
+    const records = (await this.context.fleet.read(changed)).filter(record => record.ownerId !== null);
     records.sort((left, right) => left.createdAt - right.createdAt || (left.id < right.id ? -1 : 1));
     const commands: Outcome[] = [];
     for (const record of records) {
@@ -111,6 +71,6 @@ export class MachineLists {
       const grant = activeGrants.get(record.id);
       return machineView(record, grant ? { grant } : OWNER);
     });
-    return { machines, partial: previous !== undefined, removed: [...gone], commands, ...extras };
+    return { machines, partial: previous !== undefined, removed, commands, ...extras };
   }
 }
