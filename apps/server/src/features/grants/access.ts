@@ -68,12 +68,15 @@ export async function viewMachines({ db, fleet, clock }: Context, caller: Caller
 
 export type OwnedMachine = { caller: Caller; id: string };
 
+export function ownersOnly({ record, access }: { record: MachineRecord; access: Access }): MachineRecord {
+  if (access.grant)
+    throw new ApiError('forbidden');
+  return record;
+}
+
 /** Runs `work` on a machine in a turn, if the caller owns it. */
 export function asOwner<Result>({ fleet }: Context, { caller, id }: OwnedMachine, work: (record: MachineRecord, turn: Turn) => Result | Promise<Result>) {
-  return fleet.change([id], async (turn): Promise<Result> => {
-    const { record, access } = await requireAccess(turn.tx, caller, { record: turn.machines.get(id), now: turn.now });
-    if (access.grant)
-      throw new ApiError('forbidden');
-    return work(record, turn);
-  });
+  return fleet.change([id], async (turn): Promise<Result> => (
+    work(ownersOnly(await requireAccess(turn.tx, caller, { record: turn.machines.get(id), now: turn.now })), turn)
+  ));
 }

@@ -9,7 +9,7 @@ import { isoTime } from '../../context';
 import { flag } from '../../db/tables';
 import { findUserByEmail } from '../auth/accounts';
 import { failCommands } from '../commands/open-commands';
-import { asOwner, stateOfGrant } from './access';
+import { asOwner, ownersOnly, readMachine, stateOfGrant } from './access';
 
 const MAX_LIVE_GRANTS = 200;
 const MAX_GRANTS_LISTED = 500;
@@ -29,19 +29,18 @@ function grantView(grant: GrantRow, confirmedGuestId: string | null, now: number
   };
 }
 
-export function listGrants(context: Context, machine: OwnedMachine): Promise<Grant[]> {
-  return asOwner(context, machine, async (record, { tx, now }) => {
-    const rows = await tx.sql.selectFrom('grants')
-      .leftJoin('users', join => join.onRef('users.email', '=', 'grants.guestEmail').on('users.emailConfirmed', '=', 1))
-      .selectAll('grants')
-      .select('users.id as guestId')
-      .where('machineId', '=', record.id)
-      .orderBy('revoked')
-      .orderBy('endsAt', 'desc')
-      .limit(MAX_GRANTS_LISTED)
-      .execute();
-    return rows.map(row => grantView(row, row.guestId, now));
-  });
+export async function listGrants(context: Context, { caller, id }: OwnedMachine): Promise<Grant[]> {
+  const record = ownersOnly(await readMachine(context, caller, id));
+  const rows = await context.db.sql.selectFrom('grants')
+    .leftJoin('users', join => join.onRef('users.email', '=', 'grants.guestEmail').on('users.emailConfirmed', '=', 1))
+    .selectAll('grants')
+    .select('users.id as guestId')
+    .where('machineId', '=', record.id)
+    .orderBy('revoked')
+    .orderBy('endsAt', 'desc')
+    .limit(MAX_GRANTS_LISTED)
+    .execute();
+  return rows.map(row => grantView(row, row.guestId, context.clock.now()));
 }
 
 export async function createGrant(context: Context, machine: OwnedMachine, request: GrantRequest): Promise<Grant> {
