@@ -1,6 +1,5 @@
-import { DAY, MINUTE, SECOND } from '@scent/core';
+import { DAY, isoTime, MINUTE, SECOND } from '@scent/core';
 import fc from 'fast-check';
-import { isoTime } from '../apps/server/src/context';
 import { createGrant, revokeGrant } from '../apps/server/src/features/grants/grants';
 import { Referee } from './referee';
 import { createWorld, GUEST, OWNER } from './world';

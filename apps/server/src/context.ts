@@ -29,5 +29,3 @@ export type Context = {
 
 /** The signed-in user, as far as access goes. */
 export type Caller = { id: string; email: string; emailConfirmed: boolean };
-
-export const isoTime = (unixMs: number): string => new Date(unixMs).toISOString();

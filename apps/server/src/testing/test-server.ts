@@ -1,8 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY } from '@scent/core';
+import { DAY, isoTime } from '@scent/core';
 import { pino } from 'pino';
 import { expect, onTestFinished } from 'vitest';
-import { isoTime } from '../context';
 import { startServer } from '../server';
 import { readSettings } from '../settings';
 import { httpClient, signUp } from './http-client';

@@ -1,7 +1,7 @@
 import type { BatchAnswer, BatchItem, Cancel, Clock, FailureReason } from '@scent/core';
 import type { ServerClock } from './server-clock';
 import type { Answer, Transport } from './transport';
-import { ACK_MARGIN_MS, COMMAND_LIFETIME_MS, MAX_BATCH, REPEAT_EVERY_MS, RETRY_EXPIRED_MS } from '@scent/core';
+import { ACK_MARGIN_MS, COMMAND_LIFETIME_MS, isoTime, MAX_BATCH, REPEAT_EVERY_MS, RETRY_EXPIRED_MS } from '@scent/core';
 
 /** A phone opens only a few connections to one server, and stalled attempts must not use them up. */
 const ATTEMPTS_AT_ONCE = 2;
@@ -56,7 +56,7 @@ export class TapBatch {
       return;
     }
     const items = [...this.open.values()];
-    const expiresAt = new Date(this.expiresAt).toISOString();
+    const expiresAt = isoTime(this.expiresAt);
     for (let from = 0; from < items.length; from += MAX_BATCH) {
       this.request(signal => transport.send({ commands: items.slice(from, from + MAX_BATCH), ...this.order, expiresAt }, signal), (answer) => {
         this.parts.onAnswer(this, answer);

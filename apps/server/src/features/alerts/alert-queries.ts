@@ -1,8 +1,9 @@
 import type { AlertPage } from '@scent/core';
 import type { Database } from '../../db/database';
 import { randomBytes } from 'node:crypto';
-import { isoTime } from '../../context';
-import { insertMany } from '../../db/bulk';
+import { isoTime } from '@scent/core';
+import { sql } from 'kysely';
+import { insertMany, preparedQuery } from '../../db/bulk';
 
 /** Counting stops here, so that a year of unread alerts doesn't slow every poll. */
 const MAX_UNREAD_COUNTED = 999;

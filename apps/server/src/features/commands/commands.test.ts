@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE, SECOND } from '@scent/core';
+import { isoTime, MINUTE, SECOND } from '@scent/core';
 import { describe, expect, it } from 'vitest';
-import { isoTime } from '../../context';
 import { power, WAIT } from '../../testing/http-client';
 import { handMadeMachine, pairedMachine } from '../../testing/machines';
 import { testServer } from '../../testing/test-server';

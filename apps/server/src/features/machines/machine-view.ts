@@ -1,9 +1,12 @@
 import type { Machine } from '@scent/core';
 import type { Access } from '../grants/access';
 import type { MachineRecord } from './machine-record';
-import { oilPercent } from '@scent/core';
-import { isoTime } from '../../context';
+import { isoTime, oilPercent } from '@scent/core';
+import { LRUCache } from 'lru-cache';
 import { isOutOfOil } from '../oil/oil-ledger';
+
+/** Spelling out its two times would be half the cost of a view. Both are met again and again. */
+const spelled = new LRUCache<number, string>({ max: 20_000, memoMethod: isoTime });
 
 const KNOWN_FAULTS = ['none', 'pump', 'fan', 'oil_empty'];
 
@@ -30,8 +33,8 @@ export function machineView(record: MachineRecord, { grant }: Access): Machine {
     firmware: record.firmware,
     connected: record.link !== null,
     online: record.online,
-    lastSeen: isoTime(record.lastSeen),
-    createdAt: isoTime(record.createdAt),
+    lastSeen: spelled.memo(record.lastSeen),
+    createdAt: spelled.memo(record.createdAt),
     power: record.power,
     intensity: record.intensity,
     slots: record.slots,

@@ -1,7 +1,6 @@
 import type { OilState, Report } from '@scent/core';
 import type { MachineRecord, OilLedger } from '../machines/machine-record';
-import { addUse, daysLeft, oilPercent, oilUsed, remainingMl } from '@scent/core';
-import { isoTime } from '../../context';
+import { addUse, daysLeft, isoTime, oilPercent, oilUsed, remainingMl } from '@scent/core';
 
 export function isOutOfOil(record: MachineRecord): boolean {
   return remainingMl(record.oil) === 0;

@@ -22,6 +22,7 @@ export function useAlerts() {
 
   const { mutate } = useMutation({
     mutationFn: (mark: () => Promise<void>) => mark(),
+    // The poll may not tell: its count stops at 999.
     onSuccess: () => refetch(),
     onError: ({ message }) => showToast({ kind: 'warn', title: message }),
   });

@@ -1,4 +1,4 @@
-import { DAY, emailSchema, grantEndProblem, MINUTE } from '@scent/core';
+import { DAY, emailSchema, grantEndProblem, isoTime, MINUTE } from '@scent/core';
 import { z } from 'zod';
 import { useSchemaForm } from '@/components/ui/use-schema-form';
 import { grantsApi } from '@/lib/api/machines';
@@ -28,7 +28,7 @@ export function useGrantForm(machineId: string, onShared: () => unknown) {
     }),
     defaults: startingValues(control.now()),
     async onSubmit(grant) {
-      await grantsApi.create(machineId, { ...grant, startsAt: new Date(grant.startsAt).toISOString(), endsAt: new Date(grant.endsAt).toISOString() });
+      await grantsApi.create(machineId, { ...grant, startsAt: isoTime(grant.startsAt), endsAt: isoTime(grant.endsAt) });
       lastGrant.write(grant);
       await onShared();
     },
