@@ -34,8 +34,8 @@ const Mist = memo(({ size }: { size: number }) => {
 });
 
 /** In two layers, so that switching only shows or hides one and draws neither again. */
-export const DiffuserPicture = memo(({ size, on = false, faded = false }: { size: number; on?: boolean; faded?: boolean }) => (
-  <View aria-hidden className={faded ? 'opacity-40' : ''}>
+export const DiffuserPicture = memo(({ size, on = false, faded = false, className = '' }: { size: number; on?: boolean; faded?: boolean; className?: string }) => (
+  <View aria-hidden className={`${className} ${faded ? 'opacity-40' : ''}`}>
     <Vase size={size} />
     <View className={`absolute ${on ? '' : 'opacity-0'}`}><Mist size={size} /></View>
   </View>

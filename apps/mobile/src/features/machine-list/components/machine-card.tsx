@@ -1,7 +1,7 @@
 import type { Machine } from '@scent/core';
 import type { MachineEntry, Miss } from '@/stores/machines/machine-entry';
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { DiffuserPicture } from '@/components/base/diffuser-picture';
@@ -28,6 +28,13 @@ const Wash = memo(({ on }: { on: boolean }) => (
   <Animated.View style={{ position: 'absolute', inset: 0, pointerEvents: 'none', opacity: on ? 1 : 0, transitionProperty: 'opacity', transitionDuration: 300 }}>
     <Lime />
   </Animated.View>
+));
+
+const Title = memo(({ name, place }: Pick<Machine, 'name' | 'place'>) => (
+  <>
+    <Text variant="name" numberOfLines={1}>{name}</Text>
+    <Text variant="small" tone="muted" numberOfLines={1} className="mb-1">{place}</Text>
+  </>
 ));
 
 const Meters = memo(({ intensity, oilPercent, hidden }: Pick<Machine, 'intensity' | 'oilPercent'> & { hidden: boolean }) => (
@@ -85,7 +92,11 @@ function CardFace({ entry, id, selected, onOpen, onSelect }: MachineCardProps & 
   const until = shown.grant && t('machine.until', { when: formatDateTime(shown.grant.endsAt) });
   const frame = selected ? 'border-ink bg-card' : reach === 'offline' ? 'border-dashed border-edge' : 'border-line bg-card';
   const place = shown.place || t('list.noPlace');
-  const label = [shown.name, place, status.text, until, t('machine.level', { level: shown.intensity }), t('machine.oil', { percent: shown.oilPercent }), reach === 'online' && t('machine.reach.online')];
+  const readings = useMemo(
+    () => [t('machine.level', { level: shown.intensity }), t('machine.oil', { percent: shown.oilPercent }), reach === 'online' && t('machine.reach.online')],
+    [shown.intensity, shown.oilPercent, reach],
+  );
+  const label = [shown.name, place, status.text, until, ...readings];
 
   return (
     <View testID="machine-card" className={`m-1.5 overflow-hidden rounded-xl border ${frame}`}>
@@ -99,9 +110,8 @@ function CardFace({ entry, id, selected, onOpen, onSelect }: MachineCardProps & 
         onLongPress={() => onSelect(id)}
         className="p-3"
       >
-        <View className="-mt-1 mb-2 -ml-2"><DiffuserPicture size={54} on={lit} faded={reach === 'offline'} /></View>
-        <Text variant="name" numberOfLines={1}>{shown.name}</Text>
-        <Text variant="small" tone="muted" numberOfLines={1} className="mb-1">{place}</Text>
+        <DiffuserPicture size={54} on={lit} faded={reach === 'offline'} className="-mt-1 mb-2 -ml-2" />
+        <Title name={shown.name} place={place} />
         <StatusLine reach={reach} status={status} />
         {until && <Text variant="small" tone="muted" className="mt-1">{until}</Text>}
         <Meters intensity={shown.intensity} oilPercent={shown.oilPercent} hidden={miss !== undefined && !selecting} />

@@ -14,6 +14,8 @@ import { MachineCard } from './machine-card';
 const SHARED_HEADING = 'shared-heading';
 /** Below this width, counted at the user's text size, two cards side by side would cut their words. */
 const TWO_COLUMNS_FROM = 310;
+/** What phones have by default. A browser would keep twice as many cards out of sight, and a group action draws them all. */
+const DRAW_DISTANCE = 250;
 const KEEP_POSITION = { disabled: true };
 
 const kindOf = (item: string) => (item === SHARED_HEADING ? 'heading' : 'card');
@@ -37,6 +39,7 @@ export const MachineGrid = memo(({ inView: { own, shared }, chosen, toggle, dock
         key={columns}
         data={items}
         numColumns={columns}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={String}
         getItemType={kindOf}
         overrideItemLayout={(layout, item) => layout.span = item === SHARED_HEADING ? columns : 1}
