@@ -79,6 +79,14 @@ describe('reports', () => {
     await expect.poll(view).toMatchObject({ firmware: '1.0.100', connected: false });
   });
 
+  it('lets a machine report on and on at a pace that the server keeps up with', async () => {
+    const { machine, view } = await scene();
+    for (let count = 1; count <= 40; count++) {
+      await machine.report({ firmware: `1.0.${count}`, padding: 'x'.repeat(15_000) });
+      await expect.poll(view).toMatchObject({ firmware: `1.0.${count}`, connected: true });
+    }
+  });
+
   it('keeps a machine with newer firmware under control', async () => {
     const { owner, machine, view } = await scene();
     const newer = { firmware: '2.0.0', humidity: 40, fault: 'heater', intensity: 12, slots: 'v2' };

@@ -2,29 +2,21 @@ import type { AuthenticateError, Client } from 'aedes';
 import type { MQEmitter } from 'mqemitter';
 import type { MachineSession } from '../features/pairing/admission';
 import type { Arrival, Broker, BrokerHost } from './contract';
-import { commandsTopic, MAX_MQTT_MESSAGE_BYTES, MINUTE, reportsTopic, SECOND, serialSchema } from '@scent/core';
+import { commandsTopic, reportsTopic, SECOND, serialSchema } from '@scent/core';
 import { Aedes } from 'aedes';
 import createEmitter from 'mqemitter';
 import { generate } from 'mqtt-packet';
-
-/** Far above a machine's need, and low enough that one gone wild can't crowd out the rest. */
-const MAX_REPORTS_PER_MINUTE = 12_000;
+import { ReportAllowance } from './report-allowance';
 
 const SERVER_UNAVAILABLE = 3;
 const NOT_AUTHORIZED = 5;
 
-type Connection = { session: MachineSession; subscribed: boolean; reports: number; countedSince: number };
+type Connection = { session: MachineSession; subscribed: boolean; allowance: ReportAllowance };
 
 export type MachineLinks = Pick<Broker, 'send' | 'drop' | 'close'> & { aedes: Aedes };
 
 function refusal(returnCode: number): AuthenticateError {
   return Object.assign(new Error('Connection refused'), { returnCode });
-}
-
-function isFlooding(connection: Connection): boolean {
-  if (Date.now() - connection.countedSince > MINUTE)
-    Object.assign(connection, { reports: 0, countedSince: Date.now() });
-  return ++connection.reports > MAX_REPORTS_PER_MINUTE;
 }
 
 /** A report is taken where it arrives and nobody may subscribe to one, so routing it would be wasted work. */
@@ -38,6 +30,7 @@ function withoutReports(emitter: MQEmitter): MQEmitter {
 export async function openMachineLinks(host: BrokerHost, cluster?: MQEmitter): Promise<MachineLinks> {
   const connections = new WeakMap<Client, Connection>();
   const bySerial = new Map<string, Client>();
+  let batch: { arrivals: Arrival[]; taken: Promise<unknown> } | undefined;
 
   const aedes: Aedes = await Aedes.createBroker({
     mq: withoutReports(cluster ?? createEmitter({ concurrency: 100, matchEmptyLevels: true })),
@@ -54,7 +47,7 @@ export async function openMachineLinks(host: BrokerHost, cluster?: MQEmitter): P
         return done(refusal(NOT_AUTHORIZED), false);
       host.admit(username, password.toString()).then((session) => {
         if (session)
-          connections.set(client, { session, subscribed: false, reports: 0, countedSince: Date.now() });
+          connections.set(client, { session, subscribed: false, allowance: new ReportAllowance() });
         done(session ? null : refusal(NOT_AUTHORIZED), Boolean(session));
       }, () => done(refusal(SERVER_UNAVAILABLE), false));
     },
@@ -69,17 +62,15 @@ export async function openMachineLinks(host: BrokerHost, cluster?: MQEmitter): P
       const connection = client && connections.get(client);
       if (!connection || packet.topic !== reportsTopic(client.id))
         return done(new Error('It published to a topic that is not its own'));
-      if (packet.payload.length > MAX_MQTT_MESSAGE_BYTES)
-        return done(new Error(`A report was over ${MAX_MQTT_MESSAGE_BYTES} bytes`));
-      if (isFlooding(connection))
-        return done(new Error(`It sent over ${MAX_REPORTS_PER_MINUTE} reports in a minute`));
+      const bytes = packet.payload.length;
+      const excess = connection.allowance.spend(bytes);
+      if (excess)
+        return done(new Error(excess));
       packet.retain = false;
-      // aedes reads no further from this machine until then, so a busy server's backlog stays in the sockets.
-      void handOver({ session: connection.session, report: packet.payload.toString() }).then(() => done(null));
+      void handOver({ session: connection.session, report: packet.payload.toString() }).then(() => connection.allowance.taken(bytes));
+      done(null);
     },
   });
-
-  let batch: { arrivals: Arrival[]; taken: Promise<unknown> } | undefined;
 
   /** What arrives in one turn of the event loop goes over together. */
   function handOver(arrival: Arrival): Promise<unknown> {
