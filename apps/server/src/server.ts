@@ -6,7 +6,6 @@ import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
 import { join } from 'node:path';
 import { pino } from 'pino';
-import { createBroker } from './broker/broker';
 import { brokerHost } from './broker/host';
 import { systemClock } from './context';
 import { openStorage } from './db/storage';
@@ -17,10 +16,11 @@ import { hostInUrl, listen } from './network';
 import { startPruning } from './prune';
 
 export type ServerOptions = {
+  /** It has no default, so that the command loads the broker's libraries on the broker's thread alone. */
+  makeBroker: (host: BrokerHost) => Broker;
   clock?: ServerClock;
   log?: Logger;
   mailer?: Mailer;
-  makeBroker?: (host: BrokerHost) => Broker;
   webRoot?: string;
   confirmsByItself?: boolean;
   /** Lets the stand-in add its routes before the server listens. */
@@ -39,9 +39,9 @@ export function mailerFor({ smtpUrl, mailFrom, dataDir }: Settings): Mailer {
 }
 
 /** The API, the broker and their database, in one process. */
-export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
+export async function startServer(settings: Settings, options: ServerOptions): Promise<RunningServer> {
   const { host, tls, trustedProxies, redisUrl } = settings;
-  const { clock = systemClock, log = pino({ level: settings.logLevel }), mailer = mailerFor(settings), makeBroker = createBroker, confirmsByItself = false } = options;
+  const { clock = systemClock, log = pino({ level: settings.logLevel }), mailer = mailerFor(settings), makeBroker, confirmsByItself = false } = options;
   const cleanUps: (() => unknown)[] = [];
   const close = async () => {
     for (const cleanUp of cleanUps.splice(0).reverse())

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, isoTime } from '@scent/core';
 import { pino } from 'pino';
 import { expect, onTestFinished } from 'vitest';
+import { createBroker } from '../broker/broker';
 import { startServer } from '../server';
 import { readSettings } from '../settings';
 import { httpClient, signUp } from './http-client';
@@ -19,7 +20,7 @@ export async function testServer({ env, start, ...options } = {}) {
   const mails = [];
   const logs = [];
   const log = pino({ level: 'debug' }, { write: line => logs.push(line) });
-  const launch = () => startServer(settings, { clock, log, mailer: async mail => void mails.push(mail), ...options });
+  const launch = () => startServer(settings, { clock, log, makeBroker: createBroker, mailer: async mail => void mails.push(mail), ...options });
   let server = await launch();
   onTestFinished(() => server.close());
 

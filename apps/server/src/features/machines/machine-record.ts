@@ -58,7 +58,7 @@ export type MachineProfile = {
   oil: Readonly<OilLedger>;
 };
 
-/** What each command and report changes. It is kept small and stored apart, as writing it is most of their cost. */
+/** What each command and report changes. It is stored apart, so that they don't rewrite the profile. */
 export type MachineState = {
   version: number;
   /** The connection that its newest report came by, while that is up. */
