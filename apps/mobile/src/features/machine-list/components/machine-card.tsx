@@ -37,11 +37,11 @@ const Title = memo(({ name, place }: Pick<Machine, 'name' | 'place'>) => (
   </>
 ));
 
-const Meters = memo(({ intensity, oilPercent, hidden }: Pick<Machine, 'intensity' | 'oilPercent'> & { hidden: boolean }) => (
+const Meters = memo(({ level, oil, oilPercent, hidden }: { level: string; oil: string; oilPercent: number; hidden: boolean }) => (
   <View className={`mt-2 min-h-8 justify-end gap-1.5 ${hidden ? 'opacity-0' : ''}`}>
     <View className="flex-row justify-between gap-1">
-      <Text variant="small" tone="muted">{t('machine.level', { level: intensity })}</Text>
-      <Text variant="small" tone="muted">{t('machine.oil', { percent: oilPercent })}</Text>
+      <Text variant="small" tone="muted">{level}</Text>
+      <Text variant="small" tone="muted">{oil}</Text>
     </View>
     <OilBar percent={oilPercent} />
   </View>
@@ -92,11 +92,11 @@ function CardFace({ entry, id, selected, onOpen, onSelect }: MachineCardProps & 
   const until = shown.grant && t('machine.until', { when: formatDateTime(shown.grant.endsAt) });
   const frame = selected ? 'border-ink bg-card' : reach === 'offline' ? 'border-dashed border-edge' : 'border-line bg-card';
   const place = shown.place || t('list.noPlace');
-  const readings = useMemo(
-    () => [t('machine.level', { level: shown.intensity }), t('machine.oil', { percent: shown.oilPercent }), reach === 'online' && t('machine.reach.online')],
+  const [level, oil, online] = useMemo(
+    () => [t('machine.level', { level: shown.intensity }), t('machine.oil', { percent: shown.oilPercent }), reach === 'online' && t('machine.reach.online')] as const,
     [shown.intensity, shown.oilPercent, reach],
   );
-  const label = [shown.name, place, status.text, until, ...readings];
+  const label = [shown.name, place, status.text, until, level, oil, online];
 
   return (
     <View testID="machine-card" className={`m-1.5 overflow-hidden rounded-xl border ${frame}`}>
@@ -114,7 +114,7 @@ function CardFace({ entry, id, selected, onOpen, onSelect }: MachineCardProps & 
         <Title name={shown.name} place={place} />
         <StatusLine reach={reach} status={status} />
         {until && <Text variant="small" tone="muted" className="mt-1">{until}</Text>}
-        <Meters intensity={shown.intensity} oilPercent={shown.oilPercent} hidden={miss !== undefined && !selecting} />
+        <Meters level={level} oil={oil} oilPercent={shown.oilPercent} hidden={miss !== undefined && !selecting} />
       </Touchable>
       <View className={`absolute top-2 right-2 ${selecting ? 'pointer-events-none' : ''}`}>
         {selecting ? <SelectedMark selected={selected} /> : <PowerButton entry={entry} size="card" />}
