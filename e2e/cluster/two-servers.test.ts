@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@scent/core';
 import { expect, it, onTestFinished } from 'vitest';
-import { httpClient, power, signUp, WAIT } from '../../apps/server/src/testing/http-client';
+import { heldAfter, httpClient, power, signUp, WAIT } from '../../apps/server/src/testing/http-client';
 import { pairedMachine } from '../../apps/server/src/testing/machines';
 import { freePort } from '../../apps/server/src/testing/scratch';
 import { sharedServices } from '../../apps/server/src/testing/services';
@@ -50,7 +50,7 @@ it('carries commands, acknowledgements and news between the servers, in one orde
   const { phone, viaMachineSide, machines, batch, powers } = await twoServers();
   expect(outcomesOf(await phone.post('/commands', batch('on'), WAIT))).toEqual(new Set(['acked']));
 
-  const poll = phone.get('/machines?only=changes', { 'If-None-Match': (await phone.get('/machines')).headers.get('ETag'), 'Prefer': 'wait=25' });
+  const poll = phone.get('/machines?only=changes', heldAfter(await phone.get('/machines'), 25));
   await sleep(200);
   machines[3].diffuser.pressButton();
   expect((await Promise.race([poll, sleep(15_000, {})])).body, 'woken well before its hold ends').toMatchObject({ machines: [{ id: machines[3].id, power: 'off' }] });

@@ -5,7 +5,7 @@ import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { expect, it } from 'vitest';
 import { DEMO_ACCOUNT } from '../../apps/server/src/stand-in/demo-data';
-import { httpClient, power, WAIT } from '../../apps/server/src/testing/http-client';
+import { power, signIn, WAIT } from '../../apps/server/src/testing/http-client';
 import { scratchFolder } from '../../apps/server/src/testing/scratch';
 import manifest from '../../package.json';
 import { root } from '../../scripts/fingerprint.mjs';
@@ -34,7 +34,7 @@ it.each(Object.keys(SOURCES))('installs from %s, and runs the demo outside the c
   expect((await launch(['--help'], {}, installed).ended).stdout).toMatch(/serve[\s\S]*demo[\s\S]*backup[\s\S]*restore/);
 
   const { url } = await running(['demo'], await freshSettings(), installed);
-  const user = httpClient(url, (await httpClient(url).post('/auth/login', DEMO_ACCOUNT)).body.token);
+  const user = await signIn(url, DEMO_ACCOUNT);
   const [, script] = /<script src="([^"]+)"/.exec((await user.get('/')).text);
   expect((await user.get(script)).text).toContain('No machines yet');
   const { machines } = (await user.get('/machines')).body;

@@ -3,13 +3,13 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, it } from 'vitest';
 import { DEMO_ACCOUNT } from '../../apps/server/src/stand-in/demo-data';
-import { httpClient, power, signUp, WAIT } from '../../apps/server/src/testing/http-client';
+import { heldAfter, power, signIn, signUp, WAIT } from '../../apps/server/src/testing/http-client';
 import { pairedMachine } from '../../apps/server/src/testing/machines';
 import { scratchFolder } from '../../apps/server/src/testing/scratch';
 import { freshSettings, launch, running } from './command-line';
 
 const oneLine = text => ({ status: 1, stderr: expect.stringMatching(new RegExp(`^[^\\n]*${text}[^\\n]*\\n$`)) });
-const demoUser = async ({ url }) => httpClient(url, (await httpClient(url).post('/auth/login', DEMO_ACCOUNT)).body.token);
+const demoUser = ({ url }) => signIn(url, DEMO_ACCOUNT);
 
 describe('serve', () => {
   it('serves the app and its description, keeps its files private, and stops cleanly with a poll held', async () => {
@@ -21,7 +21,7 @@ describe('serve', () => {
     const files = ['.', ...readdirSync(settings.DATA_DIR)];
     expect(files.filter(name => statSync(join(settings.DATA_DIR, name)).mode & 0o077)).toEqual([]);
 
-    const poll = user.get('/machines', { 'If-None-Match': (await user.get('/machines')).headers.get('ETag'), 'Prefer': 'wait=25' });
+    const poll = user.get('/machines', heldAfter(await user.get('/machines'), 25));
     await Promise.all([user.get('/me'), user.get('/me')]);
     expect(await server.stop('SIGTERM')).toMatchObject({ status: 0, stderr: '' });
     expect((await poll).status).toBe(304);
@@ -38,7 +38,7 @@ describe('serve', () => {
     expect(await statusesOf(100, () => user.post('/commands', tooMany))).toEqual(new Set([400]));
     expect([...await statusesOf(20, () => user.post('/commands', 'x'.repeat(20_000_000)))].filter(status => status !== 413 && status !== 'cut off')).toEqual([]);
 
-    const held = { 'If-None-Match': (await user.get('/machines')).headers.get('ETag'), 'Prefer': 'wait=25' };
+    const held = heldAfter(await user.get('/machines'), 25);
     const polls = Array.from({ length: 200 }, () => user.get('/machines', held));
     expect((await Promise.race(polls)).status).toBe(429);
     expect((await user.post(`${machine.path}/commands`, power('on'), WAIT)).body.command.state).toBe('acked');

@@ -2,14 +2,12 @@ import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, it } from 'vitest';
-import { httpClient, PASSWORD, power, WAIT } from '../testing/http-client';
+import { power, signIn, WAIT } from '../testing/http-client';
 import { pairedMachine } from '../testing/machines';
 import { scratchFolder } from '../testing/scratch';
 import { testServer } from '../testing/test-server';
 import { backUp } from './backup';
 import { restore } from './restore';
-
-const signInAgain = async (rig, { email }) => httpClient(rig.url, (await rig.nobody.post('/auth/login', { email, password: PASSWORD })).body.token);
 
 describe('backup and restore', () => {
   it('signs everyone out, fails open commands, lists grants, resets no machine, and the truth returns', async () => {
@@ -40,7 +38,7 @@ describe('backup and restore', () => {
     removed.plugIn();
     expect((await owner.get('/me')).status).toBe(401);
 
-    const back = await signInAgain(rig, owner);
+    const back = await signIn(rig.url, owner);
     expect((await back.get(`/commands/${command.id}`)).body.command.state).toBe('failed');
     const answer = (await back.post(`${machine.path}/commands`, power('off'), WAIT)).body;
     expect(answer).toMatchObject({ command: { state: 'acked' }, machine: { power: 'off', intensity: 2 } });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE } from '@scent/core';
 import { expect, it } from 'vitest';
 import { z } from 'zod';
-import { PASSWORD, power, WAIT } from '../testing/http-client';
+import { PASSWORD, power, signIn, WAIT } from '../testing/http-client';
 import { codeIn, testServer } from '../testing/test-server';
 
 const OK = 'ok';
@@ -95,7 +95,7 @@ it('lets each kind of user do on each route just what the table says, and answer
     const outcomes = {};
     for (const role of ROLES) {
       const user = scene.users[role];
-      const spare = spareToken && user.token && (await rig.nobody.post('/auth/login', { email: user.email, password: PASSWORD })).body.token;
+      const spare = spareToken && user.token && (await signIn(rig.url, user)).token;
       const path = pattern.replace('{id}', id(scene)).replace('{grantId}', scene.grantId);
       const answer = await user.call(method)(path, await body?.(scene, user), { ...method !== 'GET' && WAIT, ...spare && { Authorization: `Bearer ${spare}` } });
       outcomes[role] = answer.status < 300 ? answer.body?.commands?.[0]?.reason ?? OK : answer.body.code;

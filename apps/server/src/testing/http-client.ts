@@ -21,7 +21,14 @@ export async function signUp(url, email = `${randomUUID()}@example.com`) {
   return { ...httpClient(url, body.token), ...body.user };
 }
 
+export async function signIn(url, { email, password = PASSWORD }) {
+  return httpClient(url, (await httpClient(url).post('/auth/login', { email, password })).body.token);
+}
+
 export const WAIT = { Prefer: 'wait=12' };
+
+/** The headers that hold a poll until the list differs from this answer. */
+export const heldAfter = ({ headers }, waitSec) => ({ 'If-None-Match': headers.get('ETag'), 'Prefer': `wait=${waitSec}` });
 
 export function power(value, extra = {}) {
   return { id: randomUUID(), type: 'power', payload: { power: value }, ...extra };

@@ -4,7 +4,7 @@ import { DAY, MINUTE } from '@scent/core';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { httpClient, PASSWORD } from '../../testing/http-client';
+import { heldAfter, PASSWORD, signIn } from '../../testing/http-client';
 import { freePort } from '../../testing/scratch';
 import { codeIn, testServer } from '../../testing/test-server';
 
@@ -49,12 +49,11 @@ describe('signing in', () => {
   it('signs out one phone or all, and ends a poll that is held', async () => {
     const rig = await testServer();
     const first = await rig.signUp();
-    const another = async () => httpClient(rig.url, (await rig.nobody.post('/auth/login', { email: first.email, password: PASSWORD })).body.token);
-    const [second, third] = [await another(), await another()];
+    const [second, third] = [await signIn(rig.url, first), await signIn(rig.url, first)];
     await first.post('/auth/logout');
     expect([(await first.get('/me')).status, (await second.get('/me')).status]).toEqual([401, 200]);
 
-    const poll = third.get('/machines', { 'If-None-Match': (await third.get('/machines')).headers.get('ETag'), 'Prefer': 'wait=20' });
+    const poll = third.get('/machines', heldAfter(await third.get('/machines'), 20));
     await second.get('/me');
     await second.post('/auth/logout-all');
     expect((await poll).status).toBe(401);

@@ -1,6 +1,6 @@
 import { DAY, HOUR, SECOND } from '@scent/core';
 import { expect, it } from 'vitest';
-import { power } from '../../testing/http-client';
+import { heldAfter, power } from '../../testing/http-client';
 import { codeIn, testServer } from '../../testing/test-server';
 
 async function scene() {
@@ -51,7 +51,7 @@ it('wakes the guest\'s poll when a grant starts and when it ends', async () => {
   await share(guest, { from: 5 * SECOND, to: 15 * SECOND });
   let last = await guest.get('/machines');
   for (const [skipped, count] of [[5, 1], [10, 0]]) {
-    const poll = guest.get('/machines', { 'If-None-Match': last.headers.get('ETag'), 'Prefer': 'wait=25' });
+    const poll = guest.get('/machines', heldAfter(last, 25));
     await rig.clock.skip(skipped * SECOND);
     last = await poll;
     expect(last.body.machines).toHaveLength(count);

@@ -1,11 +1,11 @@
 import { DAY, MINUTE } from '@scent/core';
 import { describe, expect, it } from 'vitest';
 import { prune } from '../../prune';
-import { power, WAIT } from '../../testing/http-client';
+import { heldAfter, power, WAIT } from '../../testing/http-client';
 import { pairedMachine } from '../../testing/machines';
 import { testServer } from '../../testing/test-server';
 
-const held = (user, { headers }, { query = '', wait = 20 } = {}) => user.get(`/machines${query}`, { 'If-None-Match': headers.get('ETag'), 'Prefer': `wait=${wait}` });
+const held = (user, answer, { query = '', wait = 20 } = {}) => user.get(`/machines${query}`, heldAfter(answer, wait));
 
 describe('the held poll', () => {
   it('ends in a 304 when only heartbeats came', async () => {
