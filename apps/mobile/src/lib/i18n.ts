@@ -1,5 +1,5 @@
 import { createInstance } from 'i18next';
-import en from '@/translations/en.json';
+import { en } from '@/translations/en';
 
 declare module 'i18next' {
   // eslint-disable-next-line ts/consistent-type-definitions -- only an interface can extend i18next's
