@@ -15,3 +15,4 @@ export * from './rules/identity';
 export * from './rules/oil';
 export * from './rules/run-status';
 export * from './rules/schedule';
+export * from './rules/settings';
