@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import { intensitySchema, machineSchema, powerSchema } from './machine';
+import { firstRepeat, sizedList } from './many';
 import { slotsSchema } from './slots';
 import { idSchema, instantSchema, uuidSchema } from './text';
 
 export const MAX_BATCH = 1000;
 
 const TYPE_MESSAGE = 'Must be "power", "intensity" or "schedule"';
+
+export const settingTypeSchema = z.enum(['power', 'intensity', 'schedule'], TYPE_MESSAGE);
 
 /** The three things that a client may ask for, each with the given extra fields. */
 export function settingSchema<Extra extends z.ZodRawShape>(extra: Extra) {
@@ -27,24 +30,16 @@ export const scheduleRequestSchema = z.object({ slots: slotsSchema, id: uuidSche
 
 const batchItemSchema = settingSchema({ id: uuidSchema, machineId: idSchema });
 
-// The size is checked before any item, so that an oversized batch is refused quickly.
-const batchSizeSchema = z.array(z.unknown(), 'Must be a list of commands')
-  .min(1, 'A batch needs at least one command')
-  .max(MAX_BATCH, `A batch has at most ${MAX_BATCH} commands`);
-
 export const batchRequestSchema = z.object({
-  commands: z.preprocess(
-    (commands, context) => {
-      for (const { message } of batchSizeSchema.safeParse(commands).error?.issues ?? [])
-        context.addIssue({ code: 'custom', message });
-      return commands;
-    },
+  commands: sizedList(
     z.array(batchItemSchema).superRefine((commands, context) => {
-      const seen = new Set<string>();
-      const repeated = commands.findIndex(({ id }) => seen.size === seen.add(id).size);
+      const repeated = firstRepeat(commands.map(({ id }) => id));
       if (repeated >= 0)
         context.addIssue({ code: 'custom', path: [repeated, 'id'], message: 'This id is repeated in the batch' });
     }),
+    z.array(z.unknown(), 'Must be a list of commands')
+      .min(1, 'A batch needs at least one command')
+      .max(MAX_BATCH, `A batch has at most ${MAX_BATCH} commands`),
   ),
   ...tapFields,
 });
@@ -57,7 +52,7 @@ const outcomeSchema = z.object({
 });
 
 const commandSchema = outcomeSchema.extend({
-  type: z.enum(['power', 'intensity', 'schedule']),
+  type: settingTypeSchema,
   payload: z.record(z.string(), z.unknown()),
   createdAt: z.string(),
 });
