@@ -1,4 +1,4 @@
-import type { Status } from '../wording';
+import type { Status } from '../machine-status';
 import type { Reach } from '@/stores/machines/machine-entry';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';

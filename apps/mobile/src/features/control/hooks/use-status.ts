@@ -1,7 +1,7 @@
-import type { Status } from '../wording';
+import type { Status } from '../machine-status';
 import type { MachineEntry } from '@/stores/machines/machine-entry';
 import { useMachines } from '@/stores/machines/use-machines';
-import { statusOf } from '../wording';
+import { statusOf } from '../machine-status';
 
 export function useStatus(entry: MachineEntry): Status {
   // Only a machine that follows slots needs drawing again as the minutes pass.

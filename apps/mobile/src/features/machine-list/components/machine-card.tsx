@@ -1,5 +1,5 @@
 import type { Machine } from '@scent/core';
-import type { MachineEntry, Miss } from '@/stores/machines/machine-entry';
+import type { MachineEntry } from '@/stores/machines/machine-entry';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
@@ -9,15 +9,15 @@ import { useColors } from '@/components/ui/colors';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { MissedMark } from '@/features/control/components/missed-mark';
 import { OilBar } from '@/features/control/components/oil-bar';
 import { PowerButton } from '@/features/control/components/power-button';
 import { StatusLine } from '@/features/control/components/status-line';
 import { useStatus } from '@/features/control/hooks/use-status';
-import { missedText } from '@/features/control/wording';
 import { formatDateTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
-import { firstMiss, reachOf } from '@/stores/machines/machine-entry';
-import { useControl, useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
+import { reachOf } from '@/stores/machines/machine-entry';
+import { useMachines } from '@/stores/machines/use-machines';
 
 const Lime = memo(() => {
   const { accent } = useColors();
@@ -37,8 +37,8 @@ const Title = memo(({ name, place }: Pick<Machine, 'name' | 'place'>) => (
   </>
 ));
 
-const Meters = memo(({ level, oil, oilPercent, hidden }: { level: string; oil: string; oilPercent: number; hidden: boolean }) => (
-  <View className={`mt-2 min-h-8 justify-end gap-1.5 ${hidden ? 'opacity-0' : ''}`}>
+const Meters = memo(({ level, oil, oilPercent }: { level: string; oil: string; oilPercent: number }) => (
+  <View className="mt-2 min-h-8 justify-end gap-1.5">
     <View className="flex-row justify-between gap-1">
       <Text variant="small" tone="muted">{level}</Text>
       <Text variant="small" tone="muted">{oil}</Text>
@@ -46,25 +46,6 @@ const Meters = memo(({ level, oil, oilPercent, hidden }: { level: string; oil: s
     <OilBar percent={oilPercent} />
   </View>
 ));
-
-/** Lies over the meters, so that the card keeps its height. */
-function MissedMark({ machine, miss: { setting } }: { machine: Machine; miss: Miss }) {
-  const control = useControl();
-  return (
-    <Touchable
-      aria-label={`${missedText(setting)}. ${t('control.retryOn', { name: machine.name })}`}
-      disabled={useServerUnreachable()}
-      onPress={() => control.retry([{ machineId: machine.id, setting }])}
-      className="absolute inset-x-0 bottom-0 min-h-11.5 justify-center bg-warn-soft px-3 py-1"
-    >
-      <Text variant="small" tone="warn" numberOfLines={1}>{missedText(setting)}</Text>
-      <View className="flex-row items-center gap-1">
-        <Icon name="rotate-cw" size={12} />
-        <Text variant="small">{t('common.retry')}</Text>
-      </View>
-    </Touchable>
-  );
-}
 
 function SelectedMark({ selected }: { selected: boolean }) {
   return (
@@ -86,7 +67,6 @@ function CardFace({ entry, id, selected, onOpen, onSelect }: MachineCardProps & 
   const { shown } = entry;
   const status = useStatus(entry);
   const reach = reachOf(shown);
-  const miss = firstMiss(entry);
   const selecting = selected !== undefined;
   const lit = shown.power === 'on' && reach === 'online';
   const until = shown.grant && t('machine.until', { when: formatDateTime(shown.grant.endsAt) });
@@ -114,12 +94,12 @@ function CardFace({ entry, id, selected, onOpen, onSelect }: MachineCardProps & 
         <Title name={shown.name} place={place} />
         <StatusLine reach={reach} status={status} />
         {until && <Text variant="small" tone="muted" className="mt-1">{until}</Text>}
-        <Meters level={level} oil={oil} oilPercent={shown.oilPercent} hidden={miss !== undefined && !selecting} />
+        <Meters level={level} oil={oil} oilPercent={shown.oilPercent} />
       </Touchable>
       <View className={`absolute top-2 right-2 ${selecting ? 'pointer-events-none' : ''}`}>
         {selecting ? <SelectedMark selected={selected} /> : <PowerButton entry={entry} size="card" />}
       </View>
-      {miss && !selecting && <MissedMark machine={shown} miss={miss} />}
+      {!selecting && <MissedMark entry={entry} />}
     </View>
   );
 }
