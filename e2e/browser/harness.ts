@@ -72,7 +72,7 @@ export async function standIn({ start } = {}) {
     /** Each phone is a browser context of its own, with its own storage. */
     async phone(account, options = {}) {
       browser ??= chromium.launch({ executablePath: process.env.CHROMIUM, args: ['--disable-background-networking'] });
-      const context = await (await browser).newContext({ viewport: { width: 390, height: 844 }, timezoneId: 'UTC', ...options });
+      const context = await (await browser).newContext({ viewport: { width: 390, height: 844 }, timezoneId: 'UTC', locale: 'en-GB', ...options });
       const page = await context.newPage();
       const errors = [];
       page.setDefaultTimeout(20_000);

@@ -7,6 +7,8 @@
   --radius-xl: 12px;
   --radius-2xl: 16px;
   --radius-3xl: 24px;
+  --shadow-card: 0 2px 10px 0 #1018280f;
+  --shadow-float: 0 6px 24px 0 #10182829;
   --text-name: 0.9375rem;
   --text-name--line-height: calc(20 / 15);
   --font-regular: 'Inter_400Regular';

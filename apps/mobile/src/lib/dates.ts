@@ -1,18 +1,36 @@
-import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone';
-import utc from 'dayjs/plugin/utc';
+import { getCalendars, getLocales } from 'expo-localization';
 
-dayjs.extend(utc);
-dayjs.extend(timezone);
+type Time = string | number;
 
-export const phoneTimeZone = (): string => dayjs.tz.guess() ?? 'UTC';
+const DAY = { day: 'numeric', month: 'short' } as const;
 
-export const formatDate = (time: string | number): string => dayjs(time).format('D MMM YYYY');
+const locale = (): string => getLocales()[0].languageTag;
 
-/** In the phone's zone, with the year only if it is another. */
-export function formatDateTime(time: string | number): string {
-  return dayjs(time).format(dayjs().isSame(time, 'year') ? 'D MMM HH:mm' : 'D MMM YYYY HH:mm');
+export const phoneTimeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
+
+/** The phone's own switch for a 24-hour clock comes before its region's habit. A browser has no such switch. */
+function clock(): Intl.DateTimeFormatOptions {
+  const byRegion = () => !new Intl.DateTimeFormat(locale(), { hour: 'numeric' }).resolvedOptions().hour12;
+  return (getCalendars()[0].uses24hourClock ?? byRegion())
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 }
 
-/** A machine's wall time already has the server's offset in it: dayjs's `.tz()` is not reliable on Hermes. */
-export const formatWallTime = (wallMs: number): string => dayjs.utc(wallMs).format('ddd HH:mm');
+function format(time: Time, options: Intl.DateTimeFormatOptions): string {
+  return new Date(time).toLocaleString(locale(), options);
+}
+
+export const formatDate = (time: Time): string => format(time, { ...DAY, year: 'numeric' });
+
+export const formatTime = (time: Time): string => format(time, clock());
+
+/** In the phone's zone, with the year only if it is another. */
+export function formatDateTime(time: Time): string {
+  const thisYear = new Date(time).getFullYear() === new Date().getFullYear();
+  return `${thisYear ? format(time, DAY) : formatDate(time)} ${formatTime(time)}`;
+}
+
+/** A machine's wall time already has the server's offset in it, so the phone's zone rules play no part. */
+export function formatWallTime(wallMs: number): string {
+  return format(wallMs, { weekday: 'short', ...clock(), timeZone: 'UTC' });
+}

@@ -9,3 +9,7 @@ jest.mock('expo-secure-store', () => {
   const items = new Map();
   return { getItem: key => items.get(key) ?? null, setItem: (key, value) => void items.set(key, value) };
 });
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageTag: 'en-GB', languageCode: 'en' }]),
+  getCalendars: jest.fn(() => [{ timeZone: 'UTC', uses24hourClock: true }]),
+}));

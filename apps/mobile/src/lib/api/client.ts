@@ -3,7 +3,6 @@ import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { SECOND } from '@scent/core';
 import axios from 'axios';
 import { t } from '@/lib/i18n';
-import { expireToken, useSession } from '@/stores/session/session-store';
 
 /** A call that failed, in words for the user. */
 export class ApiProblem extends Error {
@@ -20,8 +19,19 @@ export class ApiProblem extends Error {
 
 export const noAnswer = (): ApiProblem => new ApiProblem({ code: 'network', message: t('common.unreachable') });
 
+type Account = { server: string; token?: string };
+type Caller = { account: () => Account; onTokenRefused: (token: string) => void };
+
+let caller: Caller;
+
+/** The session store says here, once, whom `call` speaks for. */
+export function callAs(given: Caller): void {
+  caller = given;
+}
+
 /** Resolves with any answer of our own server's. A proxy's or a Wi-Fi portal's is no answer. */
-export async function request<Body>(config: AxiosRequestConfig, { server, token }: { server: string; token?: string }): Promise<AxiosResponse<Body>> {
+export async function request<Body>(config: AxiosRequestConfig, account: Account): Promise<AxiosResponse<Body>> {
+  const { server, token } = account;
   const response = await axios.request<Body>({
     baseURL: server,
     timeout: 15 * SECOND,
@@ -37,12 +47,12 @@ export async function request<Body>(config: AxiosRequestConfig, { server, token 
 
 /** A call as the signed-in user. It throws an ApiProblem unless it succeeds. */
 export async function call<Body>(method: string, url: string, config: AxiosRequestConfig = {}): Promise<Body> {
-  const { server, session } = useSession.getState();
-  const { status, data } = await request<Body>({ method, url, ...config }, { server, token: session?.token });
+  const account = caller.account();
+  const { status, data } = await request<Body>({ method, url, ...config }, account);
   if (status < 300)
     return data;
   const refusal = data as Partial<ErrorBody> | undefined;
-  if (refusal?.code === 'unauthorized' && session)
-    expireToken(session.token);
+  if (refusal?.code === 'unauthorized' && account.token)
+    caller.onTokenRefused(account.token);
   throw refusal?.code && refusal.message ? new ApiProblem(refusal as ErrorBody) : noAnswer();
 }

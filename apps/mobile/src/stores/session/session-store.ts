@@ -2,6 +2,7 @@ import type { Session, User } from '@scent/core';
 import { sessionSchema } from '@scent/core';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { callAs } from '@/lib/api/client';
 import { DEFAULT_SERVER } from '@/lib/server-address';
 import { accountStorage, deviceStorage, stored } from '@/lib/storage';
 
@@ -54,3 +55,11 @@ export function changeServer(server: string): void {
   storedServer.write(server);
   useSession.setState({ server });
 }
+
+callAs({
+  account() {
+    const { server, session } = useSession.getState();
+    return { server, token: session?.token };
+  },
+  onTokenRefused: expireToken,
+});
