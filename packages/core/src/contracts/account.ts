@@ -1,14 +1,12 @@
 import { z } from 'zod';
+import { accountEmailSchema, emailSchema } from './email';
 import { timeZoneSchema } from './machine';
 import { typedLine } from './text';
 
-export const emailSchema = z.string('Enter an e-mail address')
-  .trim()
-  .toLowerCase()
-  .max(254, 'That e-mail address is too long')
-  .check(z.email('Enter an e-mail address, such as name@example.com'));
-
-const passwordSchema = z.string('Enter a password').max(200, 'A password can have at most 200 characters').normalize('NFC');
+const passwordSchema = z.string('Enter a password')
+  .max(200, 'A password can have at most 200 characters')
+  .normalize('NFC');
+const ownPasswordSchema = passwordSchema.min(1, 'Enter your password');
 const newPasswordSchema = passwordSchema.min(8, 'Use at least 8 characters');
 const displayNameSchema = typedLine('Name', { min: 1, max: 60 });
 
@@ -16,7 +14,7 @@ const mailedCodeSchema = z.string('Enter the code from the e-mail')
   .overwrite(code => code.replace(/[\s-]/g, ''))
   .regex(/^\d{8}$/, 'Enter the 8 digits from the e-mail');
 
-export const signInSchema = z.object({ email: emailSchema, password: passwordSchema.min(1, 'Enter your password') });
+export const signInSchema = z.object({ email: accountEmailSchema, password: ownPasswordSchema });
 
 export const registerSchema = z.object({
   email: emailSchema,
@@ -26,8 +24,12 @@ export const registerSchema = z.object({
 });
 
 export const resetRequestSchema = z.object({ email: emailSchema });
-export const resetCompletionSchema = z.object({ email: emailSchema, code: mailedCodeSchema, password: newPasswordSchema });
+export const resetCompletionSchema = resetRequestSchema.extend({ code: mailedCodeSchema, password: newPasswordSchema });
 export const emailConfirmationSchema = z.object({ code: mailedCodeSchema });
+
+export const passwordChangeSchema = z.object({ password: ownPasswordSchema, newPassword: newPasswordSchema });
+export const emailChangeSchema = z.object({ email: emailSchema, password: ownPasswordSchema });
+export const accountDeletionSchema = z.object({ password: ownPasswordSchema });
 
 export const profileSchema = z.object({
   displayName: displayNameSchema,
@@ -52,6 +54,8 @@ export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type SignInInput = z.output<typeof signInSchema>;
 export type RegisterInput = z.output<typeof registerSchema>;
 export type ResetCompletion = z.output<typeof resetCompletionSchema>;
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
+export type EmailChange = z.output<typeof emailChangeSchema>;
 export type ProfileChanges = Partial<z.output<typeof profileSchema>>;
 export type User = z.output<typeof userSchema>;
 export type Session = z.output<typeof sessionSchema>;

@@ -1,9 +1,21 @@
 import { z } from 'zod';
 
 const CONTROL_OR_BROKEN = /[\p{Cc}\p{Cs}]/u;
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
+/** Spaces, and the zero-width and direction marks that come along with pasted text. */
+const PADDING = /[ \u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/;
 
+/** Text with nothing to see is empty. Joiners inside it stay, as emoji and several scripts need them. */
 export function tidyText(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  if (!VISIBLE.test(text))
+    return '';
+  const line = text.normalize('NFC').replace(/\s+/g, ' ');
+  let [start, end] = [0, line.length];
+  while (PADDING.test(line.charAt(start)))
+    start++;
+  while (PADDING.test(line.charAt(end - 1)))
+    end--;
+  return line.slice(start, end);
 }
 
 /** One line that a person typed. Its length counts code points, so an emoji is not two letters. */
@@ -26,4 +38,7 @@ export const uuidSchema = z.guid('Must be a UUID').toLowerCase();
 /** Any id in a path or a command. One that we never gave out is simply not found. */
 export const idSchema = z.string().regex(/^[\x20-\x7E]{1,64}$/, 'Must be an id').toLowerCase();
 
-export const instantSchema = z.iso.datetime({ offset: true, error: 'Must be an ISO 8601 time with its offset, such as 2027-01-31T09:00:00Z' });
+export const instantSchema = z.iso.datetime({
+  offset: true,
+  error: 'Must be an ISO 8601 time with its offset, such as 2027-01-31T09:00:00Z',
+});
