@@ -9,5 +9,5 @@ module.exports = {
     // The build that jest-expo picks returns no `data`.
     '^axios$': require.resolve('axios'),
   },
-  transformIgnorePatterns: ['node_modules/(?!(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|@noble|@scure|uniwind)'],
+  transformIgnorePatterns: ['node_modules/(?!(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|@noble|@scure|any-ascii|uniwind)'],
 };

@@ -1,9 +1,10 @@
 import type { Machine } from '@scent/core';
 import type { MachinesState } from '@/stores/machines/machines-state';
 import { useMemo, useState } from 'react';
+import { foldText } from '@/lib/fold-text';
+import { placesOf } from '@/lib/places';
 import { needsAttention } from '@/stores/machines/machine-entry';
 import { useMachines } from '@/stores/machines/use-machines';
-import { placeKey, placesOf, searchKey } from '../list-view';
 
 const SEARCH_FROM = 12;
 
@@ -54,9 +55,9 @@ export function useListView() {
     const byId = new Map(labels.map(label => [label.id, label]));
     const inTab = tab === 'attention'
       ? attentionIds.flatMap(id => byId.get(id) ?? [])
-      : labels.filter(({ place }) => tab === 'all' || `place:${placeKey(place)}` === tab);
-    const wanted = searchKey(search ?? '');
-    const found = wanted ? inTab.filter(({ name }) => searchKey(name).includes(wanted)) : inTab;
+      : labels.filter(({ place }) => tab === 'all' || `place:${foldText(place)}` === tab);
+    const wanted = foldText(search ?? '');
+    const found = wanted ? inTab.filter(({ name }) => foldText(name).includes(wanted)) : inTab;
     const idsOf = (role: Label['role']) => found.filter(label => label.role === role).map(({ id }) => id);
     return { own: idsOf('owner'), shared: idsOf('guest'), all: found.map(({ id }) => id) };
   }, [labels, tab, attentionIds, search]);

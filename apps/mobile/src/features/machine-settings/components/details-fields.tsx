@@ -9,9 +9,10 @@ import { FormInput } from '@/components/ui/form';
 import { Input } from '@/components/ui/input';
 import { Text } from '@/components/ui/text';
 import { useFormField } from '@/components/ui/use-schema-form';
-import { placeKey, placesOf } from '@/features/machine-list/list-view';
+import { foldText } from '@/lib/fold-text';
 import { t } from '@/lib/i18n';
 import { currentCoordinates } from '@/lib/location';
+import { placesOf } from '@/lib/places';
 import { useControl } from '@/stores/machines/use-machines';
 
 const SUGGESTIONS = 6;
@@ -24,8 +25,8 @@ function PlaceField({ form }: Props) {
   const { store } = useControl();
   const { value, onChange, error } = useFormField(form, 'place');
   const [places] = useState(() => placesOf(Array.from(store.getState().entries.values(), entry => entry.confirmed.place)));
-  const typed = value === form.defaults.place ? '' : placeKey(value);
-  const suggestions = places.filter(({ key }) => key && key !== placeKey(value) && key.includes(typed)).slice(0, SUGGESTIONS);
+  const typed = value === form.defaults.place ? '' : foldText(value);
+  const suggestions = places.filter(({ key }) => key && key !== foldText(value) && key.includes(typed)).slice(0, SUGGESTIONS);
   return (
     <View className="gap-1">
       <Input label={t('settings.place')} value={value} onChangeText={onChange} error={error} onSubmitEditing={form.submit} />
