@@ -1,27 +1,49 @@
 import type { Machine } from '@scent/core';
-import type { MachineEntry } from '@/stores/machines/machine-entry';
+import type { MachineEntry, Reach } from '@/stores/machines/machine-entry';
 import { runStatus } from '@scent/core';
 import { formatWallTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 import { reachOf } from '@/stores/machines/machine-entry';
 
-function runStatusText(machine: Machine, now: number): string {
-  const status = runStatus(machine, now);
-  return t(`machine.status.${status.kind}`, { when: status.kind === 'next_run' && formatWallTime(status.wallMs) });
+export type Status = {
+  text: string;
+  tone: 'good' | 'muted' | 'warn' | 'danger';
+  /** Only a machine that is connected and has no fault is `online`. */
+  condition: Reach | 'faulty';
+  /** It is known to give scent now, and nobody on this phone is switching it off. */
+  diffusing: boolean;
+};
+
+type Words = Pick<Status, 'text' | 'tone'>;
+
+function faultOf({ fault, unknownFault }: Machine) {
+  if (fault === 'none' || fault === 'offline')
+    return unknownFault ? 'unknown' : undefined;
+  return fault;
 }
 
-export type Status = { text: string; tone: 'good' | 'muted' | 'warn' | 'danger' };
+function waitingWords({ open }: MachineEntry): Words | undefined {
+  const setting = (open.power ?? open.intensity ?? open.schedule)?.setting;
+  return setting && { text: t(`control.waiting.${setting.type}`, { ...setting.payload }), tone: 'muted' };
+}
 
 /** The one line that says most about a machine right now. */
-export function statusOf({ confirmed, open }: MachineEntry, now: number): Status {
-  const waitingFor = (open.power ?? open.intensity ?? open.schedule)?.setting;
-  if (waitingFor)
-    return { text: t(`control.waiting.${waitingFor.type}`, { ...waitingFor.payload }), tone: 'muted' };
+export function statusOf(entry: MachineEntry, now: number): Status {
+  const { confirmed, shown } = entry;
   const reach = reachOf(confirmed);
-  if (reach !== 'online')
-    return { text: t(`machine.reach.${reach}`), tone: reach === 'offline' ? 'muted' : 'warn' };
-  const fault = confirmed.fault === 'none' && confirmed.unknownFault ? 'unknown' : confirmed.fault;
-  if (fault !== 'none' && fault !== 'offline')
-    return { text: t(`machine.fault.${fault}`), tone: 'danger' };
-  return { text: runStatusText(confirmed, now), tone: confirmed.power === 'on' ? 'good' : 'muted' };
+  const fault = faultOf(confirmed);
+  const run = runStatus(confirmed, now);
+  const condition = reach === 'online' && fault ? 'faulty' : reach;
+  const diffusing = condition === 'online' && run.kind === 'diffusing' && shown.power === 'on';
+
+  function settledWords(): Words {
+    if (reach !== 'online')
+      return { text: t(`machine.reach.${reach}`), tone: reach === 'offline' ? 'muted' : 'warn' };
+    if (fault)
+      return { text: t(`machine.fault.${fault}`), tone: 'danger' };
+    const when = run.kind === 'next_run' && formatWallTime(run.wallMs);
+    return { text: t(`machine.status.${run.kind}`, { when }), tone: diffusing ? 'good' : 'muted' };
+  }
+
+  return { ...waitingWords(entry) ?? settledWords(), condition, diffusing };
 }

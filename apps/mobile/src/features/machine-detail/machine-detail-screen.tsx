@@ -33,7 +33,7 @@ function PowerCard({ entry }: MachineProps) {
         <PowerButton entry={entry} size="large" />
       </View>
       <View accessible className="items-center gap-1">
-        <StatusLine large reach={reach} status={useStatus(entry)} />
+        <StatusLine large status={useStatus(entry)} />
         <Text variant="note" tone="muted" className="text-center">{notes.filter(Boolean).join(' · ')}</Text>
         {shown.grant && <Text variant="note" tone="muted">{t('machine.until', { when: formatDateTime(shown.grant.endsAt) })}</Text>}
       </View>

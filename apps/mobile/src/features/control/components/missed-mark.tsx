@@ -1,33 +1,32 @@
 import type { MachineEntry } from '@/stores/machines/machine-entry';
-import { View } from 'react-native';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { t } from '@/lib/i18n';
 import { firstMiss } from '@/stores/machines/machine-entry';
 import { useControl, useServerUnreachable } from '@/stores/machines/use-machines';
 import { missedText } from '../wording';
+import { MarkStrip } from './mark-strip';
 
-/** Lies over the meters, so that the card keeps its height. */
+/** Whether `MissedMark` draws anything, so that the card makes room for it. */
+export function hasMark(entry: MachineEntry): boolean {
+  return firstMiss(entry) !== undefined;
+}
+
 export function MissedMark({ entry }: { entry: MachineEntry }) {
   const control = useControl();
   const disabled = useServerUnreachable();
-  const machine = entry.shown;
+  const { id: machineId, name } = entry.shown;
   const setting = firstMiss(entry)?.setting;
   if (!setting)
     return null;
   return (
-    <Touchable
-      aria-label={`${missedText(setting)}. ${t('control.retryOn', { name: machine.name })}`}
+    <MarkStrip
+      text={missedText(setting)}
       disabled={disabled}
-      onPress={() => control.retry([{ machineId: machine.id, setting }])}
-      className="absolute inset-x-0 bottom-0 min-h-11.5 justify-center bg-warn-soft px-3 py-1"
-    >
-      <Text variant="small" tone="warn" numberOfLines={1}>{missedText(setting)}</Text>
-      <View className="flex-row items-center gap-1">
-        <Icon name="rotate-cw" size={12} />
-        <Text variant="small">{t('common.retry')}</Text>
-      </View>
-    </Touchable>
+      action={{
+        icon: 'rotate-cw',
+        text: t('common.retry'),
+        label: t('control.retryOn', { name }),
+        run: () => control.retry([{ machineId, setting }]),
+      }}
+    />
   );
 }

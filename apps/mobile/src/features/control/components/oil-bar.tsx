@@ -1,11 +1,15 @@
 import { OIL_LOW_FRACTION } from '@scent/core';
 import { View } from 'react-native';
 
+type OilBarProps = { percent: number; thin?: boolean; thick?: boolean };
+
 /** Always beside its percentage in words. */
-export function OilBar({ percent, thick = false }: { percent: number; thick?: boolean }) {
+export function OilBar({ percent, thin = false, thick = false }: OilBarProps) {
+  const height = thin ? 'h-0.5' : thick ? 'h-3' : 'h-1.5';
+  const color = percent <= OIL_LOW_FRACTION * 100 ? 'bg-warn-dot' : 'bg-accent-bar';
   return (
-    <View className={`overflow-hidden rounded-full bg-fill ${thick ? 'h-3' : 'h-1.5'}`}>
-      <View className={`h-full rounded-full ${percent <= OIL_LOW_FRACTION * 100 ? 'bg-warn-dot' : 'bg-accent-bar'}`} style={{ width: `${percent}%` }} />
+    <View testID="oil-bar" className={`rounded-full bg-fill ${height}`}>
+      <View className={`h-full rounded-full ${color}`} style={{ width: `${percent}%` }} />
     </View>
   );
 }

@@ -9,14 +9,29 @@ import { useControl, useServerUnreachable } from '@/stores/machines/use-machines
 
 // Made once and shared, as a group action starts a ring on every card.
 const TURN = css.keyframes({ from: { transform: [{ rotate: '0deg' }] }, to: { transform: [{ rotate: '360deg' }] } });
-const SIZES = { card: { outer: 'size-12', inner: 'size-10', icon: 19 }, large: { outer: 'size-24', inner: 'size-21', icon: 36 } };
+const RING = {
+  position: 'absolute',
+  inset: 0,
+  animationName: TURN,
+  animationDuration: 1100,
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'linear',
+} as const;
+
+const SIZES = {
+  card: { outer: 'size-11', inner: 'size-9', icon: 18 },
+  large: { outer: 'size-28', inner: 'size-25', icon: 40 },
+};
+
+const LOOKS = {
+  on: { face: 'bg-accent', tone: 'on-accent' },
+  lastKnownOn: { face: 'border-2 border-dashed border-accent-bar bg-accent-soft', tone: 'accent-ink' },
+  off: { face: 'bg-fill', tone: 'muted' },
+} as const;
 
 function WaitingRing() {
   return (
-    <Animated.View
-      testID="waiting"
-      style={{ position: 'absolute', inset: 0, animationName: TURN, animationDuration: 1100, animationIterationCount: 'infinite', animationTimingFunction: 'linear' }}
-    >
+    <Animated.View testID="waiting" style={RING}>
       <View className="flex-1 rounded-full border-2 border-line border-t-accent-bar" />
     </Animated.View>
   );
@@ -27,8 +42,8 @@ export function PowerButton({ entry: { shown, open }, size }: { entry: MachineEn
   const control = useControl();
   const disabled = useServerUnreachable();
   const on = shown.power === 'on';
-  // A power state that is only last known doesn't get the full lime.
-  const lit = on && (shown.connected || open.power !== undefined);
+  const current = shown.connected || open.power !== undefined;
+  const { face, tone } = LOOKS[on ? (current ? 'on' : 'lastKnownOn') : 'off'];
   const { outer, inner, icon } = SIZES[size];
 
   function flip() {
@@ -49,8 +64,8 @@ export function PowerButton({ entry: { shown, open }, size }: { entry: MachineEn
       className={`items-center justify-center rounded-full ${outer} ${disabled ? 'opacity-40' : ''}`}
     >
       {open.power && <WaitingRing />}
-      <View className={`items-center justify-center rounded-full ${inner} ${lit ? 'bg-accent' : on ? 'border-2 border-dashed border-accent-bar bg-accent-soft' : 'bg-fill'}`}>
-        <Icon name="power" size={icon} tone={lit ? 'on-accent' : on ? 'accent-ink' : 'muted'} />
+      <View className={`items-center justify-center rounded-full ${inner} ${face}`}>
+        <Icon name="power" size={icon} tone={tone} />
       </View>
     </Touchable>
   );

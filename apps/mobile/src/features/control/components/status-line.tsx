@@ -1,15 +1,16 @@
 import type { Status } from '../machine-status';
-import type { Reach } from '@/stores/machines/machine-entry';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 
-const DOTS = { online: 'bg-good', not_responding: 'bg-warn-dot', offline: 'bg-edge' };
+const DOTS = { online: 'bg-good', faulty: 'bg-danger', not_responding: 'bg-warn-dot', offline: 'bg-edge' };
 
-export function StatusLine({ reach, status, large = false }: { reach: Reach; status: Status; large?: boolean }) {
+type StatusLineProps = { status: Status; large?: boolean; lines?: number };
+
+export function StatusLine({ status: { text, tone, condition }, large = false, lines }: StatusLineProps) {
   return (
     <View className="flex-row items-center gap-1">
-      <View className={`rounded-full ${large ? 'mr-1 size-2' : 'size-1.5'} ${DOTS[reach]}`} />
-      <Text variant={large ? 'label' : 'small'} tone={status.tone} numberOfLines={large ? undefined : 1} className="shrink">{status.text}</Text>
+      <View testID="dot" className={`rounded-full ${large ? 'mr-1 size-2' : 'size-1.5'} ${DOTS[condition]}`} />
+      <Text variant={large ? 'label' : 'small'} tone={tone} numberOfLines={lines} className="shrink">{text}</Text>
     </View>
   );
 }

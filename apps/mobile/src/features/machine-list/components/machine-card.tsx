@@ -1,4 +1,3 @@
-import type { Machine } from '@scent/core';
 import type { MachineEntry } from '@/stores/machines/machine-entry';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useMemo } from 'react';
@@ -9,47 +8,57 @@ import { useColors } from '@/components/ui/colors';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { MissedMark } from '@/features/control/components/missed-mark';
+import { MachineName } from '@/features/control/components/machine-name';
+import { STRIP_HEIGHT } from '@/features/control/components/mark-strip';
+import { hasMark, MissedMark } from '@/features/control/components/missed-mark';
 import { OilBar } from '@/features/control/components/oil-bar';
 import { PowerButton } from '@/features/control/components/power-button';
 import { StatusLine } from '@/features/control/components/status-line';
 import { useStatus } from '@/features/control/hooks/use-status';
 import { formatDateTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
-import { reachOf } from '@/stores/machines/machine-entry';
 import { useMachines } from '@/stores/machines/use-machines';
+
+const FRAMES = {
+  selected: 'border-ink bg-card',
+  offline: 'border-dashed border-edge',
+  plain: 'border-card bg-card shadow-card',
+};
+
+const WASH = {
+  position: 'absolute',
+  inset: 0,
+  pointerEvents: 'none',
+  transitionProperty: 'opacity',
+  transitionDuration: 300,
+} as const;
 
 const Lime = memo(() => {
   const { accent } = useColors();
-  return <LinearGradient colors={[`${accent}38`, `${accent}00`]} style={{ flex: 1 }} />;
+  return <LinearGradient colors={[`${accent}38`, `${accent}00`]} style={{ flex: 1, borderRadius: 11 }} />;
 });
 
 const Wash = memo(({ on }: { on: boolean }) => (
-  <Animated.View style={{ position: 'absolute', inset: 0, pointerEvents: 'none', opacity: on ? 1 : 0, transitionProperty: 'opacity', transitionDuration: 300 }}>
-    <Lime />
-  </Animated.View>
+  <Animated.View style={{ ...WASH, opacity: on ? 1 : 0 }}><Lime /></Animated.View>
 ));
 
-const Title = memo(({ name, place }: Pick<Machine, 'name' | 'place'>) => (
-  <>
-    <Text variant="name" numberOfLines={1}>{name}</Text>
-    <Text variant="small" tone="muted" numberOfLines={1} className="mb-1">{place}</Text>
-  </>
-));
+const Note = memo(({ text }: { text: string }) => <Text variant="small" tone="muted" numberOfLines={1}>{text}</Text>);
 
+/** The bar lies under the oil's words alone, so that it isn't taken for the level. */
 const Meters = memo(({ level, oil, oilPercent }: { level: string; oil: string; oilPercent: number }) => (
-  <View className="mt-2 min-h-8 justify-end gap-1.5">
-    <View className="flex-row justify-between gap-1">
-      <Text variant="small" tone="muted">{level}</Text>
-      <Text variant="small" tone="muted">{oil}</Text>
+  <View className="flex-row justify-between gap-1 pt-0.5 pb-2">
+    <Note text={level} />
+    <View className="gap-0.5">
+      <Note text={oil} />
+      <OilBar thin percent={oilPercent} />
     </View>
-    <OilBar percent={oilPercent} />
   </View>
 ));
 
 function SelectedMark({ selected }: { selected: boolean }) {
+  const look = selected ? 'border-ink bg-ink' : 'border-edge';
   return (
-    <View className={`m-2.5 size-7 items-center justify-center rounded-full border-2 ${selected ? 'border-ink bg-ink' : 'border-edge'}`}>
+    <View className={`m-2 size-7 items-center justify-center rounded-full border-2 ${look}`}>
       {selected && <Icon name="check" size={16} tone="on-ink" />}
     </View>
   );
@@ -63,43 +72,53 @@ type MachineCardProps = {
   onSelect: (id: string) => void;
 };
 
+/** A mark takes the room of the place and the status, and the status that of the picture: the height stays. */
 function CardFace({ entry, id, selected, onOpen, onSelect }: MachineCardProps & { entry: MachineEntry }) {
-  const { shown } = entry;
+  const { name, intensity, oilPercent, grant, power, connected } = entry.shown;
   const status = useStatus(entry);
-  const reach = reachOf(shown);
   const selecting = selected !== undefined;
-  const lit = shown.power === 'on' && reach === 'online';
-  const until = shown.grant && t('machine.until', { when: formatDateTime(shown.grant.endsAt) });
-  const frame = selected ? 'border-ink bg-card' : reach === 'offline' ? 'border-dashed border-edge' : 'border-line bg-card';
-  const place = shown.place || t('list.noPlace');
-  const [level, oil, online] = useMemo(
-    () => [t('machine.level', { level: shown.intensity }), t('machine.oil', { percent: shown.oilPercent }), reach === 'online' && t('machine.reach.online')] as const,
-    [shown.intensity, shown.oilPercent, reach],
-  );
-  const label = [shown.name, place, status.text, until, level, oil, online];
+  const marked = !selecting && hasMark(entry);
+  const offline = status.condition === 'offline';
+  const until = grant && t('machine.until', { when: formatDateTime(grant.endsAt) });
+  const place = entry.shown.place || t('list.noPlace');
+  const { level, oil, online } = useMemo(() => ({
+    level: t('machine.level', { level: intensity }),
+    oil: t('machine.oil', { percent: oilPercent }),
+    online: connected && t('machine.reach.online'),
+  }), [intensity, oilPercent, connected]);
+  const frame = FRAMES[selected ? 'selected' : offline ? 'offline' : 'plain'];
 
   return (
-    <View testID="machine-card" className={`m-1.5 overflow-hidden rounded-xl border ${frame}`}>
+    <View testID="machine-card" className={`m-1.5 rounded-xl border ${frame}`}>
       {/* The key keeps a recycled card from fading out of another machine's state. */}
-      <Wash key={id} on={lit} />
+      <Wash key={id} on={power === 'on' && status.condition === 'online'} />
       <Touchable
         role={selecting ? 'checkbox' : 'button'}
         aria-checked={selected}
-        aria-label={label.filter(Boolean).join(', ')}
+        aria-label={[name, place, status.text, until, level, oil, online].filter(Boolean).join(', ')}
         onPress={() => (selecting ? onSelect : onOpen)(id)}
         onLongPress={() => onSelect(id)}
-        className="p-3"
+        className="px-3"
       >
-        <DiffuserPicture size={54} on={lit} faded={reach === 'offline'} className="-mt-1 mb-2 -ml-2" />
-        <Title name={shown.name} place={place} />
-        <StatusLine reach={reach} status={status} />
-        {until && <Text variant="small" tone="muted" className="mt-1">{until}</Text>}
-        <Meters level={level} oil={oil} oilPercent={shown.oilPercent} />
+        <View className="h-14 justify-center pr-9">
+          {marked
+            ? <StatusLine status={status} lines={2} />
+            : <DiffuserPicture size={48} on={status.diffusing} faded={offline} className="-ml-2" />}
+        </View>
+        <MachineName name={name} />
+        {!marked && (
+          <View className={`-mt-1 mb-1 justify-center gap-0.5 ${STRIP_HEIGHT}`}>
+            <Note text={place} />
+            <StatusLine status={status} lines={1} />
+          </View>
+        )}
+        {until && <Note text={until} />}
+        <Meters level={level} oil={oil} oilPercent={oilPercent} />
       </Touchable>
-      <View className={`absolute top-2 right-2 ${selecting ? 'pointer-events-none' : ''}`}>
+      <View className={`absolute top-1.5 right-1.5 ${selecting ? 'pointer-events-none' : ''}`}>
         {selecting ? <SelectedMark selected={selected} /> : <PowerButton entry={entry} size="card" />}
       </View>
-      {!selecting && <MissedMark entry={entry} />}
+      {marked && <MissedMark entry={entry} />}
     </View>
   );
 }
