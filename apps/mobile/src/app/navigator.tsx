@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useColors } from '@/components/ui/colors';
 import { ToastHost } from '@/components/ui/toast';
 import { AccountScreen } from '@/features/account/account-screen';
+import { ActivityScreen, MachineActivityScreen } from '@/features/activity/activity-screen';
 import { AddMachineScreen } from '@/features/add-machine/add-machine-screen';
 import { AlertsScreen } from '@/features/alerts/alerts-screen';
 import { AlertNotifier } from '@/features/alerts/components/alert-notifier';
@@ -49,6 +50,8 @@ function SignedInStack({ token }: { token: string }) {
         <Stack.Screen name="MachineSettings" component={MachineSettingsScreen} />
         <Stack.Screen name="AddMachine" component={AddMachineScreen} />
         <Stack.Screen name="Alerts" component={AlertsScreen} />
+        <Stack.Screen name="Activity" component={ActivityScreen} />
+        <Stack.Screen name="MachineActivity" component={MachineActivityScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
       </Stack.Navigator>
       <AlertNotifier />

@@ -1,10 +1,15 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { z } from 'zod';
 import { t } from './i18n';
 
 const CHANNEL = 'alerts';
 
-export type LocalNotification = { title: string; body?: string; machineId?: string };
+/** What a notification is about, for when it is tapped. */
+const subjectSchema = z.object({ machineId: z.string(), alertId: z.string(), leftEarly: z.boolean() }).partial();
+
+export type NotificationSubject = z.output<typeof subjectSchema>;
+export type LocalNotification = { title: string; body?: string } & NotificationSubject;
 
 // Without a handler, a notification is not shown while the app is open.
 Notifications.setNotificationHandler({
@@ -25,11 +30,25 @@ export async function askForNotifications(): Promise<void> {
     await Notifications.requestPermissionsAsync();
 }
 
-export async function showNotification({ title, body, machineId }: LocalNotification): Promise<void> {
+export async function showNotification({ title, body, ...data }: LocalNotification): Promise<void> {
   await Notifications.scheduleNotificationAsync({
-    content: { title, body, data: { machineId }, sound: true },
+    content: { title, body, data, sound: true },
     trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
   });
+}
+
+/** Shows it later, even if the app is closed by then. It replaces one with the same id. */
+export async function scheduleNotification(id: string, notification: LocalNotification, seconds: number) {
+  const { title, body, ...data } = notification;
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data, sound: true },
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL, seconds, channelId: CHANNEL },
+  });
+}
+
+export async function withdrawNotification(id: string): Promise<void> {
+  await Notifications.cancelScheduledNotificationAsync(id);
 }
 
 export function clearNotifications(): void {
@@ -37,13 +56,12 @@ export function clearNotifications(): void {
 }
 
 /** Also tells of the tap that started the app. Returns what stops listening. */
-export function onNotificationTap(handler: (machineId: string | undefined) => void): () => void {
+export function onNotificationTap(handler: (subject: NotificationSubject) => void): () => void {
   const take = (response: Notifications.NotificationResponse | null) => {
     if (!response)
       return;
     Notifications.clearLastNotificationResponse();
-    const machineId = response.notification.request.content.data?.machineId;
-    handler(typeof machineId === 'string' ? machineId : undefined);
+    handler(subjectSchema.catch({}).parse(response.notification.request.content.data));
   };
   take(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(take);

@@ -5,5 +5,7 @@ import type * as Native from './notifications';
 export const notificationsAllowed: typeof Native.notificationsAllowed = async () => false;
 export const askForNotifications: typeof Native.askForNotifications = async () => {};
 export const showNotification: typeof Native.showNotification = async () => {};
+export const scheduleNotification: typeof Native.scheduleNotification = async () => {};
+export const withdrawNotification: typeof Native.withdrawNotification = async () => {};
 export const clearNotifications: typeof Native.clearNotifications = () => {};
 export const onNotificationTap: typeof Native.onNotificationTap = () => () => {};

@@ -13,6 +13,8 @@ export type Routes = {
   /** With a serial, that machine is paired again to change its Wi-Fi. */
   AddMachine: { serial: string } | undefined;
   Alerts: undefined;
+  Activity: undefined;
+  MachineActivity: OfMachine;
   Account: undefined;
 };
 

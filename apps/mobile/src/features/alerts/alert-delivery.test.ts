@@ -35,7 +35,7 @@ it('notifies of a new alert once, even if the app and the background task check 
   await Promise.all([pushChannel.check(), runTask()]);
   await runTask();
   expect(shown()).toEqual(['Hall has a pump fault']);
-  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content.data).toEqual({ machineId: 'hall' });
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content.data).toEqual({ machineId: 'hall', alertId: '000002' });
 });
 
 it('gives one summary for many, and does not take older ones for news when newer are deleted', async () => {
@@ -64,7 +64,7 @@ it('keeps alerts for the app to show when the permission is denied', async () =>
   const stop = pushChannel.onMessage(inApp);
   await pushChannel.check();
   stop();
-  expect([shown(), inApp.mock.calls]).toEqual([[], [[{ title: 'Hall has a fan fault', machineId: 'hall' }]]]);
+  expect([shown(), inApp.mock.calls]).toEqual([[], [[{ title: 'Hall has a fan fault', machineId: 'hall', alertId: '000001' }]]]);
 });
 
 it('asks for checks as often as the phone allows, and makes none once signed out', async () => {

@@ -5,7 +5,7 @@ import { t } from '@/lib/i18n';
 
 const ALERTS_CHECKED = 200;
 
-export type PushMessage = { title: string; body?: string; machineId?: string };
+export type PushMessage = { title: string; body?: string; machineId?: string; alertId?: string };
 
 /** How alerts reach the user. A version with a push vendor would give a token from `register`. */
 export type PushChannel = {
@@ -27,7 +27,7 @@ function messageFor(alerts: Alert[]): PushMessage | undefined {
   const [first] = alerts;
   if (alerts.length > 1)
     return { title: t('alerts.summary', { count: alerts.length }), body: listNames(alerts.map(({ message }) => message)) };
-  return first && { title: first.message, machineId: first.machineId };
+  return first && { title: first.message, machineId: first.machineId, alertId: first.id };
 }
 
 /** The channel with no vendor: `check` turns polled alerts into messages, once each. */

@@ -1,4 +1,5 @@
 import account from './account.json';
+import activity from './activity.json';
 import add from './add.json';
 import alerts from './alerts.json';
 import auth from './auth.json';
@@ -16,6 +17,7 @@ import sharing from './sharing.json';
 
 export const en = {
   account,
+  activity,
   add,
   alerts,
   auth,

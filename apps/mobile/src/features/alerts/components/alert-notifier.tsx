@@ -1,8 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import type { NotificationSubject } from '@/lib/notifications';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { SECOND } from '@scent/core';
 import { useEffect } from 'react';
 import { showToast } from '@/components/ui/toast';
 import { useProfile } from '@/features/account/hooks/use-profile';
+import { alertsApi } from '@/lib/api/alerts';
 import { t } from '@/lib/i18n';
 import { clearNotifications, notificationsAllowed, onNotificationTap } from '@/lib/notifications';
 import { alertStanding } from '@/stores/machines/machines-state';
@@ -51,23 +53,32 @@ export function AlertNotifier() {
   const { store } = useControl();
   const wanted = useProfile()?.notifications === true;
   // The permission is asked for once there is a machine to be told about.
-  const ownsMachines = useMachines(({ entries }) => [...entries.values()].some(entry => entry.confirmed.role === 'owner'));
+  const hasMachines = useMachines(({ entries }) => entries.size > 0);
   useAlertChecks();
 
   useEffect(() => {
-    if (wanted && ownsMachines)
+    if (wanted && hasMachines)
       pushChannel.register().catch(ignore);
     setBackgroundChecks(wanted).catch(ignore);
-  }, [wanted, ownsMachines]);
+  }, [wanted, hasMachines]);
 
   useEffect(() => {
-    const open = (machineId: string | undefined) => (machineId && store.getState().entries.has(machineId)
-      ? navigation.navigate('MachineDetail', { machineId })
-      : navigation.navigate('Alerts'));
-    const stopTaps = onNotificationTap(open);
-    const stopToasts = pushChannel.onMessage(async ({ title, body, machineId }) => {
+    function view({ machineId, alertId, leftEarly }: NotificationSubject) {
+      // If this fails, the alert stays unread under the bell.
+      if (alertId)
+        alertsApi.markRead(alertId).catch(ignore);
+      if (leftEarly)
+        navigation.dispatch(StackActions.popTo('MachineList'));
+      else if (machineId && store.getState().entries.has(machineId))
+        navigation.navigate('MachineDetail', { machineId });
+      else
+        navigation.navigate('Alerts');
+    }
+    const stopTaps = onNotificationTap(view);
+    const stopToasts = pushChannel.onMessage(async ({ title, body, ...subject }) => {
+      const action = { label: t('alerts.view'), run: () => view(subject) };
       if (!await notificationsAllowed())
-        showToast({ kind: 'warn', title, detail: body, action: { label: t('alerts.view'), run: () => open(machineId) } });
+        showToast({ kind: 'warn', title, detail: body, action });
     });
     return () => {
       stopTaps();

@@ -1,0 +1,53 @@
+import type { DayEntry } from '../activity-days';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { formatTime } from '@/lib/dates';
+import { authorText, hadTrouble, kindOf, outcomeText, subjectText } from '../activity-wording';
+
+const LOOKS = {
+  on: { icon: 'power', disc: 'bg-accent-soft' },
+  off: { icon: 'power', disc: 'bg-fill' },
+  intensity: { icon: 'sliders', disc: 'bg-violet-soft' },
+  schedule: { icon: 'clock', disc: 'bg-sky-soft' },
+  put_back: { icon: 'rotate-ccw', disc: 'bg-fill' },
+} as const;
+
+const SOURCE_ICONS = { user: 'user', machine: 'disc', server: 'zap' } as const;
+
+/** One day's rows join up into one card. */
+export function ActivityRow({ entry, first, last, onPress }: DayEntry & { onPress: () => void }) {
+  const { icon, disc } = LOOKS[kindOf(entry)];
+  const trouble = hadTrouble(entry);
+  const subject = subjectText(entry);
+  const outcome = outcomeText(entry);
+  const author = authorText(entry);
+  const time = formatTime(entry.at);
+  const corners = `${first ? 'rounded-t-2xl border-t' : ''} ${last ? 'rounded-b-2xl' : ''}`;
+  return (
+    <View testID="activity-entry" className={`mx-4 border-x border-b border-line bg-card ${corners}`}>
+      <Touchable
+        aria-label={[subject, outcome, author, time].join(', ')}
+        onPress={onPress}
+        className="flex-row items-center gap-3 p-3"
+      >
+        <View className="min-w-13 items-center gap-1">
+          <View className={`size-10 items-center justify-center rounded-full ${trouble ? 'bg-warn-soft' : disc}`}>
+            <Icon name={icon} size={18} tone={trouble ? 'warn' : 'ink'} />
+          </View>
+          <Text variant="small" tone="muted">{time}</Text>
+        </View>
+        <View className="flex-1 gap-0.5">
+          <Text variant="name">{subject}</Text>
+          <Text variant="note" tone={trouble ? 'warn' : 'ink'}>{outcome}</Text>
+          <View className="flex-row items-center gap-1.5">
+            <Icon name={SOURCE_ICONS[entry.source]} size={13} tone="muted" />
+            <Text variant="small" tone="muted" className="shrink">{author}</Text>
+          </View>
+        </View>
+        <Icon name="chevron-right" size={18} tone="muted" />
+      </Touchable>
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ActivityDetail, ActivityEntry } from '@scent/core';
+import { QueryStatus } from '@/components/base/query-status';
+import { SomeRows } from '@/components/base/some-rows';
+import { Row } from '@/components/ui/rows';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { reasonText } from '@/features/control/wording';
+import { formatDateTime } from '@/lib/dates';
+import { t } from '@/lib/i18n';
+import { useMachines } from '@/stores/machines/use-machines';
+import { askedText, authorText, isTrouble, outcomeText, resultText, subjectText } from '../activity-wording';
+import { useActivityDetail } from '../hooks/use-activity';
+
+type Member = ActivityDetail['machines'][number];
+
+const ICONS = {
+  done: 'check',
+  waiting: 'loader',
+  changed: 'shuffle',
+  failed: 'alert-circle',
+  unconfirmed: 'help-circle',
+} as const;
+
+function MemberRow({ entry: { type, canPutBack }, member }: { entry: ActivityEntry; member: Member }) {
+  const { machineId, payload, result, reason, putBack } = member;
+  const name = useMachines(state => state.entries.get(machineId)?.confirmed.name);
+  const trouble = isTrouble(result);
+  const earlier = canPutBack && typeof putBack === 'object' && askedText({ type, payload: putBack });
+  return name !== undefined && (
+    <Row
+      icon={ICONS[result]}
+      tile={trouble ? 'amber' : 'grey'}
+      title={name}
+      details={[resultText({ type, payload }, result), trouble && reasonText(reason)]}
+      value={earlier ? t('activity.putBackTo', { value: earlier }) : undefined}
+    />
+  );
+}
+
+function troubleFirst(members: Member[]): Member[] {
+  return [...members].sort((left, right) => Number(isTrouble(right.result)) - Number(isTrouble(left.result)));
+}
+
+/** One entry, machine by machine. */
+export function ActivitySheet({ entry: listed, onClose }: { entry: ActivityEntry; onClose: () => void }) {
+  const query = useActivityDetail(listed.id);
+  const detail = query.data;
+  const entry = detail?.entry ?? listed;
+  return (
+    <Sheet title={subjectText(entry)} onClose={onClose}>
+      <Text tone="muted">{`${outcomeText(entry)}\n${authorText(entry)} · ${formatDateTime(entry.at)}`}</Text>
+      <QueryStatus query={query} />
+      {detail && (
+        <SomeRows
+          items={troubleFirst(detail.machines)}
+          row={member => <MemberRow key={member.machineId} entry={entry} member={member} />}
+        />
+      )}
+    </Sheet>
+  );
+}
