@@ -4,26 +4,53 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { root, whenChanged } from './fingerprint.mjs';
-import { run } from './run.mjs';
+import { runWithProgress } from './run.mjs';
 
 const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
 const web = join(root, 'dist/web');
 
-const webInputs = ['apps/mobile/src', 'apps/mobile/assets', 'apps/mobile/app.json', 'apps/mobile/index.ts', 'apps/mobile/metro.config.js', 'packages/core/src', 'package-lock.json'];
-await whenChanged({ inputs: webInputs, stamp: 'dist/web/.built' }, () => {
+const SHARED_INPUTS = ['packages/core/src', 'package-lock.json', 'scripts/build.mjs'];
+const APP_CONFIG = readdirSync(join(root, 'apps/mobile')).filter(name => /\.(?:ts|js|json)$/.test(name));
+const WEB_INPUTS = [...['src', 'assets', ...APP_CONFIG].map(name => `apps/mobile/${name}`), ...SHARED_INPUTS];
+const SERVER_INPUTS = ['apps/server/src', 'packages/simulator/src', 'package.json', ...SHARED_INPUTS];
+
+function webFiles(pattern) {
+  return readdirSync(web, { recursive: true }).filter(name => pattern.test(name)).map(name => join(web, name));
+}
+
+/** Expo takes only a base path that is fixed at build time. Relative paths work under any that a proxy gives. */
+function withRelativePaths(text) {
+  return text.replace(/"\/(?=_expo\/|assets\/|favicon\.ico")/g, '"./');
+}
+
+async function buildWebApp() {
   rmSync(web, { recursive: true, force: true });
   console.error('Building the web app…');
-  run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', web], { cwd: join(root, 'apps/mobile'), stdio: ['ignore', 'ignore', 'inherit'] });
-  for (const name of readdirSync(web, { recursive: true }).filter(name => /\.(?:js|css|ttf)$/.test(name)))
-    writeFileSync(join(web, `${name}.gz`), gzipSync(readFileSync(join(web, name))));
-});
+  await runWithProgress('npx', ['expo', 'export', '--platform', 'web', '--output-dir', web], {
+    cwd: join(root, 'apps/mobile'),
+    stdio: ['ignore', 'ignore', 'inherit'],
+    progress: () => 'bundling the web app',
+  });
+  for (const file of webFiles(/\.(?:html|js)$/))
+    writeFileSync(file, withRelativePaths(readFileSync(file, 'utf8')));
+  for (const file of webFiles(/\.(?:js|css|ttf)$/))
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+}
 
-await whenChanged({ inputs: ['apps/server/src', 'packages/core/src', 'packages/simulator/src', 'package.json', 'package-lock.json', 'scripts/build.mjs'], stamp: 'dist/.built' }, () => build({
-  entryPoints: { 'cli': join(root, 'apps/server/src/cli/main.ts'), 'broker-thread': join(root, 'apps/server/src/cli/broker-thread.ts') },
-  outdir: join(root, 'dist'),
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  external: Object.keys(dependencies),
-}));
+function buildServer() {
+  return build({
+    entryPoints: {
+      'cli': join(root, 'apps/server/src/cli/main.ts'),
+      'broker-thread': join(root, 'apps/server/src/cli/broker-thread.ts'),
+    },
+    outdir: join(root, 'dist'),
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies),
+  });
+}
+
+await whenChanged({ inputs: WEB_INPUTS, stamp: 'dist/web/.built' }, buildWebApp);
+await whenChanged({ inputs: SERVER_INPUTS, stamp: 'dist/.built' }, buildServer);

@@ -4,8 +4,10 @@ import { t } from './i18n';
 
 const LOCAL_HOST = /^(?:localhost|.+\.local|\[::1\]|(?:127\.\d+|10\.\d+|192\.168|172\.(?:1[6-9]|2\d|3[01]))\.\d+\.\d+)$/;
 
-/** The web build is served by its server. A phone build is given one, or asks. */
-export const DEFAULT_SERVER: string = Platform.OS === 'web' ? window.location.origin : process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+/** The web build is served by its server, which a proxy may put under a path. A phone build is given one, or asks. */
+export const DEFAULT_SERVER: string = Platform.OS === 'web'
+  ? new URL('.', window.location.href).href.replace(/\/$/, '')
+  : process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 
 function parseAddress(typed: string): URL | undefined {
   try {
