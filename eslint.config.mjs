@@ -34,7 +34,10 @@ export default antfu(
     },
   },
   // Jest's mocks, and modules that must load after a test's set-up, need `require`.
-  { files: ['apps/mobile/**/*.test.{ts,tsx}', 'apps/mobile/src/testing/**'], rules: { 'ts/no-require-imports': 'off' } },
+  {
+    files: ['apps/mobile/**/*.test.{ts,tsx}', 'apps/mobile/src/testing/**'],
+    rules: { 'ts/no-require-imports': 'off' },
+  },
   { files: ['apps/mobile/**/*.test.tsx'], ...testingLibrary.configs['flat/react'] },
   { files: ['bench/**', 'simulation/**'], rules: { 'no-console': 'off', 'antfu/no-top-level-await': 'off' } },
 );

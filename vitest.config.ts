@@ -1,6 +1,8 @@
 import { defineConfig } from 'vitest/config';
 
-const project = (name: string, include: string[], options = {}) => ({ extends: true as const, test: { name, include, ...options } });
+function project(name: string, include: string[], options = {}) {
+  return { extends: true as const, test: { name, include, ...options } };
+}
 
 // The phone app's own tests run under jest-expo.
 export default defineConfig({

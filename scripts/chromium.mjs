@@ -3,8 +3,11 @@ import { delimiter, join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { installFromDebian, run } from './run.mjs';
 
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium() {
-  const onPath = (process.env.PATH ?? '').split(delimiter).flatMap(folder => ['chromium', 'chromium-browser', 'google-chrome'].map(name => join(folder, name)));
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  const onPath = folders.flatMap(folder => NAMES.map(name => join(folder, name)));
   return [process.env.CHROMIUM, ...onPath, chromium.executablePath()].find(path => path && existsSync(path));
 }
 

@@ -13,8 +13,11 @@ const isRoot = process.getuid() === 0;
 
 function findPostgres() {
   const versions = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES) : [];
-  return [...versions.map(version => join(DEBIAN_POSTGRES, version, 'bin')), ...process.env.PATH.split(':')].find(folder => existsSync(join(folder, 'initdb')));
+  const folders = [...versions.map(version => join(DEBIAN_POSTGRES, version, 'bin')), ...process.env.PATH.split(':')];
+  return folders.find(folder => existsSync(join(folder, 'initdb')));
 }
+
+const runs = program => !spawnSync(program, ['--version']).error;
 
 async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
@@ -24,7 +27,12 @@ async function freePort() {
   return port;
 }
 
-const missing = [...findPostgres() ? [] : ['postgresql'], ...spawnSync('redis-server', ['--version']).error ? ['redis-server'] : []];
+const installed = {
+  'postgresql': findPostgres(),
+  'redis-server': runs('redis-server'),
+  'pgbouncer': runs('pgbouncer') || runs('/usr/sbin/pgbouncer'),
+};
+const missing = Object.keys(installed).filter(name => !installed[name]);
 if (missing.length > 0) {
   if (!isRoot)
     throw new Error(`Install ${missing.join(' and ')} first`);
@@ -37,7 +45,8 @@ const [postgresPort, redisPort] = [await freePort(), await freePort()];
 
 // PostgreSQL refuses to run as root.
 function postgres(program, args) {
-  const command = [...isRoot ? ['runuser', '-u', 'postgres', '--'] : [], join(findPostgres(), program), '-D', data, ...args];
+  const asUser = isRoot ? ['runuser', '-u', 'postgres', '--'] : [];
+  const command = [...asUser, join(findPostgres(), program), '-D', data, ...args];
   run(command[0], command.slice(1), { cwd: folder, stdio: ['ignore', 'ignore', 'inherit'] });
 }
 
@@ -45,11 +54,17 @@ if (isRoot)
   run('chown', ['postgres', folder]);
 chmodSync(folder, 0o700);
 postgres('initdb', ['--username=scent', '--auth=trust', '--encoding=UTF8', '--no-locale']);
-postgres('pg_ctl', ['start', '--wait', '--log', join(folder, 'postgres.log'), '-o', `-h 127.0.0.1 -p ${postgresPort} -k ${folder}`]);
-const redis = spawn('redis-server', ['--bind', '127.0.0.1', '--port', String(redisPort), '--save', ''], { cwd: folder, stdio: 'ignore' });
+const postgresOptions = `-h 127.0.0.1 -p ${postgresPort} -k ${folder}`;
+postgres('pg_ctl', ['start', '--wait', '--log', join(folder, 'postgres.log'), '-o', postgresOptions]);
+const redisOptions = ['--bind', '127.0.0.1', '--port', String(redisPort), '--save', ''];
+const redis = spawn('redis-server', redisOptions, { cwd: folder, stdio: 'ignore' });
 
 const [command, ...args] = process.argv.slice(2);
-const env = { ...process.env, TEST_DATABASE_URL: `postgres://scent@127.0.0.1:${postgresPort}/postgres`, TEST_REDIS_URL: `redis://127.0.0.1:${redisPort}` };
+const env = {
+  ...process.env,
+  TEST_DATABASE_URL: `postgres://scent@127.0.0.1:${postgresPort}/postgres`,
+  TEST_REDIS_URL: `redis://127.0.0.1:${redisPort}`,
+};
 // Ctrl-C reaches the command too. This script stays to clean up.
 process.on('SIGINT', () => {});
 const { status } = spawnSync(command, args, { env, stdio: 'inherit' });

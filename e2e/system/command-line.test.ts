@@ -6,10 +6,14 @@ import { DEMO_ACCOUNT } from '../../apps/server/src/stand-in/demo-data';
 import { heldAfter, power, signIn, signUp, WAIT } from '../../apps/server/src/testing/http-client';
 import { pairedMachine } from '../../apps/server/src/testing/machines';
 import { scratchFolder } from '../../apps/server/src/testing/scratch';
-import { freshSettings, launch, running } from './command-line';
+import { freshSettings, launch, oneLine, running } from './command-line';
 
-const oneLine = text => ({ status: 1, stderr: expect.stringMatching(new RegExp(`^[^\\n]*${text}[^\\n]*\\n$`)) });
 const demoUser = ({ url }) => signIn(url, DEMO_ACCOUNT);
+
+async function statusesOf(count, call) {
+  const calls = Array.from({ length: count }, () => call().then(({ status }) => status, () => 'cut off'));
+  return [...new Set(await Promise.all(calls))];
+}
 
 describe('serve', () => {
   it('serves the app and its description, keeps its files private, and stops cleanly with a poll held', async () => {
@@ -33,10 +37,10 @@ describe('serve', () => {
     const server = await running(['serve'], { ...await freshSettings(), NODE_OPTIONS: '--max-old-space-size=128' });
     const user = await signUp(server.url);
     const machine = await pairedMachine(user);
-    const statusesOf = async (count, call) => new Set(await Promise.all(Array.from({ length: count }, () => call().then(({ status }) => status, () => 'cut off'))));
     const tooMany = JSON.stringify({ commands: Array.from({ length: 300_000 }).fill({}) });
-    expect(await statusesOf(100, () => user.post('/commands', tooMany))).toEqual(new Set([400]));
-    expect([...await statusesOf(20, () => user.post('/commands', 'x'.repeat(20_000_000)))].filter(status => status !== 413 && status !== 'cut off')).toEqual([]);
+    expect(await statusesOf(100, () => user.post('/commands', tooMany))).toEqual([400]);
+    const tooLarge = await statusesOf(20, () => user.post('/commands', 'x'.repeat(20_000_000)));
+    expect(tooLarge.filter(status => status !== 413 && status !== 'cut off')).toEqual([]);
 
     const held = heldAfter(await user.get('/machines'), 25);
     const polls = Array.from({ length: 200 }, () => user.get('/machines', held));
@@ -53,7 +57,8 @@ describe('serve', () => {
     expect(await attempt({ PORT: taken.PORT })).toMatchObject(oneLine('in use.*set PORT'));
     expect(await attempt({ MQTT_PORT: taken.MQTT_PORT }, ['demo'])).toMatchObject(oneLine('in use.*set MQTT_PORT'));
     expect(await attempt({ DATA_DIR: taken.DATA_DIR })).toMatchObject(oneLine('Another server'));
-    expect(await attempt({ DATA_DIR: join(taken.DATA_DIR, 'scent.db', 'below') })).toMatchObject(oneLine('Can\'t write to the data folder'));
+    const belowAFile = join(taken.DATA_DIR, 'scent.db', 'below');
+    expect(await attempt({ DATA_DIR: belowAFile })).toMatchObject(oneLine('Can\'t write to the data folder'));
     expect(await attempt({ HOST: '0.0.0.0' })).toMatchObject(oneLine('needs TLS'));
   });
 
@@ -61,7 +66,9 @@ describe('serve', () => {
     const settings = await freshSettings();
     const file = join(settings.DATA_DIR, 'scent.db');
     await (await running(['serve'], settings)).stop('SIGTERM');
-    for (const [spoil, message] of [[() => new Sqlite(file).exec('update format set version = 99').close(), 'newer release'], [() => writeFileSync(file, 'x'.repeat(5000)), 'Can\'t open the database']]) {
+    const makeNewer = () => new Sqlite(file).exec('update format set version = 99').close();
+    const damage = () => writeFileSync(file, 'x'.repeat(5000));
+    for (const [spoil, message] of [[makeNewer, 'newer release'], [damage, 'Can\'t open the database']]) {
       spoil();
       const before = readFileSync(file);
       expect(await launch(['serve'], settings).ended).toMatchObject(oneLine(message));
@@ -76,7 +83,9 @@ describe('serve', () => {
     copyFileSync(new URL('fixtures/format-1.db', import.meta.url), join(settings.DATA_DIR, 'scent.db'));
     const user = await demoUser(await running(['serve'], settings));
     const { machines } = (await user.get('/machines')).body;
-    expect(machines.map(({ name, place, power, intensity, oilPercent, slots }) => [name, place, power, intensity, oilPercent, slots.length].join())).toEqual([
+    const inBrief = ({ name, place, power, intensity, oilPercent, slots }) =>
+      [name, place, power, intensity, oilPercent, slots.length].join();
+    expect(machines.map(inBrief)).toEqual([
       'Reception,Lobby,on,6,82,0',
       'Entrance,Lobby,on,4,55,0',
       'Treatment room,Spa,on,3,94,0',
@@ -84,8 +93,10 @@ describe('serve', () => {
       'Breakfast room,Restaurant,on,2,71,1',
       'Bar,Restaurant,off,7,100,0',
     ]);
-    expect((await user.get(`/machines/${machines[0].id}/grants`)).body.grants).toMatchObject([{ guestEmail: 'guest@example.com' }]);
-    expect((await user.get('/alerts')).body.alerts.at(-1)).toMatchObject({ kind: 'pump', message: 'Bar has a pump fault' });
+    const { grants } = (await user.get(`/machines/${machines[0].id}/grants`)).body;
+    expect(grants).toMatchObject([{ guestEmail: 'guest@example.com' }]);
+    const { alerts } = (await user.get('/alerts')).body;
+    expect(alerts.at(-1)).toMatchObject({ kind: 'pump', message: 'Bar has a pump fault' });
   });
 });
 
@@ -100,7 +111,8 @@ describe('demo', () => {
     await (await running(['demo'], settings)).stop('SIGKILL');
 
     await running(['demo'], settings);
-    await expect.poll(async () => (await user.get('/machines')).body.machines.filter(({ connected }) => connected)).toHaveLength(6);
+    const connected = async () => (await user.get('/machines')).body.machines.filter(machine => machine.connected);
+    await expect.poll(connected).toHaveLength(6);
     expect((await user.get('/machines')).body.machines.at(-1).power).toBe('on');
     expect((await user.post(`/machines/${id}/commands`, power('off'), WAIT)).body.command.state).toBe('acked');
     expect(readdirSync(settings.DATA_DIR)).toEqual(['demo']);
@@ -123,5 +135,6 @@ it('backs up while the server runs, and restores only once it has stopped', asyn
   expect(await launch(['backup', file], settings).ended).toMatchObject({ status: 0 });
   expect(await launch(['restore', file, '--replace'], settings).ended).toMatchObject(oneLine('Another server'));
   await server.stop('SIGTERM');
-  expect(await launch(['restore', file, '--replace'], settings).ended).toMatchObject({ status: 0, stdout: expect.stringContaining('Everyone is signed out') });
+  const restored = await launch(['restore', file, '--replace'], settings).ended;
+  expect(restored).toMatchObject({ status: 0, stdout: expect.stringContaining('Everyone is signed out') });
 });

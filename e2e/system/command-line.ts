@@ -7,6 +7,11 @@ import { root } from '../../scripts/fingerprint.mjs';
 
 const BUILT = join(root, 'dist/cli.js');
 
+/** How a run ends that is refused: with one line, which has this text. */
+export function oneLine(text) {
+  return { status: 1, stderr: expect.stringMatching(new RegExp(`^[^\\n]*${text}[^\\n]*\\n$`)) };
+}
+
 export async function freshSettings() {
   return { PORT: await freePort(), MQTT_PORT: await freePort(), DATA_DIR: join(scratchFolder(), 'data') };
 }
@@ -17,7 +22,9 @@ export function launch(args, env = {}, { command = BUILT, cwd = scratchFolder() 
   const run = { stdout: '', stderr: '', status: undefined };
   child.stdout.on('data', text => run.stdout += text);
   child.stderr.on('data', text => run.stderr += text);
-  run.ended = once(child, 'close').catch(error => [run.stderr = error.message]).then(([status]) => Object.assign(run, { status }));
+  run.ended = once(child, 'close')
+    .catch(error => [run.stderr = error.message])
+    .then(([status]) => Object.assign(run, { status }));
   run.stop = signal => child.kill(signal) && run.ended;
   onTestFinished(() => run.stop('SIGKILL'));
   return run;
@@ -26,7 +33,8 @@ export function launch(args, env = {}, { command = BUILT, cwd = scratchFolder() 
 /** Resolves once it listens. */
 export async function running(args, env, options) {
   const run = launch(args, env, options);
-  await expect.poll(() => run.status !== undefined || /Listening|Sign in/.test(run.stdout), { timeout: 60_000 }).toBe(true);
+  const startedOrEnded = () => run.status !== undefined || /Listening|Sign in/.test(run.stdout);
+  await expect.poll(startedOrEnded, { timeout: 60_000 }).toBe(true);
   expect(run.stderr).toBe('');
   return Object.assign(run, { url: /https?:\/\/[\w.:]+/.exec(run.stdout)[0] });
 }

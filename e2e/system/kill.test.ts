@@ -9,8 +9,9 @@ import { pairedMachine } from '../../apps/server/src/testing/machines';
 import { freshSettings, running } from './command-line';
 
 const ROUNDS = 50;
+const SLOW = { timeout: 600_000 };
 
-it('loses nothing that it answered for and leaves nothing open, over 50 rounds of kill -9 in mid-batch', { timeout: 600_000 }, async () => {
+it('loses nothing that it answered for, and leaves nothing open, when killed mid-batch', SLOW, async () => {
   const settings = await freshSettings();
   let server = await running(['serve'], settings);
   const owner = await signUp(server.url);
@@ -18,12 +19,15 @@ it('loses nothing that it answered for and leaves nothing open, over 50 rounds o
   // Answers spread over time, so that each kill finds some commands settled and some open.
   machines.forEach((machine, index) => machine.conditions.delayMs = index * 2);
   const answered = new Map();
+  const listed = async () => (await owner.get('/machines')).body.machines;
 
   async function keepSwitching(round) {
     for (let batch = 0; ; batch++) {
-      const commands = machines.map(({ id }) => ({ id: randomUUID(), machineId: id, type: 'intensity', payload: { intensity: ((round + batch) % 10) + 1 } }));
+      const setting = { type: 'intensity', payload: { intensity: ((round + batch) % 10) + 1 } };
+      const commands = machines.map(({ id }) => ({ id: randomUUID(), machineId: id, ...setting }));
       for (const _repeat of [1, 2, 3]) {
-        (await owner.post('/commands', { commands })).body.commands.forEach(command => answered.set(command.id, command));
+        const { body } = await owner.post('/commands', { commands });
+        body.commands.forEach(command => answered.set(command.id, command));
         await sleep(8);
       }
     }
@@ -38,7 +42,7 @@ it('loses nothing that it answered for and leaves nothing open, over 50 rounds o
 
   let roundsCutMidBatch = 0;
   for (let round = 0; round < ROUNDS; round++) {
-    await expect.poll(async () => (await owner.get('/machines')).body.machines.every(({ connected }) => connected)).toBe(true);
+    await expect.poll(async () => (await listed()).every(({ connected }) => connected)).toBe(true);
     const answeredBefore = answered.size;
     const switching = keepSwitching(round).catch(() => {});
     await expect.poll(() => answered.size).toBeGreaterThan(answeredBefore);
@@ -51,9 +55,10 @@ it('loses nothing that it answered for and leaves nothing open, over 50 rounds o
 
   await expect.poll(() => readCommands().filter(row => !isSettled(row)), { interval: 200 }).toEqual([]);
   const stored = new Map(readCommands().map(({ id, state }) => [id, state]));
-  expect([...answered.values()].filter(command => (isSettled(command) ? stored.get(command.id) !== command.state : !stored.has(command.id)))).toEqual([]);
+  const isLost = command => (isSettled(command) ? stored.get(command.id) !== command.state : !stored.has(command.id));
+  expect([...answered.values()].filter(isLost)).toEqual([]);
   expect([...answered.values()].filter(({ state }) => state === 'acked').length).toBeGreaterThan(ROUNDS);
   expect(roundsCutMidBatch).toBeGreaterThan(ROUNDS / 2);
-  await expect.poll(async () => Object.fromEntries((await owner.get('/machines')).body.machines.map(({ id, intensity }) => [id, intensity])))
+  await expect.poll(async () => Object.fromEntries((await listed()).map(({ id, intensity }) => [id, intensity])))
     .toEqual(Object.fromEntries(machines.map(({ id, flash }) => [id, flash.intensity])));
 });

@@ -12,21 +12,30 @@ async function scene(conditions) {
   const machine = new SimulatedMachine({ flash: { ...newFlash(randomUUID()), pairing: true }, clock: rig.clock });
   Object.assign(machine.conditions, conditions);
   onTestFinished(() => machine.unplug());
-  const radio = { connect: async () => ({ exchange: async (endpoint, request) => machine.exchange(endpoint, request), close: () => {} }) };
+  const link = { exchange: async (endpoint, request) => machine.exchange(endpoint, request), close: () => {} };
+  const radio = { connect: async () => link };
 
   function pair({ user = owner, ...request } = {}) {
-    const post = path => body => user.post(path, body).then(answer => (answer.status === 200 ? answer.body : Promise.reject(Object.assign(new Error(answer.body.message), answer.body))));
-    const parts = { radio, clock: rig.clock, randomBytes, server: { claim: post('/claims'), register: post('/machines') } };
-    return pairMachine(parts, { radioId: '', wifi: machine.conditions.wifi, timeZone: 'UTC', onStage: () => {}, signal: new AbortController().signal, ...request });
+    const post = path => async (body) => {
+      const answer = await user.post(path, body);
+      if (answer.status !== 200)
+        throw Object.assign(new Error(answer.body.message), answer.body);
+      return answer.body;
+    };
+    const server = { claim: post('/claims'), register: post('/machines') };
+    const { signal } = new AbortController();
+    const usual = { radioId: '', wifi: machine.conditions.wifi, timeZone: 'UTC', onStage: () => {}, signal };
+    return pairMachine({ radio, clock: rig.clock, randomBytes, server }, { ...usual, ...request });
   }
   return { rig, machine, pair, listed: async () => (await owner.get('/machines')).body.machines };
 }
 
 describe('pairing', () => {
-  it('25: a wrong password makes no machine, and then the right one makes exactly one', async () => {
+  it('a wrong password makes no machine, and then the right one makes exactly one', async () => {
     const { machine, pair, listed } = await scene();
-    await expect(pair({ wifi: { ssid: 'Demo', password: 'not the password' } })).rejects.toMatchObject({ reason: 'wrong_password' });
-    await expect(pair({ wifi: { ssid: 'demo', password: 'demo-wifi' } })).rejects.toMatchObject({ reason: 'network_not_found' });
+    const pairWith = (ssid, password) => pair({ wifi: { ssid, password } });
+    await expect(pairWith('Demo', 'not the password')).rejects.toMatchObject({ reason: 'wrong_password' });
+    await expect(pairWith('demo', 'demo-wifi')).rejects.toMatchObject({ reason: 'network_not_found' });
     expect([await listed(), machine.flash.binding]).toEqual([[], null]);
 
     const stages = [];
@@ -39,14 +48,14 @@ describe('pairing', () => {
   it.each([
     { ssid: 'Café’s 2.4G ', password: ' #,=+"\\'.repeat(9) },
     { ssid: 'é'.repeat(16), password: '' },
-  ])('26: the network %j is joined byte for byte, and never reaches the server', async (wifi) => {
+  ])('the network %j is joined byte for byte, and never reaches the server', async (wifi) => {
     const { rig, pair, listed } = await scene({ wifi });
     await pair();
     expect(await listed()).toHaveLength(1);
     expect(JSON.stringify([rig.logs, await rig.rows('machines')])).not.toContain(wifi.ssid);
   });
 
-  it('28: a machine can still be added after the phone died between joining and registering', async () => {
+  it('a machine can still be added after the phone died between joining and registering', async () => {
     const { machine, pair, listed } = await scene();
     const phone = new AbortController();
     const died = pair({ signal: phone.signal, onStage: stage => stage === 'joining' && phone.abort() });
@@ -61,7 +70,9 @@ describe('pairing', () => {
   it('times out after 90 s, and works on the retry', async () => {
     const { rig, machine, pair } = await scene({ pairingScript: 'timeout' });
     let failure;
-    await new Promise(joining => pair({ onStage: stage => stage === 'joining' && joining() }).catch(error => failure = error));
+    await new Promise((joining) => {
+      pair({ onStage: stage => stage === 'joining' && joining() }).catch(error => failure = error);
+    });
     await rig.clock.skip(70 * SECOND);
     expect(failure).toBeUndefined();
     await rig.clock.skip(20 * SECOND);
@@ -86,7 +97,8 @@ describe('pairing', () => {
     await expect.poll(() => machine.advertising).toBe(false);
     machine.holdButton();
     const before = structuredClone(machine.flash);
-    await expect(pair({ user: await rig.signUp() })).rejects.toMatchObject({ reason: 'server', message: 'Machine belongs to another account' });
+    const refusal = { reason: 'server', message: 'Machine belongs to another account' };
+    await expect(pair({ user: await rig.signUp() })).rejects.toMatchObject(refusal);
     await expect(pair({ serial: '0'.repeat(20) })).rejects.toMatchObject({ reason: 'other_machine' });
     expect(machine.flash).toEqual(before);
   });

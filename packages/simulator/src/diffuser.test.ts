@@ -9,7 +9,8 @@ function started(flash = newFlash('secret')) {
   const reports = [];
   diffuser.connected(report => reports.push(report));
   const tell = (command) => {
-    diffuser.receive({ id: 'a', seq: 5, boot: flash.boot, applyBy: diffuser.uptimeMs + 9000, type: 'power', payload: { power: 'on' }, ...command });
+    const envelope = { id: 'a', seq: 5, boot: flash.boot, applyBy: diffuser.uptimeMs + 9000 };
+    diffuser.receive({ ...envelope, type: 'power', payload: { power: 'on' }, ...command });
     return reports.at(-1).ack.reason ?? 'ok';
   };
   return { clock, diffuser, flash, reports, tell };
@@ -24,10 +25,20 @@ describe('the reference diffuser', () => {
     const { clock, diffuser, reports } = started();
     diffuser.pressButton();
     await clock.advance(60_000);
-    expect(reports).toMatchObject([{ boot: 1, rev: 0, power: 'off' }, { rev: 1, power: 'on' }, { rev: 2, uptimeMs: 60_000 }]);
+    expect(reports).toMatchObject([
+      { boot: 1, rev: 0, power: 'off' },
+      { rev: 1, power: 'on' },
+      { rev: 2, uptimeMs: 60_000 },
+    ]);
   });
 
-  it.each([[{ boot: 0 }, 'expired'], [{ applyBy: -1 }, 'expired'], [{ applyBy: 10_001 }, 'expired'], [{ type: 'dance' }, 'unsupported'], [{ payload: { power: 'maybe' } }, 'unsupported']])('refuses %j as %s', (command, reason) => {
+  it.each([
+    [{ boot: 0 }, 'expired'],
+    [{ applyBy: -1 }, 'expired'],
+    [{ applyBy: 10_001 }, 'expired'],
+    [{ type: 'dance' }, 'unsupported'],
+    [{ payload: { power: 'maybe' } }, 'unsupported'],
+  ])('refuses %j as %s', (command, reason) => {
     const { flash, tell } = started();
     expect([tell(command), flash.power]).toEqual([reason, 'off']);
   });

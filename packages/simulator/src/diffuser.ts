@@ -7,7 +7,14 @@ import { Pump } from './pump';
 
 const FIRMWARE = '1.0.0';
 
-const envelopeSchema = z.object({ id: z.string(), seq: z.int(), boot: z.int(), applyBy: z.number(), type: z.string(), payload: z.unknown() });
+const envelopeSchema = z.object({
+  id: z.string(),
+  seq: z.int(),
+  boot: z.int(),
+  applyBy: z.number(),
+  type: z.string(),
+  payload: z.unknown(),
+});
 
 const instructionSchema = z.discriminatedUnion('type', [
   ...settingSchema({}).options,
@@ -56,7 +63,8 @@ export class Diffuser {
   }
 
   get status() {
-    return { activity: this.pump.activity(this.uptimeMs), fault: this.fault, offsetMinutes: this.pump.time?.offsetMinutes ?? null };
+    const offsetMinutes = this.pump.time?.offsetMinutes ?? null;
+    return { activity: this.pump.activity(this.uptimeMs), fault: this.fault, offsetMinutes };
   }
 
   /** Call it once the subscription to commands is in place. */

@@ -24,5 +24,6 @@ export function factorySettings() {
 }
 
 export function newFlash(secret: string): Flash {
-  return { secret, boot: 0, mlPerWorkSecAtLevel1: 0.001, workSec: Array.from<number>({ length: 10 }).fill(0), done: {}, ...factorySettings() };
+  const workSec = Array.from<number>({ length: 10 }).fill(0);
+  return { secret, boot: 0, mlPerWorkSecAtLevel1: 0.001, workSec, done: {}, ...factorySettings() };
 }

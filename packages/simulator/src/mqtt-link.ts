@@ -16,6 +16,8 @@ export type LinkOptions = {
   qos?: 0 | 1;
 };
 
+type LinkTarget = Claim & LinkOptions & { serial: string };
+
 export type Link = { close: () => void };
 
 function parsed(payload: Buffer): unknown {
@@ -28,7 +30,8 @@ function parsed(payload: Buffer): unknown {
 }
 
 /** A machine's own MQTT connection. It keeps trying until it is closed. */
-export function openLink({ serial, broker, claim, ca, qos = 0 }: Claim & LinkOptions & { serial: string }, { onUp, onDown, onCommand }: LinkEvents): Link {
+export function openLink(target: LinkTarget, { onUp, onDown, onCommand }: LinkEvents): Link {
+  const { serial, broker, claim, ca, qos = 0 } = target;
   const client = mqtt.connect(broker, {
     protocolVersion: 4,
     clean: true,

@@ -1,8 +1,31 @@
 import type { Claim, Clock } from '@scent/core';
-import type { Cipher, ConfigMessage, ControlMessage, Endpoint, SessionMessage, Wifi, WifiStatus } from '@scent/core/provisioning';
+import type {
+  Cipher,
+  ConfigMessage,
+  ControlMessage,
+  Endpoint,
+  SessionMessage,
+  Wifi,
+  WifiStatus,
+} from '@scent/core/provisioning';
 import { randomBytes } from 'node:crypto';
 import { SECOND, serialOf } from '@scent/core';
-import { bytesToJson, CONFIG_STEP, configMessage, CONTROL_STEP, controlMessage, customRequestSchema, jsonToBytes, newKeyExchange, SECURITY_SCHEME_1, SESSION_STEP, sessionMessage, STATUS, WIFI_FAILURE, WIFI_STATE } from '@scent/core/provisioning';
+import {
+  bytesToJson,
+  CONFIG_STEP,
+  configMessage,
+  CONTROL_STEP,
+  controlMessage,
+  customRequestSchema,
+  jsonToBytes,
+  newKeyExchange,
+  SECURITY_SCHEME_1,
+  SESSION_STEP,
+  sessionMessage,
+  STATUS,
+  WIFI_FAILURE,
+  WIFI_STATE,
+} from '@scent/core/provisioning';
 
 const JOINING_TAKES_MS = SECOND;
 
@@ -30,8 +53,10 @@ export class PairingPeer {
   exchange(endpoint: Endpoint, request: Uint8Array): Uint8Array {
     if (endpoint === 'proto-ver')
       return jsonToBytes({ prov: { ver: 'netprov-v1.2', sec_ver: SECURITY_SCHEME_1, cap: ['no_pop', 'wifi_prov'] } });
-    if (endpoint === 'prov-session')
-      return sessionMessage.toBinary({ secVer: SECURITY_SCHEME_1, sec1: this.shakeHands(sessionMessage.fromBinary(request)) });
+    if (endpoint === 'prov-session') {
+      const sec1 = this.shakeHands(sessionMessage.fromBinary(request));
+      return sessionMessage.toBinary({ secVer: SECURITY_SCHEME_1, sec1 });
+    }
     if (!this.cipher)
       throw new Error('There is no secure session');
     const plain = this.cipher(request);
@@ -49,14 +74,16 @@ export class PairingPeer {
       const theirKey = sec1.sc0.clientPubkey;
       this.cipher = undefined;
       this.handshake = { cipher: keys.cipherWith(theirKey, deviceRandom), ownKey: keys.publicKey, theirKey };
-      return { msg: SESSION_STEP.response0, sr0: { status: STATUS.success, devicePubkey: keys.publicKey, deviceRandom } };
+      const sr0 = { status: STATUS.success, devicePubkey: keys.publicKey, deviceRandom };
+      return { msg: SESSION_STEP.response0, sr0 };
     }
     const { handshake } = this;
     this.handshake = undefined;
     if (!handshake || !sec1?.sc1 || Buffer.compare(handshake.cipher(sec1.sc1.clientVerifyData), handshake.ownKey) !== 0)
       throw new Error('The handshake failed');
     this.cipher = handshake.cipher;
-    return { msg: SESSION_STEP.response1, sr1: { status: STATUS.success, deviceVerifyData: this.cipher(handshake.theirKey) } };
+    const sr1 = { status: STATUS.success, deviceVerifyData: this.cipher(handshake.theirKey) };
+    return { msg: SESSION_STEP.response1, sr1 };
   }
 
   private custom(json: unknown): object {
@@ -71,15 +98,17 @@ export class PairingPeer {
   private configure({ msg, set }: ConfigMessage): ConfigMessage {
     if (msg === CONFIG_STEP.set && set) {
       const fits = set.ssid.length <= 32 && set.passphrase.length <= 63;
-      this.wifi = fits ? { ssid: Buffer.from(set.ssid).toString(), password: Buffer.from(set.passphrase).toString() } : undefined;
+      const wifi = { ssid: Buffer.from(set.ssid).toString(), password: Buffer.from(set.passphrase).toString() };
+      this.wifi = fits ? wifi : undefined;
       return { msg: CONFIG_STEP.setDone, setDone: { status: fits ? STATUS.success : STATUS.invalidArgument } };
     }
     if (msg === CONFIG_STEP.apply)
       return { msg: CONFIG_STEP.applyDone, applyDone: { status: this.join() ? STATUS.success : STATUS.internalError } };
 
-    const status = { status: STATUS.success, state: this.state === 'joined' ? WIFI_STATE.connected : WIFI_STATE.connecting };
+    const state = this.state === 'joined' ? WIFI_STATE.connected : WIFI_STATE.connecting;
     const failReason = this.state === 'wrong_password' ? WIFI_FAILURE.authError : WIFI_FAILURE.networkNotFound;
-    return { msg: CONFIG_STEP.status, status: this.hasFailed() ? { ...status, state: WIFI_STATE.failed, failReason } : status };
+    const progress = this.hasFailed() ? { state: WIFI_STATE.failed, failReason } : { state };
+    return { msg: CONFIG_STEP.status, status: { status: STATUS.success, ...progress } };
   }
 
   /** Settings are taken once, until the phone has the machine start over. */
@@ -104,7 +133,9 @@ export class PairingPeer {
       this.state = 'started';
     }
     const status = allowed ? STATUS.success : STATUS.internalError;
-    return isReset ? { msg: CONTROL_STEP.resetDone, status, resetDone: {} } : { msg: CONTROL_STEP.reprovisionDone, status, reprovisionDone: {} };
+    return isReset
+      ? { msg: CONTROL_STEP.resetDone, status, resetDone: {} }
+      : { msg: CONTROL_STEP.reprovisionDone, status, reprovisionDone: {} };
   }
 
   private hasFailed(): boolean {

@@ -15,6 +15,12 @@ const PAIRING_GIVEN_UP_MS = 10 * MINUTE;
 
 export const PAIRING_SCRIPTS = ['none', 'wrong_password', 'not_found', 'timeout'] as const;
 
+const SCRIPTED_STATUS = {
+  wrong_password: 'wrong_password',
+  not_found: 'network_not_found',
+  timeout: 'joining',
+} as const;
+
 /** What is wrong with the world around a machine. */
 export type Conditions = {
   /** Commands never reach it. */
@@ -38,7 +44,14 @@ export type MachineOptions = LinkOptions & {
 
 /** A diffuser with its plug, its radios and their faults. */
 export class SimulatedMachine {
-  readonly conditions: Conditions = { withholdAcks: false, loseAcks: false, delayMs: 0, wifi: DEMO_WIFI, pairingScript: 'none' };
+  readonly conditions: Conditions = {
+    withholdAcks: false,
+    loseAcks: false,
+    delayMs: 0,
+    wifi: DEMO_WIFI,
+    pairingScript: 'none',
+  };
+
   readonly flash: Flash;
   readonly serial: string;
   /** Undefined while it is unplugged. */
@@ -120,7 +133,10 @@ export class SimulatedMachine {
         this.connected = false;
         diffuser.disconnected();
       },
-      onCommand: command => conditions.withholdAcks || this.delayed(() => this.link === link && diffuser.receive(command)),
+      onCommand: (command) => {
+        if (!conditions.withholdAcks)
+          this.delayed(() => this.link === link && diffuser.receive(command));
+      },
     });
   }
 
@@ -151,7 +167,7 @@ export class SimulatedMachine {
   private tryWifi({ ssid, password }: Wifi): WifiStatus {
     const { wifi, pairingScript } = this.conditions;
     if (pairingScript !== 'none')
-      return ({ wrong_password: 'wrong_password', not_found: 'network_not_found', timeout: 'joining' } as const)[pairingScript];
+      return SCRIPTED_STATUS[pairingScript];
     if (ssid !== wifi.ssid)
       return 'network_not_found';
     return password === wifi.password ? 'joined' : 'wrong_password';
