@@ -18,6 +18,7 @@ export default defineConfig({
       project('browser', ['e2e/browser/*.test.ts'], { globalSetup: 'e2e/browser/find-chromium.ts' }),
       project('cluster', ['e2e/cluster/*.test.ts']),
       project('release', ['e2e/release/*.test.ts']),
+      project('newest-node', ['e2e/newest-node/*.test.ts']),
     ],
   },
 });

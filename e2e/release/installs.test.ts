@@ -1,8 +1,6 @@
-import { execFile } from 'node:child_process';
 import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { promisify } from 'node:util';
 import { expect, it } from 'vitest';
 import { DEMO_ACCOUNT } from '../../apps/server/src/stand-in/demo-data';
 import { power, signIn, WAIT } from '../../apps/server/src/testing/http-client';
@@ -10,21 +8,10 @@ import { scratchFolder } from '../../apps/server/src/testing/scratch';
 import manifest from '../../package.json';
 import { root } from '../../scripts/fingerprint.mjs';
 import { freshSettings, launch, running } from '../system/command-line';
-
-const OF_THIS_RUN = /^(?:npm_(?:package|lifecycle|config_local_prefix)|NODE_ENV|VITEST)/;
-const SLOW = { timeout: 1_800_000 };
-
-async function npm(args, cwd) {
-  // As from a shell: nothing of the npm run and the test run that started this.
-  const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !OF_THIS_RUN.test(name)));
-  return (await promisify(execFile)('npm', args, { cwd, env: { ...env, JOBS: 'max' }, maxBuffer: 2 ** 26 })).stdout;
-}
+import { npm, packInto, SLOW } from './npm';
 
 const SOURCES = {
-  'a tarball': async (folder) => {
-    const name = await npm(['pack', '--silent', '--pack-destination', folder], root);
-    return join(folder, name.trim());
-  },
+  'a tarball': packInto,
   // This installs the last commit, not the working tree.
   'a git URL': async () => `git+${pathToFileURL(root).href.replace(/\/$/, '')}`,
 };

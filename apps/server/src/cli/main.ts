@@ -11,6 +11,7 @@ import { describeStandIn } from '../stand-in/describe';
 import { startStandIn } from '../stand-in/stand-in';
 import { StartupError } from '../startup-error';
 import { backUp } from './backup';
+import { assertWorkingNode } from './node-version';
 import { restore } from './restore';
 
 /** The build puts the web app and the broker's program beside the bundled command. */
@@ -36,14 +37,16 @@ function closeOnSignal(close: () => Promise<void>): void {
 const program = new Command('scent-control')
   .description('Server for Scent Control. Settings come from the environment: PORT, MQTT_PORT, DATA_DIR and those in docs/server.md.')
   .version(VERSION)
-  .showHelpAfterError();
+  .showHelpAfterError()
+  .hook('preAction', () => assertWorkingNode(process.versions.node));
 
 program.command('serve').description('run the server').action(async () => {
   const settings = readSettings(process.env);
   assertSafeToServe(settings);
   const server = await startServer(settings, built);
   closeOnSignal(server.close);
-  server.context.log.info({ url: server.url, broker: server.brokerUrl, version: VERSION }, 'Listening');
+  const { url, brokerUrl, context } = server;
+  context.log.info({ url, broker: brokerUrl, version: VERSION, node: process.versions.node }, 'Listening');
 });
 
 program.command('demo')
