@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@scent/core';
+import { MINUTE } from '@scent/core';
 import { it } from 'vitest';
 import { codeIn, testServer } from '../../apps/server/src/testing/test-server';
 import { expect, standIn } from './harness';
@@ -37,8 +37,8 @@ it('acceptance 8 and 9: a guest controls the machine without the owner\'s contro
   await expect(phone.text('Expired')).toBeVisible();
 
   await phone.tap('Add guest');
-  await expect(phone.field('Guest\'s e-mail')).toHaveValue('guest@example.com');
-  await phone.fill({ End: new Date(stand.clock.now() + DAY).toISOString().slice(0, 16) });
+  await expect(phone.field('Guest\'s e-mail')).toHaveValue('');
+  await phone.fill({ 'Guest\'s e-mail': guest.email });
   await phone.tap('Share');
   await expect(guestPhone.card('Hall')).toBeVisible();
   await phone.tap(/^Revoke access/);

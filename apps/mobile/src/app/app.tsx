@@ -4,6 +4,7 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,6 +14,7 @@ import { EmptyState } from '@/components/base/empty-state';
 import { Button } from '@/components/ui/button';
 import { ColorsContext, useThemeColors } from '@/components/ui/colors';
 import { ICON_FONT } from '@/components/ui/icon';
+import { deliverSignOuts } from '@/features/account/sign-out';
 import { t } from '@/lib/i18n';
 import { useSession } from '@/stores/session/session-store';
 import { Navigator } from './navigator';
@@ -34,6 +36,7 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
 export function App() {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const token = useSession(state => state.session?.token);
+  useEffect(deliverSignOuts, []);
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>

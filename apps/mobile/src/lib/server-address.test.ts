@@ -1,12 +1,13 @@
 import { serverAddressSchema } from './server-address';
 
 it.each([
-  [' Scent.Example.com/ ', 'https://scent.example.com'],
-  ['HTTPS://example.com:8443/scent/', 'https://example.com:8443/scent'],
-  ['192.168.1.20:3000', 'http://192.168.1.20:3000'],
-  ['http://localhost:3000', 'http://localhost:3000'],
-])('reads %j as %s', (typed, address) => {
-  expect(serverAddressSchema.parse(typed)).toBe(address);
+  [' Scent.Example.com/ ', ['https://scent.example.com']],
+  ['HTTPS://example.com:8443/scent/', ['https://example.com:8443/scent']],
+  ['192.168.1.5:8443', ['https://192.168.1.5:8443', 'http://192.168.1.5:8443']],
+  ['https://192.168.1.5:8443', ['https://192.168.1.5:8443']],
+  ['http://localhost:3000', ['http://localhost:3000']],
+])('reads %j as %j', (typed, addresses) => {
+  expect(serverAddressSchema.parse(typed)).toEqual(addresses);
 });
 
 it.each([

@@ -9,12 +9,9 @@ export const DEFAULT_SERVER: string = Platform.OS === 'web'
   ? new URL('.', window.location.href).href.replace(/\/$/, '')
   : process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 
-function parseAddress(typed: string): URL | undefined {
+function parseAddress(address: string): URL | undefined {
   try {
-    const hasScheme = typed.includes('://');
-    const url = new URL(hasScheme ? typed : `https://${typed}`);
-    if (!hasScheme && LOCAL_HOST.test(url.hostname))
-      return new URL(`http://${typed}`);
+    const url = new URL(address);
     return /^https?:$/.test(url.protocol) && !url.username ? url : undefined;
   }
   catch {
@@ -23,10 +20,14 @@ function parseAddress(typed: string): URL | undefined {
 }
 
 /** A password must not cross the internet in clear, so plain http is only for the local network. */
+const isSafe = (url: URL): boolean => url.protocol === 'https:' || LOCAL_HOST.test(url.hostname);
+
+/** What a typed address can mean, in the order to try: without a scheme, TLS comes first. */
 export const serverAddressSchema = z.string().trim().transform((typed, context) => {
-  const url = parseAddress(typed);
-  if (url && (url.protocol === 'https:' || LOCAL_HOST.test(url.hostname)))
-    return url.origin + url.pathname.replace(/\/+$/, '');
-  context.addIssue({ code: 'custom', message: t(url ? 'server.insecure' : 'server.invalid') });
-  return z.NEVER;
+  const spellings = typed.includes('://') ? [typed] : [`https://${typed}`, `http://${typed}`];
+  const urls = spellings.flatMap(spelling => parseAddress(spelling) ?? []);
+  const addresses = urls.filter(isSafe).map(url => url.origin + url.pathname.replace(/\/+$/, ''));
+  if (addresses.length === 0)
+    context.addIssue({ code: 'custom', message: t(urls.length > 0 ? 'server.insecure' : 'server.invalid') });
+  return addresses;
 });

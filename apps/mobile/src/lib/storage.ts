@@ -9,6 +9,9 @@ export const accountStorage = createMMKV({ id: 'account', ...encryptionSettings(
 /** What outlasts a sign-out: the server's address. */
 export const deviceStorage = createMMKV({ id: 'device' });
 
+/** Tokens that were signed out without a network, until their server has been told. */
+export const signOutStorage = createMMKV({ id: 'sign-outs', ...encryptionSettings() });
+
 export type Stored<Value> = { read: () => Value | undefined; write: (value: Value) => void };
 
 /** One JSON value under one key. A key's format never changes: a new format takes a new key, and a migration. */

@@ -15,6 +15,7 @@ import { notificationsAllowed } from '@/lib/notifications';
 import { endSession, updateUser, useSession } from '@/stores/session/session-store';
 import { ConfirmAddressSheet } from './components/confirm-address';
 import { useProfile } from './hooks/use-profile';
+import { signOut } from './sign-out';
 
 const nameSchema = profileSchema.pick({ displayName: true });
 
@@ -45,12 +46,6 @@ function NotificationSetting({ user }: { user: User }) {
       <ErrorText>{error?.message}</ErrorText>
     </>
   );
-}
-
-/** Signs this phone out even if the server can't be told. */
-function signOut(): void {
-  accountApi.signOut().catch(() => {});
-  endSession();
 }
 
 export function AccountScreen() {

@@ -5,6 +5,7 @@ import { accountApi } from '@/lib/api/account';
 import { t } from '@/lib/i18n';
 import { startSession } from '@/stores/session/session-store';
 import { AuthPage } from './components/auth-page';
+import { NewPasswordInput } from './components/password-inputs';
 
 export function RegisterScreen() {
   const form = useSchemaForm({
@@ -15,7 +16,7 @@ export function RegisterScreen() {
   return (
     <AuthPage title={t('auth.register')} help={t('auth.registerHelp')}>
       <FormInput form={form} name="email" label={t('auth.email')} {...EMAIL_INPUT} />
-      <FormInput form={form} name="password" label={t('auth.password')} hint={t('auth.passwordHint')} secret autoComplete="new-password" />
+      <NewPasswordInput form={form} name="password" label={t('auth.password')} />
       <FormSubmit form={form} label={t('auth.register')} />
     </AuthPage>
   );

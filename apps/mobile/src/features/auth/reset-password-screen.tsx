@@ -7,6 +7,8 @@ import { accountApi } from '@/lib/api/account';
 import { t } from '@/lib/i18n';
 import { startSession } from '@/stores/session/session-store';
 import { AuthPage } from './components/auth-page';
+import { NewPasswordInput } from './components/password-inputs';
+import { SendAgain } from './components/send-again';
 
 function NewPassword({ email }: { email: string }) {
   const form = useSchemaForm({
@@ -16,35 +18,33 @@ function NewPassword({ email }: { email: string }) {
   });
   return (
     <>
+      <FormInput form={form} name="email" label={t('auth.email')} {...EMAIL_INPUT} />
       <FormInput form={form} name="code" label={t('auth.code')} {...CODE_INPUT} />
-      <FormInput form={form} name="password" label={t('auth.newPassword')} hint={t('auth.passwordHint')} secret autoComplete="new-password" />
+      <NewPasswordInput form={form} name="password" label={t('auth.newPassword')} />
       <FormSubmit form={form} label={t('auth.setPassword')} />
+      <SendAgain send={() => accountApi.requestReset(form.api.getFieldValue('email'))} />
     </>
   );
 }
 
 export function ResetPasswordScreen() {
-  const [sentTo, setSentTo] = useState<string>();
+  const [step, setStep] = useState<'resetHelp' | 'codeSent' | 'enterCode'>('resetHelp');
   const form = useSchemaForm({
     schema: resetRequestSchema,
     defaults: { email: '' },
-    onSubmit: ({ email }) => accountApi.requestReset(email).then(() => setSentTo(email)),
+    onSubmit: ({ email }) => accountApi.requestReset(email).then(() => setStep('codeSent')),
   });
   return (
-    <AuthPage title={t('auth.resetTitle')} help={sentTo ? t('auth.codeSent', { email: sentTo }) : t('auth.resetHelp')}>
-      {sentTo
+    <AuthPage title={t('auth.resetTitle')} help={t(`auth.${step}`)}>
+      {step === 'resetHelp'
         ? (
-            <>
-              <NewPassword email={sentTo} />
-              <Button variant="link" label={t('auth.sendAgain')} onPress={() => setSentTo(undefined)} />
-            </>
-          )
-        : (
             <>
               <FormInput form={form} name="email" label={t('auth.email')} {...EMAIL_INPUT} />
               <FormSubmit form={form} label={t('auth.sendCode')} />
+              <Button variant="link" label={t('auth.haveCode')} onPress={() => setStep('enterCode')} />
             </>
-          )}
+          )
+        : <NewPassword email={form.api.getFieldValue('email')} />}
     </AuthPage>
   );
 }

@@ -8,6 +8,7 @@ import { accountApi } from '@/lib/api/account';
 import { t } from '@/lib/i18n';
 import { startSession, useSession } from '@/stores/session/session-store';
 import { AuthPage } from './components/auth-page';
+import { PasswordInput } from './components/password-inputs';
 import { ServerChoice } from './components/server-choice';
 
 export function SignInScreen() {
@@ -22,7 +23,7 @@ export function SignInScreen() {
     <AuthPage title={t('auth.welcome')} help={t('auth.signInHelp')} footer={<ServerChoice />}>
       {expiredFor && <Banner kind="warn" text={t('auth.expired')} />}
       <FormInput form={form} name="email" label={t('auth.email')} {...EMAIL_INPUT} />
-      <FormInput form={form} name="password" label={t('auth.password')} secret autoComplete="current-password" />
+      <PasswordInput form={form} name="password" label={t('auth.password')} />
       <FormSubmit form={form} label={t('auth.signIn')} />
       <Button variant="secondary" label={t('auth.register')} onPress={() => navigation.navigate('Register')} />
       <Button variant="link" label={t('auth.forgot')} onPress={() => navigation.navigate('ResetPassword')} />

@@ -1,4 +1,3 @@
-import { emailConfirmationSchema } from '@scent/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Banner } from '@/components/ui/banner';
@@ -7,37 +6,43 @@ import { ErrorText } from '@/components/ui/field';
 import { CODE_INPUT, FormInput, FormSubmit } from '@/components/ui/form';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useSchemaForm } from '@/components/ui/use-schema-form';
+import { SendAgain } from '@/features/auth/components/send-again';
 import { accountApi } from '@/lib/api/account';
 import { t } from '@/lib/i18n';
 import { useMachines } from '@/stores/machines/use-machines';
-import { updateUser, useSession } from '@/stores/session/session-store';
+import { useSession } from '@/stores/session/session-store';
+import { useCodeForm } from '../hooks/use-code-form';
+
+const HELP = { ask: 'account.confirmHelp', sent: 'account.codeSent', held: 'auth.enterCode' } as const;
 
 export function ConfirmAddressSheet({ onClose }: { onClose: () => void }) {
   const email = useSession(state => state.session?.user.email);
-  const [sent, setSent] = useState(false);
-  const send = useMutation({ mutationFn: accountApi.requestConfirmation, onSuccess: () => setSent(true) });
-  const form = useSchemaForm({
-    schema: emailConfirmationSchema,
-    defaults: { code: '' },
-    onSubmit: ({ code }) => accountApi.confirm(code).then(updateUser).then(onClose),
-  });
+  const [step, setStep] = useState<keyof typeof HELP>('ask');
+  const send = useMutation({ mutationFn: accountApi.requestConfirmation, onSuccess: () => setStep('sent') });
+  const form = useCodeForm(accountApi.confirm, onClose);
   return (
-    <Sheet title={t('account.confirm')} edited={sent} onClose={onClose}>
-      <Text tone="muted">{t(sent ? 'account.confirmSent' : 'account.confirmHelp', { email })}</Text>
-      {sent && (
-        <>
-          <FormInput form={form} name="code" label={t('auth.code')} {...CODE_INPUT} />
-          <FormSubmit form={form} label={t('account.confirmAction')} />
-        </>
-      )}
-      <ErrorText>{send.error?.message}</ErrorText>
-      <Button variant={sent ? 'link' : 'primary'} label={t(sent ? 'auth.sendAgain' : 'auth.sendCode')} busy={send.isPending} onPress={send.mutate} />
+    <Sheet title={t('account.confirm')} edited={form.edited} onClose={onClose}>
+      <Text tone="muted">{t(HELP[step], { email })}</Text>
+      {step === 'ask'
+        ? (
+            <>
+              <ErrorText>{send.error?.message}</ErrorText>
+              <Button label={t('auth.sendCode')} busy={send.isPending} onPress={send.mutate} />
+              <Button variant="link" label={t('auth.haveCode')} onPress={() => setStep('held')} />
+            </>
+          )
+        : (
+            <>
+              <FormInput form={form} name="code" label={t('auth.code')} {...CODE_INPUT} />
+              <FormSubmit form={form} label={t('account.confirmAction')} />
+              <SendAgain send={accountApi.requestConfirmation} />
+            </>
+          )}
     </Sheet>
   );
 }
 
-/** Shows while a grant waits for the user to confirm their address. */
+/** Shows while guest access waits for the user to confirm their address. */
 export function ConfirmAddressBanner() {
   const awaiting = useMachines(state => state.awaitingConfirmation);
   const [confirming, setConfirming] = useState(false);

@@ -4,7 +4,7 @@ import { accountApi } from '@/lib/api/account';
 import { phoneTimeZone } from '@/lib/dates';
 import { updateUser, useSession } from '@/stores/session/session-store';
 
-async function refreshProfile(): Promise<User> {
+export async function refreshProfile(): Promise<User> {
   let user = await accountApi.profile();
   const timeZone = phoneTimeZone();
   // Apart from registering, so that a zone that the server doesn't know keeps nobody out.

@@ -11,7 +11,9 @@ export function AuthPage({ title, help, footer, children }: AuthPageProps) {
     <Page>
       <View className="gap-1 px-1 pb-2">
         <View className="-ml-4"><DiffuserPicture size={88} on /></View>
-        <Text role="heading" aria-level={1} variant="display" maxFontSizeMultiplier={1.5} className="mt-2">{title}</Text>
+        <Text role="heading" aria-level={1} variant="display" maxFontSizeMultiplier={1.5} className="mt-2">
+          {title}
+        </Text>
         <Text tone="muted">{help}</Text>
       </View>
       <View className="gap-4 rounded-3xl border border-line bg-frost p-4">{children}</View>

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { Button } from '@/components/ui/button';
 import { FormInput, FormSheet } from '@/components/ui/form';
 import { useSchemaForm } from '@/components/ui/use-schema-form';
-import { isOurServer } from '@/lib/api/account';
+import { findServer } from '@/lib/api/account';
 import { ApiProblem } from '@/lib/api/client';
 import { t } from '@/lib/i18n';
 import { serverAddressSchema } from '@/lib/server-address';
@@ -15,10 +15,11 @@ function ServerSheet({ server, onClose }: { server: string; onClose: () => void 
   const form = useSchemaForm({
     schema: serverSchema,
     defaults: { address: server },
-    async onSubmit({ address }) {
-      if (!await isOurServer(address))
+    async onSubmit({ address: candidates }) {
+      const found = await findServer(candidates);
+      if (!found)
         throw new ApiProblem({ code: 'not_ours', field: 'address', message: t('server.notOurs') });
-      changeServer(address);
+      changeServer(found);
       onClose();
     },
   });
@@ -33,9 +34,10 @@ function ServerSheet({ server, onClose }: { server: string; onClose: () => void 
 export function ServerChoice() {
   const server = useSession(state => state.server);
   const [choosing, setChoosing] = useState(!server);
+  const label = server ? t('server.change', { address: server.replace(/^https?:\/\//, '') }) : t('server.choose');
   return (
     <>
-      <Button variant="link" icon="server" label={server ? t('server.change', { address: server.replace(/^https?:\/\//, '') }) : t('server.choose')} onPress={() => setChoosing(true)} />
+      <Button variant="link" icon="server" label={label} onPress={() => setChoosing(true)} />
       {choosing && <ServerSheet server={server} onClose={() => setChoosing(false)} />}
     </>
   );
