@@ -1,10 +1,9 @@
 import { DAY } from '@scent/core';
-import dayjs from 'dayjs';
 import { it } from 'vitest';
 import { expect } from './harness';
 import { ownerWithMachine } from './owner-with-machine';
 
-it('acceptance 6 and 7: 10,000 s at level 5 leave 150 ml, and a reset fills the bottle', async () => {
+it('10,000 s at level 5 leave 150 ml, and a reset fills the bottle', async () => {
   const { stand, machine, phone } = await ownerWithMachine();
   await phone.open('Hall');
   await phone.tap(/^Oil/);
@@ -17,7 +16,8 @@ it('acceptance 6 and 7: 10,000 s at level 5 leave 150 ml, and a reset fills the 
   await phone.tap('Reset to full');
   await phone.sheet.getByRole('button', { name: 'Reset to full' }).click();
   await expect(phone.text(/^100 %$/)).toBeVisible();
-  await expect(phone.text(dayjs(new Date(stand.clock.now()).toISOString().slice(0, 10)).format('D MMM YYYY'))).toBeVisible();
+  const today = new Date(stand.clock.now()).toLocaleDateString('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
+  await expect(phone.text(today)).toBeVisible();
 
   await phone.tap(/^Bottle capacity/);
   await phone.fill({ 'Capacity in ml': '187,5' });
@@ -26,4 +26,29 @@ it('acceptance 6 and 7: 10,000 s at level 5 leave 150 ml, and a reset fills the 
   await phone.fill({ 'Capacity in ml': '250 ml' });
   await phone.tap('Save');
   await expect(phone.button('Bottle capacity, 250 ml')).toBeVisible();
+});
+
+it('asks before a capacity that leaves nothing, and offers On once the stopped machine is refilled', async () => {
+  const { machine, phone } = await ownerWithMachine();
+  await phone.power('Hall').click();
+  await machine.do('work', { level: 6, seconds: 10_000 });
+  await phone.open('Hall');
+  await phone.tap(/^Oil/);
+  await expect(phone.text(/^70 %$/)).toBeVisible();
+  await phone.tap(/^Bottle capacity/);
+  await phone.fill({ 'Capacity in ml': '50' });
+  await phone.tap('Save');
+  await expect(phone.sheet).toContainText('a bottle of 50 ml counts as empty');
+  expect(await machine.state()).toMatchObject({ power: 'on' });
+
+  await phone.tap('Cancel');
+  await expect(phone.field('Capacity in ml')).toHaveValue('50');
+  await phone.tap('Save');
+  await phone.tap('Save and switch off');
+  await expect.poll(machine.state).toMatchObject({ power: 'off' });
+
+  await phone.tap('Reset to full');
+  await phone.sheet.getByRole('button', { name: 'Reset to full' }).click();
+  await phone.tap('Switch on');
+  await expect.poll(machine.state).toMatchObject({ power: 'on' });
 });

@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { findOverlap, MAX_SLOTS, normaliseTimeOfDay, WEEKDAY_NAMES } from '../rules/schedule';
+import { findOverlaps, MAX_SLOTS, normaliseTimeOfDay, WEEKDAY_NAMES } from '../rules/schedule';
 import { wholeNumber } from './text';
 
 const TIME_MESSAGE = 'Enter a time such as 09:00';
 const TIME_OF_DAY = /^(?:(?:[01]\d|2[0-3]):[0-5]\d|24:00)$/;
-const timeOfDaySchema = z.string(TIME_MESSAGE).overwrite(normaliseTimeOfDay).regex(TIME_OF_DAY, { error: TIME_MESSAGE, abort: true });
+const timeOfDaySchema = z.string(TIME_MESSAGE)
+  .overwrite(normaliseTimeOfDay)
+  .regex(TIME_OF_DAY, { error: TIME_MESSAGE, abort: true });
 
 /** A slot's shape alone, which is all that a machine's report is held to. */
 export const slotShapeSchema = z.object({
@@ -12,7 +14,9 @@ export const slotShapeSchema = z.object({
   end: timeOfDaySchema,
   workSec: wholeNumber('Work seconds', { min: 5, max: 600 }),
   pauseSec: wholeNumber('Pause seconds', { min: 5, max: 3600 }),
-  days: z.array(wholeNumber('A day', { min: 1, max: 7 })).max(7, 'A week has 7 days').overwrite(days => [...new Set(days)].sort()),
+  days: z.array(wholeNumber('A day', { min: 1, max: 7 }))
+    .max(7, 'A week has 7 days')
+    .overwrite(days => [...new Set(days)].sort()),
   enabled: z.boolean('Must be true or false'),
 });
 
@@ -34,10 +38,11 @@ export const slotSchema = slotShapeSchema.superRefine(({ start, end, days, enabl
 export const slotsSchema = z.array(slotSchema, 'Must be a list of slots')
   .max(MAX_SLOTS, { error: `A machine has at most ${MAX_SLOTS} slots`, abort: true })
   .superRefine((slots, context) => {
-    const overlap = findOverlap(slots);
+    const [overlap] = findOverlaps(slots);
     if (overlap) {
-      const message = `Slots ${overlap.first + 1} and ${overlap.second + 1} overlap on ${WEEKDAY_NAMES[overlap.day - 1]}`;
-      context.addIssue({ code: 'custom', path: [overlap.second], message });
+      const { first, second, day } = overlap;
+      const message = `Slots ${first + 1} and ${second + 1} overlap on ${WEEKDAY_NAMES[day - 1]}`;
+      context.addIssue({ code: 'custom', path: [second], message });
     }
   });
 

@@ -31,15 +31,20 @@ export function normaliseTimeOfDay(typed: string): string {
   return `${String(hour).padStart(2, '0')}:${minutes}`;
 }
 
-/** The first two enabled slots that share time on some day. Slots that only touch don't. */
-export function findOverlap(slots: Slot[]): { first: number; second: number; day: number } | undefined {
+/** Two slots by their index, and the first day on which they share time. */
+export type Overlap = { first: number; second: number; day: number };
+
+/** Every pair of enabled slots that share time on some day. Slots that only touch don't. */
+export function findOverlaps(slots: Slot[]): Overlap[] {
+  const overlaps: Overlap[] = [];
   for (const [second, later] of slots.entries()) {
     for (const [first, earlier] of slots.slice(0, second).entries()) {
       const day = earlier.days.find(each => later.days.includes(each));
       if (day && earlier.enabled && later.enabled && earlier.start < later.end && later.start < earlier.end)
-        return { first, second, day };
+        overlaps.push({ first, second, day });
     }
   }
+  return overlaps;
 }
 
 export function sameSlots(left: Slot[], right: Slot[]): boolean {
@@ -61,7 +66,8 @@ function weekdayAt(wallMs: number): number {
 export function slotAt(slots: Slot[], wallMs: number): Slot | undefined {
   const time = wallMs % DAY;
   const day = weekdayAt(wallMs);
-  return slots.find(slot => slot.enabled && slot.days.includes(day) && sinceMidnight(slot.start) <= time && time < sinceMidnight(slot.end));
+  const covers = ({ start, end }: Slot) => sinceMidnight(start) <= time && time < sinceMidnight(end);
+  return slots.find(slot => slot.enabled && slot.days.includes(day) && covers(slot));
 }
 
 /** The first wall time, from the given one on, that is inside an enabled slot. Infinity without one. */

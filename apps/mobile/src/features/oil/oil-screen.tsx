@@ -1,40 +1,35 @@
-import type { OilState } from '@scent/core';
-import { oilChangesSchema } from '@scent/core';
 import { useState } from 'react';
 import { QueryStatus } from '@/components/base/query-status';
 import { Page } from '@/components/layout/page';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { FormInput, FormSheet } from '@/components/ui/form';
 import { Card, Row, RowGroup } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
-import { useSchemaForm } from '@/components/ui/use-schema-form';
 import { OilBar } from '@/features/control/components/oil-bar';
 import { machineScreen } from '@/features/control/machine-screen';
 import { oilApi } from '@/lib/api/machines';
 import { formatDate } from '@/lib/dates';
 import { t } from '@/lib/i18n';
+import { CapacitySheet } from './components/capacity-sheet';
 import { millilitres, useOil } from './hooks/use-oil';
+import { useRestartOffer } from './hooks/use-restart-offer';
 
-function CapacitySheet({ oil, onSaved, onClose }: { oil: OilState; onSaved: (oil: OilState) => void; onClose: () => void }) {
-  const form = useSchemaForm({
-    schema: oilChangesSchema,
-    defaults: { capacityMl: String(oil.capacityMl) },
-    onSubmit: ({ capacityMl }) => oilApi.setCapacity(oil.machineId, capacityMl).then(onSaved).then(onClose),
-  });
-  return (
-    <FormSheet form={form} title={t('oil.capacity')} action={t('common.save')} onClose={onClose}>
-      <FormInput form={form} name="capacityMl" label={t('oil.capacityField')} keyboardType="number-pad" selectTextOnFocus />
-    </FormSheet>
-  );
-}
-
-export const OilScreen = machineScreen(({ entry: { confirmed: machine } }) => {
+export const OilScreen = machineScreen(({ entry: { confirmed: machine, shown } }) => {
   const { query, show } = useOil(machine);
   const { data: oil } = query;
   const [sheet, setSheet] = useState<'capacity' | 'reset'>();
   const close = () => setSheet(undefined);
   const isOwner = machine.role === 'owner';
+  const restart = useRestartOffer();
+  const [stopped, setStopped] = useState<string[]>([]);
+
+  function open(name: typeof sheet) {
+    // A larger capacity can end an empty bottle just as a refill does.
+    setStopped(known => (known.length > 0 ? known : restart.stoppedAmong([machine.id])));
+    setSheet(name);
+  }
+
   return (
     <Page title={t('oil.title')}>
       <QueryStatus query={query} />
@@ -49,9 +44,20 @@ export const OilScreen = machineScreen(({ entry: { confirmed: machine } }) => {
           <RowGroup>
             <Row icon="trending-down" tile="amber" title={t('oil.daysLeft')} value={String(oil.daysLeft ?? '—')} />
             <Row icon="calendar" tile="sky" title={t('oil.lastRefill')} value={formatDate(oil.lastResetAt)} />
-            <Row icon="droplet" tile="lime" title={t('oil.capacity')} value={millilitres(oil.capacityMl)} onPress={isOwner ? () => setSheet('capacity') : undefined} />
+            <Row
+              icon="droplet"
+              tile="lime"
+              title={t('oil.capacity')}
+              value={millilitres(oil.capacityMl)}
+              onPress={isOwner ? () => open('capacity') : undefined}
+            />
           </RowGroup>
-          {isOwner && <Button label={t('oil.reset')} onPress={() => setSheet('reset')} />}
+          {isOwner && <Button label={t('oil.reset')} onPress={() => open('reset')} />}
+          {stopped.length > 0 && oil.remainingMl > 0 && shown.power === 'off' && (
+            <Banner kind="warn" icon="power" text={t('oil.stopped')}>
+              <Button variant="link" label={t('oil.switchOn')} onPress={() => restart.switchOn(stopped)} />
+            </Banner>
+          )}
           {sheet === 'capacity' && <CapacitySheet oil={oil} onSaved={show} onClose={close} />}
           {sheet === 'reset' && (
             <ConfirmSheet

@@ -1,102 +1,111 @@
 import type { Slot } from '@scent/core';
-import { ALL_DAY_RHYTHM, MAX_SLOTS, WEEKDAY_NAMES } from '@scent/core';
+import type { ScheduleCopy } from './hooks/use-schedule-draft';
+import { ALL_DAY_RHYTHM } from '@scent/core';
 import { useState } from 'react';
 import { EmptyState } from '@/components/base/empty-state';
+import { LeaveGuard } from '@/components/base/leave-guard';
 import { Page } from '@/components/layout/page';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { ErrorText } from '@/components/ui/field';
-import { Row, RowGroup } from '@/components/ui/rows';
-import { Toggle } from '@/components/ui/toggle';
 import { MissedBanner } from '@/features/control/components/missed-banner';
 import { OfflineBanner } from '@/features/control/components/offline-banner';
 import { machineScreen } from '@/features/control/machine-screen';
 import { t } from '@/lib/i18n';
 import { useServerUnreachable } from '@/stores/machines/use-machines';
-import { LeaveGuard } from './components/leave-guard';
+import { OffNotice } from './components/off-notice';
+import { SlotRows } from './components/slot-rows';
 import { SlotSheet } from './components/slot-sheet';
 import { useScheduleDraft } from './hooks/use-schedule-draft';
-
-const NEW_SLOT: Slot = { start: '09:00', end: '17:00', ...ALL_DAY_RHYTHM, days: [1, 2, 3, 4, 5], enabled: true };
-
-function daysText({ days }: Slot): string {
-  if (days.length === WEEKDAY_NAMES.length)
-    return t('schedule.everyDay');
-  return days.map(day => WEEKDAY_NAMES[day - 1]?.slice(0, 3)).join(', ') || t('schedule.noDays');
-}
+import { canBeSaved } from './slot-list';
+import { scheduleText } from './slot-wording';
 
 export const ScheduleScreen = machineScreen(({ entry }) => {
   const { shown, open, missed } = entry;
   const draft = useScheduleDraft(entry);
-  const { slots } = draft;
+  const { copy, changedElsewhere } = draft;
   const unreachable = useServerUnreachable();
-  // The index of the slot in the sheet. One past the last is a new slot.
-  const [editing, setEditing] = useState<number>();
-  const [deletingLast, setDeletingLast] = useState(false);
+  // The sheet holds on to its copy, as the index would mean another slot if the machine's changed under it.
+  const [editing, setEditing] = useState<ScheduleCopy & { index: number }>();
+  const [question, setQuestion] = useState<'deleteLast' | 'discard' | 'replace'>();
+  const endQuestion = () => setQuestion(undefined);
   const canEdit = shown.grant?.canEditSchedule !== false;
 
-  function deleteSlot(index: number) {
+  function takeEdit(slots: Slot[], { madeFrom }: ScheduleCopy) {
     setEditing(undefined);
-    if (slots.length === 1)
-      setDeletingLast(true);
+    if (slots.length === 0)
+      setQuestion('deleteLast');
     else
-      draft.remove(index);
+      draft.edit({ slots, madeFrom });
   }
 
   return (
     <Page title={t('schedule.title')}>
-      {slots.length === 0
-        ? <EmptyState icon="sun" title={t('schedule.allDay')} help={t('schedule.allDayHelp', ALL_DAY_RHYTHM)} />
-        : (
-            <RowGroup title={shown.name} note={t('schedule.zone', { zone: shown.timeZone })}>
-              {slots.map((slot, index) => (
-                <Row
-                  // eslint-disable-next-line react/no-array-index-key -- a slot is its position
-                  key={index}
-                  icon="clock"
-                  tile={slot.enabled ? 'sky' : 'grey'}
-                  title={`${slot.start}–${slot.end}`}
-                  details={[daysText(slot), t('schedule.rhythm', { ...slot })]}
-                  label={t('schedule.edit', { number: index + 1 })}
-                  onPress={canEdit ? () => setEditing(index) : undefined}
-                >
-                  <Toggle label={t('schedule.enabled', { number: index + 1 })} value={slot.enabled} disabled={!canEdit} onChange={enabled => draft.put(index, { ...slot, enabled })} />
-                </Row>
-              ))}
-            </RowGroup>
-          )}
+      {copy.slots.length === 0 && (
+        <EmptyState icon="sun" title={t('schedule.allDay')} help={t('schedule.allDayHelp', ALL_DAY_RHYTHM)} />
+      )}
+      <SlotRows
+        slots={copy.slots}
+        title={shown.name}
+        note={t('schedule.zone', { zone: shown.timeZone })}
+        readOnly={!canEdit}
+        onEdit={index => setEditing({ ...copy, index })}
+        onChange={slots => takeEdit(slots, copy)}
+      />
       {canEdit
         ? (
             <>
-              {slots.length < MAX_SLOTS
-                ? <Button variant="secondary" icon="plus" label={t('schedule.add')} onPress={() => setEditing(slots.length)} />
-                : <Banner kind="info" text={t('schedule.full', { count: MAX_SLOTS })} />}
-              <ErrorText>{draft.problem}</ErrorText>
-              <Button label={open.schedule && !draft.changed ? t('control.waiting.schedule') : t('common.save')} disabled={!draft.changed || Boolean(draft.problem) || unreachable} onPress={draft.save} />
+              <Button
+                label={open.schedule && !draft.changed ? t('schedule.saving') : t('common.save')}
+                disabled={!draft.changed || !canBeSaved(copy.slots) || unreachable}
+                onPress={changedElsewhere ? () => setQuestion('replace') : draft.save}
+              />
               {unreachable && <OfflineBanner />}
               {missed.schedule && !draft.unsent && <MissedBanner machineId={shown.id} miss={missed.schedule} />}
-              {draft.changed && <Button variant="link" label={t('common.discard')} onPress={draft.discard} />}
+              {draft.changed && (
+                <Button variant="link" label={t('common.discard')} onPress={() => setQuestion('discard')} />
+              )}
             </>
           )
         : <Banner kind="info" text={t('schedule.readOnly')} />}
+      {!draft.changed && <OffNotice machine={shown} />}
 
-      {editing !== undefined && (
+      {editing && (
         <SlotSheet
-          title={t('schedule.slot', { number: editing + 1 })}
-          slot={slots[editing] ?? NEW_SLOT}
-          onDone={(slot) => {
-            draft.put(editing, slot);
-            setEditing(undefined);
-          }}
-          onDelete={editing < slots.length ? () => deleteSlot(editing) : undefined}
+          slots={editing.slots}
+          index={editing.index}
+          onDone={slots => takeEdit(slots, editing)}
           onClose={() => setEditing(undefined)}
         />
       )}
-      {deletingLast && (
-        <ConfirmSheet title={t('schedule.deleteLastTitle')} message={t('schedule.deleteLastHelp')} action={t('schedule.delete')} onConfirm={() => draft.remove(0)} onClose={() => setDeletingLast(false)} />
+      {question === 'deleteLast' && (
+        <ConfirmSheet
+          title={t('schedule.deleteLastTitle')}
+          message={t('schedule.deleteLastHelp')}
+          action={t('schedule.delete')}
+          onConfirm={() => draft.edit({ ...copy, slots: [] })}
+          onClose={endQuestion}
+        />
       )}
-      <LeaveGuard unsent={draft.unsent} />
+      {question === 'discard' && (
+        <ConfirmSheet
+          title={t('common.discardTitle')}
+          message={t('schedule.unsent')}
+          action={t('common.discard')}
+          onConfirm={draft.discard}
+          onClose={endQuestion}
+        />
+      )}
+      {question === 'replace' && (
+        <ConfirmSheet
+          title={t('schedule.replaceTitle')}
+          message={t('schedule.replaceHelp', { schedule: scheduleText(shown.slots) })}
+          action={t('schedule.replace')}
+          onConfirm={draft.save}
+          onClose={endQuestion}
+        />
+      )}
+      <LeaveGuard unsent={draft.unsent} message={t('schedule.unsent')} />
     </Page>
   );
 });

@@ -1,27 +1,50 @@
 import type { Slot } from '@scent/core';
-import { slotSchema, WEEKDAY_NAMES } from '@scent/core';
+import { ALL_DAY_RHYTHM, slotSchema } from '@scent/core';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { z } from 'zod';
 import { Button, IconButton } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
 import { ErrorText, Field } from '@/components/ui/field';
 import { FormInput, FormSubmit } from '@/components/ui/form';
 import { Input } from '@/components/ui/input';
 import { Sheet } from '@/components/ui/sheet';
 import { useFormField, useSchemaForm } from '@/components/ui/use-schema-form';
 import { t } from '@/lib/i18n';
+import { withoutSlot, withSlot } from '../slot-list';
+import { DayPicker } from './day-picker';
 import { TimeWheels } from './time-wheels';
 
-const typedSeconds = z.string().transform(typed => Number(/^\s*(\d+)(?:[.,]0)?\s*(?:(?:s|sec|seconds)\s*)?$/i.exec(typed)?.[1]));
+const NEW_SLOT: Slot = { start: '09:00', end: '17:00', ...ALL_DAY_RHYTHM, days: [1, 2, 3, 4, 5], enabled: true };
 
-const slotFormSchema = z.object({ start: z.string(), end: z.string(), workSec: typedSeconds, pauseSec: typedSeconds, days: z.array(z.number()), enabled: z.boolean() })
-  .pipe(slotSchema);
+const SECONDS_INPUT = { className: 'flex-1', keyboardType: 'number-pad' } as const;
+const TYPED_SECONDS = /^\s*(\d+)(?:[.,]0)?\s*(?:(?:s|sec|seconds)\s*)?$/i;
+const typedSeconds = z.string().transform(typed => Number(TYPED_SECONDS.exec(typed)?.[1]));
 
-type SlotSheetProps = { title: string; slot: Slot; onDone: (slot: Slot) => void; onDelete?: () => void; onClose: () => void };
+const slotFormSchema = z.object({
+  start: z.string(),
+  end: z.string(),
+  workSec: typedSeconds,
+  pauseSec: typedSeconds,
+  days: z.array(z.number()),
+  enabled: z.boolean(),
+}).pipe(slotSchema);
 
-export function SlotSheet({ title, slot, onDone, onDelete, onClose }: SlotSheetProps) {
-  const form = useSchemaForm({ schema: slotFormSchema, defaults: { ...slot, workSec: String(slot.workSec), pauseSec: String(slot.pauseSec) }, onSubmit: onDone });
+type SlotSheetProps = {
+  slots: Slot[];
+  /** One past the last is a new slot. */
+  index: number;
+  /** Gets the whole list, with the slot changed, added or deleted. */
+  onDone: (slots: Slot[]) => void;
+  onClose: () => void;
+};
+
+export function SlotSheet({ slots, index, onDone, onClose }: SlotSheetProps) {
+  const slot = slots[index] ?? NEW_SLOT;
+  const form = useSchemaForm({
+    schema: slotFormSchema,
+    defaults: { ...slot, workSec: String(slot.workSec), pauseSec: String(slot.pauseSec) },
+    onSubmit: typed => onDone(withSlot(slots, index, typed)),
+  });
   const times = { start: useFormField(form, 'start'), end: useFormField(form, 'end') };
   const days = useFormField(form, 'days');
   const [picking, setPicking] = useState<keyof typeof times>();
@@ -32,7 +55,7 @@ export function SlotSheet({ title, slot, onDone, onDelete, onClose }: SlotSheetP
   }
 
   return (
-    <Sheet fixed title={title} edited={form.edited} onClose={onClose}>
+    <Sheet fixed title={t('schedule.slot', { number: index + 1 })} edited={form.edited} onClose={onClose}>
       <View className="flex-row gap-3">
         {(['start', 'end'] as const).map(name => (
           <Input
@@ -43,28 +66,31 @@ export function SlotSheet({ title, slot, onDone, onDelete, onClose }: SlotSheetP
             value={times[name].value}
             onChangeText={times[name].onChange}
             invalid={Boolean(times[name].error)}
-            accessory={TimeWheels && <IconButton icon={picking === name ? 'chevron-up' : 'clock'} label={t(`schedule.pick.${name}`)} onPress={() => toggleWheels(name)} />}
+            accessory={TimeWheels && (
+              <IconButton
+                icon={picking === name ? 'chevron-up' : 'clock'}
+                label={t(`schedule.pick.${name}`)}
+                onPress={() => toggleWheels(name)}
+              />
+            )}
           />
         ))}
       </View>
       <ErrorText>{times.start.error ?? times.end.error}</ErrorText>
-      {picking && TimeWheels && <TimeWheels key={picking} value={times[picking].value} onChange={times[picking].onChange} />}
+      {picking && TimeWheels && (
+        <TimeWheels key={picking} value={times[picking].value} onChange={times[picking].onChange} />
+      )}
       <View className="flex-row gap-3">
-        <FormInput form={form} name="workSec" label={t('schedule.work')} className="flex-1" keyboardType="number-pad" />
-        <FormInput form={form} name="pauseSec" label={t('schedule.pause')} className="flex-1" keyboardType="number-pad" />
+        <FormInput form={form} name="workSec" label={t('schedule.work')} {...SECONDS_INPUT} />
+        <FormInput form={form} name="pauseSec" label={t('schedule.pause')} {...SECONDS_INPUT} />
       </View>
       <Field label={t('schedule.days')} error={days.error}>
-        <View className="flex-row flex-wrap gap-x-2">
-          {WEEKDAY_NAMES.map((name, index) => {
-            const day = index + 1;
-            const selected = days.value.includes(day);
-            const toggle = () => days.onChange(selected ? days.value.filter(other => other !== day) : [...days.value, day].sort());
-            return <Chip key={name} role="checkbox" aria-label={name} label={name.slice(0, 3)} selected={selected} onPress={toggle} />;
-          })}
-        </View>
+        <DayPicker days={days.value} onChange={days.onChange} />
       </Field>
       <FormSubmit form={form} label={t('common.done')} />
-      {onDelete && <Button variant="danger" label={t('schedule.delete')} onPress={onDelete} />}
+      {index < slots.length && (
+        <Button variant="danger" label={t('schedule.delete')} onPress={() => onDone(withoutSlot(slots, index))} />
+      )}
     </Sheet>
   );
 }

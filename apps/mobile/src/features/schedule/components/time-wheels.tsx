@@ -3,18 +3,29 @@ import { normaliseTimeOfDay } from '@scent/core';
 import { View } from 'react-native';
 import { useColors } from '@/components/ui/colors';
 
-const numbersBelow = (limit: number) => Array.from({ length: limit }, (_, value) => ({ value: String(value).padStart(2, '0') }));
+function numbersBelow(limit: number) {
+  return Array.from({ length: limit }, (_, value) => ({ value: String(value).padStart(2, '0') }));
+}
+
 const HOURS = numbersBelow(25);
 const MINUTES = numbersBelow(60);
 
 function Wheels({ value, onChange }: { value: string; onChange: (time: string) => void }) {
   const { ink, edge } = useColors();
   const [, hour = '00', minute = '00'] = /^([01]\d|2[0-4]):([0-5]\d)$/.exec(normaliseTimeOfDay(value)) ?? [];
-  const look = { width: 88, itemHeight: 44, visibleItemCount: 3, itemTextStyle: { color: ink, fontFamily: 'Inter_500Medium' }, overlayItemStyle: { backgroundColor: edge, opacity: 0.18 } };
+  const look = {
+    width: 88,
+    itemHeight: 44,
+    visibleItemCount: 3,
+    itemTextStyle: { color: ink, fontFamily: 'Inter_500Medium' },
+    overlayItemStyle: { backgroundColor: edge, opacity: 0.18 },
+  };
+  const pickHour = (picked: string) => onChange(picked === '24' ? '24:00' : `${picked}:${minute}`);
+  const pickMinute = (picked: string) => onChange(`${hour}:${picked}`);
   return (
     <View aria-hidden className="flex-row justify-center gap-2">
-      <WheelPicker {...look} data={HOURS} value={hour} onValueChanged={({ item }) => onChange(item.value === '24' ? '24:00' : `${item.value}:${minute}`)} />
-      <WheelPicker {...look} data={MINUTES} value={minute} onValueChanged={({ item }) => onChange(`${hour}:${item.value}`)} />
+      <WheelPicker {...look} data={HOURS} value={hour} onValueChanged={({ item }) => pickHour(item.value)} />
+      <WheelPicker {...look} data={MINUTES} value={minute} onValueChanged={({ item }) => pickMinute(item.value)} />
     </View>
   );
 }

@@ -1,34 +1,39 @@
 import type { Slot } from '@scent/core';
 import type { MachineEntry } from '@/stores/machines/machine-entry';
-import { sameSlots, slotsSchema } from '@scent/core';
+import { sameSlots } from '@scent/core';
 import { useState } from 'react';
 import { useControl } from '@/stores/machines/use-machines';
 
-/** The slots being edited. A save that fails keeps them: they live on in its miss. */
+/** What the screen shows, and the machine's slots at the time that it was made from them. */
+export type ScheduleCopy = { slots: Slot[]; madeFrom: Slot[] };
+
+/** The slots being edited. A save that fails keeps them: they live on in its miss, also through a restart. */
 export function useScheduleDraft({ shown, missed }: MachineEntry) {
   const control = useControl();
-  const [draft, setDraft] = useState<Slot[]>();
+  const [draft, setDraft] = useState<ScheduleCopy>();
   const miss = missed.schedule?.setting;
-  const slots = draft ?? (miss?.type === 'schedule' ? miss.payload.slots : shown.slots);
-  const { data: valid, error } = slotsSchema.safeParse(slots);
-  const changed = !sameSlots(slots, shown.slots);
+  const untouched = miss?.type === 'schedule' ? miss.payload.slots : shown.slots;
+  const copy = draft ?? { slots: untouched, madeFrom: shown.slots };
+  const changed = !sameSlots(copy.slots, shown.slots);
+  // A draft made from this phone's own save is not out of date because that save was rolled back.
+  const rolledBack = miss !== undefined && sameSlots(copy.madeFrom, untouched);
 
   return {
-    slots,
+    copy,
     changed,
     /** Leaving the screen would lose something. */
     unsent: draft !== undefined && changed,
-    problem: error?.issues[0]?.message,
-    put: (index: number, slot: Slot) => setDraft([...slots.slice(0, index), slot, ...slots.slice(index + 1)]),
-    remove: (index: number) => setDraft(slots.filter((_slot, other) => other !== index)),
+    /** Someone else has changed the machine's slots since the editing began. */
+    changedElsewhere: !sameSlots(copy.madeFrom, shown.slots) && !rolledBack,
+    /** Edits that lead back to where they began leave no draft, so the screen follows the machine again. */
+    edit: (edited: ScheduleCopy) => setDraft(sameSlots(edited.slots, untouched) ? undefined : edited),
     save() {
-      if (valid) {
-        control.set(shown.id, { type: 'schedule', payload: { slots: valid } });
-        setDraft(undefined);
-      }
+      control.set(shown.id, { type: 'schedule', payload: { slots: copy.slots } });
+      setDraft(undefined);
     },
     discard() {
-      control.dismissMiss(shown.id, 'schedule');
+      if (miss)
+        control.dismissMiss(shown.id, 'schedule');
       setDraft(undefined);
     },
   };

@@ -5,14 +5,14 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { t } from '@/lib/i18n';
 
 /** Asks before the user leaves a screen with changes that were never sent. */
-export function LeaveGuard({ unsent }: { unsent: boolean }) {
+export function LeaveGuard({ unsent, message }: { unsent: boolean; message: string }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(unsent, ({ data }) => setLeaving(data.action));
   return leaving && (
     <ConfirmSheet
-      title={t('schedule.leaveTitle')}
-      message={t('schedule.leaveHelp')}
+      title={t('common.discardTitle')}
+      message={message}
       action={t('common.discard')}
       onConfirm={() => navigation.dispatch(leaving)}
       onClose={() => setLeaving(undefined)}
