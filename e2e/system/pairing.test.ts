@@ -22,9 +22,10 @@ async function scene(conditions) {
         throw Object.assign(new Error(answer.body.message), answer.body);
       return answer.body;
     };
-    const server = { claim: post('/claims'), register: post('/machines') };
+    const register = claimed => post('/machines')({ ...claimed, timeZone: 'UTC' });
+    const server = { claim: post('/claims'), register };
     const { signal } = new AbortController();
-    const usual = { radioId: '', wifi: machine.conditions.wifi, timeZone: 'UTC', onStage: () => {}, signal };
+    const usual = { radioId: '', wifi: machine.conditions.wifi, onStage: () => {}, signal };
     return pairMachine({ radio, clock: rig.clock, randomBytes, server }, { ...usual, ...request });
   }
   return { rig, machine, pair, listed: async () => (await owner.get('/machines')).body.machines };

@@ -9,8 +9,9 @@ const MAX_ATTRIBUTE_BYTES = 512;
  * discovered first, and only a write with a response can be longer than the MTU.
  */
 export const ble = {
-  reset({ state = 'PoweredOn', mtu = 185, peer } = {}) {
-    Object.assign(ble, { state, mtu, peer, connected: false, onScan: undefined, stateListeners: new Set(), overTheAir: [] });
+  reset({ state = 'PoweredOn', mtu = 185, refusesMtu = false, peer } = {}) {
+    Object.assign(ble, { state, mtu, refusesMtu, peer, connected: false, inRange: true, onScan: undefined });
+    Object.assign(ble, { stateListeners: new Set(), overTheAir: [] });
   },
 
   setState(state) {
@@ -25,11 +26,22 @@ export const ble = {
     return { remove: () => ble.stateListeners.delete(listener) };
   },
 
-  startDeviceScan: async (services, _options, listener) => void Object.assign(ble, { scannedFor: services, onScan: listener }),
+  async startDeviceScan(services, options, listener) {
+    Object.assign(ble, { scannedFor: services, scanOptions: options, onScan: listener });
+  },
   stopDeviceScan: async () => ble.onScan = undefined,
   cancelDeviceConnection: async () => ble.connected = false,
 
-  async connectToDevice() {
+  async connectToDevice(_id, options) {
+    async function requestMTU() {
+      if (ble.refusesMtu)
+        throw new Error('MTU change failed');
+    }
+    if (!ble.inRange)
+      throw new Error('Operation was cancelled');
+    // As on Android, where the option is a step of connecting.
+    if (options.requestMTU)
+      await requestMTU();
     ble.connected = true;
     const answers = new Map();
     let discovered = false;
@@ -45,10 +57,14 @@ export const ble = {
       answers.set(characteristic, ble.peer.exchange(endpointAt(service, characteristic), new Uint8Array(bytes)));
     };
     return {
+      requestMTU,
       discoverAllServicesAndCharacteristics: async () => discovered = true,
       writeCharacteristicWithResponseForService: write(MAX_ATTRIBUTE_BYTES),
       writeCharacteristicWithoutResponseForService: write(ble.mtu - ATT_HEADER_BYTES),
-      readCharacteristicForService: async (service, characteristic) => endpointAt(service, characteristic) && { value: Buffer.from(answers.get(characteristic)).toString('base64') },
+      async readCharacteristicForService(service, characteristic) {
+        endpointAt(service, characteristic);
+        return { value: Buffer.from(answers.get(characteristic)).toString('base64') };
+      },
     };
   },
 };

@@ -6,6 +6,8 @@ import { AddMachineScreen } from './add-machine-screen';
 
 jest.mock('@/lib/radio/radio', () => ({ radio: { prepare: jest.fn(), scan: jest.fn(() => () => {}) } }));
 
+afterEach(() => jest.useRealTimers());
+
 function start(radioState) {
   radio.prepare.mockResolvedValue(radioState);
   showScreen(AddMachineScreen, []);
@@ -23,12 +25,25 @@ it('is blocked with a link to the settings when Bluetooth is denied', async () =
 it('says so when nothing is found, and when Bluetooth is switched off during the scan', async () => {
   jest.useFakeTimers();
   start('ready');
-  await screen.findByText('Looking for diffusers');
+  await screen.findByText('Looking for machines');
   act(() => jest.advanceTimersByTime(8000));
   expect(screen.getByText(/^No machine found/)).toBeOnTheScreen();
 
   const [, onBlocked] = radio.scan.mock.lastCall;
   act(() => onBlocked('off'));
   expect(screen.getByText(/^Bluetooth is off/)).toBeOnTheScreen();
-  jest.useRealTimers();
+});
+
+it('drops a machine from the list when it goes quiet, and gives the signal in words', async () => {
+  jest.useFakeTimers();
+  start('ready');
+  await screen.findByText('Looking for machines');
+  const [onFound] = radio.scan.mock.lastCall;
+  act(() => onFound({ id: 'a', ending: '000A', rssi: -50 }));
+  for (let second = 0; second < 7; second++) {
+    act(() => onFound({ id: 'b', ending: '000B', rssi: -80 }));
+    expect(screen.queryAllByText('Diffuser 000A')).toHaveLength(second < 6 ? 1 : 0);
+    act(() => jest.advanceTimersByTime(1000));
+  }
+  expect(screen.getByRole('button', { name: 'Diffuser 000B, Weak signal' })).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
-import type { Claim, Clock, Machine, MachineRegistration } from '@scent/core';
-import type { RandomBytes, Wifi } from '@scent/core/provisioning';
+import type { Claim, Clock, Machine } from '@scent/core';
+import type { RandomBytes, Wifi, WifiStatus } from '@scent/core/provisioning';
 import type { Radio, RadioLink } from '@/lib/radio/types';
 import { SECOND, sleep } from '@scent/core';
 import { openPairingSession } from '@scent/core/provisioning';
@@ -10,9 +10,21 @@ const ASK_EVERY_MS = SECOND / 2;
 export const STAGES = ['sending', 'joining', 'registering'] as const;
 export type Stage = typeof STAGES[number];
 
-/** With `server`, the message is the server's own. */
+/** A machine with the claim that it was given. Once it has joined, this is all that registering it takes. */
+export type ClaimedMachine = { serial: string; claim: string };
+
+type Reason
+  = | 'wrong_password'
+    | 'network_not_found'
+    | 'machine_not_found'
+    | 'other_machine'
+    | 'timeout'
+    | 'unconfirmed'
+    | 'server';
+
+/** With `server`, the message is the server's own. With `unconfirmed`, the server's answers never came. */
 export class PairingFailure extends Error {
-  constructor(readonly reason: 'wrong_password' | 'network_not_found' | 'machine_not_found' | 'other_machine' | 'timeout' | 'server', message: string = reason) {
+  constructor(readonly reason: Reason, message: string = reason) {
     super(message);
   }
 }
@@ -22,84 +34,165 @@ export type PairingParts = {
   clock: Clock;
   randomBytes: RandomBytes;
   /** These reject with an error that has the refusal's `code`. */
-  server: { claim: (identity: { serial: string; secret: string }) => Promise<Claim>; register: (request: MachineRegistration) => Promise<Machine> };
+  server: {
+    claim: (identity: { serial: string; secret: string }) => Promise<Claim>;
+    register: (machine: ClaimedMachine) => Promise<Machine>;
+  };
 };
 
 export type PairingRequest = {
   radioId: string;
   wifi: Wifi;
-  timeZone: string;
   /** When changing a machine's Wi-Fi, no other may be touched. */
   serial?: string;
+  /** From an earlier attempt. If that got through after all, the machine has left pairing mode. */
+  earlier?: ClaimedMachine;
+  onClaimed?: (machine: ClaimedMachine) => void;
   onStage: (stage: Stage) => void;
   signal: AbortSignal;
 };
 
-type Attempt = PairingParts & PairingRequest & { step: <Result>(work: Promise<Result>) => Promise<Result> };
+type Session = Awaited<ReturnType<typeof openPairingSession>>;
 
-function serverFailure(error: unknown): never {
-  throw error instanceof PairingFailure ? error : new PairingFailure('server', (error as Error).message);
-}
+const serverFailure = (error: unknown) => new PairingFailure('server', (error as Error).message);
 
-async function provision(link: RadioLink, { randomBytes, server, clock, wifi, serial, onStage, step }: Attempt) {
-  const session = await step(openPairingSession(link.exchange, randomBytes));
-  const identity = await step(session.identify());
-  if (serial && identity.serial !== serial)
-    throw new PairingFailure('other_machine');
-  // First the claim, so that a machine of another account is refused before anything on it changes.
-  const claim = await step(server.claim(identity)).catch(serverFailure);
-  await step(session.startOver());
-  await step(session.bind(claim));
-  await step(session.sendWifi(wifi));
+class Attempt {
+  private readonly ended: Promise<never>;
+  private stopWaits = () => {};
+  private link: Promise<RadioLink> | undefined;
+  private serverSilent = false;
 
-  onStage('joining');
-  for (let status = 'joining'; status === 'joining';) {
-    await step(sleep(clock, ASK_EVERY_MS));
-    // Bluetooth often drops as Wi-Fi comes up. From then on the server tells whether it joined.
-    const answer = await step(session.wifiStatus().catch(() => 'joined' as const));
-    if (answer === 'wrong_password' || answer === 'network_not_found')
-      throw new PairingFailure(answer);
-    status = answer;
+  constructor(private readonly parts: PairingParts, private readonly request: PairingRequest) {
+    this.ended = new Promise((_resolve, reject) => {
+      this.stopWaits = () => reject(new PairingFailure(this.serverSilent ? 'unconfirmed' : 'timeout'));
+    });
   }
-  return { serial: identity.serial, claim: claim.claim };
-}
 
-async function register(joined: { serial: string; claim: string }, { server, clock, timeZone, step }: Attempt): Promise<Machine> {
-  for (;;) {
-    try {
-      return await step(server.register({ ...joined, timeZone }));
+  async run(): Promise<Machine> {
+    const { earlier, onStage } = this.request;
+    onStage('sending');
+    const finished = earlier && await this.registerIfJoined(earlier);
+    if (finished)
+      return finished;
+
+    const session = await this.connect();
+    const claimed = await this.provision(session);
+    onStage('joining');
+    // Bluetooth often drops as Wi-Fi comes up. Then only the server can tell of a success, and only the machine
+    // of a failure, so both are asked.
+    if (await this.followJoining(session))
+      return this.register(claimed);
+    const registered = this.register(claimed);
+    return Promise.race([registered, this.followOverNewLinks().then(() => registered)]);
+  }
+
+  end(): void {
+    this.stopWaits();
+    this.closeLink();
+  }
+
+  /** Every wait goes through this, so nothing carries on after the timeout or after the user has left. */
+  private step<Result>(work: Promise<Result>): Promise<Result> {
+    return Promise.race([this.ended, work]);
+  }
+
+  private pause(): Promise<void> {
+    return this.step(sleep(this.parts.clock, ASK_EVERY_MS));
+  }
+
+  private closeLink(): void {
+    this.link?.then(link => link.close(), () => {});
+    this.link = undefined;
+  }
+
+  private async connect(): Promise<Session> {
+    this.link = this.parts.radio.connect(this.request.radioId);
+    const { exchange } = await this.step(this.link);
+    return this.step(openPairingSession(exchange, this.parts.randomBytes));
+  }
+
+  private async provision(session: Session): Promise<ClaimedMachine> {
+    const { serial, wifi, onClaimed } = this.request;
+    const identity = await this.step(session.identify());
+    if (serial && identity.serial !== serial)
+      throw new PairingFailure('other_machine');
+    // First the claim, so that a machine of another account is refused before anything on it changes.
+    const binding = await this.step(this.parts.server.claim(identity).catch((error: unknown) => {
+      throw serverFailure(error);
+    }));
+    await this.step(session.startOver());
+    await this.step(session.bind(binding));
+    const claimed = { serial: identity.serial, claim: binding.claim };
+    onClaimed?.(claimed);
+    await this.step(session.sendWifi(wifi));
+    return claimed;
+  }
+
+  /** True once the machine has joined, and false if the link drops first. */
+  private async followJoining(session: Session): Promise<boolean> {
+    let status: WifiStatus | undefined = 'joining';
+    while (status === 'joining') {
+      await this.pause();
+      status = await this.step(session.wifiStatus().catch(() => undefined));
     }
-    catch (error) {
-      if (!['not_joined', 'network'].includes((error as { code?: string }).code ?? ''))
-        serverFailure(error);
+    if (status === 'wrong_password' || status === 'network_not_found')
+      throw new PairingFailure(status);
+    if (status === 'joined')
+      this.request.onStage('registering');
+    return status === 'joined';
+  }
+
+  private async followOverNewLinks(): Promise<void> {
+    for (;;) {
+      this.closeLink();
+      await this.pause();
+      const session = await this.connect().catch(() => undefined);
+      if (session && await this.followJoining(session))
+        return;
     }
-    await step(sleep(clock, ASK_EVERY_MS));
+  }
+
+  private async register(claimed: ClaimedMachine): Promise<Machine> {
+    for (;;) {
+      const machine = await this.registerIfJoined(claimed);
+      if (machine)
+        return machine;
+      await this.pause();
+    }
+  }
+
+  /** Asks until the server answers. Registering twice does no harm, so a lost answer is simply asked for again. */
+  private async registerIfJoined(claimed: ClaimedMachine): Promise<Machine | undefined> {
+    for (;;) {
+      try {
+        return await this.step(this.parts.server.register(claimed));
+      }
+      catch (error) {
+        const { code } = error as { code?: string };
+        this.serverSilent = code === 'network';
+        if (code === 'not_joined')
+          return;
+        if (!this.serverSilent)
+          throw error instanceof PairingFailure ? error : serverFailure(error);
+      }
+      await this.pause();
+    }
   }
 }
 
 /** Takes a machine from pairing mode to registered, or rejects with a PairingFailure within 90 seconds. */
 export async function pairMachine(parts: PairingParts, request: PairingRequest): Promise<Machine> {
-  let cancelTimeout = () => {};
-  const ended = new Promise<never>((_resolve, reject) => {
-    const end = () => reject(new PairingFailure('timeout'));
-    cancelTimeout = parts.clock.after(PAIRING_TIMEOUT_MS, end);
-    request.signal.addEventListener('abort', end);
-  });
-  // Every wait goes through `step`, so nothing carries on after the timeout or after the user has left.
-  const attempt: Attempt = { ...parts, ...request, step: work => Promise.race([ended, work]) };
-
-  request.onStage('sending');
-  const connecting = parts.radio.connect(request.radioId);
+  const attempt = new Attempt(parts, request);
+  const cancelTimeout = parts.clock.after(PAIRING_TIMEOUT_MS, () => attempt.end());
+  request.signal.addEventListener('abort', () => attempt.end());
   try {
-    const joined = await provision(await attempt.step(connecting), attempt);
-    request.onStage('registering');
-    return await register(joined, attempt);
+    return await attempt.run();
   }
   catch (error) {
     throw error instanceof PairingFailure ? error : new PairingFailure('machine_not_found');
   }
   finally {
     cancelTimeout();
-    connecting.then(link => link.close(), () => {});
+    attempt.end();
   }
 }

@@ -1,7 +1,8 @@
 import type { Cancel } from '@scent/core';
 import type { Exchange, Wifi } from '@scent/core/provisioning';
 
-export type RadioState = 'ready' | 'denied' | 'off' | 'unsupported' | 'location_denied' | 'location_off';
+/** With `busy`, Bluetooth is on but the system won't start a scan. */
+export type RadioState = 'ready' | 'denied' | 'off' | 'busy' | 'unsupported' | 'location_denied' | 'location_off';
 
 export type NearbyMachine = {
   id: string;

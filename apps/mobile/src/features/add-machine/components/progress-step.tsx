@@ -14,8 +14,9 @@ const MARKS = { done: 'bg-accent', now: 'bg-accent-soft', failed: 'bg-danger-sof
 function StageRow({ stage, state }: { stage: Stage; state: keyof typeof MARKS }) {
   const colors = useColors();
   const name = t(`add.stage.${stage}`);
+  const label = `${name}, ${t(`add.stageState.${state}`)}`;
   return (
-    <View accessible role="listitem" aria-label={`${name}, ${t(`add.stageState.${state}`)}`} className="flex-row items-center gap-3">
+    <View accessible role="listitem" aria-label={label} className="flex-row items-center gap-3">
       <View className={`size-9 items-center justify-center rounded-full ${MARKS[state]}`}>
         {state === 'done' && <Icon name="check" size={18} tone="on-accent" />}
         {state === 'failed' && <Icon name="x" size={18} tone="danger" />}
@@ -26,21 +27,26 @@ function StageRow({ stage, state }: { stage: Stage; state: keyof typeof MARKS })
   );
 }
 
+function failureHelp({ reason, message }: PairingFailure): string {
+  return reason === 'server' ? message : t(`add.failedHelp.${reason}`);
+}
+
 type ProgressStepProps = { stage: Stage; failure?: PairingFailure; onRetry: () => void; onEditWifi: () => void };
 
 export function ProgressStep({ stage, failure, onRetry, onEditWifi }: ProgressStepProps) {
   const reached = STAGES.indexOf(stage);
   const current = failure ? 'failed' : 'now';
-  // The same details would only fail again.
+  const stateAt = (index: number) => (index < reached ? 'done' : index === reached ? current : 'later');
+  // The details are the likely cause, so Retry shows them first.
   const needsOtherWifi = failure?.reason === 'wrong_password' || failure?.reason === 'network_not_found';
   return (
     <>
       {failure
-        ? <StepTitle title={t(`add.failed.${failure.reason}`)} help={failure.reason === 'server' ? failure.message : t(`add.failedHelp.${failure.reason}`)} />
+        ? <StepTitle title={t(`add.failed.${failure.reason}`)} help={failureHelp(failure)} />
         : <StepTitle title={t('add.progressTitle')} help={t('add.progressHelp')} />}
       <Card>
         <View role="list" className="gap-4 p-4">
-          {STAGES.map((each, index) => <StageRow key={each} stage={each} state={index < reached ? 'done' : index === reached ? current : 'later'} />)}
+          {STAGES.map((each, index) => <StageRow key={each} stage={each} state={stateAt(index)} />)}
         </View>
       </Card>
       {failure && <Button label={t('common.retry')} onPress={needsOtherWifi ? onEditWifi : onRetry} />}

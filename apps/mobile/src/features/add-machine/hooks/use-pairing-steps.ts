@@ -1,14 +1,14 @@
 import type { Machine } from '@scent/core';
 import type { Wifi } from '@scent/core/provisioning';
-import type { PairingFailure, Stage } from '../pair-machine';
+import type { ClaimedMachine, PairingFailure, Stage } from '../pair-machine';
 import type { NearbyMachine, RadioState } from '@/lib/radio/types';
 import { getRandomBytes } from 'expo-crypto';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { machinesApi } from '@/lib/api/machines';
 import { monotonicClock } from '@/lib/clock';
-import { phoneTimeZone } from '@/lib/dates';
 import { radio } from '@/lib/radio/radio';
+import { useControl } from '@/stores/machines/use-machines';
 import { pairMachine } from '../pair-machine';
+import { pairingServer } from '../pairing-server';
 
 export type Step
   = | { name: 'permission'; blocked?: Exclude<RadioState, 'ready'> }
@@ -17,17 +17,31 @@ export type Step
     | { name: 'progress'; target: NearbyMachine; stage: Stage; failure?: PairingFailure }
     | { name: 'details'; machine: Machine };
 
-const PARTS = { radio, clock: monotonicClock, randomBytes: getRandomBytes, server: machinesApi };
+const PARTS = { radio, clock: monotonicClock, randomBytes: getRandomBytes };
+
+/** The first step has none, and by the last the machine is added: there, Back leaves. */
+function stepBefore(step: Step): Step | undefined {
+  switch (step.name) {
+    case 'scan': return { name: 'permission' };
+    case 'wifi': return { name: 'scan' };
+    case 'progress': return { name: 'wifi', target: step.target };
+    default: return undefined;
+  }
+}
 
 /** With a serial, only that machine is paired, and `onRepaired` ends the flow instead of the last step. */
 export function usePairingSteps(serial: string | undefined, onRepaired: (machine: Machine) => void) {
+  const control = useControl();
   const [step, setStep] = useState<Step>({ name: 'permission' });
   // In memory only, for a retry and for the next machine.
   const [wifi, setWifi] = useState<Wifi>({ ssid: '', password: '' });
+  const [unfinished] = useState(() => new Map<NearbyMachine['id'], ClaimedMachine>());
   const attemptRef = useRef<AbortController>(undefined);
   useEffect(() => () => attemptRef.current?.abort(), []);
 
-  const takeRadioState = useCallback((state: RadioState) => setStep(state === 'ready' ? { name: 'scan' } : { name: 'permission', blocked: state }), []);
+  const takeRadioState = useCallback((state: RadioState) => {
+    setStep(state === 'ready' ? { name: 'scan' } : { name: 'permission', blocked: state });
+  }, []);
 
   async function pair(target: NearbyMachine, typed: Wifi) {
     attemptRef.current?.abort();
@@ -35,8 +49,16 @@ export function usePairingSteps(serial: string | undefined, onRepaired: (machine
     let stage: Stage = 'sending';
     setWifi(typed);
     try {
-      const onStage = (reached: Stage) => setStep({ name: 'progress', target, stage: stage = reached });
-      const machine = await pairMachine(PARTS, { radioId: target.id, wifi: typed, timeZone: phoneTimeZone(), serial, signal, onStage });
+      const machine = await pairMachine({ ...PARTS, server: pairingServer(control) }, {
+        radioId: target.id,
+        wifi: typed,
+        serial,
+        signal,
+        earlier: unfinished.get(target.id),
+        onClaimed: claimed => unfinished.set(target.id, claimed),
+        onStage: reached => setStep({ name: 'progress', target, stage: stage = reached }),
+      });
+      unfinished.delete(target.id);
       if (serial)
         onRepaired(machine);
       else
@@ -53,5 +75,15 @@ export function usePairingSteps(serial: string | undefined, onRepaired: (machine
     setStep(next);
   }
 
-  return { step, wifi, goTo, pair, takeRadioState, prepare: () => radio.prepare().then(takeRadioState) };
+  const previous = stepBefore(step);
+  return {
+    step,
+    wifi,
+    setWifi,
+    goTo,
+    goBack: previous && (() => goTo(previous)),
+    pair,
+    takeRadioState,
+    prepare: () => radio.prepare().then(takeRadioState),
+  };
 }
