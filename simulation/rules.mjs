@@ -1,7 +1,7 @@
 /** Rules that the simulation must miss. Each is taken out by replacing a piece of the source while bundling. */
 export const RULES = {
   'machine-deadline': { file: 'packages/simulator/src/diffuser.ts', text: 'applyBy < now ||', with: '', breaks: 4 },
-  'server-deadline': { file: 'apps/server/src/features/commands/submit-commands.ts', text: 'Date.parse(submission.expiresAt)', with: 'Infinity', breaks: 4 },
+  'server-deadline': { file: 'apps/server/src/control/submit-commands.ts', text: 'Date.parse(submission.expiresAt)', with: 'Infinity', breaks: 4 },
   'server-ordering': { file: 'apps/server/src/features/commands/accept-command.ts', text: 'tap.clientSeq < latestSeq', with: 'false', breaks: 5 },
   'machine-ordering': { file: 'packages/simulator/src/diffuser.ts', text: 'last && seq <= last.seq', with: 'false', breaks: 5 },
   'phone-version-check': { file: 'apps/mobile/src/stores/machines/state-change.ts', text: 'machine.version > known.version', with: 'true', breaks: 6 },

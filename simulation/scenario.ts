@@ -1,6 +1,6 @@
 import { DAY, isoTime, MINUTE, SECOND } from '@scent/core';
 import fc from 'fast-check';
-import { createGrant, revokeGrant } from '../apps/server/src/features/grants/grants';
+import { createGrant, revokeGrant } from '../apps/server/src/sharing/grants';
 import { Referee } from './referee';
 import { createWorld, GUEST, OWNER } from './world';
 

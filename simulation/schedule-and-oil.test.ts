@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, runStatus, SECOND } from '@scent/core';
 import { describe, expect, it } from 'vitest';
-import { asOwner, readMachine } from '../apps/server/src/features/grants/access';
 import { oilView, refill } from '../apps/server/src/features/oil/oil-ledger';
+import { asOwner, readMachine } from '../apps/server/src/sharing/access';
 import { createWorld, OWNER } from './world';
 
 const slot = (start, end, days = [1, 2, 3, 4, 5, 6, 7]) => ({ start, end, days, workSec: 600, pauseSec: 5, enabled: true });

@@ -1,7 +1,7 @@
 import { Diffuser } from '@scent/simulator';
-import { admitMachine } from '../apps/server/src/features/pairing/admission';
 import { linkClosed } from '../apps/server/src/features/reports/presence';
 import { takeReport } from '../apps/server/src/features/reports/take-report';
+import { admitMachine } from '../apps/server/src/fleet/admission';
 import { createHop } from './hop';
 
 const RECONNECT_MS = 500;

@@ -1,8 +1,8 @@
 import { batchRequestSchema } from '@scent/core';
 import { pino } from 'pino';
-import { submitCommands } from '../apps/server/src/features/commands/submit-commands';
-import { MachineLists } from '../apps/server/src/features/machines/machine-list';
-import { createContext, startFleet } from '../apps/server/src/features/machines/start-fleet';
+import { MachineLists } from '../apps/server/src/control/machine-list';
+import { submitCommands } from '../apps/server/src/control/submit-commands';
+import { createContext, startFleet } from '../apps/server/src/fleet/start-fleet';
 
 /** The real server logic on a real SQLite database, with plain calls in place of HTTP and MQTT. */
 export class SimServer {
@@ -20,7 +20,7 @@ export class SimServer {
     const after = (delayMs, work) => this.clock.after(delayMs, () => this.context === run.context && work());
     const log = pino({ level: 'warn' }, { write: line => this.errors.push(line) });
     this.context = run.context = createContext({ db: this.db, log, send: commands => commands.forEach(({ serial, command }) => this.send(serial, command)), clock: { now: this.clock.now, after, soon: work => after(0, work) } });
-    this.context.news.relay = ({ outcomes }) => outcomes.forEach(this.onOutcome);
+    this.context.feed.relay = ({ outcomes }) => outcomes.forEach(this.onOutcome);
     this.lists = new MachineLists(this.context);
     await Promise.all([startFleet(this.context), this.clock.advance(0)]);
   }

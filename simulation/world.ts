@@ -1,11 +1,11 @@
 import { serialOf } from '@scent/core';
 import { newFlash } from '@scent/simulator';
-import { migrate } from '../apps/server/src/db/migrations';
+import { updateMachine } from '../apps/server/src/control/machine-settings';
+import { issueClaim, registerMachine } from '../apps/server/src/control/pairing';
+import { migrate } from '../apps/server/src/db/migrations/migrate';
 import { openSqlite } from '../apps/server/src/db/sqlite';
-import { updateMachine } from '../apps/server/src/features/machines/machine-settings';
-import { admitMachine } from '../apps/server/src/features/pairing/admission';
-import { issueClaim, registerMachine } from '../apps/server/src/features/pairing/pairing';
 import { takeReport } from '../apps/server/src/features/reports/take-report';
+import { admitMachine } from '../apps/server/src/fleet/admission';
 import { FakeClock } from '../packages/core/src/testing/fake-clock';
 import { SimMachine } from './sim-machine';
 import { SimPhone } from './sim-phone';

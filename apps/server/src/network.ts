@@ -1,7 +1,7 @@
 import type { AddressInfo, Server, Socket } from 'node:net';
 import { once } from 'node:events';
 import { BlockList, isIP } from 'node:net';
-import { messageOf, StartupError } from './startup-error';
+import { messageOf, StartupError } from './base/startup-error';
 
 export type Tls = { cert: Buffer; key: Buffer };
 

@@ -1,24 +1,25 @@
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
+import type { ProcessClock } from './base/clock';
 import type { Broker, BrokerHost } from './broker/contract';
-import type { Context, ServerClock } from './context';
+import type { Context } from './fleet/context';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
 import { join } from 'node:path';
 import { pino } from 'pino';
+import { createApp } from './api/app';
+import { systemClock } from './base/clock';
 import { brokerHost } from './broker/host';
-import { systemClock } from './context';
 import { openStorage } from './db/storage';
-import { createContext, startFleet } from './features/machines/start-fleet';
-import { createApp } from './http/app';
+import { startPruning } from './fleet/prune';
+import { createContext, startFleet } from './fleet/start-fleet';
 import { outboxMailer, smtpMailer } from './mail/mailer';
 import { hostInUrl, listen } from './network';
-import { startPruning } from './prune';
 
 export type ServerOptions = {
   /** It has no default, so that the command loads the broker's libraries on the broker's thread alone. */
   makeBroker: (host: BrokerHost) => Broker;
-  clock?: ServerClock;
+  clock?: ProcessClock;
   log?: Logger;
   mailer?: Mailer;
   webRoot?: string;
@@ -58,14 +59,14 @@ export async function startServer(settings: Settings, options: ServerOptions): P
     broker = makeBroker(brokerHost(context, session => broker?.drop(session)));
     cleanUps.push(broker.close);
     const mqttPort = await broker.start({ host, tls, trustedProxies, redisUrl, mqttPort: settings.mqttPort });
-    context.news.relay = redisUrl ? broker.relayNews : undefined;
+    context.feed.relay = redisUrl ? broker.relayChanges : undefined;
     const brokerUrl = (hostname: string) => settings.brokerUrl ?? `${tls ? 'mqtts' : 'mqtt'}://${hostname}:${mqttPort}`;
 
     const app = await createApp({ ...context, mailer, brokerUrl, confirmsByItself }, { tls, trustedProxies, webRoot: options.webRoot });
     options.extend?.(app);
     await app.ready();
     cleanUps.push(async () => {
-      context.news.stop();
+      context.feed.stop();
       const closed = new Promise(resolve => app.server.close(resolve));
       const closeIdle = setInterval(() => app.server.closeIdleConnections(), 20);
       const cut = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);

@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { z } from 'zod';
+import { messageOf, StartupError } from './base/startup-error';
 import { addressSet, isLoopback } from './network';
-import { messageOf, StartupError } from './startup-error';
 
 const PORT_MESSAGE = 'must be a port number from 0 to 65535';
 const port = (usual: number) => z.string().regex(/^\d+$/, PORT_MESSAGE).transform(Number).pipe(z.number().max(65535, PORT_MESSAGE)).default(usual);

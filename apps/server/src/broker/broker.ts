@@ -21,7 +21,7 @@ export function createBroker(host: BrokerHost): Broker {
     },
     send: commands => links?.send(commands),
     drop: session => links?.drop(session),
-    relayNews: bulletin => cluster?.relayNews(bulletin),
+    relayChanges: notice => cluster?.relayChanges(notice),
     async close() {
       await links?.close();
       port?.close();

@@ -1,14 +1,14 @@
 import type { MQEmitter } from 'mqemitter';
-import type { Bulletin } from '../news';
+import type { ChangeNotice } from '../fleet/change-feed';
 import type { Broker, BrokerHost } from './contract';
 import { randomUUID } from 'node:crypto';
 import { Redis } from 'ioredis';
 import redisEmitter from 'mqemitter-redis';
-import { messageOf, StartupError } from '../startup-error';
+import { messageOf, StartupError } from '../base/startup-error';
 
-const NEWS_CHANNEL = 'scent/news';
+const CHANGES_CHANNEL = 'scent/changes';
 
-export type Cluster = Pick<Broker, 'relayNews'> & { emitter: MQEmitter; close: () => void };
+export type Cluster = Pick<Broker, 'relayChanges'> & { emitter: MQEmitter; close: () => void };
 
 /**
  * Joins the other servers through Redis: aedes's cluster mode carries commands to the server that
@@ -35,7 +35,7 @@ export async function joinCluster(host: BrokerHost, url: string): Promise<Cluste
   }
   subConn.on('ready', () => {
     lastError = undefined;
-    host.hearNews(null);
+    host.hearChanges(null);
   });
 
   // aedes stops reading from a machine until these call back, so they must not wait for Redis.
@@ -57,10 +57,10 @@ export async function joinCluster(host: BrokerHost, url: string): Promise<Cluste
   patient.close = done => done();
 
   const serverId = randomUUID();
-  patient.on(NEWS_CHANNEL, (message, done) => {
+  patient.on(CHANGES_CHANNEL, (message, done) => {
     if (message.serverId !== serverId)
-      host.hearNews(JSON.parse(message.bulletin as string) as Bulletin);
+      host.hearChanges(JSON.parse(message.notice as string) as ChangeNotice);
     done();
   });
-  return { emitter: patient, close, relayNews: bulletin => patient.emit({ topic: NEWS_CHANNEL, serverId, bulletin: JSON.stringify(bulletin) }) };
+  return { emitter: patient, close, relayChanges: notice => patient.emit({ topic: CHANGES_CHANNEL, serverId, notice: JSON.stringify(notice) }) };
 }

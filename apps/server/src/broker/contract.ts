@@ -1,6 +1,6 @@
 import type { Outgoing } from '../features/machines/turn';
-import type { MachineSession } from '../features/pairing/admission';
-import type { Bulletin } from '../news';
+import type { MachineSession } from '../fleet/admission';
+import type { ChangeNotice } from '../fleet/change-feed';
 import type { Settings } from '../settings';
 
 // The broker runs on a thread of its own, so only plain data passes between it and the rest of the server.
@@ -16,7 +16,7 @@ export type BrokerHost = {
   /** Resolves once they are queued, in order. */
   take: (arrivals: Arrival[]) => Promise<void>;
   /** Another server's news, or null if some may have been missed. */
-  hearNews: (bulletin: Bulletin | null) => void;
+  hearChanges: (notice: ChangeNotice | null) => void;
   warn: (details: { serial?: string; reason: string }, message: string) => void;
 };
 
@@ -26,6 +26,6 @@ export type Broker = {
   send: (commands: Outgoing[]) => void;
   drop: (session: MachineSession) => void;
   /** Carries this server's news to the others. */
-  relayNews: (bulletin: Bulletin) => void;
+  relayChanges: (notice: ChangeNotice) => void;
   close: () => Promise<void>;
 };

@@ -1,14 +1,14 @@
-import type { Context } from '../context';
-import type { MachineSession } from '../features/pairing/admission';
+import type { MachineSession } from '../fleet/admission';
+import type { Context } from '../fleet/context';
 import type { BrokerHost } from './contract';
-import { admitMachine } from '../features/pairing/admission';
+import { messageOf } from '../base/startup-error';
 import { linkClosed } from '../features/reports/presence';
 import { takeReport } from '../features/reports/take-report';
-import { messageOf } from '../startup-error';
+import { admitMachine } from '../fleet/admission';
 
 /** The server's side of the broker. `drop` is told of a session that no longer speaks for a machine. */
 export function brokerHost(context: Context, drop: (session: MachineSession) => void): BrokerHost {
-  const { log, news } = context;
+  const { log, feed } = context;
   const logFailure = (error: unknown) => log.error({ reason: messageOf(error) }, 'A machine\'s message could not be handled');
 
   return {
@@ -24,7 +24,7 @@ export function brokerHost(context: Context, drop: (session: MachineSession) => 
           takeReport(context, session, report).then(stillKnown => stillKnown || drop(session), logFailure);
       }
     },
-    hearNews: bulletin => (bulletin ? news.hear(bulletin) : news.wakeAll()),
+    hearChanges: notice => (notice ? feed.hear(notice) : feed.wakeAll()),
     warn: (details, message) => log.warn(details, message),
   };
 }

@@ -1,6 +1,6 @@
 import type { AuthenticateError, Client } from 'aedes';
 import type { MQEmitter } from 'mqemitter';
-import type { MachineSession } from '../features/pairing/admission';
+import type { MachineSession } from '../fleet/admission';
 import type { Arrival, Broker, BrokerHost } from './contract';
 import { commandsTopic, reportsTopic, SECOND, serialSchema } from '@scent/core';
 import { Aedes } from 'aedes';

@@ -2,7 +2,7 @@ import type { MessagePort } from 'node:worker_threads';
 import type { Broker, BrokerHost } from './contract';
 import { Worker } from 'node:worker_threads';
 import { createBirpc } from 'birpc';
-import { messageOf, StartupError } from '../startup-error';
+import { messageOf, StartupError } from '../base/startup-error';
 
 /** Calls over a thread's channel. One that waits for the database may take any time. */
 export function channel(port: MessagePort | Worker) {
@@ -21,7 +21,7 @@ export function brokerOnThread(program: URL, host: BrokerHost): Broker {
     start: settings => broker.start(settings).catch((error: unknown) => Promise.reject(new StartupError(messageOf(error)))),
     send: broker.send.asEvent,
     drop: broker.drop.asEvent,
-    relayNews: broker.relayNews.asEvent,
+    relayChanges: broker.relayChanges.asEvent,
     close: () => broker.close().then(() => thread.terminate()).then(() => {}),
   };
 }

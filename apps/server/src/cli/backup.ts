@@ -3,13 +3,13 @@ import type { StorageSettings } from '../db/storage';
 import { closeSync, existsSync, openSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
+import { messageOf, StartupError } from '../base/startup-error';
 import { copyData } from '../db/copy';
 import { inTransaction } from '../db/database';
-import { FORMAT_VERSION, migrate, readFormat } from '../db/migrations';
+import { FORMAT_VERSION, migrate, readFormat } from '../db/migrations/migrate';
 import { openPostgres } from '../db/postgres';
 import { openSqlite } from '../db/sqlite';
 import { DATABASE_FILE } from '../db/storage';
-import { messageOf, StartupError } from '../startup-error';
 
 function openSource({ dataDir, databaseUrl }: StorageSettings & { dataDir: string }): Database {
   if (databaseUrl)

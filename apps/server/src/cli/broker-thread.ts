@@ -6,4 +6,4 @@ import { createBroker } from '../broker/broker';
 import { channel } from '../broker/thread';
 
 const offered = {} as Broker;
-Object.assign(offered, createBroker(createBirpc<BrokerHost, Broker>(offered, { ...channel(parentPort!), eventNames: ['hearNews', 'warn'] })));
+Object.assign(offered, createBroker(createBirpc<BrokerHost, Broker>(offered, { ...channel(parentPort!), eventNames: ['hearChanges', 'warn'] })));

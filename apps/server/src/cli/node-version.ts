@@ -1,6 +1,6 @@
 import semver from 'semver';
-import { NODE_VERSIONS } from '../product';
-import { StartupError } from '../startup-error';
+import { NODE_VERSIONS } from '../base/product';
+import { StartupError } from '../base/startup-error';
 
 /**
  * Among those that `engines` leaves out are versions in which SQLite's module aborts at a garbage

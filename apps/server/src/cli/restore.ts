@@ -7,18 +7,18 @@ import { join } from 'node:path';
 import { isoTime } from '@scent/core';
 import { sql } from 'kysely';
 import { pino } from 'pino';
-import { systemClock } from '../context';
+import { systemClock } from '../base/clock';
+import { messageOf, StartupError } from '../base/startup-error';
 import { copyData, deleteAllData } from '../db/copy';
 import { inTransaction } from '../db/database';
-import { migrate, readFormat } from '../db/migrations';
+import { migrate, readFormat } from '../db/migrations/migrate';
 import { openSqlite } from '../db/sqlite';
 import { openStorage } from '../db/storage';
 import { failCommands } from '../features/commands/open-commands';
 import { changeEveryMachine } from '../features/machines/every-machine';
 import { isRemoved } from '../features/machines/machine-record';
-import { createContext } from '../features/machines/start-fleet';
 import { awaitReconnection } from '../features/reports/presence';
-import { messageOf, StartupError } from '../startup-error';
+import { createContext } from '../fleet/start-fleet';
 
 export type RestoredGrant = { machine: string; owner: string; guestEmail: string; endsAt: string };
 

@@ -4,8 +4,8 @@ import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { messageOf, StartupError } from '../startup-error';
-import { migrate, readFormat } from './migrations';
+import { messageOf, StartupError } from '../base/startup-error';
+import { migrate, readFormat } from './migrations/migrate';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 

@@ -3,7 +3,7 @@ import { commandsTopic, reportsTopic, serialOf } from '@scent/core';
 import { newFlash, SimulatedMachine } from '@scent/simulator';
 import mqtt from 'mqtt';
 import { expect, onTestFinished } from 'vitest';
-import { systemClock } from '../context';
+import { systemClock } from '../base/clock';
 
 async function register(owner, serial) {
   let answer;

@@ -2,8 +2,8 @@ import type { AlertKind } from '@scent/core';
 import type { MachineRecord } from '../machines/machine-record';
 import type { Turn } from '../machines/turn';
 import { OIL_LOW_FRACTION, remainingMl } from '@scent/core';
+import { newAlertId } from '../../control/alerts';
 import { isOutOfOil } from '../oil/oil-ledger';
-import { newAlertId } from './alert-queries';
 
 type Incident = { kind: AlertKind; says: string; holds: (record: MachineRecord, now: number) => boolean };
 

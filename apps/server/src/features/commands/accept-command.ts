@@ -1,7 +1,7 @@
 import type { BatchItem, Setting } from '@scent/core';
-import type { RefusalCode } from '../../api-error';
+import type { RefusalCode } from '../../base/api-error';
 import type { CommandRow } from '../../db/tables';
-import type { Access, NoAccess } from '../grants/access';
+import type { Access, NoAccess } from '../../sharing/access';
 import type { LatestTap, MachineRecord } from '../machines/machine-record';
 import type { Turn } from '../machines/turn';
 import { ACK_MARGIN_MS, DAY } from '@scent/core';

@@ -1,7 +1,6 @@
 import type { ZoneOffset } from '@scent/core';
 import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
-import { invalid } from '../../api-error';
 
 // Finding a zone's next change takes milliseconds, and a fleet shares a few zones.
 const known = new LRUCache<string, { from: number; offset: ZoneOffset }>({ max: 1000 });
@@ -20,14 +19,4 @@ export function zoneOffset(timeZone: string, now: number): ZoneOffset {
   };
   known.set(timeZone, { from: now, offset });
   return offset;
-}
-
-/** Puts the letter case right. An alias stays as it is, so that it still equals the phone's name for it. */
-export function knownTimeZone(typed: string): string {
-  try {
-    return new Temporal.ZonedDateTime(0n, typed).timeZoneId;
-  }
-  catch {
-    throw invalid('timeZone', `${typed} is not a time zone. Use a name such as Europe/Berlin`);
-  }
 }

@@ -1,4 +1,4 @@
-import type { Context } from '../../context';
+import type { Context } from '../../fleet/context';
 import type { MachineRecord } from './machine-record';
 import type { Turn } from './turn';
 import { MACHINES_PER_TURN } from './turn';

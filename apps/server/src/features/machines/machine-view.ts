@@ -1,5 +1,5 @@
 import type { Machine } from '@scent/core';
-import type { Access } from '../grants/access';
+import type { Access } from '../../sharing/access';
 import type { MachineRecord } from './machine-record';
 import { isoTime, oilPercent } from '@scent/core';
 import { LRUCache } from 'lru-cache';

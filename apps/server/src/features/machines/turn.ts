@@ -1,7 +1,7 @@
 import type { MachineCommand } from '@scent/core';
 import type { Database } from '../../db/database';
 import type { AlertRow } from '../../db/tables';
-import type { UserOutcome } from '../../news';
+import type { UserOutcome } from '../../fleet/change-feed';
 import type { MachineRecord } from './machine-record';
 
 export type Outgoing = { serial: string; command: MachineCommand };

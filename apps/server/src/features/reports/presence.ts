@@ -1,6 +1,6 @@
-import type { Context } from '../../context';
+import type { MachineSession } from '../../fleet/admission';
+import type { Context } from '../../fleet/context';
 import type { MachineRecord } from '../machines/machine-record';
-import type { MachineSession } from '../pairing/admission';
 import { HEARTBEAT_MS, MINUTE, OFFLINE_AFTER_MS } from '@scent/core';
 
 /** A server that is killed can't say that its links are gone, so a missed heartbeat says it too. */

@@ -1,11 +1,11 @@
 import type { Report } from '@scent/core';
-import type { Context } from '../../context';
+import type { MachineSession } from '../../fleet/admission';
+import type { Context } from '../../fleet/context';
 import type { MachineRecord } from '../machines/machine-record';
 import type { Turn } from '../machines/turn';
-import type { MachineSession } from '../pairing/admission';
 import { reportSchema, sameSlots } from '@scent/core';
 import { z } from 'zod';
-import { messageOf } from '../../startup-error';
+import { messageOf } from '../../base/startup-error';
 import { raiseAlerts } from '../alerts/incidents';
 import { takeAck } from '../commands/open-commands';
 import { dutyDone, owe, switchOffIfEmpty } from '../commands/own-commands';

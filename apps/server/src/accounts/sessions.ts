@@ -1,0 +1,39 @@
+import type { Database } from '../db/database';
+import type { Context } from '../fleet/context';
+import type { Caller } from './caller';
+import { DAY } from '@scent/core';
+import { hashOf, newSecret } from '../base/secrets';
+import { preparedQuery } from '../db/bulk';
+
+const SESSION_LIFETIME_MS = 90 * DAY;
+
+const selectSessions = preparedQuery(db => db.sql.selectFrom('sessions')
+  .innerJoin('users', 'users.id', 'sessions.userId')
+  .select(['users.id', 'users.email', 'users.emailConfirmed', 'sessions.expiresAt'])
+  .where('tokenHash', '=', ''));
+
+export async function startSession(db: Database, userId: string, now: number): Promise<string> {
+  const token = newSecret();
+  await db.sql.insertInto('sessions').values({ tokenHash: hashOf(token), userId, expiresAt: now + SESSION_LIFETIME_MS }).execute();
+  return token;
+}
+
+export async function findCaller({ db, clock }: Context, token: string): Promise<Caller | undefined> {
+  const now = clock.now();
+  const tokenHash = hashOf(token);
+  const [session] = await selectSessions(db, [tokenHash]);
+  if (!session || session.expiresAt <= now)
+    return;
+  // Renewed by use, but at most daily, so that a poll is not a write.
+  if (session.expiresAt < now + SESSION_LIFETIME_MS - DAY)
+    await db.sql.updateTable('sessions').set({ expiresAt: now + SESSION_LIFETIME_MS }).where('tokenHash', '=', tokenHash).execute();
+  return { id: session.id, email: session.email, emailConfirmed: session.emailConfirmed === 1 };
+}
+
+export async function endSession(db: Database, token: string): Promise<void> {
+  await db.sql.deleteFrom('sessions').where('tokenHash', '=', hashOf(token)).execute();
+}
+
+export async function endAllSessions(db: Database, userId: string): Promise<void> {
+  await db.sql.deleteFrom('sessions').where('userId', '=', userId).execute();
+}

@@ -1,0 +1,101 @@
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Tls } from '../network';
+import type { ApiContext } from './api';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import staticFiles from '@fastify/static';
+import swagger from '@fastify/swagger';
+import { SECOND } from '@scent/core';
+import Fastify, { LogController } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { ApiError } from '../base/api-error';
+import { PRODUCT, VERSION } from '../base/product';
+import { authenticate } from './authenticate';
+import { sendError } from './errors';
+import { Limits, MAX_BODY_BYTES } from './limits';
+import { alertRoutes } from './routes/alerts';
+import { authRoutes } from './routes/auth';
+import { commandRoutes } from './routes/commands';
+import { grantRoutes } from './routes/grants';
+import { machineRoutes } from './routes/machines';
+import { oilRoutes } from './routes/oil';
+import { pairingRoutes } from './routes/pairing';
+import { scheduleRoutes } from './routes/schedule';
+
+export type AppOptions = { tls?: Tls; trustedProxies?: string[]; webRoot?: string };
+
+const FEATURES = [authRoutes, pairingRoutes, machineRoutes, commandRoutes, scheduleRoutes, oilRoutes, grantRoutes, alertRoutes];
+
+function addApi(scope: FastifyInstance, context: ApiContext): void {
+  // Before the body is read, so that a stranger's upload costs nothing.
+  scope.addHook('onRequest', async (request, reply) => {
+    const { config } = request.routeOptions;
+    if (!config.public)
+      await authenticate(context, request);
+    const limit = config.limit ?? (config.public ? undefined : 'other');
+    if (limit)
+      await context.limits.admit(limit, config.public ? request.ip : request.caller.id, reply);
+    reply.header('Cache-Control', 'no-store');
+  });
+
+  const api = scope.withTypeProvider<ZodTypeProvider>();
+  api.get('/health', {
+    config: { public: true },
+    schema: { summary: 'Check the server', security: [], response: { 200: z.object({ product: z.string(), version: z.string() }) } },
+  }, () => ({ product: PRODUCT, version: VERSION }));
+  api.get('/openapi.json', { config: { public: true }, schema: { summary: 'This description', security: [] } }, () => scope.swagger());
+  FEATURES.forEach(addRoutes => addRoutes(api, context));
+}
+
+async function addWebApp(scope: FastifyInstance, root: string): Promise<void> {
+  await scope.register(helmet, {
+    // The app may be pointed at another server, and on loopback there is no HTTPS to upgrade to.
+    contentSecurityPolicy: { directives: { connectSrc: ['*'], upgradeInsecureRequests: null } },
+    strictTransportSecurity: false,
+  });
+  await scope.register(staticFiles, { root, wildcard: false, preCompressed: true });
+}
+
+export async function createApp(context: Omit<ApiContext, 'limits'>, { tls, trustedProxies, webRoot }: AppOptions): Promise<FastifyInstance> {
+  const app = Fastify({
+    ...(tls && { https: tls }),
+    loggerInstance: context.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 30 * SECOND,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  // Answers are typed where they are made and checked against their schemas in tests, not on each request.
+  app.setSerializerCompiler(() => data => JSON.stringify(data));
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found');
+  });
+  // A call without a body is fine, whatever its Content-Type says.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => (body ? parseJson(request, body, done) : done(null)));
+  app.addHook('onSend', async (_request, reply) => {
+    reply.header('Server-Time', context.clock.now());
+  });
+
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Scent Control', version: VERSION, description: 'Errors are `{code, message, field?}`. Every answer has a `Server-Time` header, in Unix ms.' },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+      security: [{ token: [] }],
+    },
+    transform: jsonSchemaTransform,
+  });
+  await app.register(async (scope) => {
+    // Any origin may call: a token is sent by the app's own code, never by the browser unasked.
+    await scope.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: ['ETag', 'Server-Time', 'Retry-After'], maxAge: 7200 });
+    await scope.register(async api => addApi(api, { ...context, limits: new Limits() }));
+  });
+  if (webRoot)
+    await app.register(scope => addWebApp(scope, webRoot));
+  return app;
+}

@@ -1,0 +1,16 @@
+import { expect, it } from 'vitest';
+import { testServer } from '../testing/test-server';
+
+it('keeps what was used when the capacity changes, and switches off at once if that leaves nothing', async () => {
+  const { owner, machine, view } = await (await testServer()).ownerWithMachine();
+  machine.diffuser.addWork(10, 18_000);
+  await expect.poll(view).toMatchObject({ oilPercent: 10 });
+  const setCapacity = async capacityMl => (await owner.patch(`${machine.path}/oil`, { capacityMl })).body;
+  expect(await setCapacity(1000)).toMatchObject({ remainingMl: 820, percent: 82 });
+
+  machine.diffuser.pressButton();
+  await expect.poll(view).toMatchObject({ power: 'on' });
+  expect(await setCapacity(100)).toMatchObject({ remainingMl: 0, percent: 0 });
+  await expect.poll(() => machine.flash.power).toBe('off');
+  expect((await owner.get('/alerts')).body.alerts.map(({ kind }) => kind)).toEqual(['oil_empty', 'oil_low']);
+});

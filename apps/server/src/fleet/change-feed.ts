@@ -1,0 +1,99 @@
+import type { Clock, Outcome } from '@scent/core';
+
+export type UserOutcome = Outcome & { userId: string };
+
+/** What a commit changed: whose lists, and which commands' states. */
+export type ChangeNotice = { userIds: string[]; outcomes: UserOutcome[] };
+
+export type Watch = {
+  /** Hears about this user from now on. */
+  follow: (userId: string) => void;
+  /** Resolves on news, at once if some came since the last call, or else at the given time. */
+  next: (until: number) => Promise<void>;
+  /** True once the caller has gone or the server is stopping. */
+  ended: () => boolean;
+  close: () => void;
+};
+
+type Watcher = (notice: ChangeNotice) => void;
+type WatchOptions = { signal?: AbortSignal; onOutcome?: (outcome: UserOutcome) => void };
+
+/**
+ * Wakes held requests. News is only a hint to look again: the database has the truth, so news
+ * that is lost between servers delays an answer and never falsifies it.
+ */
+export class ChangeFeed {
+  private readonly watchers = new Map<string, Set<Watcher>>();
+  private stopping = false;
+
+  /** Set in a cluster, to carry this server's news to the others. */
+  relay?: (notice: ChangeNotice) => void;
+
+  constructor(private readonly clock: Clock) {}
+
+  publish(notice: ChangeNotice): void {
+    this.hear(notice);
+    this.relay?.(notice);
+  }
+
+  nudge(userId: string): void {
+    this.publish({ userIds: [userId], outcomes: [] });
+  }
+
+  hear(notice: ChangeNotice): void {
+    new Set(notice.userIds.flatMap(userId => [...this.watchers.get(userId) ?? []])).forEach(watcher => watcher(notice));
+  }
+
+  wakeAll(): void {
+    this.hear({ userIds: [...this.watchers.keys()], outcomes: [] });
+  }
+
+  stop(): void {
+    this.stopping = true;
+    this.wakeAll();
+  }
+
+  watch({ signal, onOutcome }: WatchOptions): Watch {
+    const followed = new Set<string>();
+    let unheard = false;
+    let wake: (() => void) | undefined;
+    const ring = () => {
+      unheard = true;
+      wake?.();
+    };
+    const watcher: Watcher = ({ outcomes }) => {
+      if (onOutcome)
+        outcomes.forEach(onOutcome);
+      ring();
+    };
+    const ended = () => this.stopping || Boolean(signal?.aborted);
+    signal?.addEventListener('abort', ring);
+
+    return {
+      ended,
+      follow: (userId) => {
+        followed.add(userId);
+        this.watchers.set(userId, (this.watchers.get(userId) ?? new Set<Watcher>()).add(watcher));
+      },
+      next: async (until) => {
+        if (!unheard && !ended()) {
+          const cancel = this.clock.after(until - this.clock.now(), ring);
+          await new Promise<void>((resolve) => {
+            wake = resolve;
+          });
+          cancel();
+        }
+        unheard = false;
+      },
+      close: () => {
+        signal?.removeEventListener('abort', ring);
+        for (const userId of followed) {
+          const watchers = this.watchers.get(userId);
+          watchers?.delete(watcher);
+          if (watchers?.size === 0)
+            this.watchers.delete(userId);
+        }
+      },
+    };
+  }
+}

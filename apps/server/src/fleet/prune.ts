@@ -1,0 +1,55 @@
+import type { Cancel } from '@scent/core';
+import type { Context } from './context';
+import { DAY, MINUTE } from '@scent/core';
+import { alertIdFloor } from '../control/alerts';
+import { isRemoved } from '../features/machines/machine-record';
+
+const PRUNE_EVERY_MS = 10 * MINUTE;
+const COMMANDS_KEPT_MS = DAY;
+const ALERTS_KEPT_MS = 400 * DAY;
+const ENDED_GRANTS_KEPT_MS = 90 * DAY;
+const UNREGISTERED_KEPT_MS = 7 * DAY;
+/** Commands go a minute's worth at a time, so that switching never waits behind one long delete. */
+const COMMAND_SLICE_MS = MINUTE;
+
+async function pruneCommands({ db, clock }: Context, before: number): Promise<void> {
+  const oldest = db.sql.selectFrom('commands').select('createdAt').where('createdAt', '<', before).orderBy('createdAt').limit(1);
+  for (let row = await oldest.executeTakeFirst(); row; row = await oldest.executeTakeFirst()) {
+    await db.sql.deleteFrom('commands').where('createdAt', '<', Math.min(before, row.createdAt + COMMAND_SLICE_MS)).execute();
+    await new Promise<void>(resolve => clock.soon(resolve));
+  }
+}
+
+/** Machines that joined and were never registered. One that awaits its reset is kept until it gets it. */
+async function pruneUnregistered({ db, fleet }: Context): Promise<void> {
+  const unowned = await db.sql.selectFrom('machines').select('id').where('ownerId', 'is', null).execute();
+  await fleet.change(unowned.map(({ id }) => id), ({ machines, now }) => {
+    for (const record of machines.values()) {
+      if (record.ownerId === null && !isRemoved(record) && record.lastSeen < now - UNREGISTERED_KEPT_MS)
+        machines.delete(record.id);
+    }
+  });
+}
+
+export async function prune(context: Context): Promise<void> {
+  const { sql } = context.db;
+  const now = context.clock.now();
+  for (const table of ['sessions', 'mailedCodes', 'claims'] as const)
+    await sql.deleteFrom(table).where('expiresAt', '<=', now).execute();
+  await sql.deleteFrom('grants').where('endsAt', '<', now - ENDED_GRANTS_KEPT_MS).execute();
+  await sql.deleteFrom('alerts').where('id', '<', alertIdFloor(now - ALERTS_KEPT_MS)).execute();
+  await pruneCommands(context, now - COMMANDS_KEPT_MS);
+  await pruneUnregistered(context);
+}
+
+export function startPruning(context: Context): Cancel {
+  let cancel: Cancel;
+  const schedule = () => {
+    cancel = context.clock.after(PRUNE_EVERY_MS, () => {
+      schedule();
+      prune(context).catch((error: unknown) => context.log.error({ err: error }, 'Pruning failed'));
+    });
+  };
+  schedule();
+  return () => cancel();
+}
