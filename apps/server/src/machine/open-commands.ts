@@ -1,0 +1,73 @@
+import type { Ack, FailureReason, Outcome } from '@scent/core';
+import type { Change } from './change';
+import type { OpenCommand } from './record';
+import { isSettingType, REPEAT_EVERY_MS, RETRY_EXPIRED_MS, SETTINGS } from '@scent/core';
+
+type Ending = Pick<Outcome, 'state' | 'reason'>;
+type NewCommand = Pick<OpenCommand, 'what' | 'from' | 'expiresAt' | 'failsAs'>;
+type CommandType = OpenCommand['what']['type'];
+
+/** Every command that ends, ends here. */
+function settle({ machine, effects }: Change, command: OpenCommand, { state, reason }: Ending): void {
+  machine.open = machine.open.filter(other => other !== command);
+  if (!command.from)
+    return;
+  const { userId, id } = command.from;
+  effects.push({ type: 'outcome', outcome: { userId, id, machineId: machine.id, state, reason } });
+  machine.taps = machine.taps.map(tap => (tap.id === id && tap.userId === userId ? { ...tap, state, reason } : tap));
+}
+
+export function failCommands(change: Change, reasonFor: (command: OpenCommand) => FailureReason | false): void {
+  for (const command of change.machine.open) {
+    const reason = reasonFor(command);
+    if (reason)
+      settle(change, command, { state: 'failed', reason });
+  }
+}
+
+export function supersedes(newer: CommandType, older: CommandType): boolean {
+  const replaced: CommandType[] = isSettingType(newer) ? SETTINGS[newer].supersedes : [newer];
+  return replaced.includes(older);
+}
+
+/** The next number, and an id for it. A restored database may give a number out again, but at another time. */
+export function nextNumber({ machine, now }: Change): Pick<OpenCommand, 'seq' | 'wireId'> {
+  const seq = ++machine.seq;
+  return { seq, wireId: `${machine.id.slice(0, 8)}-${now.toString(36)}-${seq}` };
+}
+
+/** A machine has at most one open command of a type: the newest. */
+export function openCommand(change: Change, { what, from, expiresAt, failsAs }: NewCommand): OpenCommand {
+  const { machine, now } = change;
+  failCommands(change, older => supersedes(what.type, older.what.type) && 'superseded');
+  // Numbered only once the machine has reported on this link, as it may be ahead of a restored database.
+  const { seq, wireId } = machine.link === null ? { seq: 0, wireId: '' } : nextNumber(change);
+  const command = { what, wireId, from, seq, expiresAt, failsAs, sendAt: now };
+  machine.open = [...machine.open, command];
+  return command;
+}
+
+export function expireCommands(change: Change): void {
+  failCommands(change, command => change.now >= command.expiresAt && command.failsAs);
+}
+
+/** Returns the command that the acknowledgement settled, if it settled one. */
+export function takeAck(change: Change, ack: Ack): OpenCommand | undefined {
+  const { machine, now } = change;
+  const command = machine.open.find(open => open.wireId === ack.id);
+  if (!command)
+    return;
+  if (!ack.ok && ack.reason === 'expired') {
+    // Not final: the report around it has a fresh reading of the machine's clock.
+    const lastSent = command.sendAt - REPEAT_EVERY_MS;
+    const sendAt = Math.max(now, lastSent + RETRY_EXPIRED_MS);
+    machine.open = machine.open.map(open => (open === command ? { ...open, sendAt } : open));
+    return;
+  }
+  settle(change, command, ack.ok ? { state: 'acked' } : { state: 'failed', reason: ack.reason ?? 'refused' });
+  return command;
+}
+
+export function revokeAccess(change: Change, { userId }: { userId: string }): void {
+  failCommands(change, command => command.from?.userId === userId && 'access_expired');
+}

@@ -1,0 +1,64 @@
+import type { Change } from './change';
+import type { MachineRecord } from './record';
+import { DAY } from '@scent/core';
+import { Refusal } from './change';
+import { failCommands } from './open-commands';
+import { owe } from './own-commands';
+import { fullBottle, isRemoved, newMachineRecord } from './record';
+import { refreshOffset } from './time';
+
+const UNREGISTERED_KEPT_MS = 7 * DAY;
+
+/** With a `claimHash`, only a report under that very claim counts. */
+type Registration = { userId: string; timeZone: string; claimHash: string | undefined };
+
+export function belongsToAnother(machine: MachineRecord, userId: string): boolean {
+  return machine.ownerId !== null && machine.ownerId !== userId;
+}
+
+/** Makes a machine that has joined under the user's claim theirs. If it already is, nothing changes. */
+export function register(change: Change, { userId, timeZone, claimHash }: Registration): Refusal | undefined {
+  const { machine, now } = change;
+  if (belongsToAnother(machine, userId))
+    return new Refusal('owned_by_other');
+  const underClaim = machine.claim.userId === userId && (!claimHash || claimHash === machine.claim.hash);
+  if (!underClaim || machine.boot < 0 || isRemoved(machine))
+    return new Refusal('not_joined');
+  if (machine.ownerId !== null)
+    return;
+
+  machine.ownerId = userId;
+  machine.createdAt = now;
+  machine.timeZone = timeZone;
+  machine.oil = { ...fullBottle(now), rate: machine.oil.rate, totals: machine.oil.totals };
+  refreshOffset(change);
+  owe(machine, 'time');
+}
+
+/** Paired again by its owner: all its data stays, and the order of its reports starts over. */
+export function pairAgain({ machine }: Change, { claim }: Pick<MachineRecord, 'claim'>): void {
+  machine.claim = claim;
+  machine.boot = -1;
+  machine.link = null;
+}
+
+/** Only what it takes to reach the machine is kept, until it has been reset. */
+export function remove(change: Change): void {
+  const { machine, now, effects } = change;
+  failCommands(change, () => 'not_found');
+  const { version, link, lastSeen, boot, rev, uptimeMs, seq } = machine;
+  Object.assign(machine, newMachineRecord(machine, now), { version, link, lastSeen, boot, rev, uptimeMs, seq });
+  owe(machine, 'reset');
+  effects.push({ type: 'disowned', machineId: machine.id });
+}
+
+/** A machine without an owner has joined anew, and starts over with another record. */
+export function discard(change: Change): void {
+  change.deleted = true;
+}
+
+/** One that awaits its reset is kept until it gets it. */
+export function discardIfAbandoned(change: Change): void {
+  const { machine, now } = change;
+  change.deleted = machine.ownerId === null && !isRemoved(machine) && machine.lastSeen < now - UNREGISTERED_KEPT_MS;
+}

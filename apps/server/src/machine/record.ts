@@ -1,0 +1,143 @@
+import type { AlertKind, DailyUse, Outcome, Power, Setting, SettingType, Slot, ZoneOffset } from '@scent/core';
+import { DEFAULT_CAPACITY_ML, serialEnding } from '@scent/core';
+
+/** What the server tells a machine on its own account. The payload is made at each sending. */
+export type OwnCommandType = 'time' | 'name' | 'reset';
+
+export type OpenCommand = Readonly<{
+  what: Setting | { type: OwnCommandType };
+  /** Clients' ids are only unique per user, so the machine is given an id of the server's, with `seq`. */
+  wireId: string;
+  /** Null for the server's own commands. */
+  from: { userId: string; id: string } | null;
+  /** 0 until it is first sent. */
+  seq: number;
+  expiresAt: number;
+  failsAs: 'timeout' | 'access_expired';
+  sendAt: number;
+}>;
+
+/** One phone's latest tap of one type: it orders that phone's taps, and the poll tells how it ended. */
+export type LatestTap = Readonly<Omit<Outcome, 'machineId'> & {
+  userId: string;
+  clientId: string | null;
+  clientSeq: number | null;
+  type: SettingType;
+  at: number;
+}>;
+
+export type OilLedger = Readonly<{
+  capacityMl: number;
+  usedMl: number;
+  rate: number;
+  lastResetAt: number;
+  /** The machine was cut off at the last reset, so its next totals span that reset. */
+  resetWhileAway: boolean;
+  totals: readonly number[] | null;
+  history: Readonly<DailyUse>;
+  trackedSince: number;
+}>;
+
+/** What seldom changes. */
+export type MachineProfile = {
+  id: string;
+  serial: string;
+  /** Null from joining until it is registered, and again from removal until it is reset. */
+  ownerId: string | null;
+  claim: Readonly<{ hash: string; userId: string }>;
+  createdAt: number;
+  name: string;
+  place: string;
+  lat: number | null;
+  lng: number | null;
+  timeZone: string;
+  offset: Readonly<ZoneOffset>;
+  firmware: string;
+  slots: Slot[];
+  oil: OilLedger;
+};
+
+/** What each command and report changes. It is stored apart, so that they don't rewrite the profile. */
+export type MachineState = {
+  version: number;
+  /** The connection that its newest report came by, while that is up. */
+  link: string | null;
+  online: boolean;
+  lastSeen: number;
+
+  /** -1 until the first report under the claim. */
+  boot: number;
+  rev: number;
+  uptimeMs: number;
+  power: Power;
+  intensity: number;
+  fault: string;
+
+  /** Incidents that the owner has been told of. */
+  alerted: readonly AlertKind[];
+  /** No offline alert before this, as the silence may be the server's own downtime. */
+  quietUntil: number;
+
+  /** The highest number that the server has given out or the machine has reported. */
+  seq: number;
+  open: readonly OpenCommand[];
+  owed: readonly OwnCommandType[];
+  taps: readonly LatestTap[];
+};
+
+/** Everything about one machine. Both halves are stored as JSON, so a change to their shape needs a migration. */
+export type MachineRecord = Readonly<MachineProfile & MachineState>;
+
+export type MachineIdentity = Pick<MachineRecord, 'id' | 'serial' | 'claim'>;
+
+export function newMachineRecord({ id, serial, claim }: MachineIdentity, now: number): MachineRecord {
+  return {
+    id,
+    serial,
+    ownerId: null,
+    claim,
+    version: now,
+    createdAt: now,
+    name: `Diffuser ${serialEnding(serial)}`,
+    place: '',
+    lat: null,
+    lng: null,
+    timeZone: 'UTC',
+    offset: { offsetMinutes: 0, next: null },
+    link: null,
+    online: true,
+    lastSeen: now,
+    boot: -1,
+    rev: 0,
+    uptimeMs: 0,
+    firmware: '',
+    power: 'off',
+    intensity: 1,
+    slots: [],
+    fault: 'none',
+    oil: fullBottle(now),
+    alerted: [],
+    quietUntil: 0,
+    seq: 0,
+    open: [],
+    owed: [],
+    taps: [],
+  };
+}
+
+export function fullBottle(now: number): OilLedger {
+  return {
+    capacityMl: DEFAULT_CAPACITY_ML,
+    usedMl: 0,
+    rate: 0,
+    lastResetAt: now,
+    resetWhileAway: false,
+    totals: null,
+    history: {},
+    trackedSince: now,
+  };
+}
+
+export function isRemoved(record: MachineRecord): boolean {
+  return record.owed.includes('reset');
+}

@@ -1,0 +1,51 @@
+import type { Instruction } from '@scent/core';
+import type { Change } from './change';
+import type { MachineRecord, OpenCommand } from './record';
+import { ACK_MARGIN_MS, onReceiverClock, REPEAT_EVERY_MS } from '@scent/core';
+import { nextNumber } from './open-commands';
+
+function instructionFor({ machine, now }: Change, { what }: OpenCommand): Instruction {
+  switch (what.type) {
+    case 'time': return { type: 'time', payload: { utcMs: now, ...machine.offset } };
+    case 'name': return { type: 'name', payload: { name: machine.name } };
+    case 'reset': return { type: 'reset', payload: {} };
+    default: return what;
+  }
+}
+
+function canStillBeSent(machine: MachineRecord, command: OpenCommand, at: number): boolean {
+  return machine.link !== null && at < command.expiresAt - ACK_MARGIN_MS;
+}
+
+/** Returns the command as it stands afterwards. */
+function send(change: Change, due: OpenCommand): OpenCommand {
+  const { machine, now, effects } = change;
+  const sendAt = now + REPEAT_EVERY_MS;
+  if (!canStillBeSent(machine, due, now))
+    return { ...due, sendAt };
+
+  const wasQueued = due.seq === 0;
+  const { seq, wireId } = wasQueued ? nextNumber(change) : due;
+  if (wasQueued && due.from)
+    effects.push({ type: 'outcome', outcome: { ...due.from, machineId: machine.id, state: 'sent' } });
+
+  const reading = { theirs: machine.uptimeMs, arrivedAt: machine.lastSeen };
+  const applyBy = onReceiverClock(reading, due.expiresAt - ACK_MARGIN_MS);
+  const command = { id: wireId, seq, boot: machine.boot, applyBy, ...instructionFor(change, due) };
+  effects.push({ type: 'send', machineId: machine.id, outgoing: { serial: machine.serial, command } });
+  return { ...due, seq, wireId, sendAt };
+}
+
+export function sendDueCommands(change: Change): void {
+  const { machine, now } = change;
+  if (machine.open.some(command => command.sendAt <= now))
+    machine.open = machine.open.map(command => (command.sendAt <= now ? send(change, command) : command));
+}
+
+/** When a command is next repeated, or runs out. */
+export function nextCommandDue(machine: MachineRecord): number {
+  let first = Infinity;
+  for (const command of machine.open)
+    first = Math.min(first, canStillBeSent(machine, command, command.sendAt) ? command.sendAt : command.expiresAt);
+  return first;
+}
