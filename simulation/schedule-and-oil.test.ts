@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, runStatus, SECOND } from '@scent/core';
 import { describe, expect, it } from 'vitest';
-import { oilView, refill } from '../apps/server/src/features/oil/oil-ledger';
-import { asOwner, readMachine } from '../apps/server/src/sharing/access';
+import { oilView } from '../apps/server/src/machine/oil';
+import { applyAsOwner, readMachine } from '../apps/server/src/sharing/guarded-machines';
 import { createWorld, OWNER } from './world';
 
 const slot = (start, end, days = [1, 2, 3, 4, 5, 6, 7]) => ({ start, end, days, workSec: 600, pauseSec: 5, enabled: true });
@@ -91,7 +91,7 @@ describe('oil', () => {
       phone,
       machine,
       oil: async () => oilView((await readMachine(world.server.context, OWNER, machine.id)).record, world.clock.now()),
-      reset: () => world.run(context => asOwner(context, { caller: OWNER, id: machine.id }, (record, { now }) => refill(record, now))),
+      reset: () => world.run(context => applyAsOwner(context, { caller: OWNER, id: machine.id }, { type: 'refill' })),
       alerts: async () => (await world.rows('alerts')).map(({ kind }) => kind),
       work: (level, seconds) => world.advance(100, machine.diffuser.addWork(level, seconds)),
     };

@@ -1,7 +1,6 @@
 import { Diffuser } from '@scent/simulator';
-import { linkClosed } from '../apps/server/src/features/reports/presence';
-import { takeReport } from '../apps/server/src/features/reports/take-report';
 import { admitMachine } from '../apps/server/src/fleet/admission';
+import { linkClosed, takeReport } from '../apps/server/src/fleet/reports';
 import { createHop } from './hop';
 
 const RECONNECT_MS = 500;

@@ -3,14 +3,8 @@ import type { Context } from '../fleet/context';
 import type { Caller } from './caller';
 import { DAY } from '@scent/core';
 import { hashOf, newSecret } from '../base/secrets';
-import { preparedQuery } from '../db/bulk';
 
 const SESSION_LIFETIME_MS = 90 * DAY;
-
-const selectSessions = preparedQuery(db => db.sql.selectFrom('sessions')
-  .innerJoin('users', 'users.id', 'sessions.userId')
-  .select(['users.id', 'users.email', 'users.emailConfirmed', 'sessions.expiresAt'])
-  .where('tokenHash', '=', ''));
 
 export async function startSession(db: Database, userId: string, now: number): Promise<string> {
   const token = newSecret();
@@ -21,7 +15,11 @@ export async function startSession(db: Database, userId: string, now: number): P
 export async function findCaller({ db, clock }: Context, token: string): Promise<Caller | undefined> {
   const now = clock.now();
   const tokenHash = hashOf(token);
-  const [session] = await selectSessions(db, [tokenHash]);
+  const session = await db.sql.selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'users.email', 'users.emailConfirmed', 'sessions.expiresAt'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
   if (!session || session.expiresAt <= now)
     return;
   // Renewed by use, but at most daily, so that a poll is not a write.

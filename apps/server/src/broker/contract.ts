@@ -1,6 +1,6 @@
-import type { Outgoing } from '../features/machines/turn';
 import type { MachineSession } from '../fleet/admission';
 import type { ChangeNotice } from '../fleet/change-feed';
+import type { Outgoing } from '../machine/change';
 import type { Settings } from '../settings';
 
 // The broker runs on a thread of its own, so only plain data passes between it and the rest of the server.

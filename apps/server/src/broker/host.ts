@@ -2,9 +2,8 @@ import type { MachineSession } from '../fleet/admission';
 import type { Context } from '../fleet/context';
 import type { BrokerHost } from './contract';
 import { messageOf } from '../base/startup-error';
-import { linkClosed } from '../features/reports/presence';
-import { takeReport } from '../features/reports/take-report';
 import { admitMachine } from '../fleet/admission';
+import { linkClosed, takeReport } from '../fleet/reports';
 
 /** The server's side of the broker. `drop` is told of a session that no longer speaks for a machine. */
 export function brokerHost(context: Context, drop: (session: MachineSession) => void): BrokerHost {

@@ -1,6 +1,6 @@
 import type { Database } from '../db/database';
 import type { StorageSettings } from '../db/storage';
-import type { MachineProfile } from '../features/machines/machine-record';
+import type { MachineProfile } from '../machine/record';
 import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -14,26 +14,16 @@ import { inTransaction } from '../db/database';
 import { migrate, readFormat } from '../db/migrations/migrate';
 import { openSqlite } from '../db/sqlite';
 import { openStorage } from '../db/storage';
-import { failCommands } from '../features/commands/open-commands';
-import { changeEveryMachine } from '../features/machines/every-machine';
-import { isRemoved } from '../features/machines/machine-record';
-import { awaitReconnection } from '../features/reports/presence';
 import { createContext } from '../fleet/start-fleet';
 
 export type RestoredGrant = { machine: string; owner: string; guestEmail: string; endsAt: string };
 
 const log = pino({ level: 'silent' });
 
-/** Nothing that was under way when the backup was made may go on now. */
 async function bringUpToDate(backup: Database): Promise<void> {
   await migrate(backup);
-  await changeEveryMachine(createContext({ db: backup, clock: systemClock, log, send: () => {} }), (record, turn) => {
-    failCommands(turn, record, () => 'timeout');
-    awaitReconnection(record, turn);
-    record.version = Math.max(record.version, turn.now);
-    if (isRemoved(record))
-      turn.machines.delete(record.id);
-  });
+  const { fleet } = createContext({ db: backup, clock: systemClock, log, send: () => {} });
+  await fleet.applyToAll({ type: 'restoreFromBackup' });
 }
 
 async function liveGrants(db: Database): Promise<RestoredGrant[]> {

@@ -1,73 +1,62 @@
 import type { MachineList } from '@scent/core';
 import type { Caller } from '../accounts/caller';
 import type { Database } from '../db/database';
-import type { GrantRow } from '../db/tables';
 import type { Watch } from '../fleet/change-feed';
 import type { Context } from '../fleet/context';
-import { sql } from 'kysely';
+import type { Sharing } from '../sharing/access';
 import { hashOf } from '../base/secrets';
-import { preparedQuery, queryByKeys } from '../db/bulk';
-import { stateOfGrant } from '../sharing/access';
+import { keyList } from '../db/many';
+import { loadSharing } from '../sharing/access';
 import { summariseAlerts } from './alerts';
 
+/** By machine id: its version, and the grant by which a guest sees it. */
+export type ListEntries = Map<string, { version: number; grantId: string | undefined }>;
+
 /** What a list would hold, without reading any machine whole. */
-export type Outline = {
+export type ListIndex = {
   etag: string;
-  /** With commas between them: `id:version` for each machine, or `id:version:grant` for a shared one. */
-  stamps: string;
-  activeGrants: Map<string, GrantRow>;
+  entries: ListEntries;
+  sharing: Sharing;
   extras: Pick<MachineList, 'unreadAlerts' | 'newestAlertId' | 'awaitingConfirmation'>;
-  /** When a grant next starts or ends. */
-  changesAt: number;
 };
 
-const selectLiveGrants = preparedQuery(db => db.sql.selectFrom('grants')
-  .selectAll()
-  .where('guestEmail', '=', '')
-  .where('endsAt', '>', 0)
-  .where('revoked', '=', sql.lit(0))
-  .orderBy('machineId'));
-
-const selectVersions = queryByKeys((db, ids) => db.sql.selectFrom('machineStates').select(['id', 'version']).where('id', 'in', ids).orderBy('id'));
-
-// Every poll does this, and the database joins the text several times faster than it hands over a row for each machine.
-const selectOwnStamps = preparedQuery((db) => {
-  const owned = db.sql.selectFrom('machines')
+async function readEntries(db: Database, caller: Caller, { machineIds, accessTo }: Sharing): Promise<ListEntries> {
+  const versions = db.sql.selectFrom('machines')
     .innerJoin('machineStates', 'machineStates.id', 'machines.id')
-    .select(['machines.id', 'version'])
-    .where('ownerId', '=', '')
+    .select(['machines.id', 'ownerId', 'version'])
     .orderBy('machines.id');
-  return db.sql.selectFrom(owned.as('owned')).select(sql<string | null>`string_agg(id || ':' || version, ',')`.as('stamps'));
-});
+  const own = await versions.where('ownerId', '=', caller.id).execute();
+  const sharedOnes = versions.where('machines.id', 'in', keyList(db, machineIds));
+  const shared = machineIds.length > 0 ? await sharedOnes.execute() : [];
 
-async function readStamps(db: Database, caller: Caller, activeGrants: Map<string, GrantRow>): Promise<string> {
-  const [own] = await selectOwnStamps(db, [caller.id]);
-  const shared = (await selectVersions(db, [...activeGrants.keys()])).map(({ id, version }) => `${id}:${version}:${activeGrants.get(id)?.id}`);
-  return (own?.stamps ? [own.stamps, ...shared] : shared).join();
+  const entries: ListEntries = new Map();
+  for (const machine of [...own, ...shared]) {
+    const access = accessTo(machine);
+    if (typeof access !== 'string')
+      entries.set(machine.id, { version: machine.version, grantId: access.grant?.id });
+  }
+  return entries;
 }
 
-export async function readOutline({ db, clock }: Context, caller: Caller, watch: Watch): Promise<Outline> {
-  const now = clock.now();
-  const grants = await selectLiveGrants(db, [caller.email, now]);
-  // A shared machine's news goes out under its owner. Following comes before reading, so none is missed.
-  grants.forEach(grant => watch.follow(grant.ownerId));
-  const activeGrants = new Map(grants.filter(grant => stateOfGrant(grant, caller.emailConfirmed, now) === 'active').map(grant => [grant.machineId, grant]));
+export async function readListIndex({ db, clock }: Context, caller: Caller, watch: Watch): Promise<ListIndex> {
+  const sharing = await loadSharing(db, caller, clock.now());
+  // A shared machine's changes go out under its owner. Following comes before reading, so none is missed.
+  sharing.ownerIds.forEach(watch.follow);
 
-  const stamps = await readStamps(db, caller, activeGrants);
-  const extras = { ...await summariseAlerts(db, caller.id), awaitingConfirmation: !caller.emailConfirmed && grants.length > 0 };
+  const entries = await readEntries(db, caller, sharing);
+  const extras = { ...await summariseAlerts(db, caller.id), awaitingConfirmation: sharing.awaitingConfirmation };
   // Weak, because `lastSeen` moves without a new version.
-  const etag = `W/"${hashOf(stamps + JSON.stringify(extras)).slice(0, 22)}"`;
-  const changesAt = grants.reduce((first, { startsAt, endsAt }) => Math.min(first, startsAt > now ? startsAt : endsAt), Infinity);
-  return { etag, stamps, activeGrants, extras, changesAt };
+  const etag = `W/"${hashOf(JSON.stringify([[...entries], extras])).slice(0, 22)}"`;
+  return { etag, entries, sharing, extras };
 }
 
-const idOf = (stamp: string): string => stamp.slice(0, stamp.indexOf(':'));
-
-/** The machines that are new or changed since the earlier stamps, and those that have gone. */
-export function compareStamps(stamps: string, earlier = ''): { changed: string[]; removed: string[] } {
-  const had = new Set(earlier ? earlier.split(',') : []);
-  const changed = (stamps ? stamps.split(',') : []).filter(stamp => !had.delete(stamp)).map(idOf);
-  const gone = new Set(Array.from(had, idOf));
-  changed.forEach(id => gone.delete(id));
-  return { changed, removed: [...gone] };
+/** The machines that are new or changed since the earlier entries, and those that have gone. */
+export function compareEntries(entries: ListEntries, earlier: ListEntries = new Map()) {
+  const changed: string[] = [];
+  for (const [id, { version, grantId }] of entries) {
+    const had = earlier.get(id);
+    if (had?.version !== version || had.grantId !== grantId)
+      changed.push(id);
+  }
+  return { changed, removed: [...earlier.keys()].filter(id => !entries.has(id)) };
 }

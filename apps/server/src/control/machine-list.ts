@@ -2,12 +2,13 @@ import type { MachineList, Outcome } from '@scent/core';
 import type { Caller } from '../accounts/caller';
 import type { Watch } from '../fleet/change-feed';
 import type { Context } from '../fleet/context';
-import type { Outline } from './list-index';
+import type { ListEntries, ListIndex } from './list-index';
 import { isSettled } from '@scent/core';
 import { LRUCache } from 'lru-cache';
-import { machineView } from '../features/machines/machine-view';
-import { OWNER } from '../sharing/access';
-import { compareStamps, readOutline } from './list-index';
+import { viewsOf } from '../sharing/guarded-machines';
+import { compareEntries, readListIndex } from './list-index';
+
+const MAX_ENTRIES_REMEMBERED = 200_000;
 
 export type ListRequest = {
   caller: Caller;
@@ -24,8 +25,11 @@ export type ListAnswer = { etag: string; list?: MachineList };
 
 /** Answers `GET /machines`: holds it until something changes, and can send just the change. */
 export class MachineLists {
-  /** The stamps behind recent tags. A tag that has been forgotten gets the whole list. */
-  private readonly sent = new LRUCache<string, string>({ maxSize: 24_000_000, sizeCalculation: stamps => stamps.length + 200 });
+  /** The entries behind recent tags. A tag that has been forgotten gets the whole list. */
+  private readonly sent = new LRUCache<string, ListEntries>({
+    maxSize: MAX_ENTRIES_REMEMBERED,
+    sizeCalculation: entries => entries.size + 4,
+  });
 
   constructor(private readonly context: Context) {}
 
@@ -35,31 +39,33 @@ export class MachineLists {
     const watch = feed.watch({ signal });
     watch.follow(caller.id);
     try {
-      let outline = await this.outline(caller, watch);
-      while (outline.etag === etag && clock.now() < until) {
-        await watch.next(Math.min(until, outline.changesAt));
+      let index = await this.index(caller, watch);
+      while (index.etag === etag && clock.now() < until) {
+        await watch.next(Math.min(until, index.sharing.changesAt));
         if (watch.ended())
           break;
-        outline = await this.outline(await recheckCaller?.() ?? caller, watch);
+        index = await this.index(await recheckCaller?.() ?? caller, watch);
       }
-      if (outline.etag === etag)
+      if (index.etag === etag)
         return { etag };
-      return { etag: outline.etag, list: await this.list(caller, outline, changesOnly && etag ? this.sent.get(caller.id + etag) : undefined) };
+      const earlier = changesOnly && etag ? this.sent.get(caller.id + etag) : undefined;
+      return { etag: index.etag, list: await this.list(caller, index, earlier) };
     }
     finally {
       watch.close();
     }
   }
 
-  private async outline(caller: Caller, watch: Watch): Promise<Outline> {
-    const outline = await readOutline(this.context, caller, watch);
-    this.sent.set(caller.id + outline.etag, outline.stamps);
-    return outline;
+  private async index(caller: Caller, watch: Watch): Promise<ListIndex> {
+    const index = await readListIndex(this.context, caller, watch);
+    this.sent.set(caller.id + index.etag, index.entries);
+    return index;
   }
 
-  private async list(caller: Caller, { stamps, activeGrants, extras }: Outline, previous: string | undefined): Promise<MachineList> {
-    const { changed, removed } = compareStamps(stamps, previous);
-    const records = (await this.context.fleet.read(changed)).filter(record => record.ownerId !== null);
+  private async list(caller: Caller, index: ListIndex, earlier: ListEntries | undefined): Promise<MachineList> {
+    const { changed, removed } = compareEntries(index.entries, earlier);
+    const { accessTo } = index.sharing;
+    const records = (await this.context.fleet.read(changed)).filter(record => typeof accessTo(record) !== 'string');
     records.sort((left, right) => left.createdAt - right.createdAt || (left.id < right.id ? -1 : 1));
     const commands: Outcome[] = [];
     for (const record of records) {
@@ -68,10 +74,6 @@ export class MachineLists {
           commands.push({ id, machineId: record.id, state, reason });
       }
     }
-    const machines = records.map((record) => {
-      const grant = activeGrants.get(record.id);
-      return machineView(record, grant ? { grant } : OWNER);
-    });
-    return { machines, partial: previous !== undefined, removed, commands, ...extras };
+    return { machines: viewsOf(records, accessTo), partial: earlier !== undefined, removed, commands, ...index.extras };
   }
 }

@@ -1,61 +1,58 @@
 import type { Machine, MachineRegistration } from '@scent/core';
 import type { Caller } from '../accounts/caller';
-import type { MachineRecord } from '../features/machines/machine-record';
+import type { Database } from '../db/database';
 import type { Context } from '../fleet/context';
 import { MINUTE, serialOf } from '@scent/core';
 import { ApiError, invalid } from '../base/api-error';
 import { hashOf, newSecret } from '../base/secrets';
 import { knownTimeZone } from '../base/time-zones';
-import { owe } from '../features/commands/own-commands';
-import { refreshOffset } from '../features/local-time/machine-time';
-import { fullBottle, isRemoved } from '../features/machines/machine-record';
-import { machineView } from '../features/machines/machine-view';
 import { findBySerial } from '../fleet/machine-store';
-import { OWNER } from '../sharing/access';
+import { belongsToAnother } from '../machine/ownership';
+import { viewMachine } from '../sharing/guarded-machines';
 
 const MAX_MACHINES_PER_ACCOUNT = 5000;
 const CLAIM_LIFETIME_MS = 10 * MINUTE;
 
-function refuseIfForeign(record: MachineRecord | undefined, caller: Caller): void {
-  if (record?.ownerId && record.ownerId !== caller.id)
-    throw new ApiError('owned_by_other');
-}
-
-export async function issueClaim({ db, clock }: Context, caller: Caller, { serial, secret }: { serial: string; secret: string }): Promise<string> {
+export async function issueClaim(
+  { db, clock }: Context,
+  caller: Caller,
+  { serial, secret }: { serial: string; secret: string },
+): Promise<string> {
   if (serialOf(secret) !== serial)
     throw invalid('secret', 'It does not belong to this serial');
-  refuseIfForeign(await findBySerial(db, serial), caller);
+  const known = await findBySerial(db, serial);
+  if (known && belongsToAnother(known, caller.id))
+    throw new ApiError('owned_by_other');
   const claim = newSecret();
-  await db.sql.insertInto('claims').values({ hash: hashOf(claim), serial, userId: caller.id, expiresAt: clock.now() + CLAIM_LIFETIME_MS }).execute();
+  const expiresAt = clock.now() + CLAIM_LIFETIME_MS;
+  await db.sql.insertInto('claims').values({ hash: hashOf(claim), serial, userId: caller.id, expiresAt }).execute();
   return claim;
 }
 
-/** Makes a machine that has joined under the caller's claim theirs. If it already is, nothing changes. */
-export async function registerMachine({ db, fleet }: Context, caller: Caller, request: MachineRegistration): Promise<Machine> {
-  const timeZone = knownTimeZone(request.timeZone);
-  const known = await findBySerial(db, request.serial);
+async function requireRoomForMachine(db: Database, caller: Caller): Promise<void> {
+  const { owned } = await db.sql.selectFrom('machines')
+    .select(({ fn }) => fn.countAll<number>().as('owned'))
+    .where('ownerId', '=', caller.id)
+    .executeTakeFirstOrThrow();
+  const message = `An account can have at most ${MAX_MACHINES_PER_ACCOUNT} machines`;
+  if (owned >= MAX_MACHINES_PER_ACCOUNT)
+    throw new ApiError('limit_reached', { message });
+}
+
+export async function registerMachine(context: Context, caller: Caller, asked: MachineRegistration): Promise<Machine> {
+  const timeZone = knownTimeZone(asked.timeZone);
+  const claimHash = asked.claim && hashOf(asked.claim);
+  const known = await findBySerial(context.db, asked.serial);
   if (!known)
     throw new ApiError('not_joined');
 
-  const registered = await fleet.change([known.id], async ({ tx, now, machines }) => {
-    const record = machines.get(known.id);
-    refuseIfForeign(record, caller);
-    const underClaim = record?.claim.userId === caller.id && (!request.claim || hashOf(request.claim) === record.claim.hash);
-    if (!record || !underClaim || record.boot < 0 || isRemoved(record))
+  await context.fleet.change([known.id], async (workspace) => {
+    const before = workspace.find(known.id);
+    if (!before)
       throw new ApiError('not_joined');
-    if (record.ownerId)
-      return record;
-
-    const { owned } = await tx.sql.selectFrom('machines').select(({ fn }) => fn.countAll<number>().as('owned')).where('ownerId', '=', caller.id).executeTakeFirstOrThrow();
-    if (owned >= MAX_MACHINES_PER_ACCOUNT)
-      throw new ApiError('limit_reached', { message: `An account can have at most ${MAX_MACHINES_PER_ACCOUNT} machines` });
-    record.ownerId = caller.id;
-    record.createdAt = now;
-    record.timeZone = timeZone;
-    record.oil = { ...fullBottle(now), rate: record.oil.rate, totals: record.oil.totals };
-    refreshOffset(record, now);
-    owe(record, 'time');
-    return record;
+    workspace.apply(known.id, { type: 'register', userId: caller.id, timeZone, claimHash });
+    if (before.ownerId === null)
+      await requireRoomForMachine(workspace.tx, caller);
   });
-  return machineView(registered, OWNER);
+  return viewMachine(context, caller, known.id);
 }

@@ -1,54 +1,68 @@
-import type { BatchAnswer, BatchItem, BatchRequest, Command, Outcome } from '@scent/core';
+import type { BatchAnswer, BatchItem, BatchRequest, Command, Outcome, Setting } from '@scent/core';
 import type { Caller } from '../accounts/caller';
 import type { CommandRow } from '../db/tables';
-import type { Tap } from '../features/commands/accept-command';
-import type { Turn } from '../features/machines/turn';
 import type { Context } from '../fleet/context';
+import type { Workspace } from '../fleet/workspace';
+import type { Decision, Origin } from '../machine/commands';
+import type { Access } from '../machine/view';
+import type { NoAccess } from '../sharing/access';
 import { COMMAND_LIFETIME_MS, isoTime, isSettled, SECOND } from '@scent/core';
 import { ApiError } from '../base/api-error';
-import { findCommands, insertCommands } from '../db/command-queries';
-import { acceptCommand } from '../features/commands/accept-command';
-import { loadAccess, viewMachine, viewMachines } from '../sharing/access';
-
-const FIRST_PART = 25;
-const PART_GROWTH = 3;
+import { findCommands } from '../db/command-queries';
+import { insertMany } from '../db/many';
+import { failed } from '../machine/commands';
+import { loadAccess, maySend } from '../sharing/access';
+import { viewMachine, viewMachines } from '../sharing/guarded-machines';
 
 export type Submission = BatchRequest & { waitMs?: number; signal?: AbortSignal };
 
-function storedCommand({ id, machineId, type, payload, state, reason, createdAt }: CommandRow): Command {
-  return { id, machineId, type, payload: JSON.parse(payload) as Command['payload'], state, reason: reason ?? undefined, createdAt: isoTime(createdAt) };
+type Asked = { item: BatchItem; origin: Origin };
+
+function storedCommand({ id, machineId, type, state, ...row }: CommandRow): Command {
+  const payload = JSON.parse(row.payload) as Command['payload'];
+  return { id, machineId, type, payload, state, reason: row.reason ?? undefined, createdAt: isoTime(row.createdAt) };
 }
 
-async function acceptAll(turn: Turn, caller: Caller, { items, tap }: { items: BatchItem[]; tap: Tap }): Promise<Command[]> {
-  const known = new Map((await findCommands(turn.tx, caller.id, items.map(({ id }) => id))).map(row => [row.id, row]));
-  const accessTo = await loadAccess(turn.tx, caller, { records: items.flatMap(item => turn.machines.get(item.machineId) ?? []), now: turn.now });
-  const createdAt = isoTime(turn.now);
+function decide(workspace: Workspace, access: Access | NoAccess, { item, origin }: Asked): Decision {
+  if (typeof access === 'string')
+    return failed(access);
+  if (!maySend(access, item.type))
+    return failed('forbidden');
+  const setting = { type: item.type, payload: item.payload } as Setting;
+  const accessEndsAt = access.grant?.endsAt ?? Infinity;
+  return workspace.apply(item.machineId, { type: 'command', id: item.id, setting, origin, accessEndsAt });
+}
+
+async function acceptAll(
+  workspace: Workspace,
+  caller: Caller,
+  { items, origin }: { items: BatchItem[]; origin: Origin },
+): Promise<Command[]> {
+  const { tx, now } = workspace;
+  const repeats = await findCommands(tx, caller.id, items.map(({ id }) => id));
+  const known = new Map(repeats.map(row => [row.id, row]));
+  const records = items.flatMap(item => workspace.find(item.machineId) ?? []);
+  const accessTo = await loadAccess(tx, caller, { records, now });
+  const createdAt = isoTime(now);
   const rows: CommandRow[] = [];
 
   const commands = items.map((item): Command => {
     const { id, machineId, type, payload } = item;
-    const payloadJson = JSON.stringify(payload);
+    const json = JSON.stringify(payload);
     const first = known.get(id);
-    if (first?.machineId === machineId && first.type === type && first.payload === payloadJson)
+    if (first?.machineId === machineId && first.type === type && first.payload === json)
       return storedCommand(first);
-    const { state, reason } = first
-      ? { state: 'failed', reason: 'id_reused' } as const
-      : acceptCommand(turn, tap, { item, access: accessTo(turn.machines.get(machineId)) });
+    const access = accessTo(workspace.find(machineId));
+    const { state, reason } = first ? failed('id_reused') : decide(workspace, access, { item, origin });
     // Other refusals are stored, so that a late repeat of a tap that was rolled back can't go ahead.
-    if (!first && reason !== 'expired' && reason !== 'not_found')
-      rows.push({ userId: caller.id, id, machineId, type, payload: payloadJson, state, reason, createdAt: turn.now });
-    return { id, machineId, type, payload, state, reason: reason ?? undefined, createdAt };
+    if (!first && reason !== 'expired' && reason !== 'not_found') {
+      const userId = caller.id;
+      rows.push({ userId, id, machineId, type, payload: json, state, reason: reason ?? null, createdAt: now });
+    }
+    return { id, machineId, type, payload, state, reason, createdAt };
   });
-  await insertCommands(turn.tx, rows);
+  await insertMany(tx, 'commands', { rows });
   return commands;
-}
-
-/**
- * A large batch is stored in parts, so that the first machines act while the rest is being stored.
- * They grow, as each costs a sync to disk.
- */
-function inParts(items: BatchItem[], size = FIRST_PART): BatchItem[][] {
-  return items.length <= size ? [items] : [items.slice(0, size), ...inParts(items.slice(size), size * PART_GROWTH)];
 }
 
 /** Every command from a client comes through here. One tap is a batch of one. */
@@ -56,11 +70,12 @@ export async function submitCommands(context: Context, caller: Caller, submissio
   const { db, clock, fleet, feed } = context;
   const { commands: items, waitMs = 0, signal } = submission;
   const arrival = clock.now();
-  const tap: Tap = {
+  const askedDeadline = submission.expiresAt ? Date.parse(submission.expiresAt) : Infinity;
+  const origin: Origin = {
     userId: caller.id,
     clientId: submission.clientId ?? null,
     clientSeq: submission.seq ?? null,
-    expiresAt: Math.min(arrival + COMMAND_LIFETIME_MS, submission.expiresAt ? Date.parse(submission.expiresAt) : Infinity),
+    expiresAt: Math.min(arrival + COMMAND_LIFETIME_MS, askedDeadline),
   };
   const machineIds = [...new Set(items.map(item => item.machineId))];
 
@@ -68,12 +83,7 @@ export async function submitCommands(context: Context, caller: Caller, submissio
   const watch = feed.watch({ signal, onOutcome: outcome => outcome.userId === caller.id && heard.set(outcome.id, outcome) });
   watch.follow(caller.id);
   try {
-    const parts = inParts(items);
-    const commands = (await Promise.all(parts.map(part => fleet.change(
-      part.map(item => item.machineId),
-      turn => acceptAll(turn, caller, { items: part, tap }),
-      { endsTurn: parts.length > 1 },
-    )))).flat();
+    const commands = await fleet.change(machineIds, workspace => acceptAll(workspace, caller, { items, origin }));
     const stillOpen = (command: Command) => {
       const outcome = isSettled(command) ? undefined : heard.get(command.id);
       if (outcome) {
@@ -88,7 +98,7 @@ export async function submitCommands(context: Context, caller: Caller, submissio
     while (open.length > 0 && clock.now() < arrival + waitMs && !watch.ended()) {
       await watch.next(Math.min(arrival + waitMs, recheckAt));
       if (clock.now() >= recheckAt) {
-        // News from another server can be lost.
+        // A notice from another server can be lost.
         recheckAt = clock.now() + SECOND;
         for (const { id, state, reason } of await findCommands(db, caller.id, open.map(command => command.id))) {
           if (isSettled({ state }))

@@ -1,30 +1,33 @@
-import type { UserOutcome } from '../fleet/change-feed';
+import type { Outcome } from '@scent/core';
 import type { Database } from './database';
 import type { CommandRow } from './tables';
-import { insertMany, queryByKeys } from './bulk';
+import { keyList } from './many';
 
-export const insertCommands = insertMany('commands', ['userId', 'id', 'machineId', 'type', 'payload', 'state', 'reason', 'createdAt']);
-
-const selectCommands = queryByKeys((db, ids) => db.sql.selectFrom('commands').selectAll().where('userId', '=', '').where('id', 'in', ids));
-
-const updateCommands = queryByKeys((db, ids) => db.sql.updateTable('commands')
-  .set({ state: 'failed', reason: '' })
-  .where('userId', '=', '')
-  .where('id', 'in', ids));
+type Ending = Pick<Outcome, 'id' | 'state' | 'reason'> & { userId: string };
 
 export function findCommands(db: Database, userId: string, ids: string[]): Promise<CommandRow[]> {
-  return selectCommands(db, ids, [userId]);
+  return db.sql.selectFrom('commands')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('id', 'in', keyList(db, ids))
+    .execute();
 }
 
-/** One statement for each run of like outcomes, in order. A group's acknowledgements are one run. */
-export async function saveOutcomes(tx: Database, outcomes: UserOutcome[]): Promise<void> {
-  let ids: string[] = [];
-  for (const [index, { id, userId, state, reason }] of outcomes.entries()) {
-    ids.push(id);
-    const next = outcomes[index + 1];
-    if (next?.userId !== userId || next.state !== state || next.reason !== reason) {
-      await updateCommands(tx, ids, [state, reason ?? null, userId]);
-      ids = [];
-    }
+/** One statement for each kind of outcome. A command that was sent and settled at one go ends as settled. */
+export async function saveOutcomes(tx: Database, outcomes: Ending[]): Promise<void> {
+  const kinds = new Map<string, Ending & { ids: string[] }>();
+  for (const outcome of outcomes) {
+    const key = `${outcome.userId} ${outcome.state} ${outcome.reason}`;
+    const kind = kinds.get(key) ?? { ...outcome, ids: [] };
+    kinds.set(key, kind);
+    kind.ids.push(outcome.id);
+  }
+  for (const { userId, state, reason = null, ids } of kinds.values()) {
+    await tx.sql.updateTable('commands')
+      .set({ state, reason })
+      .where('userId', '=', userId)
+      .where('id', 'in', keyList(tx, ids))
+      .where('state', 'not in', ['acked', 'failed'])
+      .execute();
   }
 }

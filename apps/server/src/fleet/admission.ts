@@ -1,41 +1,47 @@
 import type { Context } from './context';
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { hashOf } from '../base/secrets';
-import { newMachineRecord } from '../features/machines/machine-record';
+import { belongsToAnother } from '../machine/ownership';
+import { newMachineRecord } from '../machine/record';
 import { findBySerial } from './machine-store';
 
 /** One connection of one machine. */
 export type MachineSession = { machineId: string; serial: string; claimHash: string; link: string };
 
 /** Lets a machine in by its claim. The first use of a claim makes it the machine's only password. */
-export async function admitMachine({ db, fleet }: Context, serial: string, claim: string): Promise<MachineSession | undefined> {
-  const hash = hashOf(claim);
-  const sessionFor = (machineId: string) => ({ machineId, serial, claimHash: hash, link: randomBytes(6).toString('base64url') });
+export async function admitMachine(
+  { db, fleet }: Context,
+  serial: string,
+  password: string,
+): Promise<MachineSession | undefined> {
+  const hash = hashOf(password);
+  const link = randomBytes(6).toString('base64url');
+  const sessionFor = (machineId: string) => ({ machineId, serial, claimHash: hash, link });
   const known = await findBySerial(db, serial);
   if (known?.claim.hash === hash)
     return sessionFor(known.id);
 
-  return fleet.change(known ? [known.id] : [], async ({ tx, now, machines }) => {
+  return fleet.change(known ? [known.id] : [], async (workspace) => {
+    const { tx, now } = workspace;
     const unused = await tx.sql.deleteFrom('claims')
       .where('hash', '=', hash)
       .where('serial', '=', serial)
       .where('expiresAt', '>', now)
       .returning('userId')
       .executeTakeFirst();
-    const existing = known && machines.get(known.id);
-    if (!unused || (existing?.ownerId && existing.ownerId !== unused.userId))
+    const existing = known && workspace.find(known.id);
+    if (!unused || (existing && belongsToAnother(existing, unused.userId)))
       return;
 
-    const binding = { hash, userId: unused.userId };
+    const claim = { hash, userId: unused.userId };
     if (existing?.ownerId) {
-      // Paired again by its owner: all its data stays, and the order of its reports starts over.
-      Object.assign(existing, { claim: binding, boot: -1, link: null });
+      workspace.apply(existing.id, { type: 'pairAgain', claim });
       return sessionFor(existing.id);
     }
     if (existing)
-      machines.delete(existing.id);
-    const record = newMachineRecord(serial, binding, now);
-    machines.set(record.id, record);
+      workspace.apply(existing.id, { type: 'discard' });
+    const record = newMachineRecord({ id: randomUUID(), serial, claim }, now);
+    workspace.add(record);
     return sessionFor(record.id);
   });
 }

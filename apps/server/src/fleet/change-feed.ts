@@ -1,6 +1,5 @@
-import type { Clock, Outcome } from '@scent/core';
-
-export type UserOutcome = Outcome & { userId: string };
+import type { Clock } from '@scent/core';
+import type { UserOutcome } from '../machine/change';
 
 /** What a commit changed: whose lists, and which commands' states. */
 export type ChangeNotice = { userIds: string[]; outcomes: UserOutcome[] };
@@ -8,7 +7,7 @@ export type ChangeNotice = { userIds: string[]; outcomes: UserOutcome[] };
 export type Watch = {
   /** Hears about this user from now on. */
   follow: (userId: string) => void;
-  /** Resolves on news, at once if some came since the last call, or else at the given time. */
+  /** Resolves on a notice, at once if one came since the last call, or else at the given time. */
   next: (until: number) => Promise<void>;
   /** True once the caller has gone or the server is stopping. */
   ended: () => boolean;
@@ -19,14 +18,14 @@ type Watcher = (notice: ChangeNotice) => void;
 type WatchOptions = { signal?: AbortSignal; onOutcome?: (outcome: UserOutcome) => void };
 
 /**
- * Wakes held requests. News is only a hint to look again: the database has the truth, so news
+ * Wakes held requests. A notice is only a hint to look again: the database has the truth, so one
  * that is lost between servers delays an answer and never falsifies it.
  */
 export class ChangeFeed {
   private readonly watchers = new Map<string, Set<Watcher>>();
   private stopping = false;
 
-  /** Set in a cluster, to carry this server's news to the others. */
+  /** Set in a cluster, to carry this server's notices to the others. */
   relay?: (notice: ChangeNotice) => void;
 
   constructor(private readonly clock: Clock) {}
@@ -41,7 +40,8 @@ export class ChangeFeed {
   }
 
   hear(notice: ChangeNotice): void {
-    new Set(notice.userIds.flatMap(userId => [...this.watchers.get(userId) ?? []])).forEach(watcher => watcher(notice));
+    const watchers = new Set(notice.userIds.flatMap(userId => [...this.watchers.get(userId) ?? []]));
+    watchers.forEach(watcher => watcher(notice));
   }
 
   wakeAll(): void {

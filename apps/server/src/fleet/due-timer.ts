@@ -1,12 +1,12 @@
 import type { Cancel } from '@scent/core';
 import type { Context } from './context';
 import { MINUTE, SECOND } from '@scent/core';
-import { MACHINES_PER_TURN } from '../features/machines/turn';
+import { MACHINES_PER_JOB } from './fleet';
 
 /** Each look reads every machine's row, so machines that fall due close together share one. */
 const SHORTEST_WAIT_MS = 50;
 
-/** Gives each machine a turn when it falls due: a repeat, a timeout, going offline, a change of offset. */
+/** Steps each machine when it falls due: a repeat, a timeout, going offline, a change of offset. */
 export function startDueTimer({ db, clock, fleet, log }: Context): Cancel {
   // With several servers, one may die before its machines fall due. The others take them over.
   const longestWait = db.shared ? SECOND : MINUTE;
@@ -31,10 +31,10 @@ export function startDueTimer({ db, clock, fleet, log }: Context): Cancel {
   /** Resolves with when to look again. */
   async function serveDue(): Promise<number> {
     const states = db.sql.selectFrom('machineStates');
-    const due = await states.select('id').orderBy('dueAt').where('dueAt', '<=', clock.now()).limit(MACHINES_PER_TURN).execute();
-    if (due.length > 0)
-      await fleet.change(due.map(({ id }) => id), () => {});
-    const first = stopped ? undefined : await states.select(({ fn }) => fn.min('dueAt').as('dueAt')).executeTakeFirst();
+    const overdue = states.select('id').where('dueAt', '<=', clock.now()).orderBy('dueAt').limit(MACHINES_PER_JOB);
+    await fleet.applyToEach((await overdue.execute()).map(({ id }) => id), { type: 'due' });
+    const earliest = states.select(({ fn }) => fn.min('dueAt').as('dueAt'));
+    const first = stopped ? undefined : await earliest.executeTakeFirst();
     return Math.max(first?.dueAt ?? Number.MAX_SAFE_INTEGER, clock.now() + SHORTEST_WAIT_MS);
   }
 

@@ -1,48 +1,16 @@
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
-import type { MachineProfile, MachineRecord, MachineState } from '../features/machines/machine-record';
+import type { MachineRecord } from '../machine/record';
+import type { Records } from './workspace';
 import { LRUCache } from 'lru-cache';
-import { insertMany, queryByKeys } from '../db/bulk';
-import { newMachineRecord } from '../features/machines/machine-record';
-
-/** A record, with what the database holds for it: its profile, and its state as JSON. */
-export type StoredMachine = { record: MachineRecord; profile: MachineProfile; state: string };
-
-export type MachineWrite = StoredMachine & { dueAt: number; profileChanged: boolean };
+import { insertMany, keyList } from '../db/many';
+import { nextDue } from '../machine/step';
+import { parseRecord, profileOf, stateOf } from './stored-record';
 
 function selectMachines(db: Database) {
-  return db.sql.selectFrom('machines').innerJoin('machineStates', 'machineStates.id', 'machines.id').select(['profile', 'state']);
-}
-
-const readRecords = queryByKeys((db, ids) => selectMachines(db).where('machines.id', 'in', ids));
-// Every server locks in the same order, so none waits for another in a circle.
-const lockRecords = queryByKeys((db, ids) => selectMachines(db).where('machines.id', 'in', ids).orderBy('machines.id').forUpdate());
-const deleteProfiles = queryByKeys((db, ids) => db.sql.deleteFrom('machines').where('id', 'in', ids));
-const deleteStates = queryByKeys((db, ids) => db.sql.deleteFrom('machineStates').where('id', 'in', ids));
-const saveProfiles = insertMany('machines', ['id', 'serial', 'ownerId', 'profile'], ['ownerId', 'profile']);
-const saveStates = insertMany('machineStates', ['id', 'version', 'dueAt', 'state'], ['version', 'dueAt', 'state']);
-
-function parseRecord(row: { profile: string; state: string }): MachineRecord {
-  const profile = JSON.parse(row.profile) as MachineProfile;
-  // Laid over a new record, so that all records have one shape. V8 reads spread objects many times slower.
-  return Object.assign(newMachineRecord(profile.serial, profile.claim, 0), profile, JSON.parse(row.state) as MachineState);
-}
-
-function profileOf({ id, serial, ownerId, claim, createdAt, name, place, lat, lng, timeZone, offset, firmware, slots, oil }: MachineRecord): MachineProfile {
-  return { id, serial, ownerId, claim, createdAt, name, place, lat, lng, timeZone, offset, firmware, slots, oil };
-}
-
-function stateOf({ version, link, online, lastSeen, boot, rev, uptimeMs, power, intensity, fault, alerted, quietUntil, seq, open, owed, taps }: MachineRecord): MachineState {
-  return { version, link, online, lastSeen, boot, rev, uptimeMs, power, intensity, fault, alerted, quietUntil, seq, open, owed, taps };
-}
-
-/** What must be written to bring the database up to the record, if anything. */
-export function writeFor(record: MachineRecord, before: StoredMachine | undefined, dueAt: number): MachineWrite | undefined {
-  const profile = profileOf(record);
-  const state = JSON.stringify(stateOf(record));
-  const old = Object.values(before?.profile ?? {});
-  const profileChanged = Object.values(profile).some((value, index) => value !== old[index]);
-  return profileChanged || state !== before?.state ? { record, profile, state, dueAt, profileChanged } : undefined;
+  return db.sql.selectFrom('machines')
+    .innerJoin('machineStates', 'machineStates.id', 'machines.id')
+    .select(['profile', 'state']);
 }
 
 export async function findBySerial(db: Database, serial: string): Promise<MachineRecord | undefined> {
@@ -50,12 +18,26 @@ export async function findBySerial(db: Database, serial: string): Promise<Machin
   return row && parseRecord(row);
 }
 
-/** Loads and saves records. A server that has the database to itself keeps them parsed in memory. */
-export class MachineStore {
-  private readonly cache = new LRUCache<string, StoredMachine>({ max: 20_000 });
+/** Records are never edited, so a field that holds the same object as before has not changed. */
+function differs(halfOf: (record: MachineRecord) => object, record: MachineRecord, before?: MachineRecord): boolean {
+  const old = before && Object.values(halfOf(before));
+  return !old || Object.values(halfOf(record)).some((value, index) => value !== old[index]);
+}
 
-  async load(db: Database, ids: Iterable<string>, { lock }: { lock: boolean }): Promise<Map<string, StoredMachine>> {
-    const found = new Map<string, StoredMachine>();
+function profileRow(record: MachineRecord): Tables['machines'] {
+  return { id: record.id, serial: record.serial, ownerId: record.ownerId, profile: JSON.stringify(profileOf(record)) };
+}
+
+function stateRow(record: MachineRecord): Tables['machineStates'] {
+  return { id: record.id, version: record.version, dueAt: nextDue(record), state: JSON.stringify(stateOf(record)) };
+}
+
+/** Loads and saves records. A server that has the database to itself keeps the committed ones in memory. */
+export class MachineStore {
+  private readonly cache = new LRUCache<string, MachineRecord>({ max: 20_000 });
+
+  async load(db: Database, ids: Iterable<string>, { lock }: { lock: boolean }): Promise<Map<string, MachineRecord>> {
+    const found = new Map<string, MachineRecord>();
     const missing: string[] = [];
     for (const id of ids) {
       const cached = this.cache.get(id);
@@ -64,29 +46,52 @@ export class MachineStore {
       else
         missing.push(id);
     }
-    const select = lock && db.shared ? lockRecords : readRecords;
-    for (const row of await select(db, missing.sort())) {
-      const record = parseRecord(row);
-      found.set(record.id, { record, profile: profileOf(record), state: row.state });
-    }
+    if (missing.length === 0)
+      return found;
+
+    const query = selectMachines(db).where('machines.id', 'in', keyList(db, missing));
+    // Every server locks in the same order, so none waits for another in a circle.
+    const rows = await (lock && db.shared ? query.orderBy('machines.id').forUpdate() : query).execute();
+    for (const record of rows.map(parseRecord))
+      found.set(record.id, record);
     return found;
   }
 
-  async save(tx: Database, writes: MachineWrite[], deletedIds: string[]): Promise<void> {
-    await deleteProfiles(tx, deletedIds);
-    await deleteStates(tx, deletedIds);
-    await saveProfiles(tx, writes.filter(write => write.profileChanged).map(({ profile }): Tables['machines'] => (
-      { id: profile.id, serial: profile.serial, ownerId: profile.ownerId, profile: JSON.stringify(profile) }
-    )));
-    await saveStates(tx, writes.map(({ record: { id, version }, dueAt, state }) => ({ id, version, dueAt, state })));
-    this.forget(deletedIds);
-    for (const write of tx.shared ? [] : writes)
-      this.cache.set(write.record.id, write);
+  /** Writes what differs from `loaded`, and returns the records that it wrote. */
+  async save(tx: Database, records: Records, loaded: Map<string, MachineRecord>): Promise<MachineRecord[]> {
+    const deletedIds: string[] = [];
+    const saved: MachineRecord[] = [];
+    const profiles: Tables['machines'][] = [];
+    for (const [id, record] of records) {
+      const before = loaded.get(id);
+      if (!record) {
+        deletedIds.push(id);
+      }
+      else if (differs(profileOf, record, before)) {
+        profiles.push(profileRow(record));
+        saved.push(record);
+      }
+      else if (differs(stateOf, record, before)) {
+        saved.push(record);
+      }
+    }
+
+    // Until `remember`, readers go to the database, so none gets a record older than the commit.
+    deletedIds.forEach(id => this.cache.delete(id));
+    saved.forEach(({ id }) => this.cache.delete(id));
+
+    if (deletedIds.length > 0) {
+      for (const table of ['machines', 'machineStates'] as const)
+        await tx.sql.deleteFrom(table).where('id', 'in', keyList(tx, deletedIds)).execute();
+    }
+    await insertMany(tx, 'machines', { rows: profiles, orReplace: ['ownerId', 'profile'] });
+    await insertMany(tx, 'machineStates', { rows: saved.map(stateRow), orReplace: ['version', 'dueAt', 'state'] });
+    return saved;
   }
 
-  /** After a rollback, the records in memory may hold edits that the database doesn't. */
-  forget(ids: Iterable<string>): void {
-    for (const id of ids)
-      this.cache.delete(id);
+  /** For records whose transaction has committed. */
+  remember(db: Database, records: MachineRecord[]): void {
+    if (!db.shared)
+      records.forEach(record => this.cache.set(record.id, record));
   }
 }

@@ -1,14 +1,12 @@
 import type { Cancel } from '@scent/core';
 import type { Context } from './context';
 import { DAY, MINUTE } from '@scent/core';
-import { alertIdFloor } from '../control/alerts';
-import { isRemoved } from '../features/machines/machine-record';
+import { alertIdFloor } from '../db/alert-ids';
 
 const PRUNE_EVERY_MS = 10 * MINUTE;
 const COMMANDS_KEPT_MS = DAY;
 const ALERTS_KEPT_MS = 400 * DAY;
 const ENDED_GRANTS_KEPT_MS = 90 * DAY;
-const UNREGISTERED_KEPT_MS = 7 * DAY;
 /** Commands go a minute's worth at a time, so that switching never waits behind one long delete. */
 const COMMAND_SLICE_MS = MINUTE;
 
@@ -20,15 +18,10 @@ async function pruneCommands({ db, clock }: Context, before: number): Promise<vo
   }
 }
 
-/** Machines that joined and were never registered. One that awaits its reset is kept until it gets it. */
+/** Machines that joined and were never registered. */
 async function pruneUnregistered({ db, fleet }: Context): Promise<void> {
   const unowned = await db.sql.selectFrom('machines').select('id').where('ownerId', 'is', null).execute();
-  await fleet.change(unowned.map(({ id }) => id), ({ machines, now }) => {
-    for (const record of machines.values()) {
-      if (record.ownerId === null && !isRemoved(record) && record.lastSeen < now - UNREGISTERED_KEPT_MS)
-        machines.delete(record.id);
-    }
-  });
+  await fleet.applyToEach(unowned.map(({ id }) => id), { type: 'discardIfAbandoned' });
 }
 
 export async function prune(context: Context): Promise<void> {

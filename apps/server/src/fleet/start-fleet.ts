@@ -1,7 +1,5 @@
 import type { Context } from './context';
 import type { SendToMachines } from './fleet';
-import { changeEveryMachine } from '../features/machines/every-machine';
-import { awaitReconnection } from '../features/reports/presence';
 import { ChangeFeed } from './change-feed';
 import { startDueTimer } from './due-timer';
 import { Fleet } from './fleet';
@@ -16,7 +14,7 @@ export function createContext({ db, clock, log, send }: Parts): Context {
 /** Picks up where the last run left off. Returns what stops it again. */
 export async function startFleet(context: Context): Promise<() => Promise<void>> {
   if (!context.db.shared)
-    await changeEveryMachine(context, awaitReconnection);
+    await context.fleet.applyToAll({ type: 'serverStarted' });
   const stopTimer = startDueTimer(context);
   return async () => {
     stopTimer();

@@ -1,83 +1,93 @@
-import type { Machine } from '@scent/core';
+import type { SettingType } from '@scent/core';
 import type { Caller } from '../accounts/caller';
 import type { Database } from '../db/database';
 import type { GrantRow } from '../db/tables';
-import type { MachineRecord } from '../features/machines/machine-record';
-import type { Turn } from '../features/machines/turn';
-import type { Context } from '../fleet/context';
-import { grantState } from '@scent/core';
-import { ApiError } from '../base/api-error';
-import { queryByKeys } from '../db/bulk';
-import { machineView } from '../features/machines/machine-view';
+import type { MachineRecord } from '../machine/record';
+import type { Access } from '../machine/view';
+import { grantState, SETTINGS } from '@scent/core';
+import { keyList } from '../db/many';
 
-/** The owner needs no grant. */
-export type Access = { grant: GrantRow | null };
+// Who may do what with a machine is decided here and nowhere else. Without a reason to say yes, the answer is no.
+
 export type NoAccess = 'not_found' | 'access_expired';
+type Owned = Pick<MachineRecord, 'id' | 'ownerId'>;
+export type AccessLookup = (machine: Owned | undefined) => Access | NoAccess;
 
-export const OWNER: Access = { grant: null };
+/** What others share with a user, now and later. */
+export type Sharing = {
+  accessTo: AccessLookup;
+  /** The machines that are shared now. */
+  machineIds: string[];
+  ownerIds: string[];
+  /** When a grant next starts or ends. */
+  changesAt: number;
+  awaitingConfirmation: boolean;
+};
 
-const selectGrants = queryByKeys((db, ids) => db.sql.selectFrom('grants').selectAll().where('guestEmail', '=', '').where('machineId', 'in', ids));
+const OWNER: Access = { grant: null };
 
-export function stateOfGrant(grant: GrantRow, guestConfirmed: boolean, now: number) {
-  return grantState({ startsAt: grant.startsAt, endsAt: grant.endsAt, revoked: grant.revoked === 1, guestConfirmed }, now);
+export function stateOfGrant({ startsAt, endsAt, revoked }: GrantRow, guestConfirmed: boolean, now: number) {
+  return grantState({ startsAt, endsAt, revoked: revoked === 1, guestConfirmed }, now);
+}
+
+function isActive(grant: GrantRow, caller: Caller, now: number): boolean {
+  return stateOfGrant(grant, caller.emailConfirmed, now) === 'active';
+}
+
+function lookupFrom(grants: GrantRow[], caller: Caller, now: number): AccessLookup {
+  const best = new Map<string, GrantRow>();
+  for (const grant of grants) {
+    if (isActive(grant, caller, now) || !best.has(grant.machineId))
+      best.set(grant.machineId, grant);
+  }
+  return (machine) => {
+    if (machine?.ownerId === caller.id)
+      return OWNER;
+    const grant = machine && best.get(machine.id);
+    // A grant counts only while the one who gave it owns the machine.
+    if (!grant || grant.ownerId !== machine.ownerId)
+      return 'not_found';
+    if (!isActive(grant, caller, now))
+      return 'access_expired';
+    const { id, startsAt, endsAt, canEditSchedule } = grant;
+    return { grant: { id, startsAt, endsAt, canEditSchedule: canEditSchedule === 1 } };
+  };
+}
+
+function grantsTo(db: Database, caller: Caller) {
+  return db.sql.selectFrom('grants').selectAll().where('guestEmail', '=', caller.email);
 }
 
 /** Looks up, at one go, what the caller may do with each of these machines. */
-export async function loadAccess(db: Database, caller: Caller, { records, now }: { records: MachineRecord[]; now: number }) {
+export async function loadAccess(
+  db: Database,
+  caller: Caller,
+  { records, now }: { records: Owned[]; now: number },
+): Promise<AccessLookup> {
   const foreignIds = records.filter(record => record.ownerId !== caller.id).map(record => record.id);
-  const shared = new Map<string, Access | NoAccess>();
-  for (const grant of await selectGrants(db, foreignIds, [caller.email])) {
-    if (stateOfGrant(grant, caller.emailConfirmed, now) === 'active')
-      shared.set(grant.machineId, { grant });
-    else if (!shared.has(grant.machineId))
-      shared.set(grant.machineId, 'access_expired');
-  }
-  return (record: MachineRecord | undefined): Access | NoAccess =>
-    record?.ownerId === caller.id ? OWNER : (record && shared.get(record.id)) ?? 'not_found';
+  if (foreignIds.length === 0)
+    return lookupFrom([], caller, now);
+  const grants = await grantsTo(db, caller).where('machineId', 'in', keyList(db, foreignIds)).execute();
+  return lookupFrom(grants, caller, now);
 }
 
-async function requireAccess(db: Database, caller: Caller, { record, now }: { record: MachineRecord | undefined; now: number }) {
-  const access = (await loadAccess(db, caller, { records: record ? [record] : [], now }))(record);
-  if (!record || typeof access === 'string')
-    throw new ApiError(typeof access === 'string' ? access : 'not_found');
-  return { record, access };
+export async function loadSharing(db: Database, caller: Caller, now: number): Promise<Sharing> {
+  const grants = await grantsTo(db, caller).where('endsAt', '>', now).where('revoked', '=', 0).execute();
+  const nextChangeOf = ({ startsAt, endsAt }: GrantRow) => (startsAt > now ? startsAt : endsAt);
+  return {
+    accessTo: lookupFrom(grants, caller, now),
+    machineIds: grants.filter(grant => isActive(grant, caller, now)).map(grant => grant.machineId),
+    ownerIds: [...new Set(grants.map(grant => grant.ownerId))],
+    changesAt: grants.reduce((first, grant) => Math.min(first, nextChangeOf(grant)), Infinity),
+    awaitingConfirmation: !caller.emailConfirmed && grants.length > 0,
+  };
 }
 
-/** A machine that the caller owns or is an active guest of. */
-export async function readMachine({ db, fleet, clock }: Context, caller: Caller, id: string) {
-  const [record] = await fleet.read([id]);
-  return requireAccess(db, caller, { record, now: clock.now() });
+export function maySend({ grant }: Access, type: SettingType): boolean {
+  const needed = SETTINGS[type].guestNeeds;
+  return grant === null || needed === null || grant[needed];
 }
 
-export async function viewMachine(context: Context, caller: Caller, id: string): Promise<Machine> {
-  const { record, access } = await readMachine(context, caller, id);
-  return machineView(record, access);
-}
-
-/** Those of the machines that the caller may see. */
-export async function viewMachines({ db, fleet, clock }: Context, caller: Caller, ids: string[]): Promise<Machine[]> {
-  const records = await fleet.read(ids);
-  const accessTo = await loadAccess(db, caller, { records, now: clock.now() });
-  const views: Machine[] = [];
-  for (const record of records) {
-    const access = accessTo(record);
-    if (typeof access !== 'string')
-      views.push(machineView(record, access));
-  }
-  return views;
-}
-
-export type OwnedMachine = { caller: Caller; id: string };
-
-export function ownersOnly({ record, access }: { record: MachineRecord; access: Access }): MachineRecord {
-  if (access.grant)
-    throw new ApiError('forbidden');
-  return record;
-}
-
-/** Runs `work` on a machine in a turn, if the caller owns it. */
-export function asOwner<Result>({ fleet }: Context, { caller, id }: OwnedMachine, work: (record: MachineRecord, turn: Turn) => Result | Promise<Result>) {
-  return fleet.change([id], async (turn): Promise<Result> => (
-    work(ownersOnly(await requireAccess(turn.tx, caller, { record: turn.machines.get(id), now: turn.now })), turn)
-  ));
+export function mayManage({ grant }: Access): boolean {
+  return grant === null;
 }

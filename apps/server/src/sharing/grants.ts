@@ -1,14 +1,14 @@
 import type { Grant, GrantRequest } from '@scent/core';
 import type { GrantRow } from '../db/tables';
 import type { Context } from '../fleet/context';
-import type { OwnedMachine } from './access';
+import type { OwnedMachine } from './guarded-machines';
 import { randomUUID } from 'node:crypto';
 import { grantEndProblem, isoTime } from '@scent/core';
 import { findUserByEmail } from '../accounts/accounts';
 import { ApiError, invalid } from '../base/api-error';
 import { flag } from '../db/tables';
-import { failCommands } from '../features/commands/open-commands';
-import { asOwner, ownersOnly, readMachine, stateOfGrant } from './access';
+import { stateOfGrant } from './access';
+import { asOwner, ownersOnly, readMachine } from './guarded-machines';
 
 const MAX_LIVE_GRANTS = 200;
 const MAX_GRANTS_LISTED = 500;
@@ -29,7 +29,7 @@ function grantView(grant: GrantRow, confirmedGuestId: string | null, now: number
 }
 
 export async function listGrants(context: Context, { caller, id }: OwnedMachine): Promise<Grant[]> {
-  const record = ownersOnly(await readMachine(context, caller, id));
+  const { record } = ownersOnly(await readMachine(context, caller, id));
   const rows = await context.db.sql.selectFrom('grants')
     .leftJoin('users', join => join.onRef('users.email', '=', 'grants.guestEmail').on('users.emailConfirmed', '=', 1))
     .selectAll('grants')
@@ -43,10 +43,10 @@ export async function listGrants(context: Context, { caller, id }: OwnedMachine)
 }
 
 export async function createGrant(context: Context, machine: OwnedMachine, request: GrantRequest): Promise<Grant> {
-  const { view, guest } = await asOwner(context, machine, async (record, { tx, now }) => {
+  const { view, guest } = await asOwner(context, machine, async ({ tx, now }) => {
     const grant: GrantRow = {
       id: randomUUID(),
-      machineId: record.id,
+      machineId: machine.id,
       ownerId: machine.caller.id,
       guestEmail: request.guestEmail,
       startsAt: Date.parse(request.startsAt),
@@ -60,7 +60,7 @@ export async function createGrant(context: Context, machine: OwnedMachine, reque
     if (problem)
       throw invalid('endsAt', problem);
 
-    const live = await tx.sql.selectFrom('grants').selectAll().where('machineId', '=', record.id).where('revoked', '=', 0).where('endsAt', '>', now).execute();
+    const live = await tx.sql.selectFrom('grants').selectAll().where('machineId', '=', machine.id).where('revoked', '=', 0).where('endsAt', '>', now).execute();
     if (live.some(other => other.guestEmail === grant.guestEmail && other.startsAt < grant.endsAt && grant.startsAt < other.endsAt))
       throw new ApiError('grant_overlaps');
     if (live.length >= MAX_LIVE_GRANTS)
@@ -76,18 +76,19 @@ export async function createGrant(context: Context, machine: OwnedMachine, reque
 }
 
 export async function revokeGrant(context: Context, machine: OwnedMachine, grantId: string): Promise<void> {
-  const guest = await asOwner(context, machine, async (record, turn) => {
-    // The turn has the machine locked, so no other revocation comes between this read and the write.
-    const grant = await turn.tx.sql.selectFrom('grants').selectAll().where('id', '=', grantId).where('machineId', '=', record.id).executeTakeFirst();
+  const guest = await asOwner(context, machine, async (workspace) => {
+    const { tx, now } = workspace;
+    // The job has the machine locked, so no other revocation comes between this read and the write.
+    const grant = await tx.sql.selectFrom('grants').selectAll().where('id', '=', grantId).where('machineId', '=', machine.id).executeTakeFirst();
     if (!grant)
       throw new ApiError('not_found');
     if (grant.revoked)
       return;
-    await turn.tx.sql.updateTable('grants').set({ revoked: 1 }).where('id', '=', grant.id).execute();
-    const guest = await findUserByEmail(turn.tx, grant.guestEmail);
+    await tx.sql.updateTable('grants').set({ revoked: 1 }).where('id', '=', grant.id).execute();
+    const guest = await findUserByEmail(tx, grant.guestEmail);
     // The guest's open commands may rest on another grant, if this one was past or still to come.
-    if (guest && stateOfGrant(grant, true, turn.now) === 'active')
-      failCommands(turn, record, command => command.from?.userId === guest.id && 'access_expired');
+    if (guest && stateOfGrant(grant, true, now) === 'active')
+      workspace.apply(machine.id, { type: 'revokeAccess', userId: guest.id });
     return guest;
   });
   if (guest)

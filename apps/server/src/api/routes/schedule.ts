@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { commandAnswerSchema, scheduleRequestSchema, storedSlotSchema } from '@scent/core';
 import { z } from 'zod';
 import { submitCommand } from '../../control/submit-commands';
-import { readMachine } from '../../sharing/access';
+import { readMachine } from '../../sharing/guarded-machines';
 import { idParams } from '../api';
 import { holdingOf, preferHeader } from '../holding';
 

@@ -1,0 +1,48 @@
+import type { MachineProfile, MachineRecord, MachineState } from '../machine/record';
+import { newMachineRecord } from '../machine/record';
+
+export function profileOf(record: MachineRecord): MachineProfile {
+  return {
+    id: record.id,
+    serial: record.serial,
+    ownerId: record.ownerId,
+    claim: record.claim,
+    createdAt: record.createdAt,
+    name: record.name,
+    place: record.place,
+    lat: record.lat,
+    lng: record.lng,
+    timeZone: record.timeZone,
+    offset: record.offset,
+    firmware: record.firmware,
+    slots: record.slots,
+    oil: record.oil,
+  };
+}
+
+export function stateOf(record: MachineRecord): MachineState {
+  return {
+    version: record.version,
+    link: record.link,
+    online: record.online,
+    lastSeen: record.lastSeen,
+    boot: record.boot,
+    rev: record.rev,
+    uptimeMs: record.uptimeMs,
+    power: record.power,
+    intensity: record.intensity,
+    fault: record.fault,
+    alerted: record.alerted,
+    quietUntil: record.quietUntil,
+    seq: record.seq,
+    open: record.open,
+    owed: record.owed,
+    taps: record.taps,
+  };
+}
+
+/** Laid over a new record, so a field that the stored JSON lacks has its starting value. */
+export function parseRecord(row: { profile: string; state: string }): MachineRecord {
+  const profile = JSON.parse(row.profile) as MachineProfile;
+  return Object.assign(newMachineRecord(profile, 0), profile, JSON.parse(row.state) as MachineState);
+}

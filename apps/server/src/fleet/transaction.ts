@@ -1,0 +1,72 @@
+import type { Clock } from '@scent/core';
+import type { Database } from '../db/database';
+import type { Effect, Outgoing } from '../machine/change';
+import type { MachineRecord } from '../machine/record';
+import type { ChangeNotice } from './change-feed';
+import type { MachineStore } from './machine-store';
+import type { Records } from './workspace';
+import { ApiError } from '../base/api-error';
+import { withSavepoint } from '../db/database';
+import { nextDue } from '../machine/step';
+import { sortEffects, storeEffects, usersTold } from './effects';
+import { Workspace } from './workspace';
+
+export type Work = {
+  /** The machines to load and lock. */
+  ids: string[];
+  run: (workspace: Workspace) => unknown;
+  /** It may write to the database itself, which a refusal must undo. */
+  queries?: boolean;
+};
+
+type Answer = { result: unknown } | { refusal: ApiError };
+
+/** What is left to do once the transaction has committed. */
+export type Committed = {
+  saved: MachineRecord[];
+  outgoing: Outgoing[];
+  notice: ChangeNotice;
+  dueAt: number;
+  /** One for each job, in order. */
+  answers: Answer[];
+};
+
+type Parts = { tx: Database; clock: Clock; store: MachineStore };
+
+/** Before a machine is registered, it is its claimant who waits for it. */
+function ownersTold(saved: MachineRecord[], loaded: Map<string, MachineRecord>): string[] {
+  return saved
+    .filter(record => record.version !== loaded.get(record.id)?.version)
+    .map(record => record.ownerId ?? record.claim.userId);
+}
+
+/** The inside of one transaction: load the jobs' machines, run the jobs in order, and store what came of them. */
+export async function loadStepStore({ tx, clock, store }: Parts, jobs: Work[]): Promise<Committed> {
+  const loaded = await store.load(tx, new Set(jobs.flatMap(job => job.ids)), { lock: true });
+  const now = clock.now();
+
+  const records: Records = new Map(loaded);
+  const effects: Effect[][] = [];
+  const answers: Answer[] = [];
+  for (const { run, queries } of jobs) {
+    const workspace = new Workspace(tx, now, records);
+    try {
+      answers.push({ result: queries ? await withSavepoint(tx, async () => run(workspace)) : run(workspace) });
+      workspace.changed.forEach((record, id) => records.set(id, record));
+      effects.push(workspace.effects);
+    }
+    catch (error) {
+      if (!(error instanceof ApiError))
+        throw error;
+      answers.push({ refusal: error });
+    }
+  }
+
+  const sorted = sortEffects(effects.flat(), records);
+  await storeEffects(tx, sorted, now);
+  const saved = await store.save(tx, records, loaded);
+
+  const userIds = [...new Set([...ownersTold(saved, loaded), ...usersTold(sorted)])];
+  const dueAt = saved.reduce((first, record) => Math.min(first, nextDue(record)), Infinity);
+  return { saved, outgoing: sorted.outgoing, notice: { userIds, outcomes: sorted.outcomes }, dueAt, answers };
+}
