@@ -4,10 +4,12 @@ import { sql } from 'kysely';
 import { StartupError } from '../../base/startup-error';
 import { inTransaction } from '../database';
 import { FORMAT_1 } from './format-1';
+import { FORMAT_2 } from './format-2';
 
 /** Each entry takes the format one version further. A released entry never changes. */
 const FORMATS: MigrationStep[][] = [
   FORMAT_1,
+  FORMAT_2,
 ];
 
 export const FORMAT_VERSION = FORMATS.length;

@@ -1,0 +1,4 @@
+import type { MigrationStep } from './step';
+
+export const FORMAT_2: MigrationStep[] = [
+];
