@@ -17,7 +17,8 @@ function layoutFaults() {
   const shown = [...document.querySelectorAll('[role=button], [role=switch], [role=tab], [role=checkbox], [role=slider], input')].filter(node => node.checkVisibility({ visibilityProperty: true }));
   return shown.flatMap((node) => {
     const { width, height, left, right } = node.getBoundingClientRect();
-    const sticksOut = node.role !== 'tab' && (left < -1 || right > window.innerWidth + 1);
+    const scrollsSideways = node.closest('[role=tablist], [data-testid=summary]');
+    const sticksOut = !scrollsSideways && (left < -1 || right > window.innerWidth + 1);
     return width < 43.5 || height < 43.5 || sticksOut ? [`${node.ariaLabel}: ${width}×${height} at ${left}`] : [];
   });
 }

@@ -4,7 +4,9 @@ import { machine, showScreen } from '@/testing/machines';
 import { MachineListScreen } from './machine-list-screen';
 
 // Each card calls this hook once whenever it is drawn.
-jest.mock('@/features/control/hooks/use-status', () => ({ useStatus: jest.fn(jest.requireActual('@/features/control/hooks/use-status').useStatus) }));
+jest.mock('@/features/control/hooks/use-status', () => ({
+  useStatus: jest.fn(jest.requireActual('@/features/control/hooks/use-status').useStatus),
+}));
 // Jest has no layout, so the list is told a screen's size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -36,7 +38,8 @@ it('draws one card for a tap, and that card again for its acknowledgement', asyn
   expect(screen.getByText('Switching on…')).toBeOnTheScreen();
   expect(drawnSinceLastAsked()).toEqual(['Study']);
 
-  await answerPoll({ machines: [machine('Study', { power: 'on', version: 2 })], commands: [{ id: sent[0].commands[0].id, machineId: 'Study', state: 'acked' }] });
+  const acked = { id: sent[0].commands[0].id, machineId: 'Study', state: 'acked' };
+  await answerPoll({ machines: [machine('Study', { power: 'on', version: 2 })], commands: [acked] });
   expect(screen.getByText('Diffusing')).toBeOnTheScreen();
   expect(drawnSinceLastAsked()).toEqual(['Study']);
 });
@@ -44,13 +47,15 @@ it('draws one card for a tap, and that card again for its acknowledgement', asyn
 it('draws no card for a heartbeat, even if the whole list comes again', async () => {
   const { answerPoll } = await showList();
   await answerPoll();
-  await answerPoll({ partial: false, machines: NAMES.map(name => machine(name, { lastSeen: new Date().toISOString() })) });
+  const lastSeen = new Date().toISOString();
+  await answerPoll({ partial: false, machines: NAMES.map(name => machine(name, { lastSeen })) });
   expect(drawnSinceLastAsked()).toEqual([]);
 });
 
 it('does not count a machine as off until it has said so, and marks it when it never does', async () => {
   const { clock, answerPoll } = await showList();
-  await answerPoll({ machines: [machine('Hall', { power: 'on', version: 2 }), machine('Bath', { connected: false, version: 2 })] });
+  const machines = [machine('Hall', { power: 'on', version: 2 }), machine('Bath', { connected: false, version: 2 })];
+  await answerPoll({ machines });
   fireEvent.press(screen.getByRole('switch', { name: 'Hall power' }));
   expect(screen.getByTestId('summary')).toHaveTextContent('2 off · 1 switching · 1 not responding');
   await act(() => clock.advance(9000));

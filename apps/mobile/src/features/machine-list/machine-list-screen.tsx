@@ -1,71 +1,82 @@
-import { useNavigation } from '@react-navigation/native';
+import type { ListView } from './hooks/use-list-view';
+import type { Selection } from './hooks/use-selection';
+import type { HeaderProps } from '@/components/base/header';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState } from '@/components/base/empty-state';
 import { PageFrame } from '@/components/layout/page';
-import { Button } from '@/components/ui/button';
 import { RoundButton } from '@/components/ui/round-button';
-import { Skeleton } from '@/components/ui/skeleton';
 import { ConfirmAddressBanner } from '@/features/account/components/confirm-address';
 import { OfflineBanner } from '@/features/control/components/offline-banner';
 import { t } from '@/lib/i18n';
-import { useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
+import { useServerUnreachable } from '@/stores/machines/use-machines';
 import { GroupActions } from './components/group-actions';
 import { GroupResult } from './components/group-result';
+import { LeftButtons, RightButtons } from './components/header-buttons';
+import { tabKey } from './components/list-tabs';
 import { ListToolbar } from './components/list-toolbar';
 import { MachineGrid } from './components/machine-grid';
+import { NoMachines } from './components/no-machines';
+import { NoMatch } from './components/no-match';
+import { SelectionActions } from './components/selection-actions';
 import { useListView } from './hooks/use-list-view';
 import { useSelection } from './hooks/use-selection';
 
 /** Room under the last card for the buttons and a result, so that one appearing moves nothing. */
-const DOCK_HEIGHT = 150;
+const DOCK_HEIGHT = 180;
 
-function Bell() {
-  const navigation = useNavigation();
-  const count = useMachines(state => state.unreadAlerts);
-  return <RoundButton icon="bell" badge={count} label={t('alerts.open', { count })} onPress={() => navigation.navigate('Alerts')} />;
+type PartProps = { view: ListView; selection: Selection };
+
+function headerOf({ chosen, ids, end }: Selection): HeaderProps {
+  if (!chosen)
+    return { title: t('list.title'), left: <LeftButtons />, right: <RightButtons /> };
+  return {
+    title: t('group.selected', { count: ids.length }),
+    left: <RoundButton icon="x" label={t('common.cancel')} onPress={end} />,
+  };
 }
 
-function NoMachines({ onAdd }: { onAdd: () => void }) {
-  const loaded = useMachines(state => state.loaded);
+function Machines({ view, selection, dockHeight }: PartProps & { dockHeight: number }) {
+  if (view.allIds.length === 0)
+    return <NoMachines />;
   return (
-    <ScrollView contentContainerClassName="p-4 pb-40">
-      {loaded
-        ? <EmptyState title={t('list.empty')} help={t('list.emptyHelp')}><Button icon="plus" label={t('add.title')} onPress={onAdd} /></EmptyState>
-        : <Skeleton height={160} />}
-    </ScrollView>
+    <>
+      <ListToolbar view={view} selection={selection} />
+      {view.shownIds.length === 0
+        ? <NoMatch view={view} />
+        : (
+            <MachineGrid
+              // Another scope starts at the top.
+              key={`${tabKey(view.tab)} ${view.condition} ${view.search ?? ''}`}
+              sections={view.sections}
+              tally={view.tally}
+              chosen={selection.chosen}
+              toggle={selection.toggle}
+              dockHeight={dockHeight}
+            />
+          )}
+    </>
   );
 }
 
+function Actions({ view, selection }: PartProps) {
+  const unreachable = useServerUnreachable();
+  // These stay without the server, as a sheet of theirs may hold what the user has typed.
+  if (selection.chosen)
+    return <SelectionActions selection={selection} shownIds={view.shownIds} />;
+  return !unreachable && view.allIds.length > 0 && <GroupActions view={view} />;
+}
+
 export function MachineListScreen() {
-  const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const view = useListView();
-  const selection = useSelection(view.inView.all);
+  const selection = useSelection(view.allIds);
   const unreachable = useServerUnreachable();
   const [dockHeight, setDockHeight] = useState(DOCK_HEIGHT + bottom);
-  const add = () => navigation.navigate('AddMachine');
 
   return (
-    <PageFrame
-      title={t('list.title')}
-      left={<RoundButton icon="user" label={t('account.title')} onPress={() => navigation.navigate('Account')} />}
-      right={(
-        <>
-          <Bell />
-          <RoundButton icon="plus" label={t('add.title')} onPress={add} />
-        </>
-      )}
-    >
-      {view.total === 0
-        ? <NoMachines onAdd={add} />
-        : (
-            <>
-              <ListToolbar view={view} selection={selection} />
-              <MachineGrid key={view.tab} inView={view.inView} chosen={selection.chosen} toggle={selection.toggle} dockHeight={dockHeight} />
-            </>
-          )}
+    <PageFrame {...headerOf(selection)}>
+      <Machines view={view} selection={selection} dockHeight={dockHeight} />
       <View
         pointerEvents="box-none"
         className="absolute inset-x-0 bottom-0 gap-2 px-4 pt-2"
@@ -74,7 +85,8 @@ export function MachineListScreen() {
       >
         <ConfirmAddressBanner />
         <GroupResult />
-        {unreachable ? <OfflineBanner /> : view.total > 0 && <GroupActions inView={view.inView.all} selection={selection} />}
+        {unreachable && <OfflineBanner />}
+        <Actions view={view} selection={selection} />
       </View>
     </PageFrame>
   );

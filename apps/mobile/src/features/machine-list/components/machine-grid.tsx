@@ -1,37 +1,43 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ListView } from '../hooks/use-list-view';
 import type { Selection } from '../hooks/use-selection';
+import type { Section } from '../sections';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { EmptyState } from '@/components/base/empty-state';
-import { SectionTitle } from '@/components/ui/text';
 import { useTextScale } from '@/lib/hooks/use-text-scale';
-import { t } from '@/lib/i18n';
 import { MachineCard } from './machine-card';
+import { SectionHeader } from './section-header';
 
-const SHARED_HEADING = 'shared-heading';
 /** Below this width, counted at the user's text size, two cards side by side would cut their words. */
 const TWO_COLUMNS_FROM = 310;
-/** What phones have by default. A browser would keep twice as many cards out of sight, and a group action draws them all. */
+/** What phones have by default. A browser would keep twice as many cards out of sight, for a group action to draw. */
 const DRAW_DISTANCE = 250;
 const KEEP_POSITION = { disabled: true };
 
-const kindOf = (item: string) => (item === SHARED_HEADING ? 'heading' : 'card');
+/** A machine's id, or a heading. */
+type Item = string | Section;
 
-type MachineGridProps = Pick<Selection, 'chosen' | 'toggle'> & { inView: ListView['inView']; dockHeight: number };
+const isCard = (item: Item) => typeof item === 'string';
+const keyOf = (item: Item) => (isCard(item) ? item : item.key);
+const kindOf = (item: Item) => (isCard(item) ? 'card' : 'heading');
+const itemsOf = (section: Section): Item[] => (section.title ? [section, ...section.ids] : section.ids);
 
-export const MachineGrid = memo(({ inView: { own, shared }, chosen, toggle, dockHeight }: MachineGridProps) => {
+type MachineGridProps = Pick<ListView, 'sections' | 'tally'> & Pick<Selection, 'chosen' | 'toggle'> & {
+  dockHeight: number;
+};
+
+export const MachineGrid = memo(({ sections, tally, chosen, toggle, dockHeight }: MachineGridProps) => {
   const navigation = useNavigation();
   const columns = useWindowDimensions().width / useTextScale() >= TWO_COLUMNS_FROM ? 2 : 1;
-  const items = useMemo(() => (shared.length > 0 ? [...own, SHARED_HEADING, ...shared] : own), [own, shared]);
+  const items = useMemo(() => sections.flatMap(itemsOf), [sections]);
   const open = useCallback((machineId: string) => navigation.navigate('MachineDetail', { machineId }), [navigation]);
 
-  const renderItem = useCallback(({ item }: ListRenderItemInfo<string>) => (item === SHARED_HEADING
-    ? <View className="px-1 pt-4 pb-1"><SectionTitle>{t('list.shared')}</SectionTitle></View>
-    : <MachineCard id={item} selected={chosen?.has(item)} onOpen={open} onSelect={toggle} />
-  ), [chosen, open, toggle]);
+  const renderItem = useCallback(({ item }: ListRenderItemInfo<Item>) => (isCard(item)
+    ? <MachineCard id={item} selected={chosen?.has(item)} onOpen={open} onSelect={toggle} />
+    : <SectionHeader section={item} tally={tally} chosen={chosen} toggle={toggle} />
+  ), [chosen, open, tally, toggle]);
 
   return (
     <View className="flex-1 px-2.5">
@@ -40,14 +46,13 @@ export const MachineGrid = memo(({ inView: { own, shared }, chosen, toggle, dock
         data={items}
         numColumns={columns}
         drawDistance={DRAW_DISTANCE}
-        keyExtractor={String}
+        keyExtractor={keyOf}
         getItemType={kindOf}
-        overrideItemLayout={(layout, item) => layout.span = item === SHARED_HEADING ? columns : 1}
+        overrideItemLayout={(layout, item) => layout.span = isCard(item) ? 1 : columns}
         renderItem={renderItem}
         maintainVisibleContentPosition={KEEP_POSITION}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListEmptyComponent={<EmptyState icon="search" title={t('list.noMatch')} help={t('list.noMatchHelp')} />}
         ListFooterComponent={<View style={{ height: dockHeight }} />}
       />
     </View>

@@ -1,68 +1,73 @@
-import type { Machine } from '@scent/core';
-import type { MachinesState } from '@/stores/machines/machines-state';
+import type { Listing } from '../catalog';
+import type { SteadyFilter } from '../steady-filter';
+import type { Condition } from '../tally';
+import type { Place } from '@/lib/places';
 import { useMemo, useState } from 'react';
-import { foldText } from '@/lib/fold-text';
-import { placesOf } from '@/lib/places';
 import { needsAttention } from '@/stores/machines/machine-entry';
 import { useMachines } from '@/stores/machines/use-machines';
+import { catalogSelector, searchListings } from '../catalog';
+import { idsOf, oneSection, sectionsOf } from '../sections';
+import { steadyFilter } from '../steady-filter';
+import { conditionOf, tallySelector } from '../tally';
 
 const SEARCH_FROM = 12;
 
-export type Tab = 'all' | 'attention' | `place:${string}`;
+export type Tab = 'all' | 'attention' | Place;
 
-type Label = Pick<Machine, 'id' | 'name' | 'place' | 'role'>;
+/** What narrows the list. Only the user changes it: a place that loses its last machine stays, as an empty tab. */
+export type Scope = {
+  tab: Tab;
+  /** Null while the search box is closed. */
+  search: string | null;
+  condition: Condition | null;
+};
 
-/** Keeps its result while ids, names and places stay, so that a tap doesn't lay the list out again. */
-function labelSelector(): (state: MachinesState) => Label[] {
-  let labels: Label[] = [];
-  return ({ entries }) => {
-    const machines = Array.from(entries.values(), entry => entry.confirmed);
-    const same = machines.length === labels.length
-      && machines.every(({ id, name, place }, index) => labels[index]?.id === id && labels[index].name === name && labels[index].place === place);
-    return labels = same ? labels : machines;
-  };
+const EVERYTHING: Scope = { tab: 'all', search: null, condition: null };
+
+function useFiltered(listings: Listing[], filter: SteadyFilter | undefined): Listing[] {
+  return useMachines(({ entries }) => filter?.(listings, entries) ?? listings);
 }
 
-function idsNeedingAttention({ entries }: MachinesState): string[] {
-  return [...entries.values()].filter(needsAttention).map(entry => entry.confirmed.id);
-}
-
-export function useAttentionCount(): number {
-  return useMachines(state => idsNeedingAttention(state).length);
-}
-
-/** Who has needed attention since the tab was opened. A card that is put right stays, so that none moves under the finger. */
-function attentionSelector(active: boolean): (state: MachinesState) => string[] {
-  let ids: string[] = [];
-  return (state) => {
-    const grown = active ? new Set([...ids, ...idsNeedingAttention(state)]) : undefined;
-    return ids = grown && grown.size > ids.length ? [...grown] : ids;
-  };
-}
-
-/** Which machines are in view, by tab and search. */
+/** Which machines are in view. It changes with the scope, names and places, and not when a machine is switched. */
 export function useListView() {
-  const [chosenTab, setChosenTab] = useState<Tab>('all');
-  // Null while the search box is closed.
-  const [search, setSearch] = useState<string | null>(null);
-  const labels = useMachines(useMemo(() => labelSelector(), []));
-  const places = useMemo(() => placesOf(labels.map(({ place }) => place)), [labels]);
-  const placeIsGone = chosenTab.startsWith('place:') && (places.length < 2 || !places.some(({ key }) => `place:${key}` === chosenTab));
-  const tab = placeIsGone ? 'all' : chosenTab;
-  const attentionIds = useMachines(useMemo(() => attentionSelector(tab === 'attention'), [tab]));
+  const [scope, setScope] = useState(EVERYTHING);
+  const { tab, search, condition } = scope;
+  const { places, listings } = useMachines(useMemo(() => catalogSelector(), []));
 
-  const inView = useMemo(() => {
-    const byId = new Map(labels.map(label => [label.id, label]));
-    const inTab = tab === 'attention'
-      ? attentionIds.flatMap(id => byId.get(id) ?? [])
-      : labels.filter(({ place }) => tab === 'all' || `place:${foldText(place)}` === tab);
-    const wanted = foldText(search ?? '');
-    const found = wanted ? inTab.filter(({ name }) => foldText(name).includes(wanted)) : inTab;
-    const idsOf = (role: Label['role']) => found.filter(label => label.role === role).map(({ id }) => id);
-    return { own: idsOf('owner'), shared: idsOf('guest'), all: found.map(({ id }) => id) };
-  }, [labels, tab, attentionIds, search]);
+  const byAttention = useMemo(() => (tab === 'attention' ? steadyFilter(needsAttention) : undefined), [tab]);
+  const candidates = useFiltered(listings, byAttention);
+  const counted = useMemo(() => {
+    const inTab = typeof tab === 'string' ? candidates : candidates.filter(({ place }) => place.key === tab.key);
+    return searchListings(inTab, search ?? '');
+  }, [candidates, tab, search]);
+  const byCondition = useMemo(
+    () => (scope.condition ? steadyFilter(entry => conditionOf(entry) === scope.condition) : undefined),
+    [scope],
+  );
+  const shown = useFiltered(counted, byCondition);
 
-  return { total: labels.length, places, tab, setTab: setChosenTab, search, setSearch, searchable: labels.length >= SEARCH_FROM, inView };
+  // Filters by state have no headings, since a card that joined a section would push the later ones down.
+  const byState = tab === 'attention' || condition !== null;
+  const byPlace = tab === 'all' && places.length > 1;
+  const countedSections = useMemo(
+    () => (byState ? oneSection(counted) : sectionsOf(counted, { byPlace })),
+    [counted, byState, byPlace],
+  );
+
+  return {
+    ...scope,
+    places,
+    searchable: listings.length >= SEARCH_FROM,
+    allIds: useMemo(() => idsOf(listings), [listings]),
+    shownIds: useMemo(() => idsOf(shown), [shown]),
+    sections: useMemo(() => (condition ? oneSection(shown) : countedSections), [condition, shown, countedSections]),
+    /** Of the tab and the search, so that the other counts stay on offer while one is the filter. */
+    tally: useMemo(() => tallySelector(countedSections), [countedSections]),
+    setTab: (tab: Tab) => setScope({ tab, search, condition: null }),
+    setSearch: (search: string | null) => setScope({ ...scope, search }),
+    setCondition: (condition: Condition | null) => setScope({ ...scope, condition }),
+    showAll: () => setScope(EVERYTHING),
+  };
 }
 
 export type ListView = ReturnType<typeof useListView>;

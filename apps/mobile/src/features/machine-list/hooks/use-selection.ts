@@ -1,23 +1,25 @@
 import { useCallback, useMemo, useState } from 'react';
+import { useBack } from '@/lib/hooks/use-back';
 
-export function useSelection(inView: string[]) {
+/** The machines that the user has picked, on whichever tabs and in whichever searches. */
+export function useSelection(allIds: string[]) {
   // Null while not selecting.
   const [chosen, setChosen] = useState<ReadonlySet<string> | null>(null);
-  // An action must never reach a machine that the tab or the search now hides.
-  const ids = useMemo(() => inView.filter(id => chosen?.has(id)), [inView, chosen]);
+  const ids = useMemo(() => (chosen ? allIds.filter(id => chosen.has(id)) : []), [allIds, chosen]);
+  const clear = () => setChosen(new Set());
+  const end = useCallback(() => setChosen(null), []);
+  useBack(chosen !== null && end);
 
-  const toggle = useCallback((id: string) => setChosen((before) => {
+  /** Picks these machines, or drops them if all are picked already. */
+  const toggle = useCallback((machineIds: string | string[]) => setChosen((before) => {
+    const toggled = [machineIds].flat();
     const next = new Set(before);
-    return next.delete(id) ? next : next.add(id);
+    const drop = toggled.every(id => next.has(id));
+    toggled.forEach(id => (drop ? next.delete(id) : next.add(id)));
+    return next;
   }), []);
 
-  return {
-    chosen,
-    ids,
-    toggle,
-    choose: (all: string[]) => setChosen(new Set(all)),
-    end: () => setChosen(null),
-  };
+  return { chosen, ids, toggle, clear, end };
 }
 
 export type Selection = ReturnType<typeof useSelection>;

@@ -1,0 +1,72 @@
+import type { LayoutChangeEvent } from 'react-native';
+import type { ListView, Tab } from '../hooks/use-list-view';
+import { useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Chip } from '@/components/ui/chip';
+import { Text } from '@/components/ui/text';
+import { t } from '@/lib/i18n';
+import { useMachines } from '@/stores/machines/use-machines';
+import { tabName } from '../wording';
+
+/** How much of the tab before the chosen one stays in sight. */
+const LEAD_IN = 64;
+
+export const tabKey = (tab: Tab): string => (typeof tab === 'string' ? tab : `place:${tab.key}`);
+
+/** Scrolls the row to the chosen tab, also when others come or go before it. */
+function useTabInSight(tabKeys: string[], chosenKey: string) {
+  const row = useRef<ScrollView>(null);
+  const widths = useRef(new Map<string, number>());
+  const before = tabKeys.slice(0, tabKeys.indexOf(chosenKey));
+
+  function reveal() {
+    const start = before.reduce((sum, key) => sum + (widths.current.get(key) ?? 0), 0);
+    row.current?.scrollTo({ x: Math.max(0, start - LEAD_IN) });
+  }
+  const measure = (key: string) => ({ nativeEvent }: LayoutChangeEvent) => {
+    widths.current.set(key, nativeEvent.layout.width);
+    reveal();
+  };
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- a row that the user has scrolled stays until these change
+  useEffect(reveal, [chosenKey, before.length]);
+  return { row, measure };
+}
+
+function TabRow({ tabs, attention, view }: { tabs: Tab[]; attention: number; view: ListView }) {
+  const chosenKey = tabKey(view.tab);
+  const { row, measure } = useTabInSight(tabs.map(tabKey), chosenKey);
+  return (
+    <ScrollView ref={row} horizontal showsHorizontalScrollIndicator={false} className="flex-1">
+      <View role="tablist" className="flex-row px-3">
+        {tabs.map((tab) => {
+          const key = tabKey(tab);
+          const look = tab === 'attention'
+            ? { warn: true, icon: 'alert-circle', label: t('list.attentionCount', { count: attention }) } as const
+            : { label: tabName(tab) };
+          return (
+            <View key={key} className="px-1" onLayout={measure(key)}>
+              <Chip role="tab" selected={key === chosenKey} onPress={() => view.setTab(tab)} {...look} />
+            </View>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** The tab in force is always among them, even when it has no machine left. */
+export function ListTabs({ view }: { view: ListView }) {
+  const { places, tab, tally } = view;
+  const attention = useMachines(state => tally(state).attention);
+  const tabs: Tab[] = ['all'];
+  if (attention > 0 || tab === 'attention')
+    tabs.push('attention');
+  if (places.length > 1)
+    tabs.push(...places);
+  if (!tabs.some(listed => tabKey(listed) === tabKey(tab)))
+    tabs.push(tab);
+
+  return tabs.length > 1
+    ? <TabRow tabs={tabs} attention={attention} view={view} />
+    : <Text variant="heading" numberOfLines={1} className="flex-1 px-4">{places[0]?.name || t('list.own')}</Text>;
+}
