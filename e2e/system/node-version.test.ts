@@ -17,7 +17,7 @@ it.each(['18.20.8', '24.20.0'])('refuses Node.js %s in one line, before it touch
   expect(existsSync(settings.DATA_DIR)).toBe(false);
 });
 
-it.each(['24.24.0', '28.0.0'])('starts on Node.js %s', async (version) => {
+it.each(['20.19.2', '24.24.0'])('starts on Node.js %s', async (version) => {
   expect((await running(['serve'], { ...await freshSettings(), ...posingAs(version) })).status).toBeUndefined();
 });
 
