@@ -5,7 +5,7 @@ import { expect, onTestFinished } from 'vitest';
 import { freePort, scratchFolder } from '../../apps/server/src/testing/scratch';
 import { root } from '../../scripts/fingerprint.mjs';
 
-const BUILT = join(root, 'dist/cli.js');
+export const BUILT = join(root, 'dist/cli.js');
 
 /** How a run ends that is refused: with one line, which has this text. */
 export function oneLine(text) {

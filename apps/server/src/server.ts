@@ -6,9 +6,9 @@ import type { Context } from './fleet/context';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
 import { join } from 'node:path';
-import { pino } from 'pino';
 import { createApp } from './api/app';
 import { systemClock } from './base/clock';
+import { createLog } from './base/log';
 import { brokerHost } from './broker/host';
 import { openStorage } from './db/storage';
 import { startPruning } from './fleet/prune';
@@ -42,7 +42,7 @@ export function mailerFor({ smtpUrl, mailFrom, dataDir }: Settings): Mailer {
 /** The API, the broker and their database, in one process. */
 export async function startServer(settings: Settings, options: ServerOptions): Promise<RunningServer> {
   const { host, tls, trustedProxies, redisUrl } = settings;
-  const { clock = systemClock, log = pino({ level: settings.logLevel }), mailer = mailerFor(settings), makeBroker, confirmsByItself = false } = options;
+  const { clock = systemClock, log = createLog(settings.logLevel), mailer = mailerFor(settings), makeBroker, confirmsByItself = false } = options;
   const cleanUps: (() => unknown)[] = [];
   const close = async () => {
     for (const cleanUp of cleanUps.splice(0).reverse())
