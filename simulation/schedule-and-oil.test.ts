@@ -22,7 +22,7 @@ async function expectStartAt(world, machine, time) {
 }
 
 describe('schedule and time', () => {
-  it.each([false, true])('17: 09:00 in Berlin follows the change to summer time (cut off the day before: %s)', async (cutOff) => {
+  it.each([false, true])('09:00 in Berlin follows the change to summer time (cut off the day before: %s)', async (cutOff) => {
     const { world, machine } = await scheduled('2027-03-27T06:00:00Z', { timeZone: 'Europe/Berlin', slots: [slot('09:00', '10:00')] });
     if (cutOff)
       machine.disconnect();
@@ -32,13 +32,13 @@ describe('schedule and time', () => {
     expect(told).toEqual(cutOff ? [60] : [60, 120]);
   });
 
-  it('18: Monday 09:00 in Adelaide is Sunday 22:30 UTC', async () => {
+  it('monday 09:00 in Adelaide is Sunday 22:30 UTC', async () => {
     const { world, machine, phone } = await scheduled('2027-01-10T20:00:00Z', { timeZone: 'Australia/Adelaide', slots: [slot('09:00', '10:00', [1])] });
     expect(runStatus(phone.entry(machine).shown, world.clock.now()).atUtcMs).toBe(Date.parse('2027-01-10T22:30:00Z'));
     await expectStartAt(world, machine, '2027-01-10T22:30:00Z');
   });
 
-  it('19: slots that meet at midnight save, and run through it', async () => {
+  it('slots that meet at midnight save, and run through it', async () => {
     const { world, phone, machine } = await createWorld({ start: '2027-01-11T23:58:00Z', machines: [{ power: 'on' }] });
     const slots = [slot('22:00', '24:00', [1]), slot('00:00', '02:00', [2])];
     phone.control.set(machine.id, { type: 'schedule', payload: { slots } });
@@ -49,7 +49,7 @@ describe('schedule and time', () => {
     expect(isRunning(machine)).toBe(true);
   });
 
-  it.each([['06:30', true], ['08:30', false]])('20: when power returns at %s, running is %s, and it stops at 08:00', async (time, runs) => {
+  it.each([['06:30', true], ['08:30', false]])('when power returns at %s, running is %s, and it stops at 08:00', async (time, runs) => {
     const { world, machine } = await scheduled('2027-01-11T05:00:00Z', { slots: [slot('06:00', '08:00')] });
     machine.unplug();
     await world.advanceTo(`2027-01-11T${time}:00Z`);
@@ -61,7 +61,7 @@ describe('schedule and time', () => {
     expect(machine.flash.workSec[4]).toBeCloseTo(runs ? 90 * 60 * (600 / 605) : 0, -2);
   });
 
-  it.each([[true, 'next_run'], [false, 'no_slot']])('21: switched on outside its slot (enabled: %s), it gives no scent and says %s', async (enabled, kind) => {
+  it.each([[true, 'next_run'], [false, 'no_slot']])('switched on outside its slot (enabled: %s), it gives no scent and says %s', async (enabled, kind) => {
     const { world, phone, machine } = await createWorld({ start: '2027-01-11T20:00:00Z', machines: [{ slots: [{ ...slot('09:00', '17:00'), enabled }] }] });
     phone.switch(machine, 'on');
     await world.advance(10 * MINUTE);
@@ -97,7 +97,7 @@ describe('oil', () => {
     };
   }
 
-  it('22: the same totals reported twice count once', async () => {
+  it('the same totals reported twice count once', async () => {
     const { world, machine, oil, work } = await bottle();
     expect(await oil()).toMatchObject({ remainingMl: 200, percent: 100, daysLeft: null });
     machine.hop.up.fate = () => [5, 50];
@@ -106,7 +106,7 @@ describe('oil', () => {
     expect(await oil()).toMatchObject({ remainingMl: 150, percent: 75, daysLeft: 3 });
   });
 
-  it('23: after a reset only new work counts', async () => {
+  it('after a reset only new work counts', async () => {
     const { world, oil, work, reset } = await bottle();
     await work(5, 10_000);
     await world.advance(30 * SECOND);
@@ -115,7 +115,7 @@ describe('oil', () => {
     expect((await oil()).remainingMl).toBe(190);
   });
 
-  it('23: work that spans a reset while the machine was cut off is split by time', async () => {
+  it('work that spans a reset while the machine was cut off is split by time', async () => {
     const { world, phone, machine, oil, work, reset } = await bottle();
     phone.leave({ asleep: false });
     machine.disconnect();
@@ -153,9 +153,10 @@ describe('oil', () => {
     expect(await oil()).toMatchObject({ remainingMl: 55, daysLeft: 11 });
   });
 
-  it('24: at 0 it alerts once and goes off, refuses only "on", and a reset clears and re-arms', async () => {
+  it('at 0 it alerts once and goes off, refuses only "on", and a reset clears and re-arms', async () => {
     const { world, phone, machine, work, reset, alerts } = await bottle();
     phone.switch(machine, 'on');
+    await world.advance(100);
     await work(10, 17_000);
     await work(10, 100);
     expect(await alerts()).toEqual(['oil_low']);

@@ -1,6 +1,6 @@
 import type { Ack, Cancel, Clock, Instruction, MachineCommand, Report } from '@scent/core';
 import type { Flash } from './flash';
-import { COMMAND_LIFETIME_MS, HEARTBEAT_MS, serialOf, settingSchema, zoneOffsetSchema } from '@scent/core';
+import { COMMAND_LIFETIME_MS, HEARTBEAT_MS, SECOND, serialOf, settingSchema, zoneOffsetSchema } from '@scent/core';
 import { z } from 'zod';
 import { factorySettings } from './flash';
 import { Pump } from './pump';
@@ -43,7 +43,7 @@ export class Diffuser {
   readonly flash: Flash;
 
   private readonly pump: Pump;
-  private readonly startedAt: number;
+  private startedAt: number;
   private rev = 0;
   private fault: Fault = 'none';
   private send: ((report: Report) => void) | undefined;
@@ -98,8 +98,14 @@ export class Diffuser {
     });
   }
 
+  /** As if it had worked that long. Its uptime moves on too, since the server believes no more work than time. */
   addWork(level: number, seconds: number): void {
-    this.change(() => this.flash.workSec[level - 1]! += seconds);
+    this.change(() => {
+      const skippedSec = Math.ceil(seconds);
+      this.flash.workSec[level - 1]! += seconds;
+      this.startedAt -= skippedSec * SECOND;
+      this.pump.skip(skippedSec);
+    });
   }
 
   private change(edit: () => void): void {

@@ -32,6 +32,13 @@ export class Pump {
     }
   }
 
+  /** For a leap in uptime: the wall clock and the rhythm carry on where they were. */
+  skip(seconds: number): void {
+    this.countedSec += seconds;
+    this.rhythmSec += seconds;
+    this.time &&= { ...this.time, atUptimeMs: this.time.atUptimeMs + seconds * SECOND };
+  }
+
   /** `working` and `pausing` are the two halves of a slot's rhythm. */
   activity(uptimeMs: number): 'idle' | 'working' | 'pausing' {
     this.runUntil(uptimeMs);

@@ -14,3 +14,12 @@ it('keeps what was used when the capacity changes, and switches off at once if t
   await expect.poll(() => machine.flash.power).toBe('off');
   expect((await owner.get('/alerts')).body.alerts.map(({ kind }) => kind)).toEqual(['oil_empty', 'oil_low']);
 });
+
+it('logs work totals that are impossible, and takes no oil for them', async () => {
+  const rig = await testServer();
+  const { machine, view } = await rig.ownerWithMachine();
+  machine.flash.workSec[4] = 2_000_000;
+  machine.diffuser.pressButton();
+  await expect.poll(view).toMatchObject({ power: 'on', oilPercent: 100 });
+  expect(rig.logs.find(line => line.includes('Ignored work totals'))).toContain(machine.serial);
+});

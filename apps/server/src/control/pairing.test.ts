@@ -17,8 +17,10 @@ it('registers a machine only once it has reported under the caller\'s own claim'
 
   await client.publishAsync(reportsTopic(binding.serial), REPORT, { qos: 1 });
   expect((await register(other, binding)).body.code).toBe('not_joined');
-  await expect.poll(async () => (await register(owner, binding)).body).toMatchObject({ name: `Diffuser ${binding.serial.slice(-4)}`, oilPercent: 100 });
-  expect((await register(other, binding)).body).toEqual({ code: 'owned_by_other', message: 'Machine belongs to another account' });
+  await expect.poll(async () => (await register(owner, binding)).body)
+    .toMatchObject({ name: `Diffuser ${binding.serial.slice(-4)}`, oilPercent: 100 });
+  expect((await register(other, binding)).body)
+    .toEqual({ code: 'owned_by_other', message: 'Machine belongs to another account' });
   await expect(connectAs(rival), 'a claim from before it was owned').rejects.toThrow(/Not authorized/);
   expect(JSON.stringify(await Promise.all(['machines', 'claims'].map(rig.rows)))).not.toContain(binding.claim);
 });
@@ -46,21 +48,59 @@ it('keeps all data when the owner pairs a machine again, and ends the old passwo
   machine.unplug();
   Object.assign(machine.flash, { boot: 0, binding: fresh });
   machine.plugIn();
-  await expect.poll(async () => (await register(owner, fresh, { claim: fresh.claim })).body).toMatchObject({ id: machine.id, name: 'Hall', oilPercent: 75, timeZone: 'Europe/Berlin' });
+  await expect.poll(async () => (await register(owner, fresh, { claim: fresh.claim })).body)
+    .toMatchObject({ id: machine.id, name: 'Hall', oilPercent: 75, timeZone: 'Europe/Berlin' });
   expect((await owner.post(`${machine.path}/commands`, power('on'), WAIT)).body.machine.power).toBe('on');
   await expect(connectAs(old)).rejects.toThrow(/Not authorized/);
 });
 
-it('lets a removed machine go to a new owner, with nothing of the old one\'s and no reset', async () => {
+const SLOT = { start: '09:00', end: '17:00', workSec: 15, pauseSec: 120, days: [1], enabled: true };
+const FIRST_OWNERS = { power: 'on', intensity: 9, slots: [SLOT] };
+const FACTORY = { power: 'off', intensity: 5, slots: [] };
+
+async function joinAs(user, machine) {
+  machine.unplug();
+  machine.flash.binding = await claimFor(user, machine.flash.secret);
+  machine.plugIn();
+}
+
+async function firstSight(user, machine) {
+  let answer;
+  await expect.poll(async () => (answer = await register(user, machine)).status).toBe(200);
+  return answer.body;
+}
+
+async function removedWhileUnplugged() {
   const rig = await testServer();
-  const { owner, machine } = await rig.ownerWithMachine();
+  const { owner, machine } = await rig.ownerWithMachine({ ...FIRST_OWNERS, name: 'Bedroom' });
   machine.unplug();
   await owner.delete(machine.path);
-  const buyer = await rig.signUp();
-  machine.flash.binding = await claimFor(buyer, machine.flash.secret);
-  machine.plugIn();
-  await expect.poll(async () => (await register(buyer, machine)).status).toBe(200);
-  const [{ id }] = (await buyer.get('/machines')).body.machines;
-  expect((await buyer.post(`/machines/${id}/commands`, power('on'), WAIT)).body.command.state).toBe('acked');
-  expect([id === machine.id, machine.flash.done.reset]).toEqual([false, undefined]);
+  return { rig, machine, buyer: await rig.signUp() };
+}
+
+it('gives a machine that missed its reset to the next owner with factory settings, and keeps its Wi-Fi', async () => {
+  const { machine, buyer } = await removedWhileUnplugged();
+  await joinAs(buyer, machine);
+  const seen = await firstSight(buyer, machine);
+  expect(seen).toMatchObject(FACTORY);
+  expect(machine.flash).toMatchObject({ ...FACTORY, name: seen.name });
+  expect([seen.id === machine.id, machine.flash.done.reset]).toEqual([false, undefined]);
+  expect((await buyer.post(`/machines/${seen.id}/commands`, power('on'), WAIT)).body.command.state).toBe('acked');
+});
+
+it('shows nobody the old settings while the machine has them, through a second try at pairing too', async () => {
+  const { rig, machine, buyer } = await removedWhileUnplugged();
+  machine.conditions.withholdAcks = true;
+  await joinAs(buyer, machine);
+  await expect.poll(async () => JSON.parse((await rig.rows('machineStates'))[0].state).intensity).toBe(9);
+  expect((await register(buyer, machine)).body.code).toBe('not_joined');
+
+  machine.conditions.withholdAcks = false;
+  await joinAs(buyer, machine);
+  expect(await firstSight(buyer, machine)).toMatchObject(FACTORY);
+});
+
+it('leaves the settings of a machine that was owed no reset', async () => {
+  const { view } = await (await testServer()).ownerWithMachine(FIRST_OWNERS);
+  expect(await view()).toMatchObject(FIRST_OWNERS);
 });

@@ -1,8 +1,7 @@
 import type { Context } from './context';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { hashOf } from '../base/secrets';
-import { belongsToAnother } from '../machine/ownership';
-import { newMachineRecord } from '../machine/record';
+import { belongsToAnother, recordOfJoined } from '../machine/ownership';
 import { findBySerial } from './machine-store';
 
 /** One connection of one machine. */
@@ -40,7 +39,7 @@ export async function admitMachine(
     }
     if (existing)
       workspace.apply(existing.id, { type: 'discard' });
-    const record = newMachineRecord({ id: randomUUID(), serial, claim }, now);
+    const record = recordOfJoined({ id: randomUUID(), serial, claim }, now, existing);
     workspace.add(record);
     return sessionFor(record.id);
   });

@@ -11,10 +11,11 @@ export type SortedEffects = {
   outcomes: UserOutcome[];
   alerts: NewAlert[];
   disownedIds: string[];
+  warnings: Extract<Effect, { type: 'warning' }>[];
 };
 
 export function sortEffects(effects: Effect[], records: Records): SortedEffects {
-  const sorted: SortedEffects = { outgoing: [], outcomes: [], alerts: [], disownedIds: [] };
+  const sorted: SortedEffects = { outgoing: [], outcomes: [], alerts: [], disownedIds: [], warnings: [] };
   for (const effect of effects) {
     switch (effect.type) {
       case 'send':
@@ -30,6 +31,9 @@ export function sortEffects(effects: Effect[], records: Records): SortedEffects 
         break;
       case 'disowned':
         sorted.disownedIds.push(effect.machineId);
+        break;
+      case 'warning':
+        sorted.warnings.push(effect);
         break;
       default:
         effect satisfies never;

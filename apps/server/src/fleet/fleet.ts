@@ -1,3 +1,4 @@
+import type { Logger } from 'pino';
 import type { ProcessClock } from '../base/clock';
 import type { Database } from '../db/database';
 import type { Outgoing } from '../machine/change';
@@ -12,7 +13,7 @@ import { loadStepStore } from './transaction';
 
 export type SendToMachines = (commands: Outgoing[]) => void;
 
-type FleetParts = { db: Database; clock: ProcessClock; feed: ChangeFeed; send: SendToMachines };
+type FleetParts = { db: Database; clock: ProcessClock; feed: ChangeFeed; send: SendToMachines; log: Logger };
 type Job = Work & { resolve: (result: never) => void; reject: (error: unknown) => void };
 
 /** Work on very many machines goes in jobs of this size, so that commands get in between. */
@@ -86,7 +87,7 @@ export class Fleet {
   }
 
   private async run(jobs: Job[], { lastTry } = { lastTry: false }): Promise<void> {
-    const { db, clock, feed, send } = this.parts;
+    const { db, clock, feed, send, log } = this.parts;
     let committed: Committed;
     try {
       committed = await inTransaction(db, tx => loadStepStore({ tx, clock, store: this.store }, jobs));
@@ -98,12 +99,13 @@ export class Fleet {
       return;
     }
 
-    const { saved, outgoing, notice, dueAt, answers } = committed;
+    const { saved, outgoing, warnings, notice, dueAt, answers } = committed;
     this.store.remember(db, saved);
     if (outgoing.length > 0)
       send(outgoing);
     if (notice.userIds.length > 0)
       feed.publish(notice);
+    warnings.forEach(({ fields, message }) => log.warn(fields, message));
     this.onDue?.(dueAt);
     answers.forEach((answer, index) => {
       const { resolve, reject } = jobs[index]!;

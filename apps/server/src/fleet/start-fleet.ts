@@ -8,7 +8,7 @@ type Parts = Pick<Context, 'db' | 'clock' | 'log'> & { send: SendToMachines };
 
 export function createContext({ db, clock, log, send }: Parts): Context {
   const feed = new ChangeFeed(clock);
-  return { db, clock, log, feed, fleet: new Fleet({ db, clock, feed, send }) };
+  return { db, clock, log, feed, fleet: new Fleet({ db, clock, feed, send, log }) };
 }
 
 /** Picks up where the last run left off. Returns what stops it again. */

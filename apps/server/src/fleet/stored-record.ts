@@ -17,6 +17,7 @@ export function profileOf(record: MachineRecord): MachineProfile {
     firmware: record.firmware,
     slots: record.slots,
     oil: record.oil,
+    meter: record.meter,
   };
 }
 
@@ -37,6 +38,8 @@ export function stateOf(record: MachineRecord): MachineState {
     seq: record.seq,
     open: record.open,
     owed: record.owed,
+    leftovers: record.leftovers,
+    refusedAt: record.refusedAt,
     taps: record.taps,
   };
 }

@@ -3,6 +3,7 @@ import type { Database } from '../db/database';
 import type { Effect, Outgoing } from '../machine/change';
 import type { MachineRecord } from '../machine/record';
 import type { ChangeNotice } from './change-feed';
+import type { SortedEffects } from './effects';
 import type { MachineStore } from './machine-store';
 import type { Records } from './workspace';
 import { ApiError } from '../base/api-error';
@@ -25,6 +26,7 @@ type Answer = { result: unknown } | { refusal: ApiError };
 export type Committed = {
   saved: MachineRecord[];
   outgoing: Outgoing[];
+  warnings: SortedEffects['warnings'];
   notice: ChangeNotice;
   dueAt: number;
   /** One for each job, in order. */
@@ -68,5 +70,6 @@ export async function loadStepStore({ tx, clock, store }: Parts, jobs: Work[]): 
 
   const userIds = [...new Set([...ownersTold(saved, loaded), ...usersTold(sorted)])];
   const dueAt = saved.reduce((first, record) => Math.min(first, nextDue(record)), Infinity);
-  return { saved, outgoing: sorted.outgoing, notice: { userIds, outcomes: sorted.outcomes }, dueAt, answers };
+  const { outgoing, warnings, outcomes } = sorted;
+  return { saved, outgoing, warnings, notice: { userIds, outcomes }, dueAt, answers };
 }

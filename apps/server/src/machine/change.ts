@@ -10,6 +10,7 @@ export type Effect
   = | { type: 'send'; machineId: string; outgoing: Outgoing }
     | { type: 'outcome'; outcome: UserOutcome }
     | { type: 'alert'; alert: NewAlert }
+    | { type: 'warning'; message: string; fields: Record<string, unknown> }
     | { type: 'disowned'; machineId: string };
 
 /** A step's own shallow copy of the record. Its fields can be set; what they hold is shared, and read-only. */

@@ -1,32 +1,31 @@
 import type { OilState, Report, Setting } from '@scent/core';
 import type { Change } from './change';
-import type { MachineRecord, OilLedger, OpenCommand } from './record';
+import type { MachineRecord, OpenCommand } from './record';
 import { addUse, daysLeft, isoTime, isSettingType, needsOil, oilPercent, oilUsed, remainingMl } from '@scent/core';
 import { failCommands } from './open-commands';
 import { openOwnCommand } from './own-commands';
+import { readMeter, sameTotals } from './work-meter';
 
 export function isOutOfOil(machine: MachineRecord): boolean {
   return remainingMl(machine.oil) === 0;
 }
 
-/** The ledger after the work since the last report. It is the same object if that changes nothing. */
-export function countWork({ oil, boot, lastSeen }: MachineRecord, report: Report, now: number): OilLedger {
-  const { workSec: totals, mlPerWorkSecAtLevel1: rate = oil.rate } = report;
-  const rated = rate === oil.rate ? oil : { ...oil, rate };
-  if (!totals)
-    return rated;
-  const added = totals.map((seconds, level) => seconds - (oil.totals?.[level] ?? seconds));
-  // In a later boot the machine has lost its totals and counts anew. Within one boot they can't fall.
-  if (added.some(seconds => seconds < 0))
-    return report.boot === boot ? rated : { ...rated, totals };
-  if (oil.totals && !oil.resetWhileAway && added.every(seconds => seconds === 0))
-    return rated;
+/** Books the work since the last report. The ledger stays the same object if that changes nothing. */
+export function countWork(change: Change, report: Report): void {
+  const { machine, now } = change;
+  const { workSec: totals, mlPerWorkSecAtLevel1: rate = machine.oil.rate } = report;
+  if (rate !== machine.oil.rate)
+    machine.oil = { ...machine.oil, rate };
+  const { oil, lastSeen } = machine;
+  const added = readMeter(change, report);
+  if (!totals || !added || (sameTotals(oil.totals, totals) && !oil.resetWhileAway))
+    return;
 
   const ml = oilUsed(added, rate);
   const spansReset = oil.resetWhileAway && now > lastSeen;
   const shareSinceReset = spansReset ? Math.min(1, (now - oil.lastResetAt) / (now - lastSeen)) : 1;
   const history = addUse(oil.history, ml, { from: lastSeen, to: now });
-  return { ...rated, totals, resetWhileAway: false, usedMl: oil.usedMl + ml * shareSinceReset, history };
+  machine.oil = { ...oil, totals, resetWhileAway: false, usedMl: oil.usedMl + ml * shareSinceReset, history };
 }
 
 function isSetting(what: OpenCommand['what']): what is Setting {

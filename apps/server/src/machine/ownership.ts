@@ -1,6 +1,6 @@
 import type { Change } from './change';
-import type { MachineRecord } from './record';
-import { DAY } from '@scent/core';
+import type { MachineIdentity, MachineRecord } from './record';
+import { DAY, SETTING_TYPES } from '@scent/core';
 import { Refusal } from './change';
 import { failCommands } from './open-commands';
 import { owe } from './own-commands';
@@ -16,13 +16,28 @@ export function belongsToAnother(machine: MachineRecord, userId: string): boolea
   return machine.ownerId !== null && machine.ownerId !== userId;
 }
 
+/** It was removed, and has neither been reset nor given the factory settings since. */
+function hasEarlierOwnersSettings(machine: MachineRecord): boolean {
+  return isRemoved(machine) || machine.leftovers.length > 0;
+}
+
+/**
+ * The record of a machine that has just joined. One that missed its reset is given the factory settings by ordinary
+ * commands instead, as a reset would now erase its new Wi-Fi details.
+ */
+export function recordOfJoined(identity: MachineIdentity, now: number, earlier?: MachineRecord): MachineRecord {
+  const record = newMachineRecord(identity, now);
+  const inherits = earlier && hasEarlierOwnersSettings(earlier);
+  return inherits ? { ...record, leftovers: SETTING_TYPES, owed: ['name'] } : record;
+}
+
 /** Makes a machine that has joined under the user's claim theirs. If it already is, nothing changes. */
 export function register(change: Change, { userId, timeZone, claimHash }: Registration): Refusal | undefined {
   const { machine, now } = change;
   if (belongsToAnother(machine, userId))
     return new Refusal('owned_by_other');
   const underClaim = machine.claim.userId === userId && (!claimHash || claimHash === machine.claim.hash);
-  if (!underClaim || machine.boot < 0 || isRemoved(machine))
+  if (!underClaim || machine.boot < 0 || hasEarlierOwnersSettings(machine))
     return new Refusal('not_joined');
   if (machine.ownerId !== null)
     return;
@@ -60,5 +75,6 @@ export function discard(change: Change): void {
 /** One that awaits its reset is kept until it gets it. */
 export function discardIfAbandoned(change: Change): void {
   const { machine, now } = change;
-  change.deleted = machine.ownerId === null && !isRemoved(machine) && machine.lastSeen < now - UNREGISTERED_KEPT_MS;
+  const abandoned = machine.ownerId === null && machine.lastSeen < now - UNREGISTERED_KEPT_MS;
+  change.deleted = abandoned && !hasEarlierOwnersSettings(machine);
 }

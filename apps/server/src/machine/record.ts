@@ -38,6 +38,19 @@ export type OilLedger = Readonly<{
   trackedSince: number;
 }>;
 
+/** A moment on both clocks: the machine's uptime in a boot, and the server's time. */
+export type Moment = Readonly<{ boot: number; uptimeMs: number; at: number }>;
+
+export type WorkReading = Moment & Readonly<{ totals: readonly number[] }>;
+
+/** What it takes to judge the next work totals. */
+export type WorkMeter = Readonly<{
+  /** When the totals that were last believed first came. */
+  since: Moment | null;
+  /** The latest totals, if they were impossible. */
+  doubted: WorkReading | null;
+}>;
+
 /** What seldom changes. */
 export type MachineProfile = {
   id: string;
@@ -55,6 +68,7 @@ export type MachineProfile = {
   firmware: string;
   slots: Slot[];
   oil: OilLedger;
+  meter: WorkMeter;
 };
 
 /** What each command and report changes. It is stored apart, so that they don't rewrite the profile. */
@@ -82,6 +96,10 @@ export type MachineState = {
   seq: number;
   open: readonly OpenCommand[];
   owed: readonly OwnCommandType[];
+  /** Settings that may still be an earlier owner's. It can't be registered until there are none. */
+  leftovers: readonly SettingType[];
+  /** When it last refused a command of the server's own, by type, until it takes one. */
+  refusedAt: Readonly<Partial<Record<OwnCommandType | SettingType, number>>>;
   taps: readonly LatestTap[];
 };
 
@@ -116,11 +134,14 @@ export function newMachineRecord({ id, serial, claim }: MachineIdentity, now: nu
     slots: [],
     fault: 'none',
     oil: fullBottle(now),
+    meter: { since: null, doubted: null },
     alerted: [],
     quietUntil: 0,
     seq: 0,
     open: [],
     owed: [],
+    leftovers: [],
+    refusedAt: {},
     taps: [],
   };
 }

@@ -4,7 +4,7 @@ import type { MachineRecord } from './record';
 import { sameSlots } from '@scent/core';
 import { countWork, switchOffIfEmpty } from './oil';
 import { takeAck } from './open-commands';
-import { clearOwed, owe } from './own-commands';
+import { owe, takeOwnAnswer } from './own-commands';
 import { refreshOffset } from './time';
 
 /** A report, with the connection that it came by and the claim that this was let in under. */
@@ -14,8 +14,9 @@ function isNewer(report: Report, machine: MachineRecord): boolean {
   return report.boot > machine.boot || (report.boot === machine.boot && report.rev > machine.rev);
 }
 
-function takeState({ machine, now }: Change, report: Report): void {
-  machine.oil = countWork(machine, report, now);
+function takeState(change: Change, report: Report): void {
+  const { machine, now } = change;
+  countWork(change, report);
   machine.boot = report.boot;
   machine.rev = report.rev;
   machine.uptimeMs = report.uptimeMs;
@@ -55,12 +56,10 @@ export function takeReport(change: Change, { report, link, claimHash }: ReportAr
   }
   // An overtaken report changes no state, but its acknowledgement is still the machine's word.
   const settled = report.ack && takeAck(change, report.ack);
-  if (settled?.what.type === 'reset') {
-    change.deleted = true;
+  if (report.ack && settled)
+    takeOwnAnswer(change, settled, report.ack);
+  if (change.deleted)
     return false;
-  }
-  if (settled)
-    clearOwed(machine, settled);
   if (newer)
     switchOffIfEmpty(change);
   return true;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findOverlaps, MAX_SLOTS, normaliseTimeOfDay, WEEKDAY_NAMES } from '../rules/schedule';
+import { findOverlaps, MAX_SLOTS, MAX_WORK_SEC, normaliseTimeOfDay, WEEKDAY_NAMES } from '../rules/schedule';
 import { wholeNumber } from './text';
 
 const TIME_MESSAGE = 'Enter a time such as 09:00';
@@ -12,7 +12,7 @@ const timeOfDaySchema = z.string(TIME_MESSAGE)
 export const slotShapeSchema = z.object({
   start: timeOfDaySchema,
   end: timeOfDaySchema,
-  workSec: wholeNumber('Work seconds', { min: 5, max: 600 }),
+  workSec: wholeNumber('Work seconds', { min: 5, max: MAX_WORK_SEC }),
   pauseSec: wholeNumber('Pause seconds', { min: 5, max: 3600 }),
   days: z.array(wholeNumber('A day', { min: 1, max: 7 }))
     .max(7, 'A week has 7 days')

@@ -11,6 +11,8 @@ export type Slot = {
 };
 
 export const MAX_SLOTS = 4;
+/** The longest stretch of work without a pause. */
+export const MAX_WORK_SEC = 600;
 export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
 /** The rhythm of a machine that has no slots. */
