@@ -70,6 +70,35 @@ it('finds machines by name, place or serial, typed plainly, and takes two spelli
   await expect.poll(() => powersOf([door, desk])).toEqual(['off', 'off']);
 });
 
+/** Runs in the page. Names the cards and headings that lie over another, or have the other kind's width. */
+function misplaced() {
+  const cells = [...document.querySelectorAll('[data-testid=machine-card], [data-testid=section]')]
+    .map(node => ({ node, box: node.getBoundingClientRect() }))
+    .filter(({ box }) => box.bottom > 0 && box.top < window.innerHeight);
+  const meet = (one, other) => one.left < other.right && other.left < one.right
+    && one.top < other.bottom - 1 && other.top < one.bottom - 1;
+  return cells
+    .filter(({ node, box }) => (box.width > window.innerWidth / 2) !== (node.dataset.testid === 'section')
+      || cells.some(other => other.node !== node && meet(box, other.box)))
+    .map(({ node }) => node.textContent);
+}
+
+it('starts each search at the top, and lays its sections out afresh', async () => {
+  const { stand, owner } = await hotel();
+  const phone = await stand.phone(owner);
+  const { page } = phone;
+  for (const [words, first] of [['r', 'Bar 1'], ['2', 'Bar 2'], ['o', 'Floor 2 1'], ['', 'Bar 1']]) {
+    await search(phone, words);
+    await expect(phone.card(first)).toBeInViewport({ ratio: 1 });
+    await page.mouse.move(200, 400);
+    for (let screens = 0; screens < 4; screens++) {
+      await expect.poll(() => page.evaluate(misplaced)).toEqual([]);
+      await page.mouse.wheel(0, 600);
+      await page.waitForTimeout(100);
+    }
+  }
+});
+
 it('keeps the tab in force in sight during a search and after it', async () => {
   const { stand, owner } = await hotel();
   const phone = await stand.phone(owner);

@@ -46,8 +46,7 @@ function Machines({ view, selection, dockHeight }: PartProps & { dockHeight: num
         ? <NoMatch view={view} />
         : (
             <MachineGrid
-              // Another scope starts at the top.
-              key={`${tabKey(view.tab)} ${view.condition} ${view.search ?? ''}`}
+              scopeKey={`${tabKey(view.tab)} ${view.condition} ${view.search ?? ''}`}
               sections={view.sections}
               tally={view.tally}
               chosen={selection.chosen}

@@ -1,10 +1,10 @@
-import type { ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import type { ListView } from '../hooks/use-list-view';
 import type { Selection } from '../hooks/use-selection';
 import type { Section } from '../sections';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useMemo } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTextScale } from '@/lib/hooks/use-text-scale';
 import { MachineCard } from './machine-card';
@@ -25,14 +25,18 @@ const kindOf = (item: Item) => (isCard(item) ? 'card' : 'heading');
 const itemsOf = (section: Section): Item[] => (section.title ? [section, ...section.ids] : section.ids);
 
 type MachineGridProps = Pick<ListView, 'sections' | 'tally'> & Pick<Selection, 'chosen' | 'toggle'> & {
+  /** When it changes, the list starts at the top. */
+  scopeKey: string;
   dockHeight: number;
 };
 
-export const MachineGrid = memo(({ sections, tally, chosen, toggle, dockHeight }: MachineGridProps) => {
+export const MachineGrid = memo(({ sections, tally, chosen, toggle, scopeKey, dockHeight }: MachineGridProps) => {
   const navigation = useNavigation();
   const columns = useWindowDimensions().width / useTextScale() >= TWO_COLUMNS_FROM ? 2 : 1;
   const items = useMemo(() => sections.flatMap(itemsOf), [sections]);
   const open = useCallback((machineId: string) => navigation.navigate('MachineDetail', { machineId }), [navigation]);
+  const list = useRef<FlashListRef<Item>>(null);
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [scopeKey]);
 
   const renderItem = useCallback(({ item }: ListRenderItemInfo<Item>) => (isCard(item)
     ? <MachineCard id={item} selected={chosen?.has(item)} onOpen={open} onSelect={toggle} />
@@ -43,6 +47,7 @@ export const MachineGrid = memo(({ sections, tally, chosen, toggle, dockHeight }
     <View className="flex-1 px-2.5">
       <FlashList
         key={columns}
+        ref={list}
         data={items}
         numColumns={columns}
         drawDistance={DRAW_DISTANCE}
