@@ -7,6 +7,7 @@ import { startStandIn } from '../../apps/server/src/stand-in/stand-in';
 import { httpClient, PASSWORD, signUp } from '../../apps/server/src/testing/http-client';
 import { SkippingClock } from '../../apps/server/src/testing/skipping-clock';
 import { root } from '../../scripts/fingerprint.mjs';
+import { doubleTap, tapLikeAPerson } from './taps';
 
 /** Long enough for a rollback, on a busy machine. */
 export const expect = baseExpect.configure({ timeout: 20_000 });
@@ -31,6 +32,7 @@ function phoneOn(page) {
     sheet: page.getByRole('dialog'),
     heard: () => page.getByRole('log', { includeHidden: true }).locator('p').allTextContents(),
     tap: name => button(name).last().click(),
+    doubleTap,
     open: name => card(name).getByText(name, { exact: true }).click(),
     async fill(fields) {
       for (const [label, value] of Object.entries(fields))
@@ -83,6 +85,7 @@ export async function standIn({ start } = {}) {
         await context.close();
         expect(errors).toEqual([]);
       });
+      await tapLikeAPerson(page);
       await page.goto(url);
       const phone = phoneOn(page);
       if (account)

@@ -23,7 +23,8 @@
       --color-glow-near: #c7f29b;
       --color-glow-far: #bde9fc;
       --color-card: #ffffff;
-      --color-frost: #ffffffb8;
+      --color-frost: #ffffff99;
+      --color-frost-edge: #ffffff;
       --color-raised: #ffffff;
       --color-fill: #eef0f2;
       --color-line: #e5e7eb;
@@ -55,7 +56,8 @@
       --color-glow-near: #5b7a1e;
       --color-glow-far: #1f2b0c;
       --color-card: #ffffff0d;
-      --color-frost: #ffffff0f;
+      --color-frost: #09090bb3;
+      --color-frost-edge: #ffffff1f;
       --color-raised: #1f1f23;
       --color-fill: #ffffff1a;
       --color-line: #2c2c31;

@@ -19,7 +19,7 @@ import { t } from '@/lib/i18n';
 import { useSession } from '@/stores/session/session-store';
 import { Navigator } from './navigator';
 import '../global.css';
-import './covered-screens.css';
+import './browser.css';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_700Bold, ...ICON_FONT };
 

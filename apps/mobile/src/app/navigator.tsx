@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useColors } from '@/components/ui/colors';
+import { SheetHost } from '@/components/ui/sheet-host';
 import { ToastHost } from '@/components/ui/toast';
 import { AccountScreen } from '@/features/account/account-screen';
 import { ActivityScreen, MachineActivityScreen } from '@/features/activity/activity-screen';
@@ -23,10 +24,14 @@ import { t } from '@/lib/i18n';
 import { ControlProvider } from './control-provider';
 
 const Stack = createNativeStackNavigator<Routes>();
-const SCREEN_OPTIONS = { headerShown: false };
+// Since iOS 26 a swipe anywhere goes back, and would take the level slider's drag. One from the edge still does.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 // A call that can't be made now must fail and say so, not wait and go out later.
-const QUERY_OPTIONS = { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } } as const;
+const QUERY_OPTIONS = {
+  queries: { retry: false, networkMode: 'always' },
+  mutations: { networkMode: 'always' },
+} as const;
 
 function SignedOutStack() {
   return (
@@ -38,9 +43,9 @@ function SignedOutStack() {
   );
 }
 
-function SignedInStack({ token }: { token: string }) {
+function SignedInStack() {
   return (
-    <ControlProvider token={token}>
+    <>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="MachineList" component={MachineListScreen} />
         <Stack.Screen name="MachineDetail" component={MachineDetailScreen} />
@@ -55,19 +60,26 @@ function SignedInStack({ token }: { token: string }) {
         <Stack.Screen name="Account" component={AccountScreen} />
       </Stack.Navigator>
       <AlertNotifier />
-    </ControlProvider>
+    </>
   );
 }
 
 export function Navigator({ token }: { token: string | undefined }) {
   const [queries] = useState(() => new QueryClient({ defaultOptions: QUERY_OPTIONS }));
+  const [onFirstScreen, setOnFirstScreen] = useState(true);
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: useColors().page } };
   return (
     <QueryClientProvider client={queries}>
-      <NavigationContainer theme={theme} documentTitle={{ formatter: () => t('auth.welcome') }}>
-        {token ? <SignedInStack token={token} /> : <SignedOutStack />}
+      <NavigationContainer
+        theme={theme}
+        documentTitle={{ formatter: () => t('auth.welcome') }}
+        onStateChange={state => setOnFirstScreen(!state?.index)}
+      >
+        {token
+          ? <ControlProvider token={token}><SheetHost><SignedInStack /></SheetHost></ControlProvider>
+          : <SheetHost><SignedOutStack /></SheetHost>}
       </NavigationContainer>
-      <ToastHost />
+      <ToastHost footTaken={onFirstScreen} />
     </QueryClientProvider>
   );
 }

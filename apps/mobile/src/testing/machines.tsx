@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
+import { SheetHost } from '@/components/ui/sheet-host';
 import { MachineControl } from '@/stores/machines/machine-control';
 import { numberTap } from '@/stores/machines/tap-numbers';
 import { ControlContext } from '@/stores/machines/use-machines';
@@ -34,7 +35,9 @@ export function showScreen(Screen, machines) {
   render(
     <QueryClientProvider client={new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } })}>
       <ControlContext value={control}>
-        <NavigationContainer><Stack.Navigator><Stack.Screen name="Tested" component={Screen} /></Stack.Navigator></NavigationContainer>
+        <NavigationContainer>
+          <SheetHost><Stack.Navigator><Stack.Screen name="Tested" component={Screen} /></Stack.Navigator></SheetHost>
+        </NavigationContainer>
       </ControlContext>
     </QueryClientProvider>,
   );

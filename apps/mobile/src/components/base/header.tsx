@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { HEADER_TEXT_SCALE, useHeaderHeight } from '@/components/ui/header-height';
 import { RoundButton } from '@/components/ui/round-button';
 import { Text } from '@/components/ui/text';
 import { t } from '@/lib/i18n';
@@ -10,12 +11,27 @@ export type HeaderProps = { title?: string; left?: ReactNode; right?: ReactNode;
 
 export function Header({ title, left, right, onBack }: HeaderProps) {
   const navigation = useNavigation();
-  const back = navigation.canGoBack() && <RoundButton icon="arrow-left" label={t('common.back')} onPress={onBack ?? navigation.goBack} />;
+  const back = navigation.canGoBack() && (
+    <RoundButton icon="arrow-left" label={t('common.back')} onPress={onBack ?? navigation.goBack} />
+  );
   return (
-    <View className="min-h-14 flex-row items-center gap-1 px-3.5">
-      <View className="min-w-11 grow basis-0 flex-row">{left ?? back}</View>
-      {title && <Text role="heading" aria-level={1} variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.5} className="shrink">{title}</Text>}
-      <View className={`grow basis-0 flex-row justify-end gap-0.5 ${right ? 'min-w-22' : 'min-w-11'}`}>{right}</View>
+    <View className="flex-row items-center gap-1 px-3.5" style={{ minHeight: useHeaderHeight() }}>
+      <View className={`grow basis-0 flex-row ${left ? 'min-w-22' : 'min-w-11'}`}>{left ?? back}</View>
+      {title && (
+        <Text
+          role="heading"
+          aria-level={1}
+          variant="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+          maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+          className="shrink"
+        >
+          {title}
+        </Text>
+      )}
+      <View className={`grow basis-0 flex-row justify-end ${right ? 'min-w-22' : 'min-w-11'}`}>{right}</View>
     </View>
   );
 }

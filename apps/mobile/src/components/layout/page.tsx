@@ -6,6 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '@/components/base/header';
 import { Glow } from './glow';
 
+/** So that the last control can be scrolled clear of a toast. */
+const TOAST_ROOM = 96;
+
 type PageProps = HeaderProps & { children: ReactNode };
 
 /** The frame of a screen that scrolls by itself, such as a long list. */
@@ -28,7 +31,7 @@ export function Page({ children, ...header }: PageProps) {
   return (
     <PageFrame {...header}>
       <KeyboardAwareScrollView bottomOffset={80} keyboardShouldPersistTaps="handled">
-        <View className="gap-4 px-4 pt-2" style={{ paddingBottom: insets.bottom + 24 }}>{children}</View>
+        <View className="gap-4 px-4 pt-2" style={{ paddingBottom: insets.bottom + TOAST_ROOM }}>{children}</View>
       </KeyboardAwareScrollView>
     </PageFrame>
   );

@@ -1,8 +1,9 @@
 import type { FieldProps } from './field';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { getCalendars } from 'expo-localization';
 import { Platform, View } from 'react-native';
 import { formatDateTime } from '@/lib/dates';
-import { Field, FieldBox } from './field';
+import { FilledField, SecondTapCover, useFilledSize } from './field';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -10,24 +11,41 @@ import { Touchable } from './touchable';
 export type DateTimeFieldProps = FieldProps & { value: number; onChange: (value: number) => void };
 
 export function DateTimeField({ value, onChange, ...field }: DateTimeFieldProps) {
+  const size = useFilledSize();
   const take = (_event: unknown, picked: Date) => onChange(picked.getTime());
+
+  if (Platform.OS === 'ios') {
+    return (
+      <FilledField {...field}>
+        <View className="items-start px-3.5" style={size}>
+          <DateTimePicker
+            accessibilityLabel={field.label}
+            mode="datetime"
+            display="compact"
+            value={new Date(value)}
+            onValueChange={take}
+          />
+        </View>
+        <SecondTapCover />
+      </FilledField>
+    );
+  }
+
   // Android has no picker for both at once.
-  const askDateThenTime = () => DateTimePickerAndroid.open({
-    mode: 'date',
-    value: new Date(value),
-    onValueChange: (_event, day) => DateTimePickerAndroid.open({ mode: 'time', value: day, onValueChange: take }),
-  });
+  function askTime(_event: unknown, day: Date) {
+    const is24Hour = getCalendars()[0].uses24hourClock ?? undefined;
+    DateTimePickerAndroid.open({ mode: 'time', value: day, is24Hour, onValueChange: take });
+  }
   return (
-    <Field {...field}>
-      {Platform.OS === 'ios'
-        ? <View className="items-start"><DateTimePicker accessibilityLabel={field.label} mode="datetime" display="compact" value={new Date(value)} onValueChange={take} /></View>
-        : (
-            <FieldBox invalid={Boolean(field.error)}>
-              <Touchable aria-label={`${field.label}, ${formatDateTime(value)}`} onPress={askDateThenTime} className="min-h-12 flex-1 justify-center px-3.5">
-                <Text>{formatDateTime(value)}</Text>
-              </Touchable>
-            </FieldBox>
-          )}
-    </Field>
+    <FilledField {...field}>
+      <Touchable
+        aria-label={`${field.label}, ${formatDateTime(value)}`}
+        className="justify-center px-3.5"
+        style={size}
+        onPress={() => DateTimePickerAndroid.open({ mode: 'date', value: new Date(value), onValueChange: askTime })}
+      >
+        <Text>{formatDateTime(value)}</Text>
+      </Touchable>
+    </FilledField>
   );
 }

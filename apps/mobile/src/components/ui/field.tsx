@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { announce } from '@/lib/announce';
+import { useTextScale } from '@/lib/hooks/use-text-scale';
 import { Text } from './text';
+import { TouchCover } from './touchable';
+import { useJustTapped } from './use-tap-guard';
 
 export function ErrorText({ children }: { children: string | undefined }) {
   useEffect(() => {
@@ -14,11 +18,9 @@ export function ErrorText({ children }: { children: string | undefined }) {
 
 export type FieldProps = { label: string; error?: string; hint?: string; className?: string };
 
-/** A control with its label above, and its error or hint below. */
-export function Field({ label, error, hint, className = '', children }: FieldProps & { children: ReactNode }) {
+function WithNotes({ error, hint, className = '', children }: Omit<FieldProps, 'label'> & { children: ReactNode }) {
   return (
     <View className={`gap-1.5 ${className}`}>
-      <Text variant="label">{label}</Text>
       {children}
       {!error && hint && <Text variant="note" tone="muted">{hint}</Text>}
       <ErrorText>{error}</ErrorText>
@@ -26,6 +28,61 @@ export function Field({ label, error, hint, className = '', children }: FieldPro
   );
 }
 
-export function FieldBox({ invalid, children }: { invalid: boolean; children: ReactNode }) {
-  return <View className={`min-h-12 flex-row items-center rounded-xl border bg-raised ${invalid ? 'border-danger' : 'border-edge'}`}>{children}</View>;
+/** A control that is no box, such as a row of chips, with its label above and its error or hint below. */
+export function Field({ label, children, ...notes }: FieldProps & { children: ReactNode }) {
+  return (
+    <WithNotes {...notes}>
+      <Text variant="label">{label}</Text>
+      {children}
+    </WithNotes>
+  );
+}
+
+/** The system's own controls can't be asked to ignore a touch, so this takes it while it could be a second tap. */
+export function SecondTapCover({ onPress = () => {} }: { onPress?: () => void }) {
+  return useJustTapped() ? <TouchCover onPress={onPress} /> : null;
+}
+
+/** The size of a filled field's control, which leaves its label room on top. */
+export function useFilledSize() {
+  const scale = useTextScale();
+  return { minHeight: 14 + 40 * scale, paddingTop: 6 + 16 * scale, paddingBottom: 6 };
+}
+
+type FilledFieldProps = FieldProps & {
+  invalid?: boolean;
+  focused?: boolean;
+  /** Until it holds something, the label lies where the text will. */
+  empty?: boolean;
+  /** Buttons at its right end. */
+  accessory?: ReactNode;
+  children: ReactNode;
+};
+
+/** A filled box with a floating label. */
+export function FilledField({ label, focused = false, empty = false, accessory, children, ...props }: FilledFieldProps) {
+  const { invalid = Boolean(props.error), ...notes } = props;
+  const scale = useTextScale();
+  const resting = empty && !focused;
+  const border = invalid ? 'border-danger' : focused ? 'border-ink' : 'border-line';
+  const float = {
+    transform: [{ translateY: resting ? 7 + 8 * scale : 7 }],
+    transitionProperty: 'transform',
+    transitionDuration: 150,
+  } as const;
+  return (
+    <WithNotes {...notes}>
+      <View className={`flex-row items-center rounded-xl border bg-fill ${border}`}>
+        <View className="flex-1">
+          <Animated.View aria-hidden style={[{ position: 'absolute', left: 14, right: 4 }, float]}>
+            <Text variant={resting ? 'body' : 'small'} tone={invalid ? 'danger' : 'muted'} numberOfLines={1}>
+              {label}
+            </Text>
+          </Animated.View>
+          {children}
+        </View>
+        {accessory}
+      </View>
+    </WithNotes>
+  );
 }

@@ -1,9 +1,10 @@
 import type { IconName } from './icon';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { tick } from '@/lib/haptics';
 import { Icon } from './icon';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 const SPRING = { damping: 18, stiffness: 380, mass: 0.8 };
 const MAX_BADGE = 99;
@@ -15,8 +16,8 @@ export function RoundButton({ icon, label, onPress, badge = 0 }: RoundButtonProp
   const scale = useSharedValue(1);
   const spring = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <Pressable
-      role="button"
+    <Touchable
+      undimmed
       aria-label={label}
       className="size-11 items-center justify-center rounded-full"
       onPressIn={() => scale.set(withSpring(0.86, SPRING))}
@@ -27,15 +28,17 @@ export function RoundButton({ icon, label, onPress, badge = 0 }: RoundButtonProp
       }}
     >
       <Animated.View style={spring}>
-        <View className="size-10 items-center justify-center rounded-full bg-raised shadow-sm">
+        <View className="size-10 items-center justify-center rounded-full bg-raised shadow-card">
           <Icon name={icon} />
         </View>
       </Animated.View>
       {badge > 0 && (
         <View className="absolute top-0 right-0 min-w-5 items-center rounded-full bg-danger px-1 py-0.5">
-          <Text variant="small" tone="on-ink" maxFontSizeMultiplier={1.3}>{badge > MAX_BADGE ? `${MAX_BADGE}+` : badge}</Text>
+          <Text variant="small" tone="on-ink" maxFontSizeMultiplier={1.3}>
+            {badge > MAX_BADGE ? `${MAX_BADGE}+` : badge}
+          </Text>
         </View>
       )}
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,23 +1,39 @@
-import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState } from 'react';
-import { Keyboard, Modal, Pressable, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { takeBackButton } from '@/lib/back-button';
+import { outOfReach, takeFocus } from '@/lib/focus';
 import { t } from '@/lib/i18n';
 import { Button, IconButton } from './button';
 import { InSheetContext } from './in-sheet';
+import { useOpenSheet } from './sheet-host';
+import { SheetModal } from './sheet-modal';
 import { Text } from './text';
+import { TouchCover } from './touchable';
 
-const SLIDE = { duration: 220 };
-
-function Background({ style }: BottomSheetBackgroundProps) {
-  return <View style={style} className="pointer-events-none rounded-t-3xl bg-raised" />;
+function TitleBar({ title, onClose }: { title: string; onClose: () => void }) {
+  const headingRef = useRef<View>(null);
+  useEffect(() => takeFocus(headingRef.current!), []);
+  return (
+    <View className="flex-row items-center">
+      <View ref={headingRef} accessible role="heading" aria-level={2} className="flex-1 outline-none">
+        <Text variant="title">{title}</Text>
+      </View>
+      <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+    </View>
+  );
 }
 
-function Handle() {
-  return <View className="items-center py-2"><View className="h-1 w-12 rounded-full bg-edge" /></View>;
+function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }) {
+  return (
+    <>
+      <Text tone="muted">{t('common.discardHelp')}</Text>
+      <Button variant="danger" label={t('common.discard')} onPress={onDiscard} />
+      <Button variant="secondary" label={t('common.keepEditing')} onPress={onKeep} />
+    </>
+  );
 }
 
 type SheetProps = {
@@ -30,53 +46,44 @@ type SheetProps = {
   children: ReactNode;
 };
 
-/** Open while it is mounted. The Modal keeps focus and screen readers inside, and takes Android's back button. */
+/** Open while it is mounted. Its children get their screen's navigation, but no context that the screen provides. */
 export function Sheet({ title, onClose, edited = false, fixed = false, children }: SheetProps) {
-  const insets = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
+  const inFront = useOpenSheet();
   const [asking, setAsking] = useState(false);
+  const shownTitle = asking ? t('common.discardTitle') : title;
+
   function askToClose() {
     if (!edited)
       return onClose();
     Keyboard.dismiss();
     setAsking(!asking);
   }
+  const onBack = useEffectEvent(askToClose);
+  useEffect(() => takeBackButton(() => onBack()), []);
+
   return (
-    <Modal aria-label={title} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={askToClose}>
-      <GestureHandlerRootView style={{ flex: 1 }}>
-        <Pressable aria-hidden tabIndex={-1} className="absolute inset-0 bg-scrim" onPress={askToClose} />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animationConfigs={SLIDE}
-          topInset={insets.top + 16}
-          enablePanDownToClose={!edited}
-          enableContentPanningGesture={!fixed}
-          keyboardBlurBehavior="restore"
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View className="w-full max-w-140 gap-4 self-center px-4" style={{ paddingBottom: insets.bottom + 20 }}>
-              <View className="flex-row items-center">
-                <Text role="heading" aria-level={2} variant="title" className="flex-1">
-                  {asking ? t('common.discardTitle') : title}
-                </Text>
-                <IconButton icon="x" label={t('common.close')} onPress={askToClose} />
-              </View>
-              {asking && (
-                <>
-                  <Text tone="muted">{t('common.discardHelp')}</Text>
-                  <Button variant="danger" label={t('common.discard')} onPress={onClose} />
-                  <Button variant="secondary" label={t('common.keepEditing')} onPress={() => setAsking(false)} />
-                </>
-              )}
-              <View className={asking ? 'hidden' : 'gap-4'}><InSheetContext value>{children}</InSheetContext></View>
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
-    </Modal>
+    <SheetModal
+      fixed={fixed}
+      backdrop={<TouchCover className="bg-scrim" onPress={askToClose} />}
+      onSwipedAway={edited ? undefined : onClose}
+    >
+      <View
+        role="dialog"
+        aria-label={shownTitle}
+        onAccessibilityEscape={askToClose}
+        className="w-full max-w-140 gap-4 self-center px-4"
+        style={{ paddingBottom: bottom + 20 }}
+        {...outOfReach(!inFront)}
+      >
+        <TitleBar key={String(asking)} title={shownTitle} onClose={askToClose} />
+        {asking && <DiscardQuestion onDiscard={onClose} onKeep={() => setAsking(false)} />}
+        <NavigationContext value={use(NavigationContext)}>
+          <NavigationRouteContext value={use(NavigationRouteContext)}>
+            <InSheetContext value><View className={asking ? 'hidden' : 'gap-4'}>{children}</View></InSheetContext>
+          </NavigationRouteContext>
+        </NavigationContext>
+      </View>
+    </SheetModal>
   );
 }

@@ -14,6 +14,7 @@ const text = tv({
       label: 'font-strong text-name',
       note: 'font-regular text-sm',
       small: 'font-strong text-xs',
+      strong: 'font-heavy text-sm leading-[1.0625rem]',
       section: 'font-heavy text-xs tracking-wider uppercase',
     },
     tone: {

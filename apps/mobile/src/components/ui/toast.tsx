@@ -2,11 +2,14 @@ import type { MessageComponentProps, MessageOptions } from 'react-native-flash-m
 import { SECOND } from '@scent/core';
 import { View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '@/lib/announce';
 import { t } from '@/lib/i18n';
 import { Button, IconButton } from './button';
+import { HEADER_TEXT_SCALE, useHeaderHeight } from './header-height';
 import { Icon } from './icon';
+import { useAnySheetOpen } from './sheet-host';
 import { Text } from './text';
 
 type Toast = { title: string; detail?: string; kind?: 'good' | 'warn'; action?: { label: string; run: () => void } };
@@ -16,34 +19,62 @@ export function showToast(toast: Toast): void {
   showMessage({ message: toast.title, duration: (toast.action ? 8 : 5) * SECOND, toast } as MessageOptions);
 }
 
-function ToastCard({ message }: MessageComponentProps) {
-  const { title, detail, kind = 'good', action } = (message as typeof message & { toast: Toast }).toast;
-  // Below the header, whose buttons stay in reach.
-  const top = useSafeAreaInsets().top + 56;
+/** Three small lines at most, which is what the header's height holds. */
+function ShortWords({ title, detail }: Toast) {
+  const small = { variant: 'small', maxFontSizeMultiplier: HEADER_TEXT_SCALE } as const;
   return (
-    <View pointerEvents="box-none" className="w-full max-w-140 self-center px-4" style={{ paddingTop: top }}>
-      <View testID="toast" className="flex-row items-center gap-1 rounded-2xl border border-line bg-raised py-1 pr-1 pl-4 shadow-lg">
+    <View className="flex-1 pl-2">
+      <Text {...small} variant="strong" numberOfLines={detail ? 1 : 3}>{title}</Text>
+      {detail && <Text {...small} tone="muted" numberOfLines={2}>{detail}</Text>}
+    </View>
+  );
+}
+
+function Words({ title, detail }: Toast) {
+  return (
+    <View className="flex-1 py-3 pl-2">
+      <Text variant="name">{title}</Text>
+      {detail && <Text variant="note" tone="muted" numberOfLines={3}>{detail}</Text>}
+    </View>
+  );
+}
+
+function ToastCard({ message, position }: MessageComponentProps & { position?: string }) {
+  const { toast } = message as typeof message & { toast: Toast };
+  const { kind = 'good', action } = toast;
+  const insets = useSafeAreaInsets();
+  const headerHeight = useHeaderHeight();
+  const overHeader = position === 'top';
+  function act() {
+    hideMessage();
+    action?.run();
+  }
+  return (
+    <View
+      pointerEvents="box-none"
+      className="w-full max-w-140 self-center px-2.5"
+      style={overHeader ? { paddingTop: insets.top + 2 } : { paddingBottom: insets.bottom + 12 }}
+    >
+      <View
+        testID="toast"
+        className="flex-row items-center rounded-2xl border border-line bg-raised pl-3 shadow-float"
+        style={overHeader && { height: headerHeight - 4 }}
+      >
         <Icon name={kind === 'good' ? 'check-circle' : 'alert-circle'} tone={kind} />
-        <View className="flex-1 py-2 pl-2">
-          <Text variant="name">{title}</Text>
-          {detail && <Text variant="note" tone="muted" numberOfLines={3}>{detail}</Text>}
-        </View>
-        {action && (
-          <Button
-            variant="link"
-            label={action.label}
-            onPress={() => {
-              hideMessage();
-              action.run();
-            }}
-          />
-        )}
+        {overHeader ? <ShortWords {...toast} /> : <Words {...toast} />}
+        {action && <Button variant="link" label={action.label} className="max-w-2/5" onPress={act} />}
         <IconButton icon="x" label={t('common.close')} onPress={() => hideMessage()} />
       </View>
     </View>
   );
 }
 
-export function ToastHost() {
-  return <FlashMessage position="top" MessageComponent={ToastCard} />;
+/**
+ * Toasts lie at the foot of a page, clear of its Back button and of Detail's power button. Where the foot is taken,
+ * by cards and the dock, a sheet or the keyboard, they lie over the header and no lower.
+ */
+export function ToastHost({ footTaken }: { footTaken: boolean }) {
+  const sheetOpen = useAnySheetOpen();
+  const typing = useKeyboardState(state => state.isVisible);
+  return <FlashMessage position={footTaken || sheetOpen || typing ? 'top' : 'bottom'} MessageComponent={ToastCard} />;
 }

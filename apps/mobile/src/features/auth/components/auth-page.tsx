@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DiffuserPicture } from '@/components/base/diffuser-picture';
 import { Page } from '@/components/layout/page';
+import { FrostedCard } from '@/components/ui/frosted-card';
 import { Text } from '@/components/ui/text';
 
 type AuthPageProps = { title: string; help: string; footer?: ReactNode; children: ReactNode };
@@ -16,7 +17,7 @@ export function AuthPage({ title, help, footer, children }: AuthPageProps) {
         </Text>
         <Text tone="muted">{help}</Text>
       </View>
-      <View className="gap-4 rounded-3xl border border-line bg-frost p-4">{children}</View>
+      <FrostedCard>{children}</FrostedCard>
       {footer}
     </Page>
   );

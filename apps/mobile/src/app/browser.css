@@ -1,0 +1,14 @@
+/*
+ * The navigator hides a covered screen with `display: none`. FlashList then measures
+ * every card as 0 high and draws them all, which takes seconds in a long list. On a phone a covered
+ * screen keeps its layout, and this does the same.
+ */
+[aria-hidden='true']:has([role='main']) {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* A field that takes the focus while its sheet slides in would scroll the sheet's frame, and leave it too high. */
+[style*='overflow: hidden']:has([role='dialog']) {
+  overflow: clip !important;
+}

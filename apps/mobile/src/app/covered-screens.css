@@ -1,9 +1,0 @@
-/*
- * Browsers only. The navigator hides a covered screen with `display: none`. FlashList then measures
- * every card as 0 high and draws them all, which takes seconds in a long list. On a phone a covered
- * screen keeps its layout, and this does the same.
- */
-[aria-hidden='true']:has([role='main']) {
-  display: flex !important;
-  visibility: hidden;
-}

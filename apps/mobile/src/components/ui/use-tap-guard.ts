@@ -1,0 +1,54 @@
+import type { GestureResponderEvent, Role } from 'react-native';
+import type { Control, Tap } from './second-tap';
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import { isSecondTap, SECOND_TAP_MS } from './second-tap';
+
+/** The last tap that counted, and whether a second one may still follow. */
+const useLastTap = create<{ tap?: Tap; recent: boolean }>(() => ({ recent: false }));
+let fading: ReturnType<typeof setTimeout> | undefined;
+
+export const useJustTapped = (): boolean => useLastTap(state => state.recent);
+
+function counts(control: Control, event: GestureResponderEvent | undefined): boolean {
+  // A key or a screen reader presses a control at no spot.
+  if (!event?.nativeEvent.pageX && !event?.nativeEvent.pageY)
+    return true;
+  // The event's own time, as drawing what the first tap did may hold the second one up.
+  const { pageX: x, pageY: y, timestamp: at = event.timeStamp } = event.nativeEvent;
+  const tap = { x, y, at, control, frame: event.currentTarget.getBoundingClientRect() };
+  const first = useLastTap.getState().tap;
+  if (first && isSecondTap(first, tap))
+    return false;
+  useLastTap.setState({ tap, recent: true });
+  clearTimeout(fading);
+  fading = setTimeout(() => useLastTap.setState({ recent: false }), SECOND_TAP_MS);
+  return true;
+}
+
+function newControl(role: Role, name: string | undefined): Control {
+  return { name, repeats: role !== 'button', appearedAfter: useLastTap.getState().tap };
+}
+
+/** Every control asks this whether a touch counts. */
+export function useTapGuard(role: Role, name: string | undefined): (event?: GestureResponderEvent) => boolean {
+  const control = useMemo(() => newControl(role, name), [role, name]);
+  return event => counts(control, event);
+}
+
+function gestureGuard(control: Control) {
+  let counted = true;
+  return {
+    /** For `onStartShouldSetResponderCapture`. It leaves the touch to the gestures. */
+    judge(event: GestureResponderEvent) {
+      counted = counts(control, event);
+      return false;
+    },
+    counts: () => counted,
+  };
+}
+
+/** For a control made of gestures. Their events have no time, so a touch is judged as it starts. */
+export function useGestureGuard(role: Role, name: string) {
+  return useMemo(() => gestureGuard(newControl(role, name)), [role, name]);
+}
