@@ -8,7 +8,8 @@ const SESSION_LIFETIME_MS = 90 * DAY;
 
 export async function startSession(db: Database, userId: string, now: number): Promise<string> {
   const token = newSecret();
-  await db.sql.insertInto('sessions').values({ tokenHash: hashOf(token), userId, expiresAt: now + SESSION_LIFETIME_MS }).execute();
+  const session = { tokenHash: hashOf(token), userId, expiresAt: now + SESSION_LIFETIME_MS };
+  await db.sql.insertInto('sessions').values(session).execute();
   return token;
 }
 
@@ -23,8 +24,9 @@ export async function findCaller({ db, clock }: Context, token: string): Promise
   if (!session || session.expiresAt <= now)
     return;
   // Renewed by use, but at most daily, so that a poll is not a write.
-  if (session.expiresAt < now + SESSION_LIFETIME_MS - DAY)
-    await db.sql.updateTable('sessions').set({ expiresAt: now + SESSION_LIFETIME_MS }).where('tokenHash', '=', tokenHash).execute();
+  const expiresAt = now + SESSION_LIFETIME_MS;
+  if (session.expiresAt < expiresAt - DAY)
+    await db.sql.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute();
   return { id: session.id, email: session.email, emailConfirmed: session.emailConfirmed === 1 };
 }
 
@@ -32,6 +34,9 @@ export async function endSession(db: Database, token: string): Promise<void> {
   await db.sql.deleteFrom('sessions').where('tokenHash', '=', hashOf(token)).execute();
 }
 
-export async function endAllSessions(db: Database, userId: string): Promise<void> {
-  await db.sql.deleteFrom('sessions').where('userId', '=', userId).execute();
+export async function endAllSessions(db: Database, userId: string, keptToken = ''): Promise<void> {
+  await db.sql.deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('tokenHash', '!=', hashOf(keptToken))
+    .execute();
 }

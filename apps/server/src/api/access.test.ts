@@ -17,6 +17,8 @@ const SCHEDULERS = { ...GUESTS, guest: 'forbidden' };
 const OWNER = { ...SCHEDULERS, scheduler: 'forbidden' };
 const onlyOwnerOr = refusal => ({ ...forAll(refusal), nobody: 'unauthorized', owner: OK });
 
+const newAddress = () => ({ email: `${randomUUID()}@example.com`, password: PASSWORD });
+
 async function freshCode(rig, ask) {
   const sent = rig.mails.length;
   await ask();
@@ -28,7 +30,7 @@ async function freshCode(rig, ask) {
 const TABLE = {
   'GET /health': { may: ANYONE },
   'GET /openapi.json': { may: ANYONE },
-  'POST /auth/register': { may: ANYONE, body: () => ({ email: `${randomUUID()}@example.com`, password: PASSWORD }) },
+  'POST /auth/register': { may: ANYONE, body: newAddress },
   'POST /auth/login': { may: ANYONE, body: ({ owner }) => ({ email: owner.email, password: PASSWORD }) },
   'POST /auth/reset': { may: ANYONE, body: () => ({ email: `${randomUUID()}@example.com` }) },
   'POST /auth/reset/complete': {
@@ -57,12 +59,33 @@ const TABLE = {
   'GET /machines/{id}/grants': { may: OWNER },
   'POST /machines/{id}/grants': { may: OWNER, body: ({ rig }) => rig.window({ email: 'friend@example.com' }) },
   'DELETE /machines/{id}/grants/{grantId}': { may: OWNER },
+  'POST /grants': {
+    may: OWNER,
+    body: ({ rig, machine }) => ({ ...rig.window({ email: 'visitor@example.com' }), machineIds: [machine.id] }),
+  },
+  'GET /guests': { may: SIGNED_IN },
+  'POST /guests/extend': {
+    may: onlyOwnerOr('not_found'),
+    body: ({ rig }) => rig.window({ email: 'visitor@example.com' }, { to: 2 * DAY }),
+  },
+  'POST /guests/revoke': { may: SIGNED_IN, body: () => ({ guestEmail: 'visitor@example.com' }) },
   'GET /alerts': { may: SIGNED_IN },
   'POST /alerts/{id}/read': { may: onlyOwnerOr('not_found'), id: ({ alertId }) => alertId },
   'POST /alerts/read': { may: SIGNED_IN, body: ({ alertId }) => ({ upTo: alertId }) },
   'DELETE /machines/{id}': { may: OWNER },
   'POST /auth/confirm': { may: SIGNED_IN },
   'POST /auth/confirm/complete': { may: SIGNED_IN, body: async ({ rig }, user) => ({ code: user.token && await freshCode(rig, () => user.post('/auth/confirm')) }) },
+  'POST /me/password': { may: SIGNED_IN, body: () => ({ password: PASSWORD, newPassword: PASSWORD }) },
+  'POST /me/email': { may: SIGNED_IN, body: newAddress },
+  'POST /me/email/complete': {
+    may: SIGNED_IN,
+    async body({ rig }, user) {
+      const change = newAddress();
+      user.email = change.email;
+      return { code: user.token && await freshCode(rig, () => user.post('/me/email', change)) };
+    },
+  },
+  'POST /me/delete': { may: SIGNED_IN, spareAccount: true, body: () => ({ password: PASSWORD }) },
   'POST /auth/logout': { may: SIGNED_IN, spareToken: true },
   'POST /auth/logout-all': { may: SIGNED_IN },
 };
@@ -90,15 +113,15 @@ it('lets each kind of user do on each route just what the table says, and answer
   const routes = Object.entries(paths).flatMap(([path, methods]) => Object.keys(methods).map(method => `${method.toUpperCase()} ${path}`));
   expect(Object.keys(TABLE).filter(route => !route.includes('(')).sort(), 'every route is in the table').toEqual(routes.sort());
 
-  for (const [route, { may, body, id = () => scene.machine.id, spareToken }] of Object.entries(TABLE)) {
+  for (const [route, { may, body, id = () => scene.machine.id, spareToken, spareAccount }] of Object.entries(TABLE)) {
     const [method, pattern] = route.split(' ');
     const outcomes = {};
     for (const role of ROLES) {
-      const user = scene.users[role];
+      const user = spareAccount && role !== 'nobody' ? await rig.signUp() : scene.users[role];
       const spare = spareToken && user.token && (await signIn(rig.url, user)).token;
       const path = pattern.replace('{id}', id(scene)).replace('{grantId}', scene.grantId);
       const answer = await user.call(method)(path, await body?.(scene, user), { ...method !== 'GET' && WAIT, ...spare && { Authorization: `Bearer ${spare}` } });
-      outcomes[role] = answer.status < 300 ? answer.body?.commands?.[0]?.reason ?? OK : answer.body.code;
+      outcomes[role] = answer.status < 300 ? (answer.body?.commands ?? answer.body?.results)?.[0]?.reason ?? OK : answer.body.code;
 
       expect(Number(answer.headers.get('Server-Time'))).toBeGreaterThan(0);
       if (role in outsiders)

@@ -15,6 +15,7 @@ import { PRODUCT, VERSION } from '../base/product';
 import { authenticate } from './authenticate';
 import { sendError } from './errors';
 import { Limits, MAX_BODY_BYTES } from './limits';
+import { accountRoutes } from './routes/account';
 import { alertRoutes } from './routes/alerts';
 import { authRoutes } from './routes/auth';
 import { commandRoutes } from './routes/commands';
@@ -26,7 +27,17 @@ import { scheduleRoutes } from './routes/schedule';
 
 export type AppOptions = { tls?: Tls; trustedProxies?: string[]; webRoot?: string };
 
-const FEATURES = [authRoutes, pairingRoutes, machineRoutes, commandRoutes, scheduleRoutes, oilRoutes, grantRoutes, alertRoutes];
+const FEATURES = [
+  authRoutes,
+  accountRoutes,
+  pairingRoutes,
+  machineRoutes,
+  commandRoutes,
+  scheduleRoutes,
+  oilRoutes,
+  grantRoutes,
+  alertRoutes,
+];
 
 function addApi(scope: FastifyInstance, context: ApiContext): void {
   // Before the body is read, so that a stranger's upload costs nothing.

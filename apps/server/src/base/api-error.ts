@@ -4,6 +4,7 @@ const REFUSALS = {
   invalid: [400, 'The request is not valid'],
   unauthorized: [401, 'Sign in again'],
   wrong_credentials: [401, 'Wrong e-mail or password'],
+  wrong_password: [400, 'Wrong password'],
   wrong_code: [400, 'That code is wrong or has expired'],
   forbidden: [403, 'Only the owner can do this'],
   access_expired: [403, 'Access expired'],
@@ -18,7 +19,7 @@ const REFUSALS = {
   expired: [409, 'The command arrived too late'],
   id_reused: [409, 'This id belongs to another command'],
   rate_limited: [429, 'Too many requests. Try again later'],
-  mail_failed: [503, 'The e-mail could not be sent. Try again later'],
+  mail_failed: [503, 'Mail can\'t be sent right now. Try again later, or tell whoever runs this server'],
 } as const;
 
 export type RefusalCode = keyof typeof REFUSALS;

@@ -1,4 +1,4 @@
-import type { MachineList } from '@scent/core';
+import type { AccountExtras, MachineList } from '@scent/core';
 import type { Caller } from '../accounts/caller';
 import type { Database } from '../db/database';
 import type { Watch } from '../fleet/change-feed';
@@ -7,17 +7,18 @@ import type { Sharing } from '../sharing/access';
 import { hashOf } from '../base/secrets';
 import { keyList } from '../db/many';
 import { loadSharing } from '../sharing/access';
+import { accountExtras } from '../sharing/account-extras';
 import { summariseAlerts } from './alerts';
 
 /** By machine id: its version, and the grant by which a guest sees it. */
-export type ListEntries = Map<string, { version: number; grantId: string | undefined }>;
+export type ListEntries = Map<string, { version: number; grant: string | undefined }>;
 
 /** What a list would hold, without reading any machine whole. */
 export type ListIndex = {
   etag: string;
   entries: ListEntries;
   sharing: Sharing;
-  extras: Pick<MachineList, 'unreadAlerts' | 'newestAlertId' | 'awaitingConfirmation'>;
+  extras: Pick<MachineList, 'unreadAlerts' | 'newestAlertId'> & AccountExtras;
 };
 
 async function readEntries(db: Database, caller: Caller, { machineIds, accessTo }: Sharing): Promise<ListEntries> {
@@ -33,18 +34,19 @@ async function readEntries(db: Database, caller: Caller, { machineIds, accessTo 
   for (const machine of [...own, ...shared]) {
     const access = accessTo(machine);
     if (typeof access !== 'string')
-      entries.set(machine.id, { version: machine.version, grantId: access.grant?.id });
+      entries.set(machine.id, { version: machine.version, grant: access.grant ? JSON.stringify(access.grant) : undefined });
   }
   return entries;
 }
 
-export async function readListIndex({ db, clock }: Context, caller: Caller, watch: Watch): Promise<ListIndex> {
+export async function readListIndex(context: Context, caller: Caller, watch: Watch): Promise<ListIndex> {
+  const { db, clock } = context;
   const sharing = await loadSharing(db, caller, clock.now());
   // A shared machine's changes go out under its owner. Following comes before reading, so none is missed.
   sharing.ownerIds.forEach(watch.follow);
 
   const entries = await readEntries(db, caller, sharing);
-  const extras = { ...await summariseAlerts(db, caller.id), awaitingConfirmation: sharing.awaitingConfirmation };
+  const extras = { ...await summariseAlerts(db, caller.id), ...await accountExtras(context, caller, sharing) };
   // Weak, because `lastSeen` moves without a new version.
   const etag = `W/"${hashOf(JSON.stringify([[...entries], extras])).slice(0, 22)}"`;
   return { etag, entries, sharing, extras };
@@ -53,9 +55,9 @@ export async function readListIndex({ db, clock }: Context, caller: Caller, watc
 /** The machines that are new or changed since the earlier entries, and those that have gone. */
 export function compareEntries(entries: ListEntries, earlier: ListEntries = new Map()) {
   const changed: string[] = [];
-  for (const [id, { version, grantId }] of entries) {
+  for (const [id, { version, grant }] of entries) {
     const had = earlier.get(id);
-    if (had?.version !== version || had.grantId !== grantId)
+    if (had?.version !== version || had.grant !== grant)
       changed.push(id);
   }
   return { changed, removed: [...earlier.keys()].filter(id => !entries.has(id)) };

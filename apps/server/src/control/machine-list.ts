@@ -1,4 +1,4 @@
-import type { MachineList, Outcome } from '@scent/core';
+import type { AccountExtras, MachineList, Outcome } from '@scent/core';
 import type { Caller } from '../accounts/caller';
 import type { Watch } from '../fleet/change-feed';
 import type { Context } from '../fleet/context';
@@ -21,7 +21,7 @@ export type ListRequest = {
 };
 
 /** Without `list`, nothing changed. */
-export type ListAnswer = { etag: string; list?: MachineList };
+export type ListAnswer = { etag: string; list?: MachineList & AccountExtras };
 
 /** Answers `GET /machines`: holds it until something changes, and can send just the change. */
 export class MachineLists {
@@ -62,7 +62,7 @@ export class MachineLists {
     return index;
   }
 
-  private async list(caller: Caller, index: ListIndex, earlier: ListEntries | undefined): Promise<MachineList> {
+  private async list(caller: Caller, index: ListIndex, earlier: ListEntries | undefined): Promise<MachineList & AccountExtras> {
     const { changed, removed } = compareEntries(index.entries, earlier);
     const { accessTo } = index.sharing;
     const records = (await this.context.fleet.read(changed)).filter(record => typeof accessTo(record) !== 'string');

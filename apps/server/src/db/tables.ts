@@ -47,13 +47,23 @@ export type AlertRow = {
   read: Flag;
 };
 
-export type CodePurpose = 'reset' | 'confirm';
+export type CodePurpose = 'reset' | 'confirm' | 'change';
+
+export type MailedCodeRow = {
+  userId: string;
+  purpose: CodePurpose;
+  codeHash: string;
+  /** Where it was mailed to. */
+  email: string;
+  expiresAt: number;
+  attempts: number;
+};
 
 export type Tables = {
   format: { version: number };
   users: UserRow;
   sessions: { tokenHash: string; userId: string; expiresAt: number };
-  mailedCodes: { userId: string; purpose: CodePurpose; codeHash: string; expiresAt: number; attempts: number };
+  mailedCodes: MailedCodeRow;
   /** Claims that no machine has used yet. */
   claims: { hash: string; serial: string; userId: string; expiresAt: number };
   // The two halves of a MachineRecord, as JSON. The other columns repeat what is searched by.

@@ -1,6 +1,7 @@
 import type { Change, Refusal } from './change';
 import { takeCommand } from './commands';
 import { editDetails } from './details';
+import { forgetUser } from './forget-user';
 import { refill, setCapacity } from './oil';
 import { revokeAccess } from './open-commands';
 import { discard, discardIfAbandoned, pairAgain, register, remove } from './ownership';
@@ -18,6 +19,7 @@ export const RULES = {
   revokeAccess,
   register,
   remove,
+  forgetUser,
 
   // From its connection.
   report: takeReport,

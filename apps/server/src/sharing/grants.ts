@@ -1,25 +1,30 @@
-import type { Grant, GrantRequest } from '@scent/core';
+import type { Grant } from '@scent/core';
+import type { Database } from '../db/database';
 import type { GrantRow } from '../db/tables';
 import type { Context } from '../fleet/context';
+import type { Workspace } from '../fleet/workspace';
 import type { OwnedMachine } from './guarded-machines';
-import { randomUUID } from 'node:crypto';
-import { grantEndProblem, isoTime } from '@scent/core';
+import { isoTime, readableEmail } from '@scent/core';
 import { findUserByEmail } from '../accounts/accounts';
-import { ApiError, invalid } from '../base/api-error';
-import { flag } from '../db/tables';
+import { ApiError } from '../base/api-error';
+import { keyList } from '../db/many';
 import { stateOfGrant } from './access';
 import { asOwner, ownersOnly, readMachine } from './guarded-machines';
 
-const MAX_LIVE_GRANTS = 200;
 const MAX_GRANTS_LISTED = 500;
 
+/** The grants that are current or still to come. */
+export function liveGrants(db: Database, now: number) {
+  return db.sql.selectFrom('grants').where('revoked', '=', 0).where('endsAt', '>', now);
+}
+
 /** An address counts as a person's only once they have confirmed it. */
-function grantView(grant: GrantRow, confirmedGuestId: string | null, now: number): Grant {
+export function grantView(grant: GrantRow, confirmedGuestId: string | null, now: number): Grant {
   return {
     id: grant.id,
     machineId: grant.machineId,
     ownerId: grant.ownerId,
-    guestEmail: grant.guestEmail,
+    guestEmail: readableEmail(grant.guestEmail),
     guestId: confirmedGuestId,
     startsAt: isoTime(grant.startsAt),
     endsAt: isoTime(grant.endsAt),
@@ -42,55 +47,35 @@ export async function listGrants(context: Context, { caller, id }: OwnedMachine)
   return rows.map(row => grantView(row, row.guestId, context.clock.now()));
 }
 
-export async function createGrant(context: Context, machine: OwnedMachine, request: GrantRequest): Promise<Grant> {
-  const { view, guest } = await asOwner(context, machine, async ({ tx, now }) => {
-    const grant: GrantRow = {
-      id: randomUUID(),
-      machineId: machine.id,
-      ownerId: machine.caller.id,
-      guestEmail: request.guestEmail,
-      startsAt: Date.parse(request.startsAt),
-      endsAt: Date.parse(request.endsAt),
-      canEditSchedule: flag(request.canEditSchedule),
-      revoked: 0,
-    };
-    if (grant.guestEmail === machine.caller.email)
-      throw invalid('guestEmail', 'This is your own address. Enter the guest\'s');
-    const problem = grantEndProblem(grant, now);
-    if (problem)
-      throw invalid('endsAt', problem);
-
-    const live = await tx.sql.selectFrom('grants').selectAll().where('machineId', '=', machine.id).where('revoked', '=', 0).where('endsAt', '>', now).execute();
-    if (live.some(other => other.guestEmail === grant.guestEmail && other.startsAt < grant.endsAt && grant.startsAt < other.endsAt))
-      throw new ApiError('grant_overlaps');
-    if (live.length >= MAX_LIVE_GRANTS)
-      throw new ApiError('limit_reached', { message: `A machine can have at most ${MAX_LIVE_GRANTS} current and future grants` });
-
-    await tx.sql.insertInto('grants').values(grant).execute();
-    const guest = await findUserByEmail(tx, grant.guestEmail);
-    return { view: grantView(grant, guest?.emailConfirmed ? guest.id : null, now), guest };
-  });
+/** Wakes the polls of whoever has this address, after a change to what is shared with it. */
+export async function tellGuest({ db, feed }: Context, guestEmail: string): Promise<void> {
+  const guest = await findUserByEmail(db, guestEmail);
   if (guest)
-    context.feed.nudge(guest.id);
-  return view;
+    feed.nudge(guest.id);
+}
+
+/** Revokes grants to one guest. The job has their machines locked, so no command slips through meanwhile. */
+export async function revokeIn(workspace: Workspace, guestEmail: string, grants: GrantRow[]): Promise<void> {
+  const { tx, now } = workspace;
+  const ids = keyList(tx, grants.map(({ id }) => id));
+  await tx.sql.updateTable('grants').set({ revoked: 1 }).where('id', 'in', ids).execute();
+  const guest = await findUserByEmail(tx, guestEmail);
+  for (const grant of grants) {
+    // The guest's open commands may rest on another grant, if this one was past or still to come.
+    if (guest && stateOfGrant(grant, true, now) === 'active')
+      workspace.apply(grant.machineId, { type: 'revokeAccess', userId: guest.id });
+  }
 }
 
 export async function revokeGrant(context: Context, machine: OwnedMachine, grantId: string): Promise<void> {
-  const guest = await asOwner(context, machine, async (workspace) => {
-    const { tx, now } = workspace;
-    // The job has the machine locked, so no other revocation comes between this read and the write.
-    const grant = await tx.sql.selectFrom('grants').selectAll().where('id', '=', grantId).where('machineId', '=', machine.id).executeTakeFirst();
-    if (!grant)
-      throw new ApiError('not_found');
-    if (grant.revoked)
-      return;
-    await tx.sql.updateTable('grants').set({ revoked: 1 }).where('id', '=', grant.id).execute();
-    const guest = await findUserByEmail(tx, grant.guestEmail);
-    // The guest's open commands may rest on another grant, if this one was past or still to come.
-    if (guest && stateOfGrant(grant, true, now) === 'active')
-      workspace.apply(machine.id, { type: 'revokeAccess', userId: guest.id });
-    return guest;
+  const guestEmail = await asOwner(context, machine, async (workspace) => {
+    const grant = await workspace.tx.sql.selectFrom('grants')
+      .selectAll()
+      .where('id', '=', grantId)
+      .where('machineId', '=', machine.id)
+      .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+    await revokeIn(workspace, grant.guestEmail, [grant]);
+    return grant.guestEmail;
   });
-  if (guest)
-    context.feed.nudge(guest.id);
+  await tellGuest(context, guestEmail);
 }

@@ -1,5 +1,5 @@
 import type { Api, ApiContext } from '../api';
-import { machineChangesSchema, machineListSchema, machineSchema } from '@scent/core';
+import { accountExtrasSchema, machineChangesSchema, machineListSchema, machineSchema } from '@scent/core';
 import { z } from 'zod';
 import { MachineLists } from '../../control/machine-list';
 import { removeMachine, updateMachine } from '../../control/machine-settings';
@@ -16,7 +16,10 @@ export function machineRoutes(api: Api, context: ApiContext): void {
       summary: 'The caller\'s own and shared machines',
       headers: preferHeader.extend({ 'if-none-match': z.string().optional() }),
       querystring: z.object({ only: z.literal('changes').optional().describe('Send only what changed since the If-None-Match tag') }),
-      response: { 200: machineListSchema, 304: z.null().describe('Nothing changed') },
+      response: {
+        200: machineListSchema.extend(accountExtrasSchema.shape),
+        304: z.null().describe('Nothing changed'),
+      },
     },
   }, async (request, reply) => {
     const { etag, list } = await lists.poll({

@@ -1,4 +1,6 @@
 import type { MigrationStep } from './step';
+import { ACCOUNTS_AND_GUESTS } from './accounts-and-guests';
 
 export const FORMAT_2: MigrationStep[] = [
+  ...ACCOUNTS_AND_GUESTS,
 ];

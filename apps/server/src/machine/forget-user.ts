@@ -1,0 +1,15 @@
+import type { Change } from './change';
+import { revokeAccess } from './open-commands';
+import { remove } from './ownership';
+
+/** An account is being deleted: its machines are removed, and no record goes on naming it. */
+export function forgetUser(change: Change, { userId }: { userId: string }): void {
+  const { machine } = change;
+  if ((machine.ownerId ?? machine.claim.userId) === userId) {
+    remove(change);
+    machine.claim = { ...machine.claim, userId: '' };
+    return;
+  }
+  revokeAccess(change, { userId });
+  machine.taps = machine.taps.filter(tap => tap.userId !== userId);
+}
