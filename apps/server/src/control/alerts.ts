@@ -1,4 +1,4 @@
-import type { AlertPage } from '@scent/core';
+import type { AlertPage, AlertRange } from '@scent/core';
 import type { Database } from '../db/database';
 import { isoTime } from '@scent/core';
 
@@ -37,6 +37,7 @@ export async function markRead(db: Database, userId: string, id: string): Promis
   return Boolean(await markingRead(db, userId).where('id', '=', id).returning('id').executeTakeFirst());
 }
 
-export async function markReadUpTo(db: Database, userId: string, newestId: string): Promise<void> {
-  await markingRead(db, userId).where('read', '=', 0).where('id', '<=', newestId).execute();
+export async function markRangeRead(db: Database, userId: string, { upTo, from = '', kind }: AlertRange) {
+  const inRange = markingRead(db, userId).where('read', '=', 0).where('id', '>=', from).where('id', '<=', upTo);
+  await (kind ? inRange.where('kind', '=', kind) : inRange).execute();
 }

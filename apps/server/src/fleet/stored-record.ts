@@ -34,6 +34,7 @@ export function stateOf(record: MachineRecord): MachineState {
     intensity: record.intensity,
     fault: record.fault,
     alerted: record.alerted,
+    clearedAt: record.clearedAt,
     quietUntil: record.quietUntil,
     seq: record.seq,
     open: record.open,

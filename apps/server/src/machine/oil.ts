@@ -43,7 +43,6 @@ export function switchOffIfEmpty(change: Change): void {
 
 export function refill({ machine, now }: Change): void {
   machine.oil = { ...machine.oil, usedMl: 0, lastResetAt: now, resetWhileAway: machine.link === null };
-  machine.alerted = machine.alerted.filter(kind => kind !== 'oil_low');
 }
 
 export function setCapacity(change: Change, { capacityMl }: { capacityMl: number }): void {

@@ -89,6 +89,8 @@ export type MachineState = {
 
   /** Incidents that the owner has been told of. */
   alerted: readonly AlertKind[];
+  /** When each kind of incident last stopped holding. */
+  clearedAt: Readonly<Partial<Record<AlertKind, number>>>;
   /** No offline alert before this, as the silence may be the server's own downtime. */
   quietUntil: number;
 
@@ -136,6 +138,7 @@ export function newMachineRecord({ id, serial, claim }: MachineIdentity, now: nu
     oil: fullBottle(now),
     meter: { since: null, doubted: null },
     alerted: [],
+    clearedAt: {},
     quietUntil: 0,
     seq: 0,
     open: [],

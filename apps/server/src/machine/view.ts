@@ -1,7 +1,7 @@
 import type { Machine } from '@scent/core';
 import type { MachineRecord } from './record';
 import { isoTime, oilPercent } from '@scent/core';
-import { isOutOfOil } from './oil';
+import { faultsOf } from './incidents';
 
 export type GuestTerms = { id: string; startsAt: number; endsAt: number; canEditSchedule: boolean };
 
@@ -10,16 +10,10 @@ export type Access = { grant: GuestTerms | null };
 
 const KNOWN_FAULTS = ['none', 'pump', 'fan', 'oil_empty'];
 
-function shownFault(machine: MachineRecord): Machine['fault'] {
-  if (!machine.online)
-    return 'offline';
-  if (machine.fault === 'pump' || machine.fault === 'fan')
-    return machine.fault;
-  return machine.fault === 'oil_empty' || isOutOfOil(machine) ? 'oil_empty' : 'none';
-}
-
 /** The part of the owner's view that `version` stands for. */
 export function versionedView(machine: MachineRecord) {
+  const faults = faultsOf(machine);
+  const fault: Machine['fault'] = machine.online ? faults[0] ?? 'none' : 'offline';
   return {
     id: machine.id,
     serial: machine.serial,
@@ -36,7 +30,8 @@ export function versionedView(machine: MachineRecord) {
     power: machine.power,
     intensity: machine.intensity,
     slots: machine.slots,
-    fault: shownFault(machine),
+    fault,
+    faults,
     unknownFault: KNOWN_FAULTS.includes(machine.fault) ? null : machine.fault,
     oilPercent: oilPercent(machine.oil),
   };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema } from './text';
 
 const alertSchema = z.object({
   id: z.string(),
@@ -14,6 +15,13 @@ export const alertPageSchema = z.object({
   next: z.string().nullable().describe('Pass it as `before` for the following page'),
 });
 
+export const alertRangeSchema = z.object({
+  upTo: idSchema,
+  from: idSchema.optional().describe('The oldest to mark. Without it, all older ones are marked'),
+  kind: alertSchema.shape.kind.optional(),
+});
+
+export type AlertRange = z.output<typeof alertRangeSchema>;
 export type Alert = z.output<typeof alertSchema>;
 export type AlertKind = Alert['kind'];
 export type AlertPage = z.output<typeof alertPageSchema>;

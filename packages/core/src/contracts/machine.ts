@@ -37,6 +37,7 @@ export const machineSchema = z.object({
   intensity: z.number(),
   slots: z.array(slotShapeSchema),
   fault: z.enum(['none', 'pump', 'fan', 'oil_empty', 'offline']),
+  faults: z.array(z.enum(['pump', 'fan', 'oil_empty'])).default([]).describe('All of them, also while offline'),
   unknownFault: z.string().nullable().describe('A fault from newer firmware that this server has no name for'),
   oilPercent: z.number(),
   role: z.enum(['owner', 'guest']),

@@ -1,8 +1,8 @@
 import type { Api, ApiContext } from '../api';
-import { alertPageSchema, idSchema, wholeNumber } from '@scent/core';
+import { alertPageSchema, alertRangeSchema, idSchema, wholeNumber } from '@scent/core';
 import { z } from 'zod';
 import { ApiError } from '../../base/api-error';
-import { listAlerts, markRead, markReadUpTo } from '../../control/alerts';
+import { listAlerts, markRangeRead, markRead } from '../../control/alerts';
 import { idParams, noContent } from '../api';
 
 const pageQuery = z.object({
@@ -12,10 +12,16 @@ const pageQuery = z.object({
 
 export function alertRoutes(api: Api, { db, feed }: ApiContext): void {
   api.get('/alerts', {
-    schema: { summary: 'The caller\'s alerts, newest first', querystring: pageQuery, response: { 200: alertPageSchema } },
+    schema: {
+      summary: 'The caller\'s alerts, newest first',
+      querystring: pageQuery,
+      response: { 200: alertPageSchema },
+    },
   }, ({ caller, query }) => listAlerts(db, caller.id, query));
 
-  api.post('/alerts/:id/read', { schema: { summary: 'Mark an alert as read', params: idParams, response: noContent } }, async ({ caller, params }, reply) => {
+  api.post('/alerts/:id/read', {
+    schema: { summary: 'Mark an alert as read', params: idParams, response: noContent },
+  }, async ({ caller, params }, reply) => {
     if (!await markRead(db, caller.id, params.id))
       throw new ApiError('not_found');
     feed.nudge(caller.id);
@@ -23,9 +29,9 @@ export function alertRoutes(api: Api, { db, feed }: ApiContext): void {
   });
 
   api.post('/alerts/read', {
-    schema: { summary: 'Mark an alert and all older ones as read', body: z.object({ upTo: idSchema }), response: noContent },
+    schema: { summary: 'Mark an alert and older ones as read', body: alertRangeSchema, response: noContent },
   }, async ({ caller, body }, reply) => {
-    await markReadUpTo(db, caller.id, body.upTo);
+    await markRangeRead(db, caller.id, body);
     feed.nudge(caller.id);
     return reply.code(204).send(null);
   });
