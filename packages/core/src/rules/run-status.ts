@@ -1,6 +1,6 @@
 import type { Slot } from './schedule';
-import { MINUTE } from '../clock';
-import { firstTimeInSlot } from './schedule';
+import { DAY, MINUTE } from '../clock';
+import { firstTimeInSlot, slotAt } from './schedule';
 
 /** A zone's offset now, and its next change. */
 export type ZoneOffset = {
@@ -25,7 +25,21 @@ function nextRun(slots: Slot[], offset: ZoneOffset, fromUtcMs: number): { atUtcM
   return fromUtcMs < change && change <= atUtcMs ? nextRun(slots, offset, change) : { atUtcMs, wallMs };
 }
 
-export function runStatus(machine: { power: 'on' | 'off'; slots: Slot[]; offset: ZoneOffset }, utcMs: number): RunStatus {
+type Scheduled = { slots: Slot[]; offset: ZoneOffset };
+
+/** The wall time of the first run after the one under way. Slots that touch are one run, which may never end. */
+export function followingRun({ slots, offset }: Scheduled, utcMs: number): number | undefined {
+  if (!slotAt(slots, wallTime(offset, utcMs)))
+    return undefined;
+  // By the minute, which a change of offset on the way can't mislead.
+  for (let time = utcMs - (utcMs % MINUTE); time < utcMs + 7 * DAY; time += MINUTE) {
+    if (!slotAt(slots, wallTime(offset, time)))
+      return nextRun(slots, offset, time).wallMs;
+  }
+  return undefined;
+}
+
+export function runStatus(machine: Scheduled & { power: 'on' | 'off' }, utcMs: number): RunStatus {
   if (machine.power === 'off')
     return { kind: 'off' };
   if (machine.slots.length === 0)

@@ -20,7 +20,7 @@ const RING = {
 
 const SIZES = {
   card: { outer: 'size-11', inner: 'size-9', icon: 18 },
-  large: { outer: 'size-28', inner: 'size-25', icon: 40 },
+  large: { outer: 'size-25', inner: 'size-22', icon: 36 },
 };
 
 const LOOKS = {

@@ -1,14 +1,22 @@
 import type { Machine } from '@scent/core';
 import { Banner } from '@/components/ui/banner';
+import { formatDateTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 
-/** What is wrong with the machine itself. Guests see it too. */
-export function ConditionBanners({ machine: { fault, unknownFault, online, connected } }: { machine: Machine }) {
+function ReachBanner({ machine: { online, connected, lastSeen } }: { machine: Machine }) {
+  if (!online)
+    return <Banner kind="warn" icon="wifi-off" text={t('detail.offline', { when: formatDateTime(lastSeen) })} />;
+  return connected ? null : <Banner kind="warn" text={t('detail.notResponding')} />;
+}
+
+/** All that is wrong with the machine itself. Guests see it too. */
+export function ConditionBanners({ machine }: { machine: Machine }) {
+  const { faults, unknownFault } = machine;
   return (
     <>
-      {fault !== 'none' && <Banner kind={fault === 'offline' ? 'warn' : 'danger'} text={t(`detail.fault.${fault}`)} />}
+      <ReachBanner machine={machine} />
+      {faults.map(fault => <Banner key={fault} kind="danger" text={t(`detail.fault.${fault}`)} />)}
       {unknownFault && <Banner kind="danger" text={t('detail.fault.unknown', { code: unknownFault })} />}
-      {online && !connected && <Banner kind="warn" text={t('detail.notResponding')} />}
     </>
   );
 }

@@ -1,0 +1,77 @@
+import { MINUTE } from '@scent/core';
+import { it } from 'vitest';
+import { expect, standIn } from './harness';
+
+const MONDAY_NOON = '2027-01-04T12:00Z';
+const slot = (start, end) => ({ start, end, workSec: 15, pauseSec: 120, days: [1], enabled: true });
+
+async function giveSlots(owner, machine, slots) {
+  await owner.put(`/machines/${machine.id}/schedule`, { slots });
+  await expect.poll(async () => (await machine.state()).slots).toHaveLength(slots.length);
+}
+
+/** How much of the card's mist shows, from 0 to 1, and the colour of its dot. */
+function looksOf(card) {
+  return card.evaluate(node => ({
+    mist: Number(getComputedStyle(node.querySelectorAll('svg')[1].parentElement).opacity),
+    dot: getComputedStyle(node.querySelector('[data-testid=dot]')).backgroundColor,
+  }));
+}
+
+it('tells apart, after All on, what gives scent from what waits for a slot or has a fault', async () => {
+  const stand = await standIn({ start: MONDAY_NOON });
+  const owner = await stand.signUp();
+  const rooms = await stand.addMachines(owner, { name: 'Room', count: 40 });
+  await Promise.all([rooms[1], rooms[2]].map(room => giveSlots(owner, room, [slot('18:00', '20:00')])));
+  await rooms[3].set({ fault: 'pump' });
+  await rooms[4].do('work', { level: 10, seconds: 30_000 });
+  const phone = await stand.phone(owner);
+  await phone.tap('All on (40)');
+
+  const statuses = ['Diffusing', 'Next run Mon 18:00', 'Next run Mon 18:00', 'Pump fault', 'Out of oil'];
+  const cards = statuses.map((_, index) => phone.card(`Room ${index + 1}`));
+  for (const [index, card] of cards.entries())
+    await expect(card).toContainText(statuses[index]);
+  const looks = await Promise.all(cards.map(looksOf));
+  expect(looks.map(({ mist }) => mist)).toEqual([1, 0, 0, 0, 0]);
+  expect(looks.map(({ dot }) => dot === looks[0].dot)).toEqual([true, true, true, false, false]);
+});
+
+it('shows the ends of two long names that differ only there', async () => {
+  const stand = await standIn();
+  const owner = await stand.signUp();
+  const names = ['Conference corridor east', 'Conference corridor west'];
+  for (const name of names)
+    await stand.addMachines(owner, { name });
+  const phone = await stand.phone(owner, { viewport: { width: 320, height: 568 } });
+  for (const name of names) {
+    const card = phone.card(name);
+    const [frame, ending] = [await card.boundingBox(), await card.getByText(name.slice(-4)).boundingBox()];
+    expect(ending.x + ending.width).toBeLessThan(frame.x + frame.width);
+    expect(ending.width, 'the ending is set apart').toBeLessThan(frame.width / 2);
+  }
+});
+
+it('shows on Detail every fault, also while offline, and since when that is', async () => {
+  const stand = await standIn({ start: MONDAY_NOON });
+  const owner = await stand.signUp();
+  const [hall] = await stand.addMachines(owner, { name: 'Hall' });
+  await hall.do('work', { level: 10, seconds: 30_000 });
+  await hall.set({ fault: 'pump' });
+  const phone = await stand.phone(owner);
+  await phone.open('Hall');
+  await hall.do('unplug');
+  await stand.clock.skip(11 * MINUTE);
+  for (const banner of [/^Offline since 4 Jan 12:00/, /^Pump fault\. /, /^Out of oil\. /])
+    await expect(phone.text(banner)).toBeVisible();
+});
+
+it('gives on Detail the next run also while diffusing', async () => {
+  const stand = await standIn({ start: MONDAY_NOON });
+  const owner = await stand.signUp();
+  const [hall] = await stand.addMachines(owner, { name: 'Hall', power: 'on' });
+  await giveSlots(owner, hall, [slot('11:00', '13:00'), slot('18:00', '20:00')]);
+  const phone = await stand.phone(owner);
+  await phone.open('Hall');
+  await expect(phone.text('Diffusing · next run Mon 18:00')).toBeVisible();
+});
