@@ -7,8 +7,15 @@ import { pushChannel, setBackgroundChecks } from './alert-delivery';
 
 jest.mock('@/lib/api/alerts');
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({ BackgroundTaskResult: { Success: 1, Failed: 2 }, registerTaskAsync: jest.fn() }));
-jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn(), getPermissionsAsync: jest.fn(), scheduleNotificationAsync: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(),
+}));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+}));
 
 const [[taskName, runTask]] = TaskManager.defineTask.mock.calls;
 const user = { id: 'user', notifications: true };
@@ -35,7 +42,8 @@ it('notifies of a new alert once, even if the app and the background task check 
   await Promise.all([pushChannel.check(), runTask()]);
   await runTask();
   expect(shown()).toEqual(['Hall has a pump fault']);
-  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content.data).toEqual({ machineId: 'hall', alertId: '000002' });
+  const [{ content }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(content.data).toEqual({ machineId: 'hall', alertId: '000002' });
 });
 
 it('gives one summary for many, and does not take older ones for news when newer are deleted', async () => {
@@ -64,7 +72,8 @@ it('keeps alerts for the app to show when the permission is denied', async () =>
   const stop = pushChannel.onMessage(inApp);
   await pushChannel.check();
   stop();
-  expect([shown(), inApp.mock.calls]).toEqual([[], [[{ title: 'Hall has a fan fault', machineId: 'hall', alertId: '000001' }]]]);
+  expect(shown()).toEqual([]);
+  expect(inApp.mock.calls).toEqual([[{ title: 'Hall has a fan fault', machineId: 'hall', alertId: '000001' }]]);
 });
 
 it('asks for checks as often as the phone allows, and makes none once signed out', async () => {

@@ -2,6 +2,7 @@ import type { Alert, AlertPage } from '@scent/core';
 import type { Stored } from '@/lib/storage';
 import { listNames } from '@/features/control/wording';
 import { t } from '@/lib/i18n';
+import { inRows, rowTitle } from './alert-rows';
 
 const ALERTS_CHECKED = 200;
 
@@ -14,6 +15,8 @@ export type PushChannel = {
   onMessage: (handler: (message: PushMessage) => unknown) => () => void;
 };
 
+type LocalPushChannel = PushChannel & { check: () => Promise<void> };
+
 type LocalParts = {
   fetchAlerts: (page: { limit: number }) => Promise<AlertPage>;
   /** The ids of the alerts that the last check saw, newest first. */
@@ -25,13 +28,16 @@ type LocalParts = {
 /** Alerts that come together are one summary. */
 function messageFor(alerts: Alert[]): PushMessage | undefined {
   const [first] = alerts;
-  if (alerts.length > 1)
-    return { title: t('alerts.summary', { count: alerts.length }), body: listNames(alerts.map(({ message }) => message)) };
+  const titles = inRows(alerts).map(rowTitle);
+  if (titles.length > 1)
+    return { title: t('alerts.summary', { count: alerts.length }), body: listNames(titles) };
+  if (titles[0] && alerts.length > 1)
+    return { title: titles[0] };
   return first && { title: first.message, machineId: first.machineId, alertId: first.id };
 }
 
 /** The channel with no vendor: `check` turns polled alerts into messages, once each. */
-export function createLocalPushChannel({ fetchAlerts, seen, askPermission, wanted }: LocalParts): PushChannel & { check: () => Promise<void> } {
+export function createLocalPushChannel({ fetchAlerts, seen, askPermission, wanted }: LocalParts): LocalPushChannel {
   const handlers = new Set<(message: PushMessage) => unknown>();
   return {
     register: () => askPermission().then(() => null),
@@ -43,11 +49,12 @@ export function createLocalPushChannel({ fetchAlerts, seen, askPermission, wante
       const { alerts } = await fetchAlerts({ limit: ALERTS_CHECKED });
       // Read and written with no wait between, so that two checks at once can't both tell.
       const before = seen.read();
-      seen.write([...new Set([...alerts.map(({ id }) => id), ...before ?? []])].sort().reverse().slice(0, ALERTS_CHECKED));
+      const known = new Set([...alerts.map(({ id }) => id), ...before ?? []]);
+      seen.write([...known].sort().reverse().slice(0, ALERTS_CHECKED));
       // What was there before this phone signed in is not news. Nor is what is older than all it remembers.
       const oldestRemembered = before?.[ALERTS_CHECKED - 1] ?? '';
-      const fresh = before && wanted() ? alerts.filter(({ id, read }) => !read && id > oldestRemembered && !before.includes(id)) : [];
-      const message = messageFor(fresh);
+      const isNews = ({ id, read }: Alert) => before && !read && id > oldestRemembered && !before.includes(id);
+      const message = wanted() && messageFor(alerts.filter(isNews));
       if (message)
         await Promise.all(Array.from(handlers, handler => handler(message)));
     },

@@ -1,0 +1,35 @@
+import { machine } from '@/testing/machines';
+import { asOfNow, inRows, rowTitle } from './alert-rows';
+
+function alert(machineId, kind, minute = 0) {
+  const at = new Date(minute * 60_000).toISOString();
+  return { id: `${machineId}-${minute}`, machineId, kind, message: `${machineId}: ${kind}`, at, read: false };
+}
+
+function overOf(alerts, fields) {
+  return asOfNow(alerts, () => machine('Hall', { faults: [], ...fields })).map(({ over }) => over);
+}
+
+it('calls an alert over once its cause has gone, and not because the machine fell silent', () => {
+  const alerts = ['pump', 'fan', 'oil_low', 'offline'].map(kind => alert('Hall', kind));
+  expect(overOf(alerts, { faults: ['pump'], online: false, oilPercent: 15 })).toEqual([false, true, false, false]);
+  expect(overOf(alerts, { oilPercent: 100 })).toEqual([true, true, true, true]);
+});
+
+it('calls an earlier incident over while the same fault is back', () => {
+  expect(overOf([alert('Hall', 'pump', 60), alert('Hall', 'pump')], { faults: ['pump'] })).toEqual([false, true]);
+});
+
+it('leaves out the alerts of a machine that is gone', () => {
+  expect(asOfNow([alert('Hall', 'pump')], () => undefined)).toEqual([]);
+});
+
+it('makes one row of an outage, around other alerts, and keeps an earlier outage apart', () => {
+  const rows = inRows([
+    alert('Hall', 'offline', 61),
+    alert('Bar', 'pump', 61),
+    alert('Spa', 'offline', 60),
+    alert('Hall', 'offline', 20),
+  ]);
+  expect(rows.map(rowTitle)).toEqual(['2 machines went offline', 'Bar: pump', 'Hall: offline']);
+});
