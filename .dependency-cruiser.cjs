@@ -15,6 +15,7 @@ const SERVER_LAYERS = [
   'mail/',
   'db/',
   'settings.ts',
+  'certificates.ts',
   'network.ts',
   'base/',
 ];

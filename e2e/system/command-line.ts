@@ -25,6 +25,7 @@ export function launch(args, env = {}, { command = BUILT, cwd = scratchFolder() 
   run.ended = once(child, 'close')
     .catch(error => [run.stderr = error.message])
     .then(([status]) => Object.assign(run, { status }));
+  run.signal = name => child.kill(name);
   run.stop = signal => child.kill(signal) && run.ended;
   onTestFinished(() => run.stop('SIGKILL'));
   return run;

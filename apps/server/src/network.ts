@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { BlockList, isIP } from 'node:net';
 import { messageOf, StartupError } from './base/startup-error';
 
-export type Tls = { cert: Buffer; key: Buffer };
+/** Both in PEM. */
+export type Tls = { cert: string; key: string };
 
 const MAX_CONNECTIONS = 25_000;
 
@@ -21,8 +22,9 @@ export function addressSet(ranges: string[]): (address: string | undefined) => b
 
 const isLoopbackAddress = addressSet(['127.0.0.0/8', '::1']);
 
+/** Takes a URL's host name too, where an IPv6 address has brackets. */
 export function isLoopback(host: string): boolean {
-  return host === 'localhost' || isLoopbackAddress(host);
+  return host.toLowerCase() === 'localhost' || isLoopbackAddress(host.replace(/^\[|\]$/g, ''));
 }
 
 export function hostInUrl(host: string): string {

@@ -1,19 +1,21 @@
 import type { FastifyInstance } from 'fastify';
+import type { Server as TlsServer } from 'node:tls';
 import type { Logger } from 'pino';
 import type { ProcessClock } from './base/clock';
 import type { Broker, BrokerHost } from './broker/contract';
 import type { Context } from './fleet/context';
 import type { Mailer } from './mail/mailer';
+import type { Tls } from './network';
 import type { Settings } from './settings';
-import { join } from 'node:path';
 import { createApp } from './api/app';
 import { systemClock } from './base/clock';
 import { createLog } from './base/log';
 import { brokerHost } from './broker/host';
+import { watchCertificate } from './certificates';
 import { openStorage } from './db/storage';
 import { startPruning } from './fleet/prune';
 import { createContext, startFleet } from './fleet/start-fleet';
-import { outboxMailer, smtpMailer } from './mail/mailer';
+import { openMailer } from './mail/open-mailer';
 import { hostInUrl, listen } from './network';
 
 export type ServerOptions = {
@@ -28,21 +30,31 @@ export type ServerOptions = {
   extend?: (app: FastifyInstance) => void;
 };
 
-export type RunningServer = { url: string; brokerUrl: string; context: Context; close: () => Promise<void> };
+export type RunningServer = {
+  url: string;
+  brokerUrl: string;
+  context: Context;
+  /** Takes a renewed certificate now, rather than within seconds. */
+  reload: () => void;
+  close: () => Promise<void>;
+};
 
 /** Connections still open this long after a stop are cut. */
 const SHUTDOWN_GRACE_MS = 2000;
 
-export function mailerFor({ smtpUrl, mailFrom, dataDir }: Settings): Mailer {
-  if (smtpUrl)
-    return smtpMailer(smtpUrl, mailFrom);
-  return dataDir ? outboxMailer(join(dataDir, 'outbox'), mailFrom) : async () => {};
+async function closeGently(app: FastifyInstance): Promise<void> {
+  const closed = new Promise(resolve => app.server.close(resolve));
+  const closeIdle = setInterval(() => app.server.closeIdleConnections(), 20);
+  const cut = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await Promise.all([closed, app.close()]);
+  clearInterval(closeIdle);
+  clearTimeout(cut);
 }
 
 /** The API, the broker and their database, in one process. */
 export async function startServer(settings: Settings, options: ServerOptions): Promise<RunningServer> {
-  const { host, tls, trustedProxies, redisUrl } = settings;
-  const { clock = systemClock, log = createLog(settings.logLevel), mailer = mailerFor(settings), makeBroker, confirmsByItself = false } = options;
+  const { host, tls, tlsFiles, trustedProxies, redisUrl } = settings;
+  const { clock = systemClock, log = createLog(settings.logLevel), makeBroker, confirmsByItself = false } = options;
   const cleanUps: (() => unknown)[] = [];
   const close = async () => {
     for (const cleanUp of cleanUps.splice(0).reverse())
@@ -60,24 +72,30 @@ export async function startServer(settings: Settings, options: ServerOptions): P
     cleanUps.push(broker.close);
     const mqttPort = await broker.start({ host, tls, trustedProxies, redisUrl, mqttPort: settings.mqttPort });
     context.feed.relay = redisUrl ? broker.relayChanges : undefined;
-    const brokerUrl = (hostname: string) => settings.brokerUrl ?? `${tls ? 'mqtts' : 'mqtt'}://${hostname}:${mqttPort}`;
+    const scheme = tls ? 'mqtts' : 'mqtt';
+    const brokerUrl = (hostname: string) => settings.brokerUrl ?? `${scheme}://${hostname}:${mqttPort}`;
 
-    const app = await createApp({ ...context, mailer, brokerUrl, confirmsByItself }, { tls, trustedProxies, webRoot: options.webRoot });
+    const mailer = options.mailer ?? openMailer(settings, log);
+    const apiContext = { ...context, mailer, brokerUrl, confirmsByItself };
+    const app = await createApp(apiContext, { tls, trustedProxies, webRoot: options.webRoot });
     options.extend?.(app);
     await app.ready();
     cleanUps.push(async () => {
       context.feed.stop();
-      const closed = new Promise(resolve => app.server.close(resolve));
-      const closeIdle = setInterval(() => app.server.closeIdleConnections(), 20);
-      const cut = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-      await Promise.all([closed, app.close()]);
-      clearInterval(closeIdle);
-      clearTimeout(cut);
+      await closeGently(app);
     });
     const port = await listen(app.server, { host, port: settings.port, setting: 'PORT', onlyFrom: trustedProxies });
 
+    function takeCertificate(renewed: Tls): void {
+      (app.server as unknown as TlsServer).setSecureContext(renewed);
+      broker?.takeCertificate(renewed);
+    }
+    const certificate = tls && tlsFiles && watchCertificate({ files: tlsFiles, inUse: tls, log, use: takeCertificate });
+    cleanUps.push(() => certificate?.stop());
+
     const ownName = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : hostInUrl(host);
-    return { url: `${tls ? 'https' : 'http'}://${ownName}:${port}`, brokerUrl: brokerUrl(ownName), context, close };
+    const url = `${tls ? 'https' : 'http'}://${ownName}:${port}`;
+    return { url, brokerUrl: brokerUrl(ownName), context, reload: () => certificate?.look(), close };
   }
   catch (error) {
     await close();

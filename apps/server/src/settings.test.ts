@@ -5,10 +5,12 @@ const check = environment => () => assertSafeToServe(readSettings(environment));
 
 describe('settings', () => {
   it('listens on loopback until told otherwise, and ignores stray spaces and empty values', () => {
-    expect(readSettings({ PORT: ' 8080 ', MQTT_PORT: '', LOG_LEVEL: 'WARN' })).toMatchObject({ host: '127.0.0.1', port: 8080, mqttPort: 1883, logLevel: 'warn' });
+    expect(readSettings({ PORT: ' 8080 ', MQTT_PORT: '', LOG_LEVEL: 'WARN' }))
+      .toMatchObject({ host: '127.0.0.1', port: 8080, mqttPort: 1883, logLevel: 'warn' });
     for (const HOST of ['localhost', '::1', '127.0.0.2'])
       expect(check({ HOST })).not.toThrow();
-    expect(check({ HOST: '0.0.0.0', TRUSTED_PROXY: '10.0.0.0/8, ::1', BROKER_URL: 'mqtts://scent.example.com' })).not.toThrow();
+    const proxy = { TRUSTED_PROXY: '10.0.0.0/8, ::1', BROKER_URL: 'mqtts://scent.example.com' };
+    expect(check({ HOST: '0.0.0.0', ...proxy })).not.toThrow();
   });
 
   it.each([
@@ -19,6 +21,7 @@ describe('settings', () => {
     [{ HOST: '0.0.0.0', TRUSTED_PROXY: 'true' }, /^TRUSTED_PROXY must list/],
     [{ HOST: '0.0.0.0', TRUSTED_PROXY: '10.0.0.5' }, /set BROKER_URL/],
     [{ BROKER_URL: 'mqtt://scent.example.com' }, /mqtts/],
+    [{ SMTP_URL: 'smtp://localhost', MAIL_OUTBOX: 'outbox' }, /not both/],
     [{ TLS_CERT: 'cert.pem' }, /both TLS_CERT and TLS_KEY/],
     [{ TLS_CERT: 'package.json', TLS_KEY: 'package.json' }, /^Can't use TLS_CERT/],
     [{ DATABASE_URL: 'postgres://localhost/scent' }, /both DATABASE_URL and REDIS_URL/],

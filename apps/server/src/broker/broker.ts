@@ -1,3 +1,4 @@
+import type { Server as TlsServer } from 'node:tls';
 import type { Cluster } from './cluster';
 import type { Broker, BrokerHost } from './contract';
 import type { MachineLinks } from './machine-links';
@@ -17,10 +18,12 @@ export function createBroker(host: BrokerHost): Broker {
       cluster = settings.redisUrl ? await joinCluster(host, settings.redisUrl) : undefined;
       links = await openMachineLinks(host, cluster?.emitter);
       port = createMqttPort(links.aedes, settings.tls);
-      return listen(port.server, { host: settings.host, port: settings.mqttPort, setting: 'MQTT_PORT', onlyFrom: settings.trustedProxies });
+      const address = { host: settings.host, port: settings.mqttPort };
+      return listen(port.server, { ...address, setting: 'MQTT_PORT', onlyFrom: settings.trustedProxies });
     },
     send: commands => links?.send(commands),
     drop: session => links?.drop(session),
+    takeCertificate: tls => (port?.server as TlsServer).setSecureContext(tls),
     relayChanges: notice => cluster?.relayChanges(notice),
     async close() {
       await links?.close();

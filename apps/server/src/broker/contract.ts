@@ -1,6 +1,7 @@
 import type { MachineSession } from '../fleet/admission';
 import type { ChangeNotice } from '../fleet/change-feed';
 import type { Outgoing } from '../machine/change';
+import type { Tls } from '../network';
 import type { Settings } from '../settings';
 
 // The broker runs on a thread of its own, so only plain data passes between it and the rest of the server.
@@ -25,6 +26,8 @@ export type Broker = {
   start: (settings: BrokerSettings) => Promise<number>;
   send: (commands: Outgoing[]) => void;
   drop: (session: MachineSession) => void;
+  /** For new connections. Those that are up stay up. */
+  takeCertificate: (tls: Tls) => void;
   /** Carries this server's news to the others. */
   relayChanges: (notice: ChangeNotice) => void;
   close: () => Promise<void>;

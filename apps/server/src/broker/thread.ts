@@ -6,7 +6,11 @@ import { messageOf, StartupError } from '../base/startup-error';
 
 /** Calls over a thread's channel. One that waits for the database may take any time. */
 export function channel(port: MessagePort | Worker) {
-  return { post: (message: unknown) => port.postMessage(message), on: (listener: (message: unknown) => void) => port.on('message', listener), timeout: -1 };
+  return {
+    post: (message: unknown) => port.postMessage(message),
+    on: (listener: (message: unknown) => void) => port.on('message', listener),
+    timeout: -1,
+  };
 }
 
 /**
@@ -18,9 +22,12 @@ export function brokerOnThread(program: URL, host: BrokerHost): Broker {
   const broker = createBirpc<Broker, BrokerHost>(host, channel(thread));
   return {
     // An error loses its class on the way.
-    start: settings => broker.start(settings).catch((error: unknown) => Promise.reject(new StartupError(messageOf(error)))),
+    start: settings => broker.start(settings).catch((error: unknown) => {
+      throw new StartupError(messageOf(error));
+    }),
     send: broker.send.asEvent,
     drop: broker.drop.asEvent,
+    takeCertificate: broker.takeCertificate.asEvent,
     relayChanges: broker.relayChanges.asEvent,
     close: () => broker.close().then(() => thread.terminate()).then(() => {}),
   };

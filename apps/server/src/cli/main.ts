@@ -45,6 +45,7 @@ program.command('serve').description('run the server').action(async () => {
   assertSafeToServe(settings);
   const server = await startServer(settings, built);
   closeOnSignal(server.close);
+  process.on('SIGHUP', server.reload);
   const { url, brokerUrl, context } = server;
   context.log.info({ url, broker: brokerUrl, version: VERSION, node: process.versions.node }, 'Listening');
 });

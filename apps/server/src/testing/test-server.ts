@@ -20,13 +20,15 @@ export async function testServer({ env, start, ...options } = {}) {
   const mails = [];
   const logs = [];
   const log = pino({ level: 'debug' }, { write: line => logs.push(line) });
-  const launch = () => startServer(settings, { clock, log, makeBroker: createBroker, mailer: async mail => void mails.push(mail), ...options });
+  const mailer = { send: async mail => void mails.push(mail), isWorking: async () => true };
+  const launch = () => startServer(settings, { clock, log, makeBroker: createBroker, mailer, ...options });
   let server = await launch();
   onTestFinished(() => server.close());
 
   const rig = {
     clock,
     settings,
+    mailer,
     mails,
     logs,
     url: server.url,
