@@ -4,7 +4,8 @@ import { oilView } from '../apps/server/src/machine/oil';
 import { applyAsOwner, readMachine } from '../apps/server/src/sharing/guarded-machines';
 import { createWorld, OWNER } from './world';
 
-const slot = (start, end, days = [1, 2, 3, 4, 5, 6, 7]) => ({ start, end, days, workSec: 600, pauseSec: 5, enabled: true });
+const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+const slot = (start, end, days = EVERY_DAY) => ({ start, end, days, workSec: 600, pauseSec: 5, enabled: true });
 const isRunning = machine => machine.diffuser.status.activity !== 'idle';
 
 /** A world without a polling phone, so that days pass quickly. */
@@ -22,18 +23,21 @@ async function expectStartAt(world, machine, time) {
 }
 
 describe('schedule and time', () => {
-  it.each([false, true])('09:00 in Berlin follows the change to summer time (cut off the day before: %s)', async (cutOff) => {
-    const { world, machine } = await scheduled('2027-03-27T06:00:00Z', { timeZone: 'Europe/Berlin', slots: [slot('09:00', '10:00')] });
+  it.each([false, true])('09:00 in Berlin follows summer time (cut off the day before: %s)', async (cutOff) => {
+    const settings = { timeZone: 'Europe/Berlin', slots: [slot('09:00', '10:00')] };
+    const { world, machine } = await scheduled('2027-03-27T06:00:00Z', settings);
     if (cutOff)
       machine.disconnect();
     await expectStartAt(world, machine, '2027-03-27T08:00:00Z');
     await expectStartAt(world, machine, '2027-03-28T07:00:00Z');
-    const told = machine.carriedOut.filter(({ command }) => command.type === 'time').map(({ command }) => command.payload.offsetMinutes);
+    const times = machine.carriedOut.filter(({ command }) => command.type === 'time');
+    const told = times.map(({ command }) => command.payload.offsetMinutes);
     expect(told).toEqual(cutOff ? [60] : [60, 120]);
   });
 
   it('monday 09:00 in Adelaide is Sunday 22:30 UTC', async () => {
-    const { world, machine, phone } = await scheduled('2027-01-10T20:00:00Z', { timeZone: 'Australia/Adelaide', slots: [slot('09:00', '10:00', [1])] });
+    const settings = { timeZone: 'Australia/Adelaide', slots: [slot('09:00', '10:00', [1])] };
+    const { world, machine, phone } = await scheduled('2027-01-10T20:00:00Z', settings);
     expect(runStatus(phone.entry(machine).shown, world.clock.now()).atUtcMs).toBe(Date.parse('2027-01-10T22:30:00Z'));
     await expectStartAt(world, machine, '2027-01-10T22:30:00Z');
   });
@@ -49,7 +53,10 @@ describe('schedule and time', () => {
     expect(isRunning(machine)).toBe(true);
   });
 
-  it.each([['06:30', true], ['08:30', false]])('when power returns at %s, running is %s, and it stops at 08:00', async (time, runs) => {
+  it.each([
+    ['06:30', true],
+    ['08:30', false],
+  ])('when power returns at %s, running is %s, and it stops at 08:00', async (time, runs) => {
     const { world, machine } = await scheduled('2027-01-11T05:00:00Z', { slots: [slot('06:00', '08:00')] });
     machine.unplug();
     await world.advanceTo(`2027-01-11T${time}:00Z`);
@@ -61,15 +68,23 @@ describe('schedule and time', () => {
     expect(machine.flash.workSec[4]).toBeCloseTo(runs ? 90 * 60 * (600 / 605) : 0, -2);
   });
 
-  it.each([[true, 'next_run'], [false, 'no_slot']])('switched on outside its slot (enabled: %s), it gives no scent and says %s', async (enabled, kind) => {
-    const { world, phone, machine } = await createWorld({ start: '2027-01-11T20:00:00Z', machines: [{ slots: [{ ...slot('09:00', '17:00'), enabled }] }] });
+  it.each([
+    [true, 'next_run'],
+    [false, 'no_slot'],
+  ])('switched on outside its slot (enabled: %s), it gives no scent and says %s', async (enabled, kind) => {
+    const slots = [{ ...slot('09:00', '17:00'), enabled }];
+    const { world, phone, machine } = await createWorld({ start: '2027-01-11T20:00:00Z', machines: [{ slots }] });
     phone.switch(machine, 'on');
     await world.advance(10 * MINUTE);
-    expect(runStatus(phone.entry(machine).confirmed, world.clock.now())).toMatchObject({ kind, ...enabled && { atUtcMs: Date.parse('2027-01-12T09:00:00Z') } });
+    const status = runStatus(phone.entry(machine).confirmed, world.clock.now());
+    expect(status).toMatchObject({ kind, ...enabled && { atUtcMs: Date.parse('2027-01-12T09:00:00Z') } });
     expect(machine.flash.workSec[4]).toBe(0);
   });
 
-  it.each([['2027-03-27T23:00:00Z', 0], ['2027-10-30T23:00:00Z', 2]])('from %s, a slot in the hour that changes runs %i times', async (start, times) => {
+  it.each([
+    ['2027-03-27T23:00:00Z', 0],
+    ['2027-10-30T23:00:00Z', 2],
+  ])('from %s, a slot in the hour that changes runs %i times', async (start, times) => {
     const { world, machine } = await scheduled(start, { timeZone: 'Europe/Berlin', slots: [slot('02:10', '02:15')] });
     await world.advance(4 * HOUR);
     expect(machine.flash.workSec[4]).toBe(times * 300);

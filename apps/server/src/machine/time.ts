@@ -10,9 +10,13 @@ function sameOffset(left: ZoneOffset, right: ZoneOffset): boolean {
     && left.next?.offsetMinutes === right.next?.offsetMinutes;
 }
 
+function lastKnownOffset({ offset }: MachineRecord, now: number): ZoneOffset {
+  return offset.next && now >= offset.next.atUtcMs ? { offsetMinutes: offset.next.offsetMinutes, next: null } : offset;
+}
+
 /** Works the offset out afresh, and has the machine told if it differs. */
 export function refreshOffset({ machine, now }: Change): void {
-  const offset = zoneOffset(machine.timeZone, now);
+  const offset = zoneOffset(machine.timeZone, now) ?? lastKnownOffset(machine, now);
   if (!sameOffset(offset, machine.offset)) {
     machine.offset = offset;
     owe(machine, 'time');

@@ -1,22 +1,19 @@
 import type { ZoneOffset } from '@scent/core';
-import { LRUCache } from 'lru-cache';
-import { Temporal } from 'temporal-polyfill';
+import moment from 'moment-timezone';
 
-// Finding a zone's next change takes milliseconds, and a fleet shares a few zones.
-const known = new LRUCache<string, { from: number; offset: ZoneOffset }>({ max: 1000 });
-
-const minutesOf = (time: Temporal.ZonedDateTime): number => time.offsetNanoseconds / 60e9;
-
-export function zoneOffset(timeZone: string, now: number): ZoneOffset {
-  const cached = known.get(timeZone);
-  if (cached && cached.from <= now && now < (cached.offset.next?.atUtcMs ?? Infinity))
-    return cached.offset;
-  const time = Temporal.Instant.fromEpochMilliseconds(now).toZonedDateTimeISO(timeZone);
-  const change = time.getTimeZoneTransition('next');
-  const offset = {
-    offsetMinutes: minutesOf(time),
-    next: change && { atUtcMs: change.epochMilliseconds, offsetMinutes: minutesOf(change) },
-  };
-  known.set(timeZone, { from: now, offset });
-  return offset;
+/**
+ * By moment-timezone's rules, as Node's own are as old as its release. Undefined for a name that they don't have:
+ * the world's list of zones does drop one now and then.
+ */
+export function zoneOffset(timeZone: string, now: number): ZoneOffset | undefined {
+  if (/^[+-]/.test(timeZone))
+    return { offsetMinutes: moment.utc(now).utcOffset(timeZone).utcOffset(), next: null };
+  const zone = moment.tz.zone(timeZone);
+  if (!zone)
+    return;
+  // Moment counts minutes west of UTC. Some of its changes are only of the zone's abbreviation.
+  const offsetAt = (time: number) => 0 - zone.utcOffset(time);
+  const offsetMinutes = offsetAt(now);
+  const atUtcMs = zone.untils.find(until => until > now && until < Infinity && offsetAt(until) !== offsetMinutes);
+  return { offsetMinutes, next: atUtcMs === undefined ? null : { atUtcMs, offsetMinutes: offsetAt(atUtcMs) } };
 }
