@@ -32,7 +32,7 @@ export async function mailCode({ db, clock }: Context, mailer: Mailer, request: 
     `It works once, for ${CODE_MINUTES} minutes. If you didn't ask for it, ignore this mail.`,
     '',
   ];
-  await mailer({ to: email, subject, text: lines.join('\n') });
+  await mailer.send({ to: email, subject, text: lines.join('\n') });
   // Only now: a mail that fails isn't counted against the limit, so it must leave no code to guess at.
   const expiresAt = clock.now() + CODE_MINUTES * MINUTE;
   await db.sql.insertInto('mailedCodes')

@@ -6,7 +6,10 @@ import { mailCode } from '../accounts/mailed-codes';
 import { ApiError } from '../base/api-error';
 import { messageOf } from '../base/startup-error';
 
-async function admitMail({ limits }: ApiContext, addresses: string[], reply: FastifyReply): Promise<void> {
+async function admitMail({ limits, mailer }: ApiContext, addresses: string[], reply: FastifyReply): Promise<void> {
+  // First, so that such a try isn't counted.
+  if (!await mailer.isWorking())
+    throw new ApiError('mail_failed');
   for (const address of addresses)
     await limits.count('mail', address, reply);
 }
