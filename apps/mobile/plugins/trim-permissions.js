@@ -1,6 +1,6 @@
 const { withAndroidManifest, withEntitlementsPlist } = require('expo/config-plugins');
 
-// Listed first in app.json, because the first plugin's changes are applied last.
+// Listed first in app.config.ts, because the first plugin's changes are applied last.
 module.exports = function trimPermissions(config) {
   // ble-plx declares location again, up to Android 11 only, which clashes with expo-location's.
   const withOneLocation = withAndroidManifest(config, (mod) => {

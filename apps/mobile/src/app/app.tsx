@@ -6,6 +6,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -15,15 +16,16 @@ import { Button } from '@/components/ui/button';
 import { ColorsContext, useThemeColors } from '@/components/ui/colors';
 import { ICON_FONT } from '@/components/ui/icon';
 import { deliverSignOuts } from '@/features/account/sign-out';
-import { t } from '@/lib/i18n';
 import { useSession } from '@/stores/session/session-store';
 import { Navigator } from './navigator';
+import '@/lib/i18n';
 import '../global.css';
 import './browser.css';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_700Bold, ...ICON_FONT };
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
+  const { t } = useTranslation();
   return (
     <View className="flex-1 justify-center">
       <EmptyState icon="alert-triangle" title={t('common.crashed')} help={t('common.crashedHelp')}>

@@ -1,6 +1,5 @@
-import type { Configuration } from 'react-native-mmkv';
+import type * as Native from './encryption';
+import { createMMKV } from 'react-native-mmkv';
 
 /** A browser has no secure store, and MMKV's web version takes no key. */
-export function encryptionSettings(): Partial<Configuration> {
-  return {};
-}
+export const openEncrypted: typeof Native.openEncrypted = id => createMMKV({ id });

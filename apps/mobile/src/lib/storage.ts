@@ -1,16 +1,16 @@
 import type { MMKV } from 'react-native-mmkv';
 import type { z } from 'zod';
 import { createMMKV } from 'react-native-mmkv';
-import { encryptionSettings } from './encryption';
+import { openEncrypted } from './encryption';
 
 /** The token and everything cached. Signing out empties it. */
-export const accountStorage = createMMKV({ id: 'account', ...encryptionSettings() });
+export const accountStorage = openEncrypted('account');
 
 /** What outlasts a sign-out: the server's address. */
 export const deviceStorage = createMMKV({ id: 'device' });
 
 /** Tokens that were signed out without a network, until their server has been told. */
-export const signOutStorage = createMMKV({ id: 'sign-outs', ...encryptionSettings() });
+export const signOutStorage = openEncrypted('sign-outs');
 
 export type Stored<Value> = { read: () => Value | undefined; write: (value: Value) => void };
 
