@@ -56,6 +56,8 @@ const TABLE = {
   'GET /machines/{id}/oil': { may: GUESTS },
   'PATCH /machines/{id}/oil': { may: OWNER, body: () => ({ capacityMl: 300 }) },
   'POST /machines/{id}/oil/reset': { may: OWNER },
+  'POST /machines/oil/reset': { may: OWNER, body: ({ machine }) => ({ machineIds: [machine.id] }) },
+  'PATCH /machines': { may: OWNER, body: ({ machine }) => ({ machineIds: [machine.id], place: 'Spa' }) },
   'GET /machines/{id}/grants': { may: OWNER },
   'POST /machines/{id}/grants': { may: OWNER, body: ({ rig }) => rig.window({ email: 'friend@example.com' }) },
   'DELETE /machines/{id}/grants/{grantId}': { may: OWNER },

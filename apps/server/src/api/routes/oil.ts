@@ -1,13 +1,18 @@
 import type { Api, ApiContext } from '../api';
-import { oilChangesSchema, oilStateSchema } from '@scent/core';
+import { machineIdsSchema, manyResultsSchema, oilChangesSchema, oilStateSchema } from '@scent/core';
+import { z } from 'zod';
 import { oilView } from '../../machine/oil';
 import { applyAsOwner, readMachine } from '../../sharing/guarded-machines';
+import { applyToOwned } from '../../sharing/many-machines';
 import { idParams, ownedMachine } from '../api';
+import { MAX_BATCH_BODY_BYTES } from '../limits';
 
 const oilSchema = { params: idParams, response: { 200: oilStateSchema } };
 
 export function oilRoutes(api: Api, context: ApiContext): void {
-  api.get('/machines/:id/oil', { schema: { ...oilSchema, summary: 'How much oil is left' } }, async ({ caller, params }) => {
+  api.get('/machines/:id/oil', {
+    schema: { ...oilSchema, summary: 'How much oil is left' },
+  }, async ({ caller, params }) => {
     const { record } = await readMachine(context, caller, params.id);
     return oilView(record, context.clock.now());
   });
@@ -25,4 +30,13 @@ export function oilRoutes(api: Api, context: ApiContext): void {
     const { record } = await applyAsOwner(context, ownedMachine(request), { type: 'refill' });
     return oilView(record, context.clock.now());
   });
+
+  api.post('/machines/oil/reset', {
+    bodyLimit: MAX_BATCH_BODY_BYTES,
+    schema: {
+      summary: 'Note that many bottles are full again. Each machine succeeds or fails alone',
+      body: z.object({ machineIds: machineIdsSchema }),
+      response: { 200: manyResultsSchema },
+    },
+  }, ({ caller, body: { machineIds } }) => applyToOwned(context, { caller, machineIds }, { type: 'refill' }));
 }
