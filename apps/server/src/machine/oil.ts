@@ -23,7 +23,7 @@ export function countWork(change: Change, report: Report): void {
 
   const ml = oilUsed(added, rate);
   const spansReset = oil.resetWhileAway && now > lastSeen;
-  const shareSinceReset = spansReset ? Math.min(1, (now - oil.lastResetAt) / (now - lastSeen)) : 1;
+  const shareSinceReset = spansReset ? Math.min(1, Math.max(0, now - oil.lastResetAt) / (now - lastSeen)) : 1;
   const history = addUse(oil.history, ml, { from: lastSeen, to: now });
   machine.oil = { ...oil, totals, resetWhileAway: false, usedMl: oil.usedMl + ml * shareSinceReset, history };
 }

@@ -19,6 +19,14 @@ describe('oil', () => {
     expect(daysLeft({ capacityMl: 200, usedMl: 20, history, trackedSince: from }, from + span)).toBe(days);
   });
 
+  it.each([-DAY, -20_000 * DAY, 400 * DAY])('keeps its history while the clock is off by %i ms', (errorMs) => {
+    const now = Date.parse('2027-01-06T15:00:00Z');
+    const week = addUse({}, 70, { from: now - 7 * DAY, to: now });
+    const history = addUse(week, 0.01, { from: now + errorMs - HOUR, to: now + errorMs });
+    const afterwards = addUse(history, 0.01, { from: now - HOUR, to: now });
+    expect(daysLeft({ capacityMl: 200, usedMl: 70, history: afterwards, trackedSince: now - 7 * DAY }, now)).toBe(13);
+  });
+
   it.each([['250 ml', 250], [' 250ML ', 250], ['250,0', 250], ['1 000', 1000], [5000, 5000]])('reads a capacity of %j', (typed, ml) => {
     expect(oilChangesSchema.parse({ capacityMl: typed }).capacityMl).toBe(ml);
   });

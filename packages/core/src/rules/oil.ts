@@ -25,11 +25,17 @@ export function oilPercent(bottle: Bottle): number {
   return left === 0 ? 0 : Math.max(1, Math.round((left / bottle.capacityMl) * 100));
 }
 
-/** Spreads use evenly over the time in which it happened, and forgets days too old to count. */
+/** Of the days that don't count today, the latest are kept: it may be the clock that is wrong. */
+function otherDays(history: DailyUse, today: number): DailyUse {
+  const others = Object.entries(history).filter(([day]) => Number(day) > today || Number(day) < today - HISTORY_DAYS);
+  return Object.fromEntries(others.slice(-HISTORY_DAYS - 1));
+}
+
+/** Spreads use evenly over the time in which it happened. */
 export function addUse(history: DailyUse, ml: number, { from, to }: { from: number; to: number }): DailyUse {
   const today = Math.floor(to / DAY);
   const start = Math.min(from, to - 1);
-  const updated: DailyUse = {};
+  const updated = otherDays(history, today);
   for (let day = today - HISTORY_DAYS; day <= today; day++) {
     const overlap = Math.max(0, Math.min(to, (day + 1) * DAY) - Math.max(start, day * DAY));
     const total = (history[day] ?? 0) + (ml * overlap) / (to - start);
@@ -46,6 +52,8 @@ export function daysLeft(oil: Bottle & { history: DailyUse; trackedSince: number
   for (const [day, ml] of Object.entries(oil.history)) {
     const dayStart = Math.max(Number(day) * DAY, oil.trackedSince);
     const dayEnd = (Number(day) + 1) * DAY;
+    if (dayEnd > now + DAY || dayEnd <= from)
+      continue;
     // Of the oldest day, only the part inside the window counts.
     used += from <= dayStart ? ml : (ml * Math.max(0, dayEnd - from)) / (dayEnd - dayStart);
   }
