@@ -19,7 +19,7 @@ export class SimServer {
     const run = {};
     const after = (delayMs, work) => this.clock.after(delayMs, () => this.context === run.context && work());
     const log = pino({ level: 'warn' }, { write: line => this.errors.push(line) });
-    this.context = run.context = createContext({ db: this.db, log, send: commands => commands.forEach(({ serial, command }) => this.send(serial, command)), clock: { now: this.clock.now, after, soon: work => after(0, work) } });
+    this.context = run.context = createContext({ db: this.db, log, send: commands => commands.forEach(({ serial, command }) => this.send(serial, command)), clock: { now: this.clock.now, monotonic: this.clock.now, after, soon: work => after(0, work) } });
     this.context.feed.relay = ({ outcomes }) => outcomes.forEach(this.onOutcome);
     this.lists = new MachineLists(this.context);
     await Promise.all([startFleet(this.context), this.clock.advance(0)]);

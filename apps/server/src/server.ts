@@ -13,6 +13,7 @@ import { createLog } from './base/log';
 import { brokerHost } from './broker/host';
 import { watchCertificate } from './certificates';
 import { openStorage } from './db/storage';
+import { keepReadingClock } from './fleet/clock-steps';
 import { startPruning } from './fleet/prune';
 import { createContext, startFleet } from './fleet/start-fleet';
 import { openMailer } from './mail/open-mailer';
@@ -66,7 +67,7 @@ export async function startServer(settings: Settings, options: ServerOptions): P
     cleanUps.push(storage.close);
     let broker: Broker | undefined;
     const context = createContext({ db: storage.db, clock, log, send: commands => broker?.send(commands) });
-    cleanUps.push(await startFleet(context), startPruning(context));
+    cleanUps.push(await startFleet(context), startPruning(context), keepReadingClock(context));
 
     broker = makeBroker(brokerHost(context, session => broker?.drop(session)));
     cleanUps.push(broker.close);

@@ -9,9 +9,9 @@ import swagger from '@fastify/swagger';
 import { SECOND } from '@scent/core';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import { ApiError } from '../base/api-error';
-import { PRODUCT, VERSION } from '../base/product';
+import { nameOfSetting } from '../base/clock-watch';
+import { VERSION } from '../base/product';
 import { authenticate } from './authenticate';
 import { sendError } from './errors';
 import { Limits, MAX_BODY_BYTES } from './limits';
@@ -20,6 +20,7 @@ import { alertRoutes } from './routes/alerts';
 import { authRoutes } from './routes/auth';
 import { commandRoutes } from './routes/commands';
 import { grantRoutes } from './routes/grants';
+import { healthRoutes } from './routes/health';
 import { machineRoutes } from './routes/machines';
 import { oilRoutes } from './routes/oil';
 import { pairingRoutes } from './routes/pairing';
@@ -28,6 +29,7 @@ import { scheduleRoutes } from './routes/schedule';
 export type AppOptions = { tls?: Tls; trustedProxies?: string[]; webRoot?: string };
 
 const FEATURES = [
+  healthRoutes,
   authRoutes,
   accountRoutes,
   pairingRoutes,
@@ -52,10 +54,6 @@ function addApi(scope: FastifyInstance, context: ApiContext): void {
   });
 
   const api = scope.withTypeProvider<ZodTypeProvider>();
-  api.get('/health', {
-    config: { public: true },
-    schema: { summary: 'Check the server', security: [], response: { 200: z.object({ product: z.string(), version: z.string() }) } },
-  }, () => ({ product: PRODUCT, version: VERSION }));
   api.get('/openapi.json', { config: { public: true }, schema: { summary: 'This description', security: [] } }, () => scope.swagger());
   FEATURES.forEach(addRoutes => addRoutes(api, context));
 }
@@ -83,6 +81,7 @@ export async function createApp(context: Omit<ApiContext, 'limits'>, { tls, trus
   // Answers are typed where they are made and checked against their schemas in tests, not on each request.
   app.setSerializerCompiler(() => data => JSON.stringify(data));
   app.setErrorHandler(sendError);
+  app.addHook('onError', async (_request, _reply, error) => context.fleet.health.note(error));
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found');
   });
@@ -90,7 +89,8 @@ export async function createApp(context: Omit<ApiContext, 'limits'>, { tls, trus
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => (body ? parseJson(request, body, done) : done(null)));
   app.addHook('onSend', async (_request, reply) => {
-    reply.header('Server-Time', context.clock.now());
+    const { now, setting } = context.clockWatch.read();
+    reply.header('Server-Time', now).header('Server-Clock', nameOfSetting(setting));
   });
 
   await app.register(swagger, {
@@ -103,7 +103,7 @@ export async function createApp(context: Omit<ApiContext, 'limits'>, { tls, trus
   });
   await app.register(async (scope) => {
     // Any origin may call: a token is sent by the app's own code, never by the browser unasked.
-    await scope.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: ['ETag', 'Server-Time', 'Retry-After'], maxAge: 7200 });
+    await scope.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: ['ETag', 'Server-Time', 'Server-Clock', 'Retry-After'], maxAge: 7200 });
     await scope.register(async api => addApi(api, { ...context, limits: new Limits() }));
   });
   if (webRoot)

@@ -1,10 +1,13 @@
 import type { ErrorBody } from '@scent/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError, invalid } from '../base/api-error';
+import { StorageError } from '../base/storage-error';
 
 function asRefusal(error: FastifyError): ApiError | undefined {
   if (error instanceof ApiError)
     return error;
+  if (error instanceof StorageError)
+    return new ApiError('unavailable', { message: `The server can't store or read data now. ${error.message}` });
   const [issue] = error.validation ?? [];
   return issue && invalid(issue.instancePath.slice(1).replaceAll('/', '.') || (error.validationContext ?? 'body'), issue.message ?? 'Not valid');
 }

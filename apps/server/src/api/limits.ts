@@ -14,6 +14,9 @@ const RATES = {
   commands: { points: 6000, duration: 60 },
   polls: { points: 6000, duration: 60 },
   other: { points: 3000, duration: 60 },
+  // Work, counted in machines.
+  commanded: { points: 100_000, duration: 60 },
+  listed: { points: 500_000, duration: 60 },
   signedOut: { points: 600, duration: 600 },
   signInFromAddress: { points: 10, duration: 300 },
   signInFromAnywhere: { points: 200, duration: 3600 },
@@ -24,20 +27,33 @@ export type LimitName = keyof typeof RATES;
 
 function refuse(reply: FastifyReply, waitSec: number): never {
   reply.header('Retry-After', waitSec);
-  throw new ApiError('rate_limited', { message: `Too many attempts. Try again in ${waitSec > 90 ? `${Math.ceil(waitSec / 60)} min` : `${waitSec} s`}` });
+  const wait = waitSec > 90 ? `${Math.ceil(waitSec / 60)} min` : `${waitSec} s`;
+  throw new ApiError('rate_limited', { message: `Too many attempts. Try again in ${wait}` });
+}
+
+function refuseIfSpent(reply: FastifyReply) {
+  return (refusal: unknown): never => {
+    if (refusal instanceof RateLimiterRes)
+      refuse(reply, Math.ceil(refusal.msBeforeNext / 1000));
+    throw refusal;
+  };
 }
 
 /** Counts are kept in memory, for each server by itself. A key is an account, an e-mail or an IP address. */
 export class Limits {
-  private readonly rates = Object.fromEntries(Object.entries(RATES).map(([name, rate]) => [name, new RateLimiterMemory(rate)])) as Record<LimitName, RateLimiterMemory>;
+  private readonly rates = Object.fromEntries(
+    Object.entries(RATES).map(([name, rate]) => [name, new RateLimiterMemory(rate)]),
+  ) as Record<LimitName, RateLimiterMemory>;
+
   private readonly atOnce = new Map<string, number>();
 
   async count(name: LimitName, key: string, reply: FastifyReply): Promise<void> {
-    await this.rates[name].consume(key).catch((refusal: unknown) => {
-      if (refusal instanceof RateLimiterRes)
-        refuse(reply, Math.ceil(refusal.msBeforeNext / 1000));
-      throw refusal;
-    });
+    await this.rates[name].consume(key).catch(refuseIfSpent(reply));
+  }
+
+  /** Takes work from the caller's budget, or refuses it. */
+  async charge(name: 'commanded' | 'listed', machines: number, reply: FastifyReply): Promise<void> {
+    await this.rates[name].consume(reply.request.caller.id, machines).catch(refuseIfSpent(reply));
   }
 
   /** Takes one count back, for an attempt that turned out to be a good one. */

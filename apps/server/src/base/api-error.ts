@@ -20,6 +20,7 @@ const REFUSALS = {
   id_reused: [409, 'This id belongs to another command'],
   rate_limited: [429, 'Too many requests. Try again later'],
   mail_failed: [503, 'Mail can\'t be sent right now. Try again later, or tell whoever runs this server'],
+  unavailable: [503, 'The server can\'t do this now. Try again'],
 } as const;
 
 export type RefusalCode = keyof typeof REFUSALS;

@@ -13,7 +13,7 @@ import { DATABASE_FILE } from '../db/storage';
 
 function openSource({ dataDir, databaseUrl }: StorageSettings & { dataDir: string }): Database {
   if (databaseUrl)
-    return openPostgres(databaseUrl, () => {});
+    return openPostgres(databaseUrl, { patient: true });
   const file = join(dataDir, DATABASE_FILE);
   if (!existsSync(file))
     throw new StartupError(`There is no database in ${dataDir}. Set DATA_DIR as for the server.`);
@@ -36,7 +36,7 @@ export async function backUp(settings: StorageSettings & { dataDir: string }, fi
     await migrate(copy);
     await inTransaction(source, async (snapshot) => {
       if (snapshot.shared)
-        await sql`set transaction isolation level repeatable read; set local idle_in_transaction_session_timeout = 0`.execute(snapshot.sql);
+        await sql`set transaction isolation level repeatable read`.execute(snapshot.sql);
       await inTransaction(copy, tx => copyData(snapshot, tx));
     });
     await copy.sql.destroy();

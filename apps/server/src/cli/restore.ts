@@ -39,7 +39,7 @@ async function liveGrants(db: Database): Promise<RestoredGrant[]> {
 }
 
 async function replaceData(settings: StorageSettings, backup: Database, { replace }: { replace: boolean }): Promise<void> {
-  const storage = await openStorage(settings, log);
+  const storage = await openStorage(settings, log, { restoring: true });
   try {
     await inTransaction(storage.db, async (tx) => {
       if (!replace && await tx.sql.selectFrom('users').select('id').limit(1).executeTakeFirst())

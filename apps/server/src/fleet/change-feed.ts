@@ -9,7 +9,7 @@ export type Watch = {
   follow: (userId: string) => void;
   /** Resolves on a notice, at once if one came since the last call, or else at the given time. */
   next: (until: number) => Promise<void>;
-  /** True once the caller has gone or the server is stopping. */
+  /** True once the caller has gone, the clock has stepped or the server is stopping. */
   ended: () => boolean;
   close: () => void;
 };
@@ -24,6 +24,8 @@ type WatchOptions = { signal?: AbortSignal; onOutcome?: (outcome: UserOutcome) =
 export class ChangeFeed {
   private readonly watchers = new Map<string, Set<Watcher>>();
   private stopping = false;
+  /** A watch ends when this moves on. */
+  private generation = 0;
 
   /** Set in a cluster, to carry this server's notices to the others. */
   relay?: (notice: ChangeNotice) => void;
@@ -48,6 +50,12 @@ export class ChangeFeed {
     this.hear({ userIds: [...this.watchers.keys()], outcomes: [] });
   }
 
+  /** Has every request that is held now answer. */
+  endAll(): void {
+    this.generation++;
+    this.wakeAll();
+  }
+
   stop(): void {
     this.stopping = true;
     this.wakeAll();
@@ -66,7 +74,8 @@ export class ChangeFeed {
         outcomes.forEach(onOutcome);
       ring();
     };
-    const ended = () => this.stopping || Boolean(signal?.aborted);
+    const { generation } = this;
+    const ended = () => this.stopping || this.generation !== generation || Boolean(signal?.aborted);
     signal?.addEventListener('abort', ring);
 
     return {

@@ -1,13 +1,14 @@
 import type { Cancel } from '@scent/core';
 import type { Context } from './context';
 import { MINUTE, SECOND } from '@scent/core';
-import { MACHINES_PER_JOB } from './fleet';
+import { StorageError } from '../base/storage-error';
 
 /** Each look reads every machine's row, so machines that fall due close together share one. */
 const SHORTEST_WAIT_MS = 50;
+const MACHINES_PER_LOOK = 1000;
 
 /** Steps each machine when it falls due: a repeat, a timeout, going offline, a change of offset. */
-export function startDueTimer({ db, clock, fleet, log }: Context): Cancel {
+export function startDueTimer({ db, clock, clockWatch, fleet, log }: Context): Cancel {
   // With several servers, one may die before its machines fall due. The others take them over.
   const longestWait = db.shared ? SECOND : MINUTE;
   let setFor = Infinity;
@@ -22,7 +23,10 @@ export function startDueTimer({ db, clock, fleet, log }: Context): Cancel {
     cancel = clock.after(setFor - clock.now(), () => {
       setFor = Infinity;
       serveDue().then(wakeBy, (error: unknown) => {
-        log.error({ err: error }, 'Upkeep failed');
+        if (error instanceof StorageError)
+          fleet.health.note(error);
+        else
+          log.error({ err: error }, 'Upkeep failed');
         wakeBy(clock.now() + SECOND);
       });
     });
@@ -31,7 +35,7 @@ export function startDueTimer({ db, clock, fleet, log }: Context): Cancel {
   /** Resolves with when to look again. */
   async function serveDue(): Promise<number> {
     const states = db.sql.selectFrom('machineStates');
-    const overdue = states.select('id').where('dueAt', '<=', clock.now()).orderBy('dueAt').limit(MACHINES_PER_JOB);
+    const overdue = states.select('id').where('dueAt', '<=', clock.now()).orderBy('dueAt').limit(MACHINES_PER_LOOK);
     await fleet.applyToEach((await overdue.execute()).map(({ id }) => id), { type: 'due' });
     const earliest = states.select(({ fn }) => fn.min('dueAt').as('dueAt'));
     const first = stopped ? undefined : await earliest.executeTakeFirst();
@@ -40,7 +44,12 @@ export function startDueTimer({ db, clock, fleet, log }: Context): Cancel {
 
   fleet.onDue = wakeBy;
   wakeBy(clock.now());
+  const stopFollowing = clockWatch.onStep(() => {
+    setFor = Infinity;
+    wakeBy(clock.now());
+  });
   return () => {
+    stopFollowing();
     stopped = true;
     cancel?.();
   };

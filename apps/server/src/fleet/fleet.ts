@@ -1,54 +1,91 @@
 import type { Logger } from 'pino';
 import type { ProcessClock } from '../base/clock';
+import type { ClockWatch } from '../base/clock-watch';
 import type { Database } from '../db/database';
 import type { Outgoing } from '../machine/change';
 import type { MachineEvent, ResultOf } from '../machine/events';
 import type { MachineRecord } from '../machine/record';
 import type { ChangeFeed } from './change-feed';
+import type { Lane } from './job-queue';
 import type { Committed, Work } from './transaction';
 import type { Workspace } from './workspace';
+import { SECOND } from '@scent/core';
+import { StorageError } from '../base/storage-error';
 import { inTransaction } from '../db/database';
+import { inSlices, JobQueue } from './job-queue';
 import { MachineStore } from './machine-store';
+import { StorageHealth, trialWrite } from './storage-health';
 import { loadStepStore } from './transaction';
 
 export type SendToMachines = (commands: Outgoing[]) => void;
 
-type FleetParts = { db: Database; clock: ProcessClock; feed: ChangeFeed; send: SendToMachines; log: Logger };
-type Job = Work & { resolve: (result: never) => void; reject: (error: unknown) => void };
+type FleetParts = {
+  db: Database;
+  clock: ProcessClock;
+  clockWatch: ClockWatch;
+  feed: ChangeFeed;
+  log: Logger;
+  send: SendToMachines;
+};
+type Job = Work & { lane: Lane; resolve: (result: never) => void; reject: (error: unknown) => void };
+type Run<Result> = (workspace: Workspace) => Result | Promise<Result>;
+type Sliced<Item> = { account: string; items: readonly Item[]; machineIdOf: (item: Item) => string };
 
-/** Work on very many machines goes in jobs of this size, so that commands get in between. */
-export const MACHINES_PER_JOB = 1000;
+/** For the server's own upkeep, and for whatever names no account. */
+const COMMON_LANE: Lane = { account: '' };
+/** Another server holds a machine for milliseconds. A job waits this long for one that is locked. */
+const LOCK_PATIENCE_MS = SECOND;
+const LOCK_RETRY_MS = 30;
 
 /**
- * The one way in which machines change. Jobs that arrive together share a transaction, and so one
+ * The one way in which machines change. Jobs that wait together share a transaction, and so one
  * sync to disk. Nothing is sent or answered before that commit.
  */
 export class Fleet {
+  readonly health: StorageHealth;
   private readonly store = new MachineStore();
-  private waiting: Job[] = [];
-  private busy = false;
+  private readonly queue = new JobQueue<Job>();
+  /** Jobs that met a lock. They go first in the next transaction. */
+  private blocked: Job[] = [];
+  private running = false;
+  private readonly whenIdle: (() => void)[] = [];
 
   /** Told after each commit when its machines next fall due. */
   onDue?: (dueAt: number) => void;
 
-  constructor(private readonly parts: FleetParts) {}
+  constructor(private readonly parts: FleetParts) {
+    const logFailure = ({ message }: StorageError) => parts.log.error({ reason: message }, 'Commands can\'t be stored');
+    this.health = new StorageHealth(parts.clock, () => this.change([], ({ tx }) => trialWrite(tx)), logFailure);
+  }
 
   /** A job that may query and step its machines. If it throws, nothing changes. It may run again after a rollback. */
-  change<Result>(ids: string[], run: (workspace: Workspace) => Result | Promise<Result>): Promise<Result> {
-    return this.enqueue({ ids, run, queries: true });
+  change<Result>(ids: string[], run: Run<Result>, account = COMMON_LANE.account): Promise<Result> {
+    return this.enqueue({ ids, run, queries: true }, { account });
+  }
+
+  /** Work on any number of machines, as one job for each slice. Resolves with their results, in order. */
+  changeInSlices<Item, Result>(
+    { account, items, machineIdOf }: Sliced<Item>,
+    run: (workspace: Workspace, slice: Item[]) => Result | Promise<Result>,
+  ): Promise<Result[]> {
+    return Promise.all(inSlices(items).map(slice => (
+      this.change(slice.map(machineIdOf), workspace => run(workspace, slice), account)
+    )));
   }
 
   /** One event for one machine. Resolves with undefined if there is no such machine. */
-  apply<Event extends MachineEvent>(id: string, event: Event): Promise<ResultOf<Event> | undefined> {
-    return this.enqueue({ ids: [id], run: workspace => workspace.find(id) && workspace.apply(id, event) });
+  apply<Event extends MachineEvent>(id: string, event: Event, lane = COMMON_LANE) {
+    const run = (workspace: Workspace) => workspace.find(id) && workspace.apply(id, event);
+    return this.enqueue<ResultOf<Event> | undefined>({ ids: [id], run }, lane);
   }
 
-  /** The same event for each of these machines that exists. */
+  /** Upkeep: the same event for each of these machines. One that is gone or locked is passed over. */
   async applyToEach(ids: string[], event: MachineEvent): Promise<void> {
-    for (let from = 0; from < ids.length; from += MACHINES_PER_JOB) {
-      const some = ids.slice(from, from + MACHINES_PER_JOB);
-      const run = (workspace: Workspace) => some.forEach(id => workspace.find(id) && workspace.apply(id, event));
-      await this.enqueue({ ids: some, run });
+    for (const slice of inSlices(ids)) {
+      const run = (workspace: Workspace) => slice
+        .filter(id => workspace.find(id) && !workspace.isLocked(id))
+        .forEach(id => workspace.apply(id, event));
+      await this.enqueue({ ids: slice, run, waitsUntil: -Infinity }, COMMON_LANE);
     }
   }
 
@@ -59,44 +96,49 @@ export class Fleet {
 
   /** Committed records. */
   async read(ids: string[]): Promise<MachineRecord[]> {
-    return [...(await this.store.load(this.parts.db, ids, { lock: false })).values()];
+    return [...(await this.store.read(this.parts.db, ids)).values()];
   }
 
-  /** Resolves when all work asked for so far is done. */
+  /** Resolves when no work is left. */
   async idle(): Promise<void> {
-    if (this.busy)
-      await this.enqueue({ ids: [], run: () => {} }).catch(() => {});
+    if (this.running || this.blocked.length > 0)
+      await new Promise<void>(resolve => this.whenIdle.push(resolve));
   }
 
-  private enqueue<Result>(work: Work): Promise<Result> {
+  private enqueue<Result>(work: Omit<Work, 'waitsUntil'> & Partial<Work>, lane: Lane): Promise<Result> {
+    const { ids, run, queries, waitsUntil = this.parts.clock.monotonic() + LOCK_PATIENCE_MS } = work;
     return new Promise((resolve, reject) => {
-      this.waiting.push({ ids: work.ids, run: work.run, queries: work.queries, resolve, reject });
-      if (!this.busy)
-        this.runSoon();
+      this.queue.add({ ids, run, queries, waitsUntil, lane, resolve, reject });
+      this.runSoon();
     });
   }
 
   private runSoon(): void {
-    this.busy = true;
-    this.parts.clock.soon(async () => {
-      await this.run(this.waiting.splice(0));
-      this.busy = false;
-      if (this.waiting.length > 0)
+    const { clock } = this.parts;
+    if (this.running)
+      return;
+    this.running = true;
+    clock.soon(async () => {
+      await this.run([...this.blocked.splice(0), ...this.queue.take()]);
+      this.running = false;
+      if (!this.queue.isEmpty)
         this.runSoon();
+      // At random, so that two servers that each hold half of a group don't meet again.
+      else if (this.blocked.length > 0)
+        clock.after(LOCK_RETRY_MS * (0.5 + Math.random()), () => this.blocked.length > 0 && this.runSoon());
+      else
+        this.whenIdle.splice(0).forEach(resolve => resolve());
     });
   }
 
-  private async run(jobs: Job[], { lastTry } = { lastTry: false }): Promise<void> {
-    const { db, clock, feed, send, log } = this.parts;
+  private async run(jobs: Job[], { alone } = { alone: false }): Promise<void> {
+    const { db, clock, clockWatch, feed, send, log } = this.parts;
     let committed: Committed;
     try {
-      committed = await inTransaction(db, tx => loadStepStore({ tx, clock, store: this.store }, jobs));
+      committed = await inTransaction(db, tx => loadStepStore({ tx, clock, clockWatch, store: this.store }, jobs));
     }
     catch (error) {
-      // Each is tried once more alone, so that one bad job doesn't take the others with it.
-      for (const job of jobs)
-        await (lastTry ? job.reject(error) : this.run([job], { lastTry: true }));
-      return;
+      return this.recover(jobs, error, alone);
     }
 
     const { saved, outgoing, warnings, notice, dueAt, answers } = committed;
@@ -108,8 +150,30 @@ export class Fleet {
     warnings.forEach(({ fields, message }) => log.warn(fields, message));
     this.onDue?.(dueAt);
     answers.forEach((answer, index) => {
-      const { resolve, reject } = jobs[index]!;
-      return 'refusal' in answer ? reject(answer.refusal) : resolve(answer.result as never);
+      const job = jobs[index]!;
+      if (answer === 'blocked')
+        this.blocked.push(job);
+      else if ('refusal' in answer)
+        job.reject(answer.refusal);
+      else
+        job.resolve(answer.result as never);
     });
+  }
+
+  private async recover(jobs: Job[], error: unknown, wasAlone: boolean): Promise<void> {
+    const fault = error instanceof StorageError ? error.fault : undefined;
+    for (const job of jobs) {
+      if (fault === 'locked' && this.parts.clock.monotonic() < job.waitsUntil) {
+        this.blocked.push(job);
+      }
+      else if (wasAlone || fault === 'locked' || fault === 'failing') {
+        this.health.note(error);
+        job.reject(error);
+      }
+      else {
+        // So that one bad job doesn't take the others with it.
+        await this.run([job], { alone: true });
+      }
+    }
   }
 }

@@ -36,7 +36,7 @@ function stateRow(record: MachineRecord): Tables['machineStates'] {
 export class MachineStore {
   private readonly cache = new LRUCache<string, MachineRecord>({ max: 20_000 });
 
-  async load(db: Database, ids: Iterable<string>, { lock }: { lock: boolean }): Promise<Map<string, MachineRecord>> {
+  async read(db: Database, ids: Iterable<string>): Promise<Map<string, MachineRecord>> {
     const found = new Map<string, MachineRecord>();
     const missing: string[] = [];
     for (const id of ids) {
@@ -49,12 +49,23 @@ export class MachineStore {
     if (missing.length === 0)
       return found;
 
-    const query = selectMachines(db).where('machines.id', 'in', keyList(db, missing));
-    // Every server locks in the same order, so none waits for another in a circle.
-    const rows = await (lock && db.shared ? query.orderBy('machines.id').forUpdate() : query).execute();
+    const rows = await selectMachines(db).where('machines.id', 'in', keyList(db, missing)).execute();
     for (const record of rows.map(parseRecord))
       found.set(record.id, record);
     return found;
+  }
+
+  /** Never waits for a machine that something else has locked: that one is only read. */
+  async lock(tx: Database, ids: Set<string>) {
+    if (!tx.shared || ids.size === 0)
+      return { loaded: await this.read(tx, ids), lockedElsewhere: new Set<string>() };
+
+    const wanted = selectMachines(tx).where('machines.id', 'in', keyList(tx, [...ids]));
+    const ours = (await wanted.orderBy('machines.id').forUpdate().skipLocked().execute()).map(parseRecord);
+    const loaded = new Map(ours.map(record => [record.id, record]));
+    const others = await this.read(tx, [...ids].filter(id => !loaded.has(id)));
+    others.forEach((record, id) => loaded.set(id, record));
+    return { loaded, lockedElsewhere: new Set(others.keys()) };
   }
 
   /** Writes what differs from `loaded`, and returns the records that it wrote. */

@@ -1,6 +1,6 @@
 import type { Cancel } from '@scent/core';
 import type { Context } from './context';
-import { DAY, MINUTE } from '@scent/core';
+import { DAY, HOUR, MINUTE } from '@scent/core';
 import { alertIdFloor } from '../db/alert-ids';
 
 const PRUNE_EVERY_MS = 10 * MINUTE;
@@ -24,25 +24,38 @@ async function pruneUnregistered({ db, fleet }: Context): Promise<void> {
   await fleet.applyToEach(unowned.map(({ id }) => id), { type: 'discardIfAbandoned' });
 }
 
+/** An earlier date is from a clock that had not been set, and says nothing of a row's age. */
+const CLOCK_UNSET_BEFORE = Date.UTC(2020, 0);
+
 export async function prune(context: Context): Promise<void> {
   const { sql } = context.db;
   const now = context.clock.now();
   for (const table of ['sessions', 'mailedCodes', 'claims'] as const)
     await sql.deleteFrom(table).where('expiresAt', '<=', now).execute();
   await sql.deleteFrom('grants').where('endsAt', '<', now - ENDED_GRANTS_KEPT_MS).execute();
-  await sql.deleteFrom('alerts').where('id', '<', alertIdFloor(now - ALERTS_KEPT_MS)).execute();
+  await sql.deleteFrom('alerts')
+    .where('id', '>', alertIdFloor(CLOCK_UNSET_BEFORE))
+    .where('id', '<', alertIdFloor(now - ALERTS_KEPT_MS))
+    .execute();
   await pruneCommands(context, now - COMMANDS_KEPT_MS);
   await pruneUnregistered(context);
 }
 
 export function startPruning(context: Context): Cancel {
-  let cancel: Cancel;
-  const schedule = () => {
-    cancel = context.clock.after(PRUNE_EVERY_MS, () => {
-      schedule();
-      prune(context).catch((error: unknown) => context.log.error({ err: error }, 'Pruning failed'));
+  const { clock, clockWatch, log } = context;
+  let cancel: Cancel | undefined;
+  const pruneIn = (delayMs: number) => {
+    cancel?.();
+    cancel = clock.after(delayMs, () => {
+      pruneIn(PRUNE_EVERY_MS);
+      prune(context).catch((error: unknown) => log.error({ err: error }, 'Pruning failed'));
     });
   };
-  schedule();
-  return () => cancel();
+  pruneIn(PRUNE_EVERY_MS);
+  // A leap forward makes everything look old, and may be a mistake that is soon put right.
+  const stopFollowing = clockWatch.onStep(stepMs => stepMs > HOUR && pruneIn(DAY));
+  return () => {
+    stopFollowing();
+    cancel?.();
+  };
 }

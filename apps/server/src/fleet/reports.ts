@@ -19,16 +19,16 @@ function parseReport(json: string): Report | string {
 }
 
 /** Resolves false if the session no longer speaks for a machine. */
-export async function takeReport({ fleet, log }: Context, session: MachineSession, json: string): Promise<boolean> {
-  const { machineId, serial, link, claimHash } = session;
+export async function takeReport({ intake, log }: Context, session: MachineSession, json: string): Promise<boolean> {
+  const { serial, link, claimHash } = session;
   const report = parseReport(json);
   if (typeof report === 'string') {
     log.warn({ serial, problem: report }, 'Ignored a malformed report');
     return true;
   }
-  return await fleet.apply(machineId, { type: 'report', report, link, claimHash }) ?? false;
+  return intake.take(session, { type: 'report', report, link, claimHash });
 }
 
-export async function linkClosed({ fleet }: Context, { machineId, link }: MachineSession): Promise<void> {
-  await fleet.apply(machineId, { type: 'closeLink', link });
+export async function linkClosed({ intake }: Context, session: MachineSession): Promise<void> {
+  await intake.take(session, { type: 'closeLink', link: session.link });
 }

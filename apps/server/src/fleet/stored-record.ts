@@ -24,6 +24,7 @@ export function profileOf(record: MachineRecord): MachineProfile {
 export function stateOf(record: MachineRecord): MachineState {
   return {
     version: record.version,
+    clock: record.clock,
     link: record.link,
     online: record.online,
     lastSeen: record.lastSeen,

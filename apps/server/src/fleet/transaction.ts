@@ -1,4 +1,5 @@
-import type { Clock } from '@scent/core';
+import type { ProcessClock } from '../base/clock';
+import type { ClockWatch } from '../base/clock-watch';
 import type { Database } from '../db/database';
 import type { Effect, Outgoing } from '../machine/change';
 import type { MachineRecord } from '../machine/record';
@@ -8,6 +9,7 @@ import type { MachineStore } from './machine-store';
 import type { Records } from './workspace';
 import { ApiError } from '../base/api-error';
 import { withSavepoint } from '../db/database';
+import { onClock } from '../machine/clock-steps';
 import { nextDue } from '../machine/step';
 import { sortEffects, storeEffects, usersTold } from './effects';
 import { Workspace } from './workspace';
@@ -18,9 +20,11 @@ export type Work = {
   run: (workspace: Workspace) => unknown;
   /** It may write to the database itself, which a refusal must undo. */
   queries?: boolean;
+  /** Until when, on the monotonic clock, it waits for a machine that is locked. */
+  waitsUntil: number;
 };
 
-type Answer = { result: unknown } | { refusal: ApiError };
+type Answer = { result: unknown } | { refusal: ApiError } | 'blocked';
 
 /** What is left to do once the transaction has committed. */
 export type Committed = {
@@ -33,7 +37,7 @@ export type Committed = {
   answers: Answer[];
 };
 
-type Parts = { tx: Database; clock: Clock; store: MachineStore };
+type Parts = { tx: Database; clock: ProcessClock; clockWatch: ClockWatch; store: MachineStore };
 
 /** Before a machine is registered, it is its claimant who waits for it. */
 function ownersTold(saved: MachineRecord[], loaded: Map<string, MachineRecord>): string[] {
@@ -43,15 +47,26 @@ function ownersTold(saved: MachineRecord[], loaded: Map<string, MachineRecord>):
 }
 
 /** The inside of one transaction: load the jobs' machines, run the jobs in order, and store what came of them. */
-export async function loadStepStore({ tx, clock, store }: Parts, jobs: Work[]): Promise<Committed> {
-  const loaded = await store.load(tx, new Set(jobs.flatMap(job => job.ids)), { lock: true });
-  const now = clock.now();
+export async function loadStepStore({ tx, clock, clockWatch, store }: Parts, jobs: Work[]): Promise<Committed> {
+  const { loaded, lockedElsewhere } = await store.lock(tx, new Set(jobs.flatMap(job => job.ids)));
+  const reading = clockWatch.read();
+  const { now, startedAt, setting } = reading;
 
-  const records: Records = new Map(loaded);
+  const records: Records = new Map();
+  for (const [id, record] of loaded) {
+    const stepMs = reading.stepSince(record.clock);
+    records.set(id, lockedElsewhere.has(id) ? record : onClock(record, { now, startedAt, setting, stepMs }));
+  }
+
+  const scope = { tx, reading, records, lockedElsewhere };
   const effects: Effect[][] = [];
   const answers: Answer[] = [];
-  for (const { run, queries } of jobs) {
-    const workspace = new Workspace(tx, now, records);
+  for (const { ids, run, queries, waitsUntil } of jobs) {
+    if (ids.some(id => lockedElsewhere.has(id)) && clock.monotonic() < waitsUntil) {
+      answers.push('blocked');
+      continue;
+    }
+    const workspace = new Workspace(scope);
     try {
       answers.push({ result: queries ? await withSavepoint(tx, async () => run(workspace)) : run(workspace) });
       workspace.changed.forEach((record, id) => records.set(id, record));

@@ -15,6 +15,8 @@ export type OpenCommand = Readonly<{
   expiresAt: number;
   failsAs: 'timeout' | 'access_expired';
   sendAt: number;
+  /** It may still be answered, but is not sent again. */
+  silenced?: boolean;
 }>;
 
 /** One phone's latest tap of one type: it orders that phone's taps, and the poll tells how it ended. */
@@ -74,6 +76,8 @@ export type MachineProfile = {
 /** What each command and report changes. It is stored apart, so that they don't rewrite the profile. */
 export type MachineState = {
   version: number;
+  /** The setting of the server's clock on which the times here are stated. */
+  clock: Readonly<{ process: string; origin: number }>;
   /** The connection that its newest report came by, while that is up. */
   link: string | null;
   online: boolean;
@@ -117,6 +121,7 @@ export function newMachineRecord({ id, serial, claim }: MachineIdentity, now: nu
     ownerId: null,
     claim,
     version: now,
+    clock: { process: '', origin: 0 },
     createdAt: now,
     name: `Diffuser ${serialEnding(serial)}`,
     place: '',

@@ -14,7 +14,7 @@ function instructionFor({ machine, now }: Change, { what }: OpenCommand): Instru
 }
 
 function canStillBeSent(machine: MachineRecord, command: OpenCommand, at: number): boolean {
-  return machine.link !== null && at < command.expiresAt - ACK_MARGIN_MS;
+  return machine.link !== null && !command.silenced && at < command.expiresAt - ACK_MARGIN_MS;
 }
 
 /** Returns the command as it stands afterwards. */

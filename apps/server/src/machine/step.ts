@@ -18,7 +18,7 @@ export type Step<Result> = { record: MachineRecord | null; effects: Effect[]; re
 function catchUp(change: Change): void {
   expireCommands(change);
   updatePresence(change);
-  if (change.now >= nextOffsetDue(change.machine))
+  if (change.now >= nextOffsetDue(change.machine) || change.machine.owed.includes('time'))
     refreshOffset(change);
 }
 

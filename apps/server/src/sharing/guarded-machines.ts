@@ -70,7 +70,7 @@ export function asOwner<Result>(
     const { tx, now } = workspace;
     const { access } = ownersOnly(await reach(tx, caller, { record: workspace.find(id), now }));
     return run(workspace, access);
-  });
+  }, caller.id);
 }
 
 /** One event from the owner. Resolves with the machine as it left it. */

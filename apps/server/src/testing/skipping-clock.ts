@@ -5,17 +5,19 @@ const STEP_MS = 20_000;
 /** Real time, for tests over real sockets, that can also skip ahead. */
 export class SkippingClock {
   private offset;
+  private wallOffset = 0;
   private readonly timers = new Set();
 
   constructor(start) {
     this.offset = start ? Date.parse(start) - Date.now() : 0;
   }
 
-  now = () => Date.now() + this.offset;
+  now = () => this.monotonic() + this.wallOffset;
+  monotonic = () => Date.now() + this.offset;
   soon = run => void setImmediate(run);
 
   after = (delayMs, run) => {
-    const timer = { at: this.now() + delayMs, run };
+    const timer = { at: this.monotonic() + delayMs, run };
     this.timers.add(timer);
     this.arm(timer);
     return () => this.timers.delete(timer) && clearTimeout(timer.handle);
@@ -34,8 +36,14 @@ export class SkippingClock {
     this.timers.forEach(timer => this.arm(timer));
   }
 
+  /** Sets the wall clock, as NTP does. No time passes. */
+  step(ms) {
+    this.wallOffset += ms;
+  }
+
   private arm(timer) {
     clearTimeout(timer.handle);
-    timer.handle = setTimeout(() => this.timers.delete(timer) && timer.run(), Math.max(0, timer.at - this.now()));
+    const fire = () => this.timers.delete(timer) && timer.run();
+    timer.handle = setTimeout(fire, Math.max(0, timer.at - this.monotonic()));
   }
 }

@@ -1,0 +1,45 @@
+import type { Draft } from './change';
+import type { MachineRecord, OpenCommand } from './record';
+import { COMMAND_LIFETIME_MS, SECOND } from '@scent/core';
+import { owe } from './own-commands';
+
+/** The server's clock as it is set now. `stepMs` is how far it has stepped since the record's times were stated. */
+export type ClockNow = {
+  now: number;
+  startedAt: number;
+  setting: MachineRecord['clock'];
+  stepMs: number | undefined;
+};
+
+function shiftCommand(command: OpenCommand, stepMs: number): OpenCommand {
+  // A step forward looks the same as a sleep of the host, after which sending would be late.
+  const silenced = command.silenced || stepMs > 0;
+  return { ...command, expiresAt: command.expiresAt + stepMs, sendAt: command.sendAt + stepMs, silenced };
+}
+
+/** Times that measure a wait move with the clock. Dates, such as that of a refill, stay as they were noted. */
+function shift(machine: Draft, stepMs: number, { now, startedAt }: ClockNow): void {
+  // One from before this process was read from another clock, which may have been right.
+  const moved = (time: number) => (time + stepMs >= startedAt && time + stepMs <= now + SECOND ? time + stepMs : time);
+  machine.lastSeen = moved(machine.lastSeen);
+  machine.taps = machine.taps.map(tap => ({ ...tap, at: moved(tap.at) }));
+  machine.quietUntil &&= machine.quietUntil + stepMs;
+  machine.open = machine.open.map(command => shiftCommand(command, stepMs));
+  if (machine.ownerId !== null)
+    owe(machine, 'time');
+}
+
+/** Restates a record's times on the clock as it is set now. Every record goes through this before a step. */
+export function onClock(record: MachineRecord, clock: ClockNow): MachineRecord {
+  const { now, setting, stepMs } = clock;
+  if (record.clock.process === setting.process && record.clock.origin === setting.origin)
+    return record;
+
+  const machine: Draft = { ...record, clock: setting };
+  if (stepMs)
+    shift(machine, stepMs, clock);
+  // Nobody knows how old a command is if the step is unknown, or if it seems to come from the future.
+  const latestDeadline = stepMs === undefined ? now : now + COMMAND_LIFETIME_MS + SECOND;
+  machine.open = machine.open.map(open => (open.expiresAt > latestDeadline ? { ...open, expiresAt: now } : open));
+  return machine;
+}
