@@ -1,20 +1,98 @@
 import { it } from 'vitest';
-import { codeIn } from '../../apps/server/src/testing/test-server';
-import { expect } from './harness';
+import { PASSWORD } from '../../apps/server/src/testing/http-client';
+import { codeIn, testServer } from '../../apps/server/src/testing/test-server';
+import { expect, standIn } from './harness';
 import { ownerWithMachine } from './owner-with-machine';
+import { phoneUsing } from './phone-using';
 
-it('resets a password with the mailed code, which signs the other phone out', async () => {
+const NEW_PASSWORD = 'a brand new password';
+const CODE = 'Code from the e-mail';
+
+const mailsOf = async stand => (await stand.sim.get('/outbox')).body.mails;
+
+it('resets a password with a code asked for before leaving the screen, which signs the other phone out', async () => {
   const { stand, owner, phone: oldPhone } = await ownerWithMachine();
   const phone = await stand.phone();
   await phone.tap('Forgot your password?');
   await phone.fill({ 'E-mail': owner.email });
   await phone.tap('Send code');
-  await phone.fill({ 'Code from the e-mail': '00000000', 'New password': 'a brand new password' });
+  await expect.poll(() => mailsOf(stand)).toHaveLength(1);
+  const [first] = await mailsOf(stand);
+  await phone.fill({ [CODE]: '00000000', 'New password': NEW_PASSWORD });
   await phone.tap('Set password');
   await expect(phone.text('That code is wrong')).toBeVisible();
-  const [mail] = (await stand.sim.get('/outbox')).body.mails;
-  await phone.fill({ 'Code from the e-mail': codeIn(mail) });
+  await phone.tap('Send a new code');
+  await expect(phone.text('A new code is on its way')).toBeVisible();
+  await expect.poll(() => mailsOf(stand)).toHaveLength(2);
+
+  await phone.page.reload();
+  await phone.tap('Forgot your password?');
+  await phone.tap('I already have a code');
+  await phone.fill({ 'E-mail': owner.email, [CODE]: codeIn(first), 'New password': NEW_PASSWORD });
   await phone.tap('Set password');
   await expect(phone.card('Hall')).toBeVisible();
   await expect(oldPhone.text('Your sign-in has expired')).toBeVisible();
+});
+
+it('says that mail can\'t be sent, and promises no code', async () => {
+  const rig = await testServer();
+  rig.mailer.isWorking = async () => false;
+  const phone = await phoneUsing(await standIn(), rig.url);
+  await phone.tap('Forgot your password?');
+  await phone.fill({ 'E-mail': 'anyone@example.com' });
+  await phone.tap('Send code');
+  await expect(phone.text('Mail can\'t be sent right now')).toBeVisible();
+  await expect(phone.text('on its way')).toBeHidden();
+});
+
+it('changes the password and the address, and then deletes the account with its machine', async () => {
+  const { stand, owner, machine, phone } = await ownerWithMachine();
+  await phone.tap('Account');
+  await phone.tap('Change password');
+  await phone.fill({ 'Current password': 'a wrong guess', 'New password': NEW_PASSWORD });
+  await phone.tap('Save');
+  await expect(phone.text('Wrong password')).toBeVisible();
+  await phone.fill({ 'Current password': PASSWORD });
+  await phone.tap('Save');
+  await expect(phone.toast).toContainText('Password changed');
+
+  await phone.tap(/^E-mail/);
+  await phone.fill({ 'New e-mail': 'B&B@Müller.example', 'Password': NEW_PASSWORD });
+  await phone.tap('Send code');
+  await expect(phone.text('A code is on its way to b&b@müller.example')).toBeVisible();
+  await phone.sheet.getByRole('button', { name: 'Close' }).click();
+  await phone.tap(`E-mail, ${owner.email}`);
+  await phone.tap('I already have a code');
+  await phone.fill({ [CODE]: codeIn((await mailsOf(stand))[0]) });
+  await phone.tap('Confirm');
+  await expect(phone.button('E-mail, b&b@müller.example')).toBeVisible();
+
+  await phone.tap('Delete account');
+  await expect(phone.sheet).toContainText('Your machine is removed');
+  await phone.fill({ Password: NEW_PASSWORD });
+  await phone.tap('Delete for good');
+  await expect(phone.text('Your account has been deleted')).toBeVisible();
+  await expect(phone.text('Your sign-in has expired')).toBeHidden();
+  await expect.poll(machine.state).toMatchObject({ bound: false });
+});
+
+it('ends the token of a sign-out made offline once the network is back, across a restart', async () => {
+  const stand = await standIn();
+  const phone = await stand.phone(await stand.signUp());
+  const polled = phone.page.waitForRequest(/\/machines/);
+  await phone.page.reload();
+  const headers = { Authorization: (await polled).headers().authorization };
+  const statusOfToken = async () => (await fetch(`${stand.url}/me`, { headers })).status;
+
+  await phone.page.route('**/auth/logout', route => route.abort());
+  await phone.tap('Account');
+  await phone.tap('Sign out');
+  await expect(phone.button('Sign in')).toBeVisible();
+  expect(await statusOfToken()).toBe(200);
+
+  await phone.page.unrouteAll();
+  await phone.page.reload();
+  await expect.poll(statusOfToken).toBe(401);
+  const stored = () => phone.page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(stored).not.toContain(headers.Authorization.split(' ')[1]);
 });

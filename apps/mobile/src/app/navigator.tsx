@@ -19,6 +19,7 @@ import { MachineListScreen } from '@/features/machine-list/machine-list-screen';
 import { MachineSettingsScreen } from '@/features/machine-settings/machine-settings-screen';
 import { OilScreen } from '@/features/oil/oil-screen';
 import { ScheduleScreen } from '@/features/schedule/schedule-screen';
+import { GuestsScreen } from '@/features/sharing/guests-screen';
 import { SharingScreen } from '@/features/sharing/sharing-screen';
 import { t } from '@/lib/i18n';
 import { ControlProvider } from './control-provider';
@@ -58,6 +59,7 @@ function SignedInStack() {
         <Stack.Screen name="Activity" component={ActivityScreen} />
         <Stack.Screen name="MachineActivity" component={MachineActivityScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="Guests" component={GuestsScreen} />
       </Stack.Navigator>
       <AlertNotifier />
     </>

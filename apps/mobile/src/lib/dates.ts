@@ -6,8 +6,6 @@ const DAY = { day: 'numeric', month: 'short' } as const;
 
 const locale = (): string => getLocales()[0].languageTag;
 
-export const phoneTimeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
-
 /** The phone's own switch for a 24-hour clock comes before its region's habit. A browser has no such switch. */
 function clock(): Intl.DateTimeFormatOptions {
   const byRegion = () => !new Intl.DateTimeFormat(locale(), { hour: 'numeric' }).resolvedOptions().hour12;

@@ -16,6 +16,7 @@ export type Routes = {
   Activity: undefined;
   MachineActivity: OfMachine;
   Account: undefined;
+  Guests: undefined;
 };
 
 declare global {

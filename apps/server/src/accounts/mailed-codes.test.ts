@@ -74,3 +74,31 @@ describe('resetting a password', () => {
     expect((await complete('00000000', 'unknown@example.com')).text).toBe((await complete('00000000')).text);
   });
 });
+
+describe('while mail can\'t be sent', () => {
+  it('says so, alike for every address, and counts none of those tries', async () => {
+    const { rig, user, ask } = await scene();
+    rig.mailer.isWorking = async () => false;
+    const refusal = await ask('unknown@example.com');
+    expect(refusal).toMatchObject({ status: 503, body: { code: 'mail_failed' } });
+    for (let tries = 0; tries < 6; tries++) {
+      expect((await ask()).text).toBe(refusal.text);
+      expect((await user.post('/auth/confirm')).text).toBe(refusal.text);
+      expect((await user.post('/me/email', { email: 'new@example.com', password: PASSWORD })).text).toBe(refusal.text);
+    }
+
+    rig.mailer.isWorking = async () => true;
+    for (let tries = 0; tries < 5; tries++)
+      expect((await ask()).status).toBe(204);
+    expect((await ask()).status).toBe(429);
+  });
+
+  it('tells only a signed-in user of one mail that fails, and leaves neither a count nor a code', async () => {
+    const { rig, user, ask } = await scene();
+    rig.mailer.send = () => Promise.reject(new Error('550 No such mailbox'));
+    for (let tries = 0; tries < 6; tries++)
+      expect((await user.post('/auth/confirm')).body.code).toBe('mail_failed');
+    expect(await rig.rows('mailedCodes')).toEqual([]);
+    expect((await ask()).status).toBe(204);
+  });
+});

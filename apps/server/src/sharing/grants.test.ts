@@ -1,4 +1,4 @@
-import { DAY, HOUR, SECOND } from '@scent/core';
+import { DAY, HOUR, isoTime, SECOND } from '@scent/core';
 import { expect, it } from 'vitest';
 import { heldAfter, power } from '../testing/http-client';
 import { codeIn, testServer } from '../testing/test-server';
@@ -20,16 +20,20 @@ it('waits for whoever registered the address to confirm it', async () => {
 
   await guest.post('/auth/confirm');
   await guest.post('/auth/confirm/complete', { code: codeIn(rig.mails[0]) });
-  expect(await listOf(guest)).toMatchObject({ machines: [{ id: machine.id, role: 'guest' }], awaitingConfirmation: false });
-  expect((await owner.get(`${machine.path}/grants`)).body.grants).toMatchObject([{ state: 'active', guestId: guest.id }]);
+  const machines = [{ id: machine.id, role: 'guest' }];
+  expect(await listOf(guest)).toMatchObject({ machines, awaitingConfirmation: false });
+  const { grants } = (await owner.get(`${machine.path}/grants`)).body;
+  expect(grants).toMatchObject([{ state: 'active', guestId: guest.id }]);
 });
 
 it('gives a guest the fault, and not the coordinates, the alerts or other guests\' addresses', async () => {
   const { rig, owner, machine, share } = await scene();
   const guest = await rig.confirmedUser();
-  await Promise.all([share(guest), share({ email: 'other.guest@example.com' }), owner.patch(machine.path, { lat: 52.5, lng: 13.4 })]);
+  await Promise.all([share(guest), share({ email: 'other.guest@example.com' })]);
+  await owner.patch(machine.path, { lat: 52.5, lng: 13.4 });
   machine.diffuser.setFault('pump');
-  await expect.poll(() => listOf(guest)).toMatchObject({ unreadAlerts: 0, machines: [{ fault: 'pump', lat: null, lng: null }] });
+  const machines = [{ fault: 'pump', lat: null, lng: null }];
+  await expect.poll(() => listOf(guest)).toMatchObject({ unreadAlerts: 0, machines });
   expect((await guest.get('/machines')).text).not.toContain('@');
   expect((await listOf(owner)).unreadAlerts).toBe(1);
 });
@@ -40,7 +44,7 @@ it('refuses overlapping windows for one guest, and takes ones that touch or repl
   const post = changes => owner.post(`${machine.path}/grants`, { ...first, ...changes });
   const answers = await Promise.all([post(), post()]);
   expect(answers.map(({ body }) => body.code ?? 'ok').sort()).toEqual(['grant_overlaps', 'ok']);
-  expect((await post({ startsAt: first.endsAt, endsAt: new Date(Date.parse(first.endsAt) + DAY).toISOString() })).status).toBe(200);
+  expect((await post({ startsAt: first.endsAt, endsAt: isoTime(Date.parse(first.endsAt) + DAY) })).status).toBe(200);
   await owner.delete(`${machine.path}/grants/${answers.find(({ body }) => body.id).body.id}`);
   expect((await post()).status).toBe(200);
 });

@@ -86,7 +86,11 @@ async function share(context: Context, caller: Caller, request: ManyGrantsReques
   return outcomes;
 }
 
-export async function shareMachines(context: Context, caller: Caller, request: ManyGrantsRequest): Promise<ManyResults> {
+export async function shareMachines(
+  context: Context,
+  caller: Caller,
+  request: ManyGrantsRequest,
+): Promise<ManyResults> {
   const outcomes = await share(context, caller, request);
   const results = request.machineIds.map((machineId, index) => {
     const outcome = outcomes[index];
@@ -98,7 +102,7 @@ export async function shareMachines(context: Context, caller: Caller, request: M
 export async function shareMachine(context: Context, machine: OwnedMachine, request: GrantRequest): Promise<Grant> {
   const [outcome = 'not_found'] = await share(context, machine.caller, { ...request, machineIds: [machine.id] });
   if (outcome === 'limit_reached')
-    throw new ApiError(outcome, { message: `A machine can have at most ${MAX_LIVE_PER_MACHINE} guests, now and later` });
+    throw new ApiError(outcome, { message: `A machine can have at most ${MAX_LIVE_PER_MACHINE} guests` });
   if (typeof outcome === 'string')
     throw new ApiError(outcome);
   const guest = await findUserByEmail(context.db, outcome.guestEmail);

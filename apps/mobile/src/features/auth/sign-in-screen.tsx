@@ -10,10 +10,12 @@ import { startSession, useSession } from '@/stores/session/session-store';
 import { AuthPage } from './components/auth-page';
 import { PasswordInput } from './components/password-inputs';
 import { ServerChoice } from './components/server-choice';
+import { useJustDeleted } from './deletion-notice';
 
 export function SignInScreen() {
   const navigation = useNavigation();
   const expiredFor = useSession(state => state.expiredFor);
+  const justDeleted = useJustDeleted();
   const form = useSchemaForm({
     schema: signInSchema,
     defaults: { email: expiredFor ?? '', password: '' },
@@ -21,6 +23,7 @@ export function SignInScreen() {
   });
   return (
     <AuthPage title={t('auth.welcome')} help={t('auth.signInHelp')} footer={<ServerChoice />}>
+      {justDeleted && <Banner kind="info" text={t('account.deletion.done')} />}
       {expiredFor && <Banner kind="warn" text={t('auth.expired')} />}
       <FormInput form={form} name="email" label={t('auth.email')} {...EMAIL_INPUT} />
       <PasswordInput form={form} name="password" label={t('auth.password')} />

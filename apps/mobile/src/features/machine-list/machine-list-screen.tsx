@@ -8,6 +8,7 @@ import { PageFrame } from '@/components/layout/page';
 import { RoundButton } from '@/components/ui/round-button';
 import { ConfirmAddressBanner } from '@/features/account/components/confirm-address';
 import { OfflineBanner } from '@/features/control/components/offline-banner';
+import { EndedAccessBanner } from '@/features/sharing/components/ended-access-banner';
 import { t } from '@/lib/i18n';
 import { useServerUnreachable } from '@/stores/machines/use-machines';
 import { GroupActions } from './components/group-actions';
@@ -83,6 +84,7 @@ export function MachineListScreen() {
         onLayout={({ nativeEvent }) => setDockHeight(Math.max(DOCK_HEIGHT + bottom, nativeEvent.layout.height))}
       >
         <ConfirmAddressBanner />
+        <EndedAccessBanner />
         <GroupResult />
         {unreachable && <OfflineBanner />}
         <Actions view={view} selection={selection} />

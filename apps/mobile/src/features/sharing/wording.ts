@@ -1,4 +1,4 @@
-import type { ManyResults } from '@scent/core';
+import type { Guest, ManyResults } from '@scent/core';
 import { formatDateTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 
@@ -11,6 +11,12 @@ export function machinesText({ machineName, machineCount }: { machineName: strin
 
 export function windowText({ startsAt, endsAt }: Record<'startsAt' | 'endsAt', string | number>): string {
   return t('sharing.window', { start: formatDateTime(startsAt), end: formatDateTime(endsAt) });
+}
+
+/** A guest's machines may have different ends. */
+export function guestPeriodText(guest: Guest): string {
+  const facts = { window: windowText(guest), end: formatDateTime(guest.firstEndsAt) };
+  return guest.firstEndsAt === guest.endsAt ? facts.window : t('sharing.guests.someEarlier', facts);
 }
 
 /** A line for each reason: "2 skipped: only their owner can share them". */

@@ -1,7 +1,5 @@
 import type {
   Claim,
-  Grant,
-  GrantRequest,
   Machine,
   MachineChanges,
   MachineRegistration,
@@ -25,10 +23,4 @@ export const oilApi = {
     call<OilState>('PATCH', `/machines/${id}/oil`, { data: { capacityMl } }),
   reset: (id: string) => call<OilState>('POST', `/machines/${id}/oil/reset`, { data: {} }),
   resetMany: (machineIds: string[]) => call<ManyResults>('POST', '/machines/oil/reset', { data: { machineIds } }),
-};
-
-export const grantsApi = {
-  list: (id: string) => call<{ grants: Grant[] }>('GET', `/machines/${id}/grants`),
-  create: (id: string, data: GrantRequest) => call<Grant>('POST', `/machines/${id}/grants`, { data }),
-  revoke: ({ id, machineId }: Grant) => call<void>('DELETE', `/machines/${machineId}/grants/${id}`),
 };

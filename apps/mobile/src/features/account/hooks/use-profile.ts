@@ -1,21 +1,28 @@
 import type { User } from '@scent/core';
 import { useQuery } from '@tanstack/react-query';
 import { accountApi } from '@/lib/api/account';
-import { phoneTimeZone } from '@/lib/dates';
+import { phoneTimeZone, withPhoneZone } from '@/lib/phone-zone';
 import { updateUser, useSession } from '@/stores/session/session-store';
 
-export async function refreshProfile(): Promise<User> {
-  let user = await accountApi.profile();
-  const timeZone = phoneTimeZone();
-  // Apart from registering, so that a zone that the server doesn't know keeps nobody out.
-  if (user.timeZone !== timeZone)
-    user = await accountApi.updateProfile({ timeZone }).catch(() => user);
-  updateUser(user);
+export async function refreshProfile({ signal }: { signal?: AbortSignal } = {}): Promise<User> {
+  const user = await accountApi.profile();
+  // A newer request has taken over, and this answer may be the older one.
+  if (!signal?.aborted)
+    updateUser(user);
   return user;
 }
 
-/** The stored profile at once, brought up to date in the background. */
+/** Apart from registering, so that a zone that the server doesn't know keeps nobody out. */
+async function saveTimeZone(): Promise<null> {
+  if (useSession.getState().session?.user.timeZone !== phoneTimeZone())
+    await withPhoneZone(timeZone => accountApi.updateProfile({ timeZone }));
+  return null;
+}
+
+/** The stored profile at once. It is fetched again when the poll says that it has changed, on any phone. */
 export function useProfile(): User | undefined {
-  useQuery({ queryKey: ['profile'], queryFn: refreshProfile });
+  useQuery({ queryKey: ['profile'], queryFn: refreshProfile, retry: 3 });
+  // Not with each change: two phones in different zones would answer each other for ever.
+  useQuery({ queryKey: ['profile-zone'], queryFn: saveTimeZone });
   return useSession(state => state.session?.user);
 }

@@ -1,0 +1,27 @@
+import { passwordChangeSchema } from '@scent/core';
+import { FormSheet } from '@/components/ui/form';
+import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
+import { useSchemaForm } from '@/components/ui/use-schema-form';
+import { NewPasswordInput, PasswordInput } from '@/features/auth/components/password-inputs';
+import { accountApi } from '@/lib/api/account';
+import { t } from '@/lib/i18n';
+
+export function PasswordSheet({ onClose }: { onClose: () => void }) {
+  const form = useSchemaForm({
+    schema: passwordChangeSchema,
+    defaults: { password: '', newPassword: '' },
+    async onSubmit(change) {
+      await accountApi.changePassword(change);
+      showToast({ title: t('account.password.changed') });
+    },
+    onDone: onClose,
+  });
+  return (
+    <FormSheet form={form} title={t('account.password.title')} action={t('common.save')} onClose={onClose}>
+      <Text tone="muted">{t('account.password.help')}</Text>
+      <PasswordInput form={form} name="password" label={t('account.password.current')} />
+      <NewPasswordInput form={form} name="newPassword" label={t('auth.newPassword')} />
+    </FormSheet>
+  );
+}
