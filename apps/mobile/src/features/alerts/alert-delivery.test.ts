@@ -1,10 +1,13 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
+import { accountApi } from '@/lib/api/account';
 import { alertsApi } from '@/lib/api/alerts';
+import { phoneTimeZone } from '@/lib/dates';
 import { endSession, startSession, updateUser } from '@/stores/session/session-store';
 import { pushChannel, setBackgroundChecks } from './alert-delivery';
 
+jest.mock('@/lib/api/account');
 jest.mock('@/lib/api/alerts');
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
@@ -18,7 +21,7 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const [[taskName, runTask]] = TaskManager.defineTask.mock.calls;
-const user = { id: 'user', notifications: true };
+const user = { id: 'user', notifications: true, timeZone: phoneTimeZone() };
 const shown = () => Notifications.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content.title);
 let alerts;
 
@@ -30,6 +33,7 @@ beforeEach(async () => {
   alerts = [];
   raise('From before this phone signed in');
   startSession({ token: 'token', user });
+  accountApi.profile.mockResolvedValue(user);
   alertsApi.page.mockImplementation(async ({ limit }) => ({ alerts: alerts.slice(0, limit) }));
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
   Notifications.scheduleNotificationAsync.mockClear();
@@ -61,6 +65,13 @@ it('is silent while the Account toggle is off, and does not catch up afterwards'
   await pushChannel.check();
   updateUser(user);
   await pushChannel.check();
+  expect(shown()).toEqual([]);
+});
+
+it('is silent in the background once another phone has turned notifications off', async () => {
+  accountApi.profile.mockResolvedValue({ ...user, notifications: false });
+  raise('Hall is low on oil');
+  await runTask();
   expect(shown()).toEqual([]);
 });
 

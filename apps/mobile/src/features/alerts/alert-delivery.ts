@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { refreshProfile } from '@/features/account/hooks/use-profile';
 import { alertsApi } from '@/lib/api/alerts';
 import { defineBackgroundTask } from '@/lib/background-task';
 import { askForNotifications, notificationsAllowed, showNotification } from '@/lib/notifications';
@@ -26,6 +27,9 @@ pushChannel.onMessage(async message => await notificationsAllowed() && showNotif
 
 export const setBackgroundChecks = defineBackgroundTask('check-alerts', async () => {
   // Without the permission they wait for the app to open, where they can be shown.
-  if (useSession.getState().session && await notificationsAllowed())
-    await pushChannel.check();
+  if (!useSession.getState().session || !await notificationsAllowed())
+    return;
+  // Another phone may have turned notifications off, and no poll runs now to tell.
+  await refreshProfile();
+  await pushChannel.check();
 });
