@@ -10,10 +10,10 @@ async function giveSlots(owner, machine, slots) {
   await expect.poll(async () => (await machine.state()).slots).toHaveLength(slots.length);
 }
 
-/** How much of the card's mist shows, from 0 to 1, and the colour of its dot. */
+/** Whether the card shows mist, and the colour of its dot. */
 function looksOf(card) {
   return card.evaluate(node => ({
-    mist: Number(getComputedStyle(node.querySelectorAll('svg')[1].parentElement).opacity),
+    mist: node.querySelectorAll('svg')[1]?.checkVisibility({ opacityProperty: true }) ?? false,
     dot: getComputedStyle(node.querySelector('[data-testid=dot]')).backgroundColor,
   }));
 }
@@ -32,8 +32,9 @@ it('tells apart, after All on, what gives scent from what waits for a slot or ha
   const cards = statuses.map((_, index) => phone.card(`Room ${index + 1}`));
   for (const [index, card] of cards.entries())
     await expect(card).toContainText(statuses[index]);
+  await expect(phone.page.getByTestId('waiting')).toHaveCount(0);
   const looks = await Promise.all(cards.map(looksOf));
-  expect(looks.map(({ mist }) => mist)).toEqual([1, 0, 0, 0, 0]);
+  expect(looks.map(({ mist }) => mist)).toEqual([true, false, false, false, false]);
   expect(looks.map(({ dot }) => dot === looks[0].dot)).toEqual([true, true, true, false, false]);
 });
 

@@ -86,6 +86,7 @@ function CardFace({ entry, id, selected, onOpen, onSelect }: MachineCardProps & 
     oil: t('machine.oil', { percent: oilPercent }),
     online: connected && t('machine.reach.online'),
   }), [intensity, oilPercent, connected]);
+  const label = [name, !marked && place, status.text, until, level, oil, online];
   const frame = FRAMES[selected ? 'selected' : offline ? 'offline' : 'plain'];
 
   return (
@@ -95,17 +96,20 @@ function CardFace({ entry, id, selected, onOpen, onSelect }: MachineCardProps & 
       <Touchable
         role={selecting ? 'checkbox' : 'button'}
         aria-checked={selected}
-        aria-label={[name, place, status.text, until, level, oil, online].filter(Boolean).join(', ')}
+        aria-label={label.filter(Boolean).join(', ')}
         onPress={() => (selecting ? onSelect : onOpen)(id)}
         onLongPress={() => onSelect(id)}
         className="px-3"
       >
-        <View className="h-14 justify-center pr-9">
-          {marked
-            ? <StatusLine status={status} lines={2} />
-            : <DiffuserPicture size={48} on={status.diffusing} faded={offline} className="-ml-2" />}
+        {/* Reversed, so that the name is read first. */}
+        <View className="flex-col-reverse">
+          <MachineName name={name} />
+          <View className="h-14 justify-center pr-9">
+            {marked
+              ? <StatusLine status={status} lines={2} />
+              : <DiffuserPicture size={48} on={status.diffusing} faded={offline} className="-ml-2" />}
+          </View>
         </View>
-        <MachineName name={name} />
         {!marked && (
           <View className={`-mt-1 mb-1 justify-center gap-0.5 ${STRIP_HEIGHT}`}>
             <Note text={place} />
