@@ -2,7 +2,8 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 import { t } from './i18n';
 
-const LOCAL_HOST = /^(?:localhost|.+\.local|\[::1\]|(?:127\.\d+|10\.\d+|192\.168|172\.(?:1[6-9]|2\d|3[01]))\.\d+\.\d+)$/;
+const LOCAL_NAME = /^(?:localhost|.+\.local|\[::1\])$/;
+const PRIVATE_IP = /^(?:127\.\d+|10\.\d+|192\.168|172\.(?:1[6-9]|2\d|3[01]))\.\d+\.\d+$/;
 
 /** The web build is served by its server, which a proxy may put under a path. A phone build is given one, or asks. */
 export const DEFAULT_SERVER: string = Platform.OS === 'web'
@@ -20,7 +21,9 @@ function parseAddress(address: string): URL | undefined {
 }
 
 /** A password must not cross the internet in clear, so plain http is only for the local network. */
-const isSafe = (url: URL): boolean => url.protocol === 'https:' || LOCAL_HOST.test(url.hostname);
+function isSafe({ protocol, hostname }: URL): boolean {
+  return protocol === 'https:' || LOCAL_NAME.test(hostname) || PRIVATE_IP.test(hostname);
+}
 
 /** What a typed address can mean, in the order to try: without a scheme, TLS comes first. */
 export const serverAddressSchema = z.string().trim().transform((typed, context) => {

@@ -3,6 +3,7 @@ import type { Context } from '../fleet/context';
 import type { Caller } from './caller';
 import { DAY } from '@scent/core';
 import { hashOf, newSecret } from '../base/secrets';
+import { StorageError } from '../base/storage-error';
 
 const SESSION_LIFETIME_MS = 90 * DAY;
 
@@ -11,6 +12,17 @@ export async function startSession(db: Database, userId: string, now: number): P
   const session = { tokenHash: hashOf(token), userId, expiresAt: now + SESSION_LIFETIME_MS };
   await db.sql.insertInto('sessions').values(session).execute();
   return token;
+}
+
+/** While nothing can be stored, reads must go on. The next request tries again. */
+async function renewSession(db: Database, tokenHash: string, expiresAt: number): Promise<void> {
+  try {
+    await db.sql.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute();
+  }
+  catch (error) {
+    if (!(error instanceof StorageError))
+      throw error;
+  }
 }
 
 export async function findCaller({ db, clock }: Context, token: string): Promise<Caller | undefined> {
@@ -24,9 +36,8 @@ export async function findCaller({ db, clock }: Context, token: string): Promise
   if (!session || session.expiresAt <= now)
     return;
   // Renewed by use, but at most daily, so that a poll is not a write.
-  const expiresAt = now + SESSION_LIFETIME_MS;
-  if (session.expiresAt < expiresAt - DAY)
-    await db.sql.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute();
+  if (session.expiresAt < now + SESSION_LIFETIME_MS - DAY)
+    await renewSession(db, tokenHash, now + SESSION_LIFETIME_MS);
   return { id: session.id, email: session.email, emailConfirmed: session.emailConfirmed === 1 };
 }
 

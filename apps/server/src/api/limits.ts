@@ -16,6 +16,7 @@ const RATES = {
   other: { points: 3000, duration: 60 },
   // Work, counted in machines.
   commanded: { points: 100_000, duration: 60 },
+  managed: { points: 50_000, duration: 60 },
   listed: { points: 500_000, duration: 60 },
   signedOut: { points: 600, duration: 600 },
   signInFromAddress: { points: 10, duration: 300 },
@@ -52,7 +53,7 @@ export class Limits {
   }
 
   /** Takes work from the caller's budget, or refuses it. */
-  async charge(name: 'commanded' | 'listed', machines: number, reply: FastifyReply): Promise<void> {
+  async charge(name: 'commanded' | 'managed' | 'listed', machines: number, reply: FastifyReply): Promise<void> {
     await this.rates[name].consume(reply.request.caller.id, machines).catch(refuseIfSpent(reply));
   }
 

@@ -26,7 +26,7 @@ export async function changeAddress(context: Context, caller: Caller, code: stri
     for (const id of machineIds.filter(id => workspace.find(id)))
       workspace.apply(id, { type: 'revokeAccess', userId: caller.id });
     return updateUser(tx, caller.id, { email, emailConfirmed: 1 });
-  });
+  }, caller.id);
   feed.nudge(caller.id);
   return userView(user);
 }

@@ -60,6 +60,15 @@ describe('sharing many machines', () => {
     expect((await share([hall, ...unknown(4999)])).body.results).toHaveLength(5000);
   });
 
+  it('has a budget of 50,000 machines a minute, apart from that for switching', async () => {
+    const { owner, hall, share } = await scene();
+    const unknown = Array.from({ length: 5000 }, () => ({ id: randomUUID() }));
+    for (let requests = 0; requests < 10; requests++)
+      expect((await share(unknown)).status).toBe(200);
+    expect((await share([hall])).status).toBe(429);
+    expect((await owner.post(`${hall.path}/commands`, power('on'))).status).toBeLessThan(300);
+  });
+
   it('skips a machine that has 200 guests', async () => {
     const stage = await scene();
     await seedGrants(stage, 200, { machineId: stage.hall.id });
@@ -70,8 +79,9 @@ describe('sharing many machines', () => {
     const stage = await scene();
     await seedGrants(stage, 49_999);
     await seedGrants(stage, 1, { revoked: 1 });
-    expect((await stage.share([stage.hall, stage.spa])).body.code).toBe('limit_reached');
-    expect(reasonsIn(await stage.share([stage.hall]))).toEqual(['ok']);
+    expect(reasonsIn(await stage.share([stage.hall, stage.spa]))).toEqual(['ok', 'limit_reached']);
+    const refusal = await stage.owner.post(`${stage.spa.path}/grants`, stage.rig.window(stage.guest));
+    expect(refusal.body.message).toContain('an account 50000');
     expect((await stage.rig.rows('grants')).length).toBe(50_000);
   });
 });

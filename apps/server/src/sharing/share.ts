@@ -1,25 +1,26 @@
-import type { Grant, GrantRequest, ManyGrantsRequest, ManyResults } from '@scent/core';
+import type { GrantRequest, ManyGrantsRequest, ManyResults } from '@scent/core';
 import type { Caller } from '../accounts/caller';
 import type { GrantRow } from '../db/tables';
 import type { Context } from '../fleet/context';
 import type { Workspace } from '../fleet/workspace';
-import type { NoAccess } from './access';
 import type { OwnedMachine } from './guarded-machines';
+import type { Refusals } from './many-machines';
 import { randomUUID } from 'node:crypto';
 import { grantEndProblem } from '@scent/core';
 import { findUserByEmail } from '../accounts/accounts';
 import { ApiError, invalid } from '../base/api-error';
 import { insertMany, keyList } from '../db/many';
 import { flag } from '../db/tables';
-import { loadAccess, mayManage } from './access';
 import { grantView, liveGrants, tellGuest } from './grants';
+import { changeOwned, resultsOf } from './many-machines';
 
 const MAX_LIVE_PER_MACHINE = 200;
 /** Ended ones count too, but make way for new ones. */
 const MAX_PER_OWNER = 50_000;
+const LIMIT_MESSAGE
+  = `A machine can have ${MAX_LIVE_PER_MACHINE} current and future grants, and an account ${MAX_PER_OWNER}`;
 
 type Terms = Omit<GrantRow, 'id' | 'machineId'>;
-type Refused = NoAccess | 'forbidden' | 'grant_overlaps' | 'limit_reached';
 
 function termsOf(caller: Caller, request: GrantRequest, now: number): Terms {
   const window = { startsAt: Date.parse(request.startsAt), endsAt: Date.parse(request.endsAt) };
@@ -40,71 +41,52 @@ async function findConflicts({ tx, now }: Workspace, machineIds: string[], terms
     .where('startsAt', '<', terms.endsAt)
     .where('endsAt', '>', terms.startsAt)
     .execute();
-  const conflicts = new Map<string, Refused>();
+  const conflicts: Refusals = new Map();
   full.forEach(({ machineId }) => conflicts.set(machineId, 'limit_reached'));
   overlapping.forEach(({ machineId }) => conflicts.set(machineId, 'grant_overlaps'));
   return conflicts;
 }
 
-/** Keeps an owner's grants within their limit, by forgetting those that ended first. */
-async function makeRoom({ tx, now }: Workspace, ownerId: string, needed: number): Promise<void> {
+/** Forgets the owner's grants that ended first, if new ones need their room. Resolves with how many of those fit. */
+async function makeRoom({ tx, now }: Workspace, ownerId: string, needed: number): Promise<number> {
   const owned = tx.sql.selectFrom('grants').where('ownerId', '=', ownerId);
   const { count } = await owned.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
   const excess = count + needed - MAX_PER_OWNER;
   if (excess <= 0)
-    return;
+    return needed;
   const ended = owned.select('id').where(row => row.or([row('revoked', '=', 1), row('endsAt', '<=', now)]));
-  const forgotten = await tx.sql.deleteFrom('grants')
+  const { numDeletedRows } = await tx.sql.deleteFrom('grants')
     .where('id', 'in', ended.orderBy('endsAt').limit(excess))
     .executeTakeFirstOrThrow();
-  if (forgotten.numDeletedRows < excess) {
-    const message = `Guest access can be given at most ${MAX_PER_OWNER} times at once, counting each machine`;
-    throw new ApiError('limit_reached', { message });
-  }
+  return Math.max(0, needed - excess + Number(numDeletedRows));
 }
 
-/** For each machine, in order, its new grant or why it has none. */
-async function share(context: Context, caller: Caller, request: ManyGrantsRequest): Promise<(GrantRow | Refused)[]> {
+/** Resolves with the grant that each machine was to get, and why some didn't. */
+async function share(context: Context, caller: Caller, request: ManyGrantsRequest) {
   const { machineIds } = request;
-  const outcomes = await context.fleet.change(machineIds, async (workspace) => {
-    const { tx, now } = workspace;
-    const terms = termsOf(caller, request, now);
-    const accessTo = await loadAccess(tx, caller, { records: machineIds.flatMap(id => workspace.find(id) ?? []), now });
-    const conflicts = await findConflicts(workspace, machineIds, terms);
-    const decided = machineIds.map((machineId): GrantRow | Refused => {
-      const access = accessTo(workspace.find(machineId));
-      if (typeof access === 'string')
-        return access;
-      return mayManage(access) ? conflicts.get(machineId) ?? { id: randomUUID(), machineId, ...terms } : 'forbidden';
-    });
-    const rows = decided.filter(outcome => typeof outcome !== 'string');
-    await makeRoom(workspace, caller.id, rows.length);
-    await insertMany(tx, 'grants', { rows });
-    return decided;
+  const terms = termsOf(caller, request, context.clock.now());
+  const grants = new Map(machineIds.map(machineId => [machineId, { id: randomUUID(), machineId, ...terms }]));
+  const refusals = await changeOwned(context, { caller, machineIds }, async (workspace, ownedIds) => {
+    const conflicts = await findConflicts(workspace, ownedIds, terms);
+    const rows = ownedIds.filter(id => !conflicts.has(id)).flatMap(id => grants.get(id) ?? []);
+    const room = await makeRoom(workspace, caller.id, rows.length);
+    rows.splice(room).forEach(({ machineId }) => conflicts.set(machineId, 'limit_reached'));
+    await insertMany(workspace.tx, 'grants', { rows });
+    return conflicts;
   });
   await tellGuest(context, request.guestEmail);
-  return outcomes;
+  return { grants, refusals };
 }
 
-export async function shareMachines(
-  context: Context,
-  caller: Caller,
-  request: ManyGrantsRequest,
-): Promise<ManyResults> {
-  const outcomes = await share(context, caller, request);
-  const results = request.machineIds.map((machineId, index) => {
-    const outcome = outcomes[index];
-    return typeof outcome === 'string' ? { machineId, ok: false, reason: outcome } : { machineId, ok: true };
-  });
-  return { results };
+export async function shareMachines(context: Context, caller: Caller, asked: ManyGrantsRequest): Promise<ManyResults> {
+  return resultsOf(asked.machineIds, (await share(context, caller, asked)).refusals);
 }
 
-export async function shareMachine(context: Context, machine: OwnedMachine, request: GrantRequest): Promise<Grant> {
-  const [outcome = 'not_found'] = await share(context, machine.caller, { ...request, machineIds: [machine.id] });
-  if (outcome === 'limit_reached')
-    throw new ApiError(outcome, { message: `A machine can have at most ${MAX_LIVE_PER_MACHINE} guests` });
-  if (typeof outcome === 'string')
-    throw new ApiError(outcome);
-  const guest = await findUserByEmail(context.db, outcome.guestEmail);
-  return grantView(outcome, guest?.emailConfirmed ? guest.id : null, context.clock.now());
+export async function shareMachine(context: Context, { caller, id }: OwnedMachine, asked: GrantRequest) {
+  const { grants, refusals } = await share(context, caller, { ...asked, machineIds: [id] });
+  const refusal = refusals.get(id);
+  if (refusal)
+    throw new ApiError(refusal, { message: refusal === 'limit_reached' ? LIMIT_MESSAGE : undefined });
+  const guest = await findUserByEmail(context.db, asked.guestEmail);
+  return grantView(grants.get(id)!, guest?.emailConfirmed ? guest.id : null, context.clock.now());
 }

@@ -2,7 +2,7 @@ import type { Guest, ManyResults } from '@scent/core';
 import { formatDateTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 
-const SKIP_REASONS = ['forbidden', 'grant_overlaps', 'limit_reached', 'not_found'] as const;
+const SKIP_REASONS = ['forbidden', 'grant_overlaps', 'limit_reached', 'unavailable', 'not_found'] as const;
 
 /** "Hall", or "Hall and 39 more". */
 export function machinesText({ machineName, machineCount }: { machineName: string; machineCount: number }): string {

@@ -48,7 +48,10 @@ export function grantRoutes(api: Api, context: ApiContext): void {
       body: manyGrantsRequestSchema,
       response: { 200: manyResultsSchema },
     },
-  }, ({ caller, body }) => shareMachines(context, caller, body));
+  }, async ({ caller, body }, reply) => {
+    await context.limits.charge('managed', body.machineIds.length, reply);
+    return shareMachines(context, caller, body);
+  });
 
   api.get('/guests', {
     schema: {

@@ -38,5 +38,8 @@ export function oilRoutes(api: Api, context: ApiContext): void {
       body: z.object({ machineIds: machineIdsSchema }),
       response: { 200: manyResultsSchema },
     },
-  }, ({ caller, body: { machineIds } }) => applyToOwned(context, { caller, machineIds }, { type: 'refill' }));
+  }, async ({ caller, body: { machineIds } }, reply) => {
+    await context.limits.charge('managed', machineIds.length, reply);
+    return applyToOwned(context, { caller, machineIds }, { type: 'refill' });
+  });
 }

@@ -39,7 +39,8 @@ export function pairingRoutes(api: Api, context: ApiContext): void {
       body: machineLabelSchema.pick({ place: true }).extend({ machineIds: machineIdsSchema }),
       response: { 200: manyResultsSchema },
     },
-  }, ({ caller, body: { machineIds, place } }) => (
-    applyToOwned(context, { caller, machineIds }, { type: 'editDetails', changes: { place } })
-  ));
+  }, async ({ caller, body: { machineIds, place } }, reply) => {
+    await context.limits.charge('managed', machineIds.length, reply);
+    return applyToOwned(context, { caller, machineIds }, { type: 'editDetails', changes: { place } });
+  });
 }
