@@ -52,12 +52,12 @@ export const OilScreen = machineScreen(({ entry: { confirmed: machine, shown } }
               onPress={isOwner ? () => open('capacity') : undefined}
             />
           </RowGroup>
-          {isOwner && <Button label={t('oil.reset')} onPress={() => open('reset')} />}
           {stopped.length > 0 && oil.remainingMl > 0 && shown.power === 'off' && (
             <Banner kind="warn" icon="power" text={t('oil.stopped')}>
               <Button variant="link" label={t('oil.switchOn')} onPress={() => restart.switchOn(stopped)} />
             </Banner>
           )}
+          {isOwner && <Button label={t('oil.reset')} onPress={() => open('reset')} />}
           {sheet === 'capacity' && <CapacitySheet oil={oil} onSaved={show} onClose={close} />}
           {sheet === 'reset' && (
             <ConfirmSheet

@@ -3,6 +3,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { showToast } from '@/components/ui/toast';
 import { selectionOutcome } from '@/features/control/selection-outcome';
 import { oilApi } from '@/lib/api/machines';
+import { joinCounts } from '@/lib/counts';
 import { t } from '@/lib/i18n';
 import { useRestartOffer } from './hooks/use-restart-offer';
 
@@ -15,11 +16,12 @@ export function RefillSelectionSheet({ machineIds, onDone, onClose }: SelectionS
     const stopped = answer.results
       .filter(({ ok, machineId }) => ok && stoppedBefore.has(machineId))
       .map(({ machineId }) => machineId);
+    const outcome = selectionOutcome(answer, count => t('oil.selection.done', { count }));
     const offer = stopped.length > 0 && {
-      detail: t('oil.stillOff', { count: stopped.length }),
+      title: joinCounts([outcome.title, t('oil.selection.stillOff', { count: stopped.length })]),
       action: { label: t('oil.switchOn'), run: () => restart.switchOn(stopped) },
     };
-    showToast({ ...selectionOutcome(answer, count => t('oil.selection.done', { count })), ...offer });
+    showToast({ ...outcome, ...offer });
     onDone();
   }
 

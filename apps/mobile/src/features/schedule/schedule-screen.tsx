@@ -52,6 +52,7 @@ export const ScheduleScreen = machineScreen(({ entry }) => {
         onEdit={index => setEditing({ ...copy, index })}
         onChange={slots => takeEdit(slots, copy)}
       />
+      {!draft.changed && <OffNotice machine={shown} />}
       {canEdit
         ? (
             <>
@@ -68,7 +69,6 @@ export const ScheduleScreen = machineScreen(({ entry }) => {
             </>
           )
         : <Banner kind="info" text={t('schedule.readOnly')} />}
-      {!draft.changed && <OffNotice machine={shown} />}
 
       {editing && (
         <SlotSheet
