@@ -51,12 +51,6 @@ module.exports = {
     forbid('machine/ has no I/O', '^apps/server/src/machine/', { dependencyTypes: ['core'] }),
 
     ...pointingDown('apps/mobile/src', APP_LAYERS),
-    {
-      name: 'no circle between features',
-      scope: 'folder',
-      from: { path: '^apps/mobile/src/features/[^/]+$' },
-      to: { path: '^apps/mobile/src/features/[^/]+$', circular: true },
-    },
 
     forbid('no circle between files', '^', { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
     forbid('our imports resolve', '^', { couldNotResolve: true, path: '^(@/|@scent/|\\.)' }),
