@@ -1,4 +1,5 @@
 import type { Clock } from '@scent/core';
+import type { ClockWatch } from '../base/clock-watch';
 import type { UserOutcome } from '../machine/change';
 
 /** What a commit changed: whose lists, and which commands' states. */
@@ -24,13 +25,11 @@ type WatchOptions = { signal?: AbortSignal; onOutcome?: (outcome: UserOutcome) =
 export class ChangeFeed {
   private readonly watchers = new Map<string, Set<Watcher>>();
   private stopping = false;
-  /** A watch ends when this moves on. */
-  private generation = 0;
 
   /** Set in a cluster, to carry this server's notices to the others. */
   relay?: (notice: ChangeNotice) => void;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(private readonly clock: Clock, private readonly clockWatch: ClockWatch) {}
 
   publish(notice: ChangeNotice): void {
     this.hear(notice);
@@ -48,12 +47,6 @@ export class ChangeFeed {
 
   wakeAll(): void {
     this.hear({ userIds: [...this.watchers.keys()], outcomes: [] });
-  }
-
-  /** Has every request that is held now answer. */
-  endAll(): void {
-    this.generation++;
-    this.wakeAll();
   }
 
   stop(): void {
@@ -74,8 +67,8 @@ export class ChangeFeed {
         outcomes.forEach(onOutcome);
       ring();
     };
-    const { generation } = this;
-    const ended = () => this.stopping || this.generation !== generation || Boolean(signal?.aborted);
+    const { setting } = this.clockWatch.read();
+    const ended = () => this.stopping || this.clockWatch.read().setting !== setting || Boolean(signal?.aborted);
     signal?.addEventListener('abort', ring);
 
     return {

@@ -6,7 +6,7 @@ import { SECOND } from '@scent/core';
 export function followClockSteps({ clockWatch, feed, fleet, log }: Context): Cancel {
   return clockWatch.onStep((stepMs) => {
     log.info({ stepMs }, 'The clock has stepped');
-    feed.endAll();
+    feed.wakeAll();
     fleet.applyToAll({ type: 'due' }).catch((error: unknown) => log.error({ err: error }, 'Upkeep failed'));
   });
 }

@@ -12,8 +12,8 @@ import { ReportIntake } from './report-intake';
 type Parts = Pick<Context, 'db' | 'clock' | 'log'> & { send: SendToMachines };
 
 export function createContext({ db, clock, log, send }: Parts): Context {
-  const feed = new ChangeFeed(clock);
   const clockWatch = new ClockWatch(clock, db.shared);
+  const feed = new ChangeFeed(clock, clockWatch);
   const fleet = new Fleet({ db, clock, clockWatch, feed, log, send });
   return { db, clock, clockWatch, log, feed, fleet, intake: new ReportIntake(fleet, clock), pacer: new Pacer(clock) };
 }
