@@ -74,7 +74,7 @@ export function FilledField({ label, focused = false, empty = false, accessory, 
     <WithNotes {...notes}>
       <View className={`flex-row items-center rounded-xl border bg-fill ${border}`}>
         <View className="flex-1">
-          <Animated.View aria-hidden style={[{ position: 'absolute', left: 14, right: 4 }, float]}>
+          <Animated.View aria-hidden style={[{ position: 'absolute', left: 14, right: 4, pointerEvents: 'none' }, float]}>
             <Text variant={resting ? 'body' : 'small'} tone={invalid ? 'danger' : 'muted'} numberOfLines={1}>
               {label}
             </Text>
