@@ -146,3 +146,30 @@ it('can switch a place on although one of its machines went offline while on', a
   await downstairs.getByRole('switch').click();
   await expect(downstairs).toContainText('1 on · 1 offline');
 });
+
+/** Runs in the page. Names the tabs, counts and switches on the screen that the toast lies over. */
+function underToast() {
+  const toast = document.querySelector('[data-testid=toast]').getBoundingClientRect();
+  const isCovered = (node) => {
+    const { x, y, width, height, top, bottom } = node.getBoundingClientRect();
+    // A card that has scrolled away is still laid out behind the header, cut off by the list's edge.
+    const drawn = document.elementsFromPoint(x + width / 2, y + height / 2).includes(node);
+    return drawn && top < toast.bottom && toast.top < bottom;
+  };
+  const controls = document.querySelectorAll('[role=tab], [role=switch], [data-testid=summary]');
+  return [...controls].filter(isCovered).map(node => node.ariaLabel ?? node.textContent);
+}
+
+it('shows a toast over no tab, count or switch, on a small phone too', async () => {
+  const { stand, owner, places } = await hotel();
+  const phones = [await stand.phone(owner), await stand.phone(owner, { viewport: { width: 320, height: 568 } })];
+  await Promise.all(phones.map(({ summary }) => expect(summary).toHaveText('40 off')));
+  await places.Restaurant[0].set({ fault: 'pump' });
+  await Promise.all(phones.map(async ({ page, toast }) => {
+    await expect(toast).toBeInViewport({ ratio: 1 });
+    await toast.hover();
+    expect(await page.evaluate(underToast)).toEqual([]);
+  }));
+  const title = phones[1].page.getByRole('heading', { name: 'Machines' });
+  expect(await title.evaluate(node => node.scrollWidth - node.clientWidth), 'the title fits').toBe(0);
+});

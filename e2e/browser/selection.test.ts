@@ -1,5 +1,6 @@
+import { DAY } from '@scent/core';
 import { it } from 'vitest';
-import { expect } from './harness';
+import { expect, standIn } from './harness';
 import { addressed, hotel, powersOf, search, tab } from './hotel';
 
 const levelsOf = machines => Promise.all(machines.map(async machine => (await machine.state()).intensity));
@@ -53,4 +54,35 @@ it('picks a whole place, forgets a machine that is removed, and ends on Back', a
   await phone.tap('On');
   await expect(phone.result).toContainText('9 on');
   expect(await powersOf([places.Bar[0], places.Garden[4], places.Gym[0]])).toEqual(['on', 'on', 'off']);
+});
+
+it('skips and counts what a guest may not do to the shared machines of a selection', async () => {
+  const stand = await standIn();
+  const [owner, neighbour] = [await stand.signUp(), await stand.signUp()];
+  await stand.addMachines(owner, { name: 'Room', place: 'Upstairs', count: 2 });
+  const [lent] = await stand.addMachines(neighbour, { name: 'Lent', place: 'Next door' });
+  const window = { startsAt: new Date().toISOString(), endsAt: new Date(Date.now() + DAY).toISOString() };
+  await neighbour.post(`/machines/${lent.id}/grants`, { guestEmail: owner.email, canEditSchedule: false, ...window });
+  const phone = await stand.phone(owner);
+
+  await phone.tap('Select');
+  await phone.tap('Select Shared with me');
+  await phone.tap('More');
+  await expect(phone.button('Set a schedule')).toBeVisible();
+  await expect(phone.sheet.getByRole('button', { name: /Share|refilled|Move/ })).toHaveCount(0);
+  await phone.tap('Close');
+
+  await phone.tap('Select all');
+  await phone.tap('More');
+  await phone.tap('Move to a place, Skips the one shared with you');
+  await phone.fill({ Place: 'Attic' });
+  await phone.tap('Move');
+  await expect(phone.toast).toContainText('2 moved to Attic · 1 skipped');
+  await expect(phone.page.getByRole('tab')).toHaveText(['All', 'Attic', 'Next door']);
+
+  for (const name of ['Select', 'Select all', 'More', 'Set a schedule', 'Add slot', 'Done', 'Set on 2 machines'])
+    await phone.tap(name);
+  await expect(phone.result).toContainText('2 saved');
+  await expect(phone.result).toContainText(/1\s(skipped|refused)/);
+  expect((await lent.state()).slots).toEqual([]);
 });

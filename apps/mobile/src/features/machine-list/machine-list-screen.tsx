@@ -2,8 +2,8 @@ import type { ListView } from './hooks/use-list-view';
 import type { Selection } from './hooks/use-selection';
 import type { HeaderProps } from '@/components/base/header';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Dock } from '@/components/layout/dock';
 import { PageFrame } from '@/components/layout/page';
 import { RoundButton } from '@/components/ui/round-button';
 import { ConfirmAddressBanner } from '@/features/account/components/confirm-address';
@@ -24,7 +24,7 @@ import { useListView } from './hooks/use-list-view';
 import { useSelection } from './hooks/use-selection';
 
 /** Room under the last card for the buttons and a result, so that one appearing moves nothing. */
-const DOCK_HEIGHT = 180;
+const DOCK_HEIGHT = 210;
 
 type PartProps = { view: ListView; selection: Selection };
 
@@ -72,23 +72,19 @@ export function MachineListScreen() {
   const view = useListView();
   const selection = useSelection(view.allIds);
   const unreachable = useServerUnreachable();
+  // It never shrinks, as that would move the cards of a list that is scrolled to its end.
   const [dockHeight, setDockHeight] = useState(DOCK_HEIGHT + bottom);
 
   return (
     <PageFrame {...headerOf(selection)}>
       <Machines view={view} selection={selection} dockHeight={dockHeight} />
-      <View
-        pointerEvents="box-none"
-        className="absolute inset-x-0 bottom-0 gap-2 px-4 pt-2"
-        style={{ paddingBottom: bottom + 12 }}
-        onLayout={({ nativeEvent }) => setDockHeight(Math.max(DOCK_HEIGHT + bottom, nativeEvent.layout.height))}
-      >
+      <Dock onHeight={height => setDockHeight(tallest => Math.max(tallest, height))}>
         <ConfirmAddressBanner />
         <EndedAccessBanner />
         <GroupResult />
         {unreachable && <OfflineBanner />}
         <Actions view={view} selection={selection} />
-      </View>
+      </Dock>
     </PageFrame>
   );
 }

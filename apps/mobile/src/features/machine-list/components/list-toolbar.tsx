@@ -11,10 +11,10 @@ type ListToolbarProps = { view: ListView; selection: Selection };
 
 function SelectButton({ view: { allIds, shownIds }, selection: { chosen, ids, toggle, clear } }: ListToolbarProps) {
   if (!chosen)
-    return allIds.length > 1 && <Button key="start" variant="link" label={t('group.select')} onPress={clear} />;
+    return allIds.length > 1 && <Button variant="link" label={t('group.select')} onPress={clear} />;
   if (ids.length > 0 && shownIds.every(id => chosen.has(id)))
-    return <Button key="none" variant="link" label={t('group.selectNone')} onPress={clear} />;
-  return <Button key="all" variant="link" label={t('group.selectAll')} onPress={() => toggle(shownIds)} />;
+    return <Button variant="link" label={t('group.selectNone')} onPress={clear} />;
+  return <Button variant="link" label={t('group.selectAll')} onPress={() => toggle(shownIds)} />;
 }
 
 /** Two rows that are always there, whatever they hold, so that the cards below never shift. */

@@ -1,7 +1,7 @@
 import type { ListView } from '../hooks/use-list-view';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
-import { useColors } from '@/components/ui/colors';
+import { BareInput } from '@/components/ui/input';
 import { t } from '@/lib/i18n';
 import { tabName } from '../wording';
 import { FilterPill } from './filter-pill';
@@ -11,18 +11,18 @@ export function SearchBox({ view: { tab, setTab, search, setSearch } }: { view: 
   return (
     <View className="mx-4 flex-1 flex-row items-center rounded-full bg-raised">
       {tab !== 'all' && <FilterPill label={tabName(tab)} className="mx-2 max-w-[40%]" onClear={() => setTab('all')} />}
-      <TextInput
-        autoFocus
-        autoCorrect={false}
-        autoCapitalize="none"
-        returnKeyType="search"
-        aria-label={t('list.search')}
-        placeholder={t('list.searchHint')}
-        placeholderTextColor={useColors().muted}
-        value={search ?? ''}
-        onChangeText={setSearch}
-        className="min-h-11 w-0 flex-1 rounded-full px-3 font-regular text-[1rem] text-ink"
-      />
+      <View className="flex-1">
+        <BareInput
+          autoFocus
+          autoCapitalize="none"
+          returnKeyType="search"
+          aria-label={t('list.search')}
+          placeholder={t('list.searchHint')}
+          value={search ?? ''}
+          onChangeText={setSearch}
+          className={`min-h-11 w-full ${tab === 'all' ? 'pl-4' : ''}`}
+        />
+      </View>
       <IconButton icon="x" label={t('list.closeSearch')} onPress={() => setSearch(null)} />
     </View>
   );
