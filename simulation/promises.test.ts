@@ -5,7 +5,7 @@ import { RULES } from './rules.mjs';
 import { simulate } from './scenario';
 
 describe('the fault simulation', { timeout: 300_000 }, () => {
-  it('finds all ten promises kept', async () => {
+  it('finds all thirteen promises kept', async () => {
     const totals = await simulate({ seed: 2027, numRuns: 400 });
     expect(Math.min(...Object.values(totals)), 'the scenarios reach every kind of ending').toBeGreaterThan(50);
   });

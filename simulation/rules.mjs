@@ -1,11 +1,16 @@
+const MACHINE = 'apps/server/src/machine';
+const PHONE = 'apps/mobile/src/stores/machines';
+
+const rule = (breaks, file, [text, replacement]) => ({ breaks, file, text, with: replacement });
+
 /** Rules that the simulation must miss. Each is taken out by replacing a piece of the source while bundling. */
 export const RULES = {
-  'machine-deadline': { file: 'packages/simulator/src/diffuser.ts', text: 'applyBy < now ||', with: '', breaks: 4 },
-  'server-deadline': { file: 'apps/server/src/control/submit-commands.ts', text: 'Date.parse(submission.expiresAt)', with: 'Infinity', breaks: 4 },
-  'server-ordering': { file: 'apps/server/src/machine/commands.ts', text: 'clientSeq < latestSeq', with: 'false', breaks: 5 },
-  'machine-ordering': { file: 'packages/simulator/src/diffuser.ts', text: 'last && seq <= last.seq', with: 'false', breaks: 5 },
-  'phone-version-check': { file: 'apps/mobile/src/stores/machines/state-change.ts', text: 'machine.version > known.version', with: 'true', breaks: 6 },
-  'report-ordering': { file: 'apps/server/src/machine/reports.ts', text: 'isNewer(report, machine);', with: 'true;', breaks: 6 },
-  'phone-repeats': { file: 'apps/mobile/src/stores/machines/tap-batch.ts', text: 'this.repeatIn(REPEAT_EVERY_MS);', with: '', breaks: 3 },
-  'server-repeats': { file: 'apps/server/src/machine/sending.ts', text: 'now + REPEAT_EVERY_MS', with: 'now + 60_000', breaks: 3 },
+  'machine-deadline': rule(4, 'packages/simulator/src/diffuser.ts', ['applyBy < now ||', '']),
+  'server-deadline': rule(4, 'apps/server/src/control/deadline.ts', ['Date.parse(expiresAt)', 'Infinity']),
+  'server-ordering': rule(5, `${MACHINE}/commands.ts`, ['clientSeq < latestSeq', 'false']),
+  'machine-ordering': rule(5, 'packages/simulator/src/diffuser.ts', ['last && seq <= last.seq', 'false']),
+  'phone-version-check': rule(6, `${PHONE}/state-change.ts`, ['!(patch.version > known.version)', 'false']),
+  'report-ordering': rule(6, `${MACHINE}/reports.ts`, ['isNewer(report, machine);', 'true;']),
+  'phone-repeats': rule(3, `${PHONE}/tap-sender.ts`, ['this.repeatIn(REPEAT_EVERY_MS + ', 'this.repeatIn(60_000 + ']),
+  'server-repeats': rule(3, `${MACHINE}/sending.ts`, ['now + REPEAT_EVERY_MS', 'now + 60_000']),
 };

@@ -1,16 +1,16 @@
 import { MINUTE, SECOND } from '@scent/core';
 import { describe, expect, it } from 'vitest';
-import { membersIn } from '../apps/mobile/src/stores/machines/machines-state';
 import { createWorld } from './world';
 
 const OFF = { type: 'power', payload: { power: 'off' } };
 const running = count => Array.from({ length: count }).fill({ power: 'on' });
 const idsOf = machines => machines.map(({ id }) => id);
 const powersOn = (phone, machines) => machines.map(machine => phone.entry(machine).shown.power);
-const sendsOf = phone => phone.hop.up.sent.filter(({ kind }) => kind === 'send').map(({ body }) => body.commands.map(({ machineId }) => machineId));
+const sendsOf = phone => phone.hop.up.sent.filter(({ kind }) => kind === 'send').map(({ body }) => body.machineIds);
+const failedOn = phone => phone.result.failures.map(({ machineId }) => machineId);
 
-describe('faults seen in other products', () => {
-  it('11: each of five ends by itself, in one result, and Retry addresses only the two that failed', async () => {
+describe('several machines on a bad day', () => {
+  it('each of five ends by itself, in one result, and Retry addresses only the two that failed', async () => {
     const { world, phone, machines } = await createWorld({ machines: running(5) });
     const [silent, offline] = machines.slice(3);
     offline.unplug();
@@ -23,30 +23,35 @@ describe('faults seen in other products', () => {
     expect(powersOn(phone, machines)).toEqual(['off', 'off', 'off', 'off', 'on']);
     await world.advance(9900);
     expect(powersOn(phone, machines)).toEqual(['off', 'off', 'off', 'on', 'on']);
-    expect(Array.from(phone.state.group.members.values(), ({ state, reason }) => reason ?? state)).toEqual(['done', 'done', 'done', 'timeout', 'offline']);
-    expect(phone.notices.map(({ kind }) => kind)).toEqual(['group_finished']);
+    await world.advance(20);
+    const failures = [{ verdict: { kind: 'unconfirmed', reason: 'timeout' } }, { verdict: { reason: 'offline' } }];
+    expect(phone.result).toMatchObject({ done: 3, failures });
+    expect(phone.notices).toMatchObject([
+      { kind: 'rolled_back', machines: [{ machineId: silent.id }] },
+      { kind: 'group_finished' },
+    ]);
 
     silent.hop.down.clear();
     phone.control.retryGroup();
     expect(sendsOf(phone).at(-1)).toEqual([silent.id, offline.id]);
     await world.advance(100);
-    expect(membersIn(phone.state.group, 'done')).toHaveLength(4);
-    expect(membersIn(phone.state.group, 'failed')).toEqual([offline.id]);
+    expect(phone.result.done).toBe(4);
+    expect(failedOn(phone)).toEqual([offline.id]);
   });
 
-  it('12: ten silent machines do not delay ten live ones', async () => {
+  it('ten silent machines do not delay ten live ones', async () => {
     const { world, phone, machines } = await createWorld({ machines: running(20) });
     machines.slice(0, 10).forEach(machine => machine.hop.down.lose());
     phone.control.setGroup(idsOf(machines), OFF);
     await world.advance(100);
-    expect(membersIn(phone.state.group, 'done')).toEqual(idsOf(machines.slice(10)));
-    await world.advance(9900);
-    expect(membersIn(phone.state.group, 'failed')).toEqual(idsOf(machines.slice(0, 10)));
+    expect(phone.result).toMatchObject({ done: 10, waiting: 10 });
+    await world.advance(9920);
+    expect(failedOn(phone)).toEqual(idsOf(machines.slice(0, 10)));
     expect(sendsOf(phone).at(-1)).toEqual(idsOf(machines.slice(0, 10)));
     expect((await world.rows('commands')).filter(({ state }) => state !== 'acked' && state !== 'failed')).toEqual([]);
   });
 
-  it('13: an offline machine keeps its last known power, and the group still works for the other', async () => {
+  it('an offline machine keeps its last known power, and the group still works for the other', async () => {
     const { world, phone, machines } = await createWorld({ machines: [{ power: 'on' }, { power: 'off' }] });
     machines[0].unplug();
     await world.advance(11 * MINUTE);
@@ -54,10 +59,10 @@ describe('faults seen in other products', () => {
     phone.control.setGroup(idsOf(machines), { type: 'power', payload: { power: 'on' } });
     await world.advance(100);
     expect(machines[1].flash.power).toBe('on');
-    expect(membersIn(phone.state.group, 'failed')).toEqual([machines[0].id]);
+    expect(failedOn(phone)).toEqual([machines[0].id]);
   });
 
-  it('14: a machine added during a command appears last, and the command is undisturbed', async () => {
+  it('a machine added during a command appears last, and the command is undisturbed', async () => {
     const { world, phone, machines } = await createWorld({ machines: 3 });
     machines[1].hop.down.hold();
     phone.switch(machines[1], 'on');
@@ -70,7 +75,7 @@ describe('faults seen in other products', () => {
     expect(phone.toasts).toEqual([]);
   });
 
-  it('15: an expired sign-in rolls all back with one prompt, and replays nothing', async () => {
+  it('an expired sign-in rolls all back with one prompt, and replays nothing', async () => {
     const { world, phone, machines } = await createWorld({ machines: running(5) });
     phone.intercept = () => ({ status: 401 });
     machines.forEach(machine => phone.switch(machine, 'off'));
@@ -83,7 +88,7 @@ describe('faults seen in other products', () => {
     expect(await world.rows('commands')).toEqual([]);
   });
 
-  it('16: a 429 pauses polling for as long as asked, and "off" still goes through', async () => {
+  it('a 429 pauses polling for as long as asked, and "off" still goes through', async () => {
     const { world, phone, machine } = await createWorld({ machines: running(1) });
     const polls = () => phone.hop.up.sent.filter(({ kind }) => kind === 'poll').length;
     phone.intercept = ({ kind }) => (kind === 'poll' ? { status: 429, retryAfterMs: MINUTE } : undefined);
@@ -108,20 +113,21 @@ describe('a group action', () => {
     phone.hop.up.release({ reversed: true });
     await world.advance(11 * SECOND);
     expect(machines.map(({ flash }) => flash.power)).toEqual(['off', 'on', 'off']);
-    expect([...phone.state.group.members.keys()]).toEqual([machines[0].id, machines[2].id]);
+    expect(phone.result).toMatchObject({ done: 2, changed: 1, failures: [] });
     expect(phone.toasts).toEqual([]);
   });
 
   it('corrects its result when the acknowledgements only reach the phone late', async () => {
-    const { world, phone, machines } = await createWorld({ machines: [{ power: 'on' }, { power: 'on' }, { power: 'off' }] });
+    const { world, phone, machines } = await createWorld({ machines: [...running(2), { power: 'off' }] });
     phone.hop.down.lose();
     phone.control.setGroup(idsOf(machines), OFF);
     await world.advance(10 * SECOND);
-    expect(membersIn(phone.state.group, 'failed')).toHaveLength(3);
+    expect(failedOn(phone)).toHaveLength(3);
     phone.hop.down.clear();
     await world.advance(15 * SECOND);
-    expect(membersIn(phone.state.group, 'done')).toHaveLength(3);
-    expect(phone.toasts).toMatchObject([{ kind: 'after_all', machines: [{ name: 'Machine 1' }, { name: 'Machine 2' }] }]);
+    expect(phone.result.done).toBe(3);
+    const machinesTold = [{ name: 'Machine 1' }, { name: 'Machine 2' }];
+    expect(phone.toasts).toMatchObject([{ kind: 'after_all', machines: machinesTold }]);
   });
 
   it('gives one toast for the failures of a group that a newer one has replaced', async () => {
@@ -141,7 +147,7 @@ describe('two phones', () => {
     phone.switch(machine, 'on');
     await world.advance(30);
     expect(other.entry(machine).shown.power).toBe('on');
-    machine.diffuser.pressButton();
+    machine.pressButton();
     await world.advance(30);
     expect([phone, other].map(each => each.entry(machine).shown.power)).toEqual(['off', 'off']);
   });
@@ -157,7 +163,8 @@ describe('two phones', () => {
     machine.hop.down.release({ reversed: true });
     await world.advance(11 * SECOND);
     expect(machine.history).toEqual(['off 5', 'off 9']);
-    expect([phone, other].map(each => [each.entry(machine).shown.intensity, each.toasts])).toEqual([[9, []], [9, []]]);
+    const seen = [phone, other].map(each => [each.entry(machine).shown.intensity, each.toasts]);
+    expect(seen).toEqual([[9, []], [9, []]]);
   });
 });
 

@@ -1,108 +1,187 @@
+import type { Cancel, Clock, Power } from '@scent/core';
+import type { MachineEntry } from '../apps/mobile/src/stores/machines/machine-entry';
+import type { MachinesState, Saved } from '../apps/mobile/src/stores/machines/machines-state';
+import type { Notice } from '../apps/mobile/src/stores/machines/notices';
+import type { Answer } from '../apps/mobile/src/stores/machines/transport';
+import type { Caller } from '../apps/server/src/accounts/caller';
+import type { Hop } from './hop';
+import type { Request } from './sim-server';
+import type { World } from './world';
+import { SECOND } from '@scent/core';
+import { verdictsOf } from '../apps/mobile/src/stores/machines/group';
 import { MachineControl } from '../apps/mobile/src/stores/machines/machine-control';
+import { tapsToSave } from '../apps/mobile/src/stores/machines/machines-state';
 import { createHop } from './hop';
+
+/** As the app's HTTP client has it, for a call that the control logic doesn't time itself. */
+const CALL_TIMEOUT_MS = 15 * SECOND;
+
+type Reply = { kind: Request['kind']; answer: Answer<unknown> | undefined };
+type Listener = (state: MachinesState, before: MachinesState) => void;
 
 let idsMade = 0;
 
 /** The app's real control logic, with a clock that can be wrong and can sleep. */
 export class SimPhone {
-  hop;
-  control;
-  notices = [];
+  readonly hop: Hop<Request, Reply>;
+  control: MachineControl;
+  readonly notices: Notice[] = [];
   signOuts = 0;
   /** How far the phone's date is from the true time. */
   skewMs = 0;
+  inFront = false;
   /** Answers in the server's place, as a refusal by its HTTP layer would. */
-  intercept = _request => undefined;
-  onAnswered = (_request, _answer) => {};
-  lastIds = [];
-  asleepSince;
+  intercept: (request: Request) => Answer<unknown> | undefined = () => undefined;
+  onAnswered: (request: Request, answer: Answer<unknown>) => void = () => {};
 
+  private readonly listeners: Listener[] = [];
   private seq = 0;
+  private run = 0;
+  private asleepSince: number | undefined;
   private sleptMs = 0;
-  private frozen = [];
+  private frozen: (() => void)[] = [];
 
-  constructor(private readonly world, readonly caller, clientId) {
-    const { clock } = world;
-    this.hop = createHop(clock);
-    const now = () => (this.asleepSince ?? clock.now()) - this.sleptMs - 1.7e12;
-    const after = (delayMs, run) => {
-      const dueAt = now() + delayMs;
-      let cancel;
-      const fire = () => this.whenAwake(() => cancel && (now() >= dueAt ? run() : cancel = clock.after(dueAt - now(), fire)));
-      cancel = clock.after(delayMs, fire);
-      return () => cancel = void cancel?.();
-    };
-    this.control = new MachineControl({
-      clock: { now, after },
-      wallNow: () => clock.now() + this.skewMs,
-      random: () => 0.5,
-      numberTap: (count) => {
-        this.lastIds = Array.from({ length: count }, () => `00000000-0000-4000-8000-${String(++idsMade).padStart(12, '0')}`);
-        return { clientId, seq: ++this.seq, ids: this.lastIds };
-      },
-      transport: {
-        poll: (request, signal) => this.call({ kind: 'poll', ...request }, signal),
-        send: (body, signal) => this.call({ kind: 'send', body }, signal),
-        ping: signal => this.call({ kind: 'ping' }, signal),
-      },
-      onNotice: notice => this.notices.push(notice),
-      onSignedOut: () => this.signOuts++,
-    });
+  constructor(private readonly world: World, readonly caller: Caller, private readonly clientId: string) {
+    this.hop = createHop(world.clock);
+    this.control = this.launch({});
   }
 
-  get state() {
+  get state(): MachinesState {
     return this.control.store.getState();
   }
 
   /** The notices that become toasts. */
-  get toasts() {
+  get toasts(): Notice[] {
     return this.notices.filter(({ kind }) => kind !== 'confirmed' && kind !== 'group_finished');
   }
 
-  entry(machine) {
+  /** What the result bar counts. */
+  get result() {
+    const { group, entries } = this.state;
+    return group && verdictsOf(group, entries);
+  }
+
+  entry(machine: { id: string }): MachineEntry | undefined {
     return this.state.entries.get(machine.id);
   }
 
-  switch(machine, power) {
+  switch(machine: { id: string }, power: Power): void {
     this.control.set(machine.id, { type: 'power', payload: { power } });
   }
 
+  /** Also through restarts of the app. */
+  watch(listener: Listener): void {
+    this.listeners.push(listener);
+  }
+
   /** Every value that the machine's switch shows from now on. */
-  watchSwitch(machine) {
-    const shown = [this.entry(machine).shown.power];
-    this.control.store.subscribe(() => shown.at(-1) !== this.entry(machine).shown.power && shown.push(this.entry(machine).shown.power));
+  watchSwitch(machine: { id: string }): (Power | undefined)[] {
+    const shown = [this.entry(machine)?.shown.power];
+    this.watch(() => {
+      const power = this.entry(machine)?.shown.power;
+      if (power !== shown.at(-1))
+        shown.push(power);
+    });
     return shown;
   }
 
   /** With `asleep`, no code runs and the monotonic clock stands still, as on a locked phone. */
-  leave({ asleep }) {
+  leave({ asleep }: { asleep: boolean }): void {
+    this.inFront = false;
     this.control.pause();
     if (asleep)
       this.asleepSince ??= this.world.clock.now();
   }
 
-  comeBack() {
-    this.sleptMs += this.world.clock.now() - (this.asleepSince ?? this.world.clock.now());
+  comeBack(): void {
+    const now = this.world.clock.now();
+    this.sleptMs += now - (this.asleepSince ?? now);
     this.asleepSince = undefined;
     this.frozen.splice(0).forEach(run => run());
     this.control.resume();
+    this.inFront = true;
   }
 
-  private whenAwake(run) {
-    return this.asleepSince === undefined ? run() : this.frozen.push(run);
+  /** The app is killed, and only what it has saved is left. `comeBack` opens it again. */
+  close(): void {
+    const { state } = this;
+    const machines = Array.from(state.entries.values(), ({ confirmed }) => confirmed);
+    this.inFront = false;
+    this.frozen = [];
+    this.control = this.launch(JSON.parse(JSON.stringify({ machines, ...tapsToSave(state) })) as Saved);
+    this.listeners.forEach(listener => listener(this.state, state));
+  }
+
+  private launch(saved: Saved): MachineControl {
+    const run = ++this.run;
+    const call = <Body>(request: Request, signal?: AbortSignal) => this.call<Body>(run, request, signal);
+    const control = new MachineControl({
+      saved,
+      clock: this.monotonicClock(run),
+      wallNow: () => this.world.clock.now() + this.skewMs,
+      random: () => 0.5,
+      numberTap: () => {
+        const id = `00000000-0000-4000-8000-${String(++idsMade).padStart(12, '0')}`;
+        return { id, clientId: this.clientId, seq: ++this.seq };
+      },
+      transport: {
+        poll: ({ etag }, { waitSec, signal }) => call({ kind: 'poll', etag, waitSec }, signal),
+        send: (body, { waitSec, signal }) => call({ kind: 'send', body, waitSec }, signal),
+        lookUp: ({ id }, { signal }) => call({ kind: 'lookUp', id }, signal),
+        dismiss: dismissal => call({ kind: 'dismiss', ...dismissal }),
+        ping: ({ signal }) => call({ kind: 'ping' }, signal),
+      },
+      onNotice: notice => this.notices.push(notice),
+      onSignedOut: () => this.signOuts++,
+    });
+    control.store.subscribe((state, before) => this.listeners.forEach(listener => listener(state, before)));
+    return control;
+  }
+
+  private monotonicClock(run: number): Clock {
+    const { clock } = this.world;
+    const now = () => (this.asleepSince ?? clock.now()) - this.sleptMs - 1.7e12;
+    const after = (delayMs: number, work: () => void): Cancel => {
+      const dueAt = now() + delayMs;
+      let cancel: Cancel | undefined;
+      const fire = () => this.whenAwake(run, () => {
+        if (cancel && now() >= dueAt)
+          work();
+        else if (cancel)
+          cancel = clock.after(dueAt - now(), fire);
+      });
+      cancel = clock.after(delayMs, fire);
+      return () => cancel = void cancel?.();
+    };
+    return { now, after };
+  }
+
+  private whenAwake(run: number, work: () => void): void {
+    if (run !== this.run)
+      return;
+    if (this.asleepSince === undefined)
+      work();
+    else
+      this.frozen.push(work);
   }
 
   /** Aborting only stops the waiting. A request that is on its way still arrives. */
-  private call(sent, signal) {
+  private call<Body>(run: number, sent: Request, signal?: AbortSignal): Promise<Answer<Body>> {
     const { server, clock } = this.world;
     return new Promise((resolve, reject) => {
-      signal.addEventListener('abort', () => reject(new Error('aborted')));
+      const fail = () => reject(new Error('No answer'));
+      if (signal)
+        signal.addEventListener('abort', fail);
+      else
+        clock.after(CALL_TIMEOUT_MS, () => this.whenAwake(run, fail));
       this.hop.up.carry(sent, async (request) => {
         const answer = server.context && (this.intercept(request) ?? await server.answer(this.caller, request));
         if (answer)
           this.onAnswered(request, answer);
-        this.hop.down.carry({ kind: request.kind, answer: answer && { ...answer, serverTime: clock.now() } }, copy =>
-          this.whenAwake(() => (copy.answer ? resolve(copy.answer) : reject(new Error('connection refused')))));
+        const reply = { kind: request.kind, answer: answer && { ...answer, ...server.stamp() } };
+        this.hop.down.carry(reply, copy => this.whenAwake(run, () => (
+          copy.answer ? resolve(copy.answer as Answer<Body>) : fail()
+        )));
       });
     });
   }

@@ -1,40 +1,106 @@
-import { batchRequestSchema } from '@scent/core';
+import type { ActionRequest, Clock, MachineCommand, PutBackRequest } from '@scent/core';
+import type { Answer, Dismissal } from '../apps/mobile/src/stores/machines/transport';
+import type { Caller } from '../apps/server/src/accounts/caller';
+import type { ActionContext } from '../apps/server/src/control/actions';
+import type { Database } from '../apps/server/src/db/database';
+import type { UserOutcome } from '../apps/server/src/machine/change';
+import { actionRequestSchema, putBackRequestSchema, SECOND } from '@scent/core';
 import { pino } from 'pino';
+import { ApiError } from '../apps/server/src/base/api-error';
+import { nameOfSetting } from '../apps/server/src/base/clock-watch';
+import { actionStanding, submitAction, submitPutBack } from '../apps/server/src/control/actions';
 import { MachineLists } from '../apps/server/src/control/machine-list';
-import { submitCommands } from '../apps/server/src/control/submit-commands';
+import { dismissMiss } from '../apps/server/src/control/misses';
 import { createContext, startFleet } from '../apps/server/src/fleet/start-fleet';
+
+export type Request = { waitSec?: number } & (
+  | { kind: 'ping' }
+  | { kind: 'poll'; etag?: string }
+  | { kind: 'send'; body: ActionRequest | PutBackRequest }
+  | { kind: 'lookUp'; id: string }
+  | ({ kind: 'dismiss' } & Dismissal)
+);
+
+async function route(context: ActionContext, caller: Caller, request: Request): Promise<Answer<unknown>> {
+  const waitMs = (request.waitSec ?? 0) * SECOND;
+  switch (request.kind) {
+    case 'ping':
+      return { status: 200 };
+    case 'poll': {
+      const { etag, list } = await context.lists.poll({ caller, etag: request.etag, waitMs, only: 'fields' });
+      return { status: list ? 200 : 304, etag, body: list };
+    }
+    case 'send': {
+      const body = 'action' in request.body
+        ? await submitPutBack(context, caller, { ...putBackRequestSchema.parse(request.body), waitMs })
+        : await submitAction(context, caller, { ...actionRequestSchema.parse(request.body), waitMs });
+      return { status: 200, body };
+    }
+    case 'lookUp':
+      return { status: 200, body: await actionStanding(context, caller, request.id) };
+    case 'dismiss':
+      await dismissMiss(context, { caller, id: request.machineId }, request);
+      return { status: 204 };
+  }
+}
 
 /** The real server logic on a real SQLite database, with plain calls in place of HTTP and MQTT. */
 export class SimServer {
   /** Undefined while it is down. */
-  context;
-  errors = [];
-  onOutcome = (_outcome) => {};
-  private lists;
+  context: ActionContext | undefined;
+  /** How far its clock has been stepped from the true time. */
+  skewMs = 0;
+  readonly errors: string[] = [];
+  onOutcome: (outcome: UserOutcome) => void = () => {};
+  private run = 0;
 
-  constructor(private readonly db, private readonly clock, private readonly send) {}
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock & { advance: (ms: number) => Promise<void> },
+    private readonly send: (serial: string, command: MachineCommand) => void,
+  ) {}
 
-  async start() {
+  async start(): Promise<void> {
     // Whatever a killed server still had to do never happens.
-    const run = {};
-    const after = (delayMs, work) => this.clock.after(delayMs, () => this.context === run.context && work());
+    const run = ++this.run;
+    const after: Clock['after'] = (delayMs, work) => this.clock.after(delayMs, () => this.run === run && work());
     const log = pino({ level: 'warn' }, { write: line => this.errors.push(line) });
-    this.context = run.context = createContext({ db: this.db, log, send: commands => commands.forEach(({ serial, command }) => this.send(serial, command)), clock: { now: this.clock.now, monotonic: this.clock.now, after, soon: work => after(0, work) } });
-    this.context.feed.relay = ({ outcomes }) => outcomes.forEach(this.onOutcome);
-    this.lists = new MachineLists(this.context);
-    await Promise.all([startFleet(this.context), this.clock.advance(0)]);
+    const context = createContext({
+      db: this.db,
+      log,
+      send: commands => commands.forEach(({ serial, command }) => this.send(serial, command)),
+      clock: { now: () => this.now(), monotonic: this.clock.now, after, soon: work => void after(0, work) },
+    });
+    context.feed.relay = ({ outcomes }) => outcomes.forEach(this.onOutcome);
+    this.context = { ...context, lists: new MachineLists(context) };
+    await Promise.all([startFleet(context), this.clock.advance(0)]);
   }
 
-  kill() {
+  /** By its own clock. */
+  now(): number {
+    return this.clock.now() + this.skewMs;
+  }
+
+  /** What the headers of an answer say. */
+  stamp(): Pick<Answer<unknown>, 'serverTime' | 'serverClock'> {
+    const reading = this.context?.clockWatch.read();
+    return reading ? { serverTime: reading.now, serverClock: nameOfSetting(reading.setting) } : {};
+  }
+
+  kill(): void {
     this.context = undefined;
+    this.run++;
   }
 
-  async answer(caller, request) {
-    if (request.kind === 'send')
-      return { status: 200, body: await submitCommands(this.context, caller, batchRequestSchema.parse(request.body)) };
-    if (request.kind === 'ping')
-      return { status: 200 };
-    const { etag, list } = await this.lists.poll({ caller, etag: request.etag, waitMs: request.waitSec * 1000, changesOnly: true });
-    return { status: list ? 200 : 304, etag, body: list };
+  /** Undefined while it is down. */
+  async answer(caller: Caller, request: Request): Promise<Answer<unknown> | undefined> {
+    try {
+      return this.context && await route(this.context, caller, request);
+    }
+    catch (error) {
+      if (error instanceof ApiError)
+        return { status: error.statusCode };
+      throw error;
+    }
   }
 }

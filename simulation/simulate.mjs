@@ -45,7 +45,7 @@ async function main() {
       console.log(`seed ${options.seed}: ${passed += options.numRuns} scenarios so far`);
     }
   }));
-  console.log(`All ten promises held in ${passed} scenarios.`, totals);
+  console.log(`All thirteen promises held in ${passed} scenarios.`, totals);
 }
 
 if (isMainThread) {

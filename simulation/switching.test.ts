@@ -4,7 +4,7 @@ import { createWorld } from './world';
 
 const isPoll = ({ kind }) => kind === 'poll';
 const isSend = ({ kind }) => kind === 'send';
-const rolledBack = reason => ({ kind: 'rolled_back', machines: [{ name: 'Machine 1', reason }] });
+const rolledBack = reason => ({ kind: 'rolled_back', machines: [{ name: 'Machine 1', verdict: { reason } }] });
 
 describe('a tap', () => {
   it('shows at once, and is confirmed only by the machine', async () => {
@@ -80,8 +80,8 @@ describe('a tap', () => {
   });
 });
 
-describe('faults seen in other products', () => {
-  it.each(['before', 'after'])('1: a stale poll released %s the acknowledgement causes no bounce', async (when) => {
+describe('a switch on a bad day', () => {
+  it.each(['before', 'after'])('a stale poll released %s the answer causes no bounce', async (when) => {
     const { world, phone, machine } = await createWorld();
     const shown = phone.watchSwitch(machine);
     phone.hop.down.hold(isPoll);
@@ -99,7 +99,12 @@ describe('faults seen in other products', () => {
     expect(phone.entry(machine).confirmed).toMatchObject({ power: 'on', oilPercent: 95 });
   });
 
-  it.each([['phone', 10_100], ['phone', 60 * MINUTE], ['machine', 10_100], ['machine', 60 * MINUTE]])('2: bytes stalled on the %s hop and delivered at %i ms do nothing', async (hop, deliverAt) => {
+  it.each([
+    ['phone', 10_100],
+    ['phone', 60 * MINUTE],
+    ['machine', 10_100],
+    ['machine', 60 * MINUTE],
+  ])('bytes stalled on the %s hop and delivered at %i ms do nothing', async (hop, deliverAt) => {
     const { world, phone, machine } = await createWorld();
     const lane = hop === 'phone' ? phone.hop.up : machine.hop.down;
     lane.hold(message => !isPoll(message));
@@ -108,15 +113,16 @@ describe('faults seen in other products', () => {
     expect(phone.entry(machine).shown.power).toBe('on');
     await world.advance(100);
     expect(phone.entry(machine).shown.power).toBe('off');
-    expect(phone.toasts).toMatchObject([rolledBack('timeout')]);
+    await world.advance(20);
+    expect(phone.toasts).toMatchObject([rolledBack(hop === 'phone' ? 'network' : 'timeout')]);
 
-    await world.advance(deliverAt - 10_000);
+    await world.advance(deliverAt - 10_020);
     lane.release();
     await world.advance(15 * SECOND);
     expect(machine.history).toEqual(['off 5']);
   });
 
-  it('3: a report held for 15 s rolls back, then shows the truth and says so', async () => {
+  it('a report held for 15 s rolls back, then shows the truth and says so', async () => {
     const { world, phone, machine } = await createWorld();
     const shown = phone.watchSwitch(machine);
     machine.hop.up.hold();
@@ -126,16 +132,17 @@ describe('faults seen in other products', () => {
     machine.hop.up.release();
     await world.advance(SECOND);
     expect(shown).toEqual(['off', 'on', 'off', 'on']);
-    expect(phone.toasts).toMatchObject([rolledBack('timeout'), { kind: 'after_all', machines: [{ setting: { payload: { power: 'on' } } }] }]);
+    const afterAll = { kind: 'after_all', machines: [{ setting: { payload: { power: 'on' } } }] };
+    expect(phone.toasts).toMatchObject([rolledBack('timeout'), afterAll]);
     expect(phone.entry(machine).missed).toEqual({});
   });
 
-  it('4: a replayed command does not undo the machine\'s button', async () => {
+  it('a replayed command does not undo the machine\'s button', async () => {
     const { world, phone, machine } = await createWorld();
     phone.switch(machine, 'on');
     await world.advance(100);
     const [command, request] = [machine.hop.down.sent.at(-1), phone.hop.up.sent.findLast(isSend)];
-    machine.diffuser.pressButton();
+    machine.pressButton();
     for (let round = 0; round < 3; round++) {
       machine.reconnect();
       await world.advance(100);
@@ -147,7 +154,7 @@ describe('faults seen in other products', () => {
     expect(phone.entry(machine).shown.power).toBe('off');
   });
 
-  it.each(['requests', 'answers', 'commands'])('5: on, off, on ends on when the %s arrive in reverse', async (what) => {
+  it.each(['requests', 'answers', 'commands'])('on, off, on ends on when %s are reversed', async (what) => {
     const { world, phone, machine } = await createWorld();
     const lane = { requests: phone.hop.up, answers: phone.hop.down, commands: machine.hop.down }[what];
     const shown = phone.watchSwitch(machine);
@@ -163,7 +170,7 @@ describe('faults seen in other products', () => {
     expect(phone.toasts).toEqual([]);
   });
 
-  it('6: a failed power command does not roll the level back', async () => {
+  it('a failed power command does not roll the level back', async () => {
     const { world, phone, machine } = await createWorld({ machines: [{ intensity: 3 }] });
     machine.hop.down.lose(({ type }) => type === 'power');
     phone.switch(machine, 'on');
@@ -173,7 +180,7 @@ describe('faults seen in other products', () => {
     expect(phone.toasts).toMatchObject([rolledBack('timeout')]);
   });
 
-  it.each([true, false])('7: a tap that succeeded while the phone was away raises no toast (asleep: %s)', async (asleep) => {
+  it.each([true, false])('a tap that succeeded while away raises no toast (asleep: %s)', async (asleep) => {
     const { world, phone, machine } = await createWorld();
     phone.hop.down.lose();
     phone.switch(machine, 'on');
@@ -187,7 +194,7 @@ describe('faults seen in other products', () => {
     expect(phone.toasts).toEqual([]);
   });
 
-  it('7: one that failed meanwhile is reported after asking, and never sent again', async () => {
+  it('a tap that was lost while the phone was away is reported after asking, and never sent again', async () => {
     const { world, phone, machine } = await createWorld();
     phone.hop.up.lose();
     phone.switch(machine, 'on');
@@ -196,12 +203,18 @@ describe('faults seen in other products', () => {
     phone.hop.up.clear();
     phone.comeBack();
     expect(phone.toasts).toEqual([]);
-    await world.advance(15 * SECOND);
-    expect(phone.toasts).toMatchObject([rolledBack('timeout')]);
+    await world.advance(16 * SECOND);
+    expect(phone.toasts).toMatchObject([rolledBack('network')]);
+    expect(phone.entry(machine).missed.power.verdict.kind).toBe('not_sent');
     expect(machine.history).toEqual(['off 5']);
   });
 
-  it.each([['phone', 12], ['phone', -12], ['machine', 12], ['machine', -12]])('8: with the %s clock %i min out, fresh commands work and late ones are refused', async (who, minutes) => {
+  it.each([
+    ['phone', 12],
+    ['phone', -12],
+    ['machine', 12],
+    ['machine', -12],
+  ])('with the %s clock %i min out, fresh commands work and late ones are refused', async (who, minutes) => {
     const { world, phone, machine } = await createWorld();
     (who === 'phone' ? phone : machine).skewMs = minutes * MINUTE;
     machine.reboot();
@@ -218,7 +231,7 @@ describe('faults seen in other products', () => {
     expect(machine.flash.power).toBe('on');
   });
 
-  it('9: a machine that comes up off after a reboot shows as off', async () => {
+  it('a machine that comes up off after a reboot shows as off', async () => {
     const { world, phone, machine } = await createWorld({ machines: [{ power: 'on' }] });
     await world.advance(5 * MINUTE);
     machine.unplug();
@@ -229,7 +242,7 @@ describe('faults seen in other products', () => {
     expect(phone.entry(machine).shown.power).toBe('off');
   });
 
-  it.each([false, true])('10: an unplugged machine is offline after 10 min, with one alert (server restarted on the way: %s)', async (restart) => {
+  it.each([false, true])('an unplugged machine is offline after 10 min, with one alert (restart: %s)', async (restart) => {
     const { world, phone, machine } = await createWorld({ machines: [{ power: 'on' }] });
     machine.diffuser.addWork(1, 1);
     await world.advance(5);

@@ -1,3 +1,8 @@
+import type { MachineCommand } from '@scent/core';
+import type { Flash } from '@scent/simulator';
+import type { Caller } from '../apps/server/src/accounts/caller';
+import type { ActionContext } from '../apps/server/src/control/actions';
+import type { Tables } from '../apps/server/src/db/tables';
 import { serialOf } from '@scent/core';
 import { newFlash } from '@scent/simulator';
 import { updateMachine } from '../apps/server/src/control/machine-settings';
@@ -11,95 +16,104 @@ import { SimMachine } from './sim-machine';
 import { SimPhone } from './sim-phone';
 import { SimServer } from './sim-server';
 
-export const OWNER = { id: 'owner', email: 'owner@example.com', emailConfirmed: true };
-export const GUEST = { id: 'guest', email: 'guest@example.com', emailConfirmed: true };
+export const OWNER: Caller = { id: 'owner', email: 'owner@example.com', emailConfirmed: true };
+export const GUEST: Caller = { id: 'guest', email: 'guest@example.com', emailConfirmed: true };
+
+type MachineSettings = Partial<Flash> & { timeZone?: string };
 
 /** Phones, a server and machines, all the real logic, on one fake clock with no sockets between them. */
 export class World {
-  clock;
-  db = openSqlite(':memory:');
-  server;
-  machines = [];
-  phones = [];
-  onSend = (_machine, _command) => {};
+  readonly clock: FakeClock;
+  readonly db = openSqlite(':memory:');
+  readonly server: SimServer;
+  readonly machines: SimMachine[] = [];
+  readonly phones: SimPhone[] = [];
+  onSend: (machine: SimMachine, command: MachineCommand) => void = () => {};
 
-  constructor(start) {
+  constructor(start?: string) {
     this.clock = new FakeClock(start ? Date.parse(start) : undefined);
     this.server = new SimServer(this.db, this.clock, (serial, command) => {
       const machine = this.machines.find(each => each.serial === serial);
-      this.onSend(machine, command);
-      machine?.deliver(command);
+      if (machine) {
+        this.onSend(machine, command);
+        machine.deliver(command);
+      }
     });
   }
 
-  advance(ms) {
+  advance(ms: number): Promise<void> {
     return this.clock.advance(ms);
   }
 
-  advanceTo(time) {
+  advanceTo(time: string): Promise<void> {
     return this.advance(Date.parse(time) - this.clock.now());
   }
 
-  /** Waits for a call into the server, which needs the clock to give it its turns. */
-  async run(call) {
-    const result = call(this.server.context);
+  /** Waits for a call into the server, which needs the clock to run its jobs. */
+  async run<Result>(call: (context: ActionContext) => Promise<Result>): Promise<Result> {
+    const result = call(this.server.context!);
     const progress = { done: false };
-    result.catch(() => {}).then(() => progress.done = true);
+    void result.catch(() => {}).then(() => progress.done = true);
     while (!progress.done)
       await this.advance(0);
     return result;
   }
 
   /** Pairs a machine with the owner by the real steps, and plugs it in. */
-  async addMachine({ timeZone = 'UTC', ...settings } = {}) {
+  async addMachine({ timeZone = 'UTC', ...settings }: MachineSettings = {}): Promise<SimMachine> {
     const secret = `secret ${this.machines.length}`;
     const serial = serialOf(secret);
+    const flash = { ...newFlash(secret), ...settings };
     const { id, claim } = await this.run(async (context) => {
       const claim = await issueClaim(context, OWNER, { serial, secret });
-      await takeReport(context, await admitMachine(context, serial, claim), JSON.stringify({ boot: 0, rev: 0, uptimeMs: 0, seq: 0, power: 'off' }));
+      const session = await admitMachine(context, serial, claim);
+      await takeReport(context, session!, JSON.stringify({ boot: 0, rev: 0, uptimeMs: 0, seq: 0, power: flash.power }));
       const { id } = await registerMachine(context, OWNER, { serial, timeZone });
       await updateMachine(context, { caller: OWNER, id }, { name: `Machine ${this.machines.length + 1}` });
       return { id, claim };
     });
-    const machine = Object.assign(new SimMachine(this, id, { ...newFlash(secret), binding: { broker: '', claim }, ...settings }), { serial });
+    const machine = new SimMachine(this, id, { ...flash, binding: { broker: '', claim } });
     this.machines.push(machine);
     machine.plugIn();
     await this.advance(50);
     return machine;
   }
 
-  async addPhone(caller = OWNER) {
+  async addPhone(caller = OWNER): Promise<SimPhone> {
     const phone = new SimPhone(this, caller, `phone ${this.phones.length}`);
     this.phones.push(phone);
-    phone.control.resume();
+    phone.comeBack();
     await this.advance(50);
     return phone;
   }
 
-  killServer() {
+  killServer(): void {
     this.server.kill();
     this.machines.forEach(machine => machine.serverDied());
   }
 
-  async restartServer() {
+  async restartServer(): Promise<void> {
     this.killServer();
     await this.server.start();
   }
 
-  rows(table) {
-    return this.db.sql.selectFrom(table).selectAll().execute();
+  rows<Table extends keyof Tables>(table: Table): Promise<Tables[Table][]> {
+    return this.db.sql.selectFrom(table as keyof Tables).selectAll().execute() as Promise<Tables[Table][]>;
   }
 }
 
+function userRow({ id, email }: Caller): Tables['users'] {
+  const settings = { timeZone: 'UTC', pushToken: null, notifications: 1 } as const;
+  return { id, email, emailConfirmed: 1, passwordHash: '', displayName: id, createdAt: 0, ...settings };
+}
+
 /** `machines` is a number, or each machine's starting settings. */
-export async function createWorld({ machines = 1, start } = {}) {
+export async function createWorld({ machines = 1, start }: { machines?: number | MachineSettings[]; start?: string } = {}) {
   const world = new World(start);
   await migrate(world.db);
-  await world.db.sql.insertInto('users').values([OWNER, GUEST].map(({ id, email }) => (
-    { id, email, emailConfirmed: 1, passwordHash: '', displayName: id, timeZone: 'UTC', pushToken: null, notifications: 1, createdAt: 0 }
-  ))).execute();
+  await world.db.sql.insertInto('users').values([OWNER, GUEST].map(userRow)).execute();
   await world.server.start();
-  for (const settings of Array.isArray(machines) ? machines : Array.from({ length: machines }))
+  for (const settings of Array.isArray(machines) ? machines : Array.from({ length: machines }, () => ({})))
     await world.addMachine(settings);
-  return { world, phone: await world.addPhone(), machines: [...world.machines], machine: world.machines[0] };
+  return { world, phone: await world.addPhone(), machines: [...world.machines], machine: world.machines[0]! };
 }

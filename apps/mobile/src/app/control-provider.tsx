@@ -3,9 +3,9 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { tellUser } from '@/features/control/tell-user';
-import { controlTransport } from '@/lib/api/control-transport';
 import { monotonicClock } from '@/lib/clock';
-import { cachedMachines, keepCached } from '@/stores/machines/machine-cache';
+import { httpTransport } from '@/stores/machines/http-transport';
+import { keepCached, readSaved } from '@/stores/machines/machine-cache';
 import { MachineControl } from '@/stores/machines/machine-control';
 import { numberTap } from '@/stores/machines/tap-numbers';
 import { ControlContext } from '@/stores/machines/use-machines';
@@ -13,12 +13,12 @@ import { expireToken, useSession } from '@/stores/session/session-store';
 
 function createControl(token: string): MachineControl {
   const control: MachineControl = new MachineControl({
-    transport: controlTransport({ server: useSession.getState().server, token }),
+    transport: httpTransport({ server: useSession.getState().server, token }),
     clock: monotonicClock,
     wallNow: Date.now,
     random: Math.random,
     numberTap,
-    cached: cachedMachines.read(),
+    saved: readSaved(),
     onNotice: notice => tellUser(notice, control),
     onSignedOut: () => expireToken(token),
   });
@@ -29,16 +29,19 @@ function createControl(token: string): MachineControl {
 export function ControlProvider({ token, children }: { token: string; children: ReactNode }) {
   const [control] = useState(() => createControl(token));
   useEffect(() => {
+    const cache = keepCached(control.store, token);
     const follow = (state: string | null) => {
       focusManager.setFocused(state !== 'background');
-      return state === 'background' ? control.pause() : control.resume();
+      if (state !== 'background')
+        return control.resume();
+      control.pause();
+      cache.flush();
     };
-    const stopCaching = keepCached(control.store, token);
     const subscription = AppState.addEventListener('change', follow);
     follow(AppState.currentState);
     return () => {
       subscription.remove();
-      stopCaching();
+      cache.stop();
       control.stop();
     };
   }, [control, token]);

@@ -12,8 +12,13 @@ import released from '../stores/machines/fixtures/phone-1.json';
 const [template] = JSON.parse(released.account.machines);
 
 export function machine(name, fields = {}) {
-  return { ...template, id: name, name, place: 'Home', power: 'off', slots: [], fault: 'none', version: 1, online: true, connected: true, role: 'owner', grant: null, ...fields };
+  const idle = { power: 'off', slots: [], fault: 'none', faults: [], latest: {}, missed: [], offWhenBack: null };
+  const own = { version: 1, online: true, connected: true, role: 'owner', grant: null };
+  return { ...template, id: name, name, place: 'Home', ...idle, ...own, ...fields };
 }
+
+const unanswered = () => new Promise(() => {});
+const NO_NEWS = { machines: [], partial: true, removed: [], commands: [], unreadAlerts: 0, newestAlertId: null };
 
 /** Shows a screen over the real control logic. The test plays the server, by answering the held poll. */
 export function showScreen(Screen, machines) {
@@ -25,8 +30,14 @@ export function showScreen(Screen, machines) {
     wallNow: clock.now,
     random: () => 0,
     numberTap,
-    cached: machines,
-    transport: { poll: () => new Promise(answer => polls.push(answer)), send: request => new Promise(() => sent.push(request)), ping: () => new Promise(() => {}) },
+    saved: { machines },
+    transport: {
+      poll: () => new Promise(answer => polls.push(answer)),
+      send: request => new Promise(() => sent.push(request)),
+      ping: unanswered,
+      lookUp: unanswered,
+      dismiss: unanswered,
+    },
     onNotice: () => {},
     onSignedOut: () => {},
   });
@@ -42,7 +53,7 @@ export function showScreen(Screen, machines) {
     </QueryClientProvider>,
   );
   const answerPoll = list => act(async () => {
-    const body = list && { machines: [], partial: true, removed: [], commands: [], unreadAlerts: 0, newestAlertId: null, awaitingConfirmation: false, ...list };
+    const body = list && { ...NO_NEWS, ...list };
     polls.at(-1)({ status: body ? 200 : 304, etag: String(polls.length), serverTime: clock.now(), body });
   });
   return { sent, clock, answerPoll };

@@ -50,6 +50,34 @@ const TABLE = {
   'POST /machines/{id}/commands (schedule)': { may: SCHEDULERS, body: () => ({ id: randomUUID(), type: 'schedule', payload: { slots: [] } }) },
   'POST /commands': { may: GUESTS, body: ({ machine }) => ({ commands: [power('off', { machineId: machine.id })] }) },
   'POST /commands (schedule)': { may: SCHEDULERS, body: ({ machine }) => ({ commands: [{ id: randomUUID(), machineId: machine.id, type: 'schedule', payload: { slots: [] } }] }) },
+  'POST /actions': { may: GUESTS, body: ({ machine }) => power('off', { machineIds: [machine.id] }) },
+  'POST /actions (schedule)': {
+    may: SCHEDULERS,
+    body: ({ machine }) => ({ id: randomUUID(), machineIds: [machine.id], type: 'schedule', payload: { slots: [] } }),
+  },
+  'POST /actions/put-back': {
+    may: GUESTS,
+    async body({ owner, machine }) {
+      const level = intensity => ({ id: randomUUID(), type: 'intensity', payload: { intensity } });
+      await owner.post(`${machine.path}/commands`, level(2), WAIT);
+      await owner.post(`${machine.path}/commands`, level(3), WAIT);
+      const [{ id: action }] = (await owner.get('/activity')).body.entries;
+      return { id: randomUUID(), action, machineIds: [machine.id] };
+    },
+  },
+  'GET /actions/{id}': { may: SIGNED_IN, id: ({ commandId }) => commandId },
+  'GET /activity': { may: SIGNED_IN },
+  'GET /activity?machineId={id} (one machine)': { may: GUESTS },
+  'GET /activity/{id}': { may: { ...onlyOwnerOr('not_found'), guest: OK, scheduler: OK }, id: ({ entryId }) => entryId },
+  'DELETE /machines/{id}/missed/{type}': { may: GUESTS, type: 'power' },
+  'DELETE /machines/{id}/missed/{type} (schedule)': { may: SCHEDULERS, type: 'schedule' },
+  // There is no missed Off here, so those who may give the order are told that.
+  'PUT /machines/{id}/off-when-back': { may: { ...forAll('no_missed_off'), ...outsiders } },
+  'PUT /off-when-back': {
+    may: { ...forAll('no_missed_off'), ...outsiders },
+    body: ({ machine }) => ({ machineIds: [machine.id] }),
+  },
+  'DELETE /machines/{id}/off-when-back': { may: GUESTS },
   'GET /commands/{id}': { may: onlyOwnerOr('not_found'), id: ({ commandId }) => commandId },
   'GET /machines/{id}/schedule': { may: GUESTS },
   'PUT /machines/{id}/schedule': { may: SCHEDULERS, body: () => ({ slots: [] }) },
@@ -105,7 +133,8 @@ async function cast(rig) {
   machine.diffuser.setFault('fan');
   const commandId = (await owner.post(`${machine.path}/commands`, power('on'), WAIT)).body.command.id;
   const [{ id: alertId }] = (await owner.get('/alerts')).body.alerts;
-  return { rig, users, owner, machine, commandId, alertId, grantId: grants.pending.id };
+  const [{ id: entryId }] = (await owner.get('/activity')).body.entries;
+  return { rig, users, owner, machine, commandId, alertId, entryId, grantId: grants.pending.id };
 }
 
 it('lets each kind of user do on each route just what the table says, and answers as described', async () => {
@@ -115,20 +144,22 @@ it('lets each kind of user do on each route just what the table says, and answer
   const routes = Object.entries(paths).flatMap(([path, methods]) => Object.keys(methods).map(method => `${method.toUpperCase()} ${path}`));
   expect(Object.keys(TABLE).filter(route => !route.includes('(')).sort(), 'every route is in the table').toEqual(routes.sort());
 
-  for (const [route, { may, body, id = () => scene.machine.id, spareToken, spareAccount }] of Object.entries(TABLE)) {
+  for (const [route, { may, body, id = () => scene.machine.id, type, spareToken, spareAccount }] of Object.entries(TABLE)) {
     const [method, pattern] = route.split(' ');
     const outcomes = {};
     for (const role of ROLES) {
       const user = spareAccount && role !== 'nobody' ? await rig.signUp() : scene.users[role];
       const spare = spareToken && user.token && (await signIn(rig.url, user)).token;
-      const path = pattern.replace('{id}', id(scene)).replace('{grantId}', scene.grantId);
+      const path = pattern.replace('{id}', id(scene)).replace('{grantId}', scene.grantId).replace('{type}', type);
       const answer = await user.call(method)(path, await body?.(scene, user), { ...method !== 'GET' && WAIT, ...spare && { Authorization: `Bearer ${spare}` } });
       outcomes[role] = answer.status < 300 ? (answer.body?.commands ?? answer.body?.results)?.[0]?.reason ?? OK : answer.body.code;
 
+      if (role in outsiders && route.startsWith('GET /act') && answer.status === 200)
+        expect(answer.body.entries ?? answer.body.results, `${route} is empty for ${role}`).toEqual([]);
       expect(Number(answer.headers.get('Server-Time'))).toBeGreaterThan(0);
       if (role in outsiders)
         expect(answer.text, `${route} tells ${role} nothing of the machine`).not.toContain(scene.machine.serial);
-      const described = paths[pattern][method.toLowerCase()].responses[answer.status]?.content?.['application/json'].schema;
+      const described = paths[pattern.split('?')[0]][method.toLowerCase()].responses[answer.status]?.content?.['application/json'].schema;
       if (described && answer.body)
         expect(z.fromJSONSchema(described, { defaultTarget: 'openapi-3.0' }).safeParse(answer.body).error, route).toBeUndefined();
     }

@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger, FastifyInstance, RawReplyDefaultExpression, RawRequestDefaultExpression, RawServerDefault } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Caller } from '../accounts/caller';
+import type { MachineLists } from '../control/machine-list';
 import type { Context } from '../fleet/context';
 import type { Mailer } from '../mail/mailer';
 import type { LimitName, Limits } from './limits';
@@ -12,6 +13,7 @@ export type Api = FastifyInstance<RawServerDefault, RawRequestDefaultExpression,
 export type ApiContext = Context & {
   mailer: Mailer;
   limits: Limits;
+  lists: MachineLists;
   /** The broker's address for a machine whose phone reached us under this host name. */
   brokerUrl: (hostname: string) => string;
   /** The stand-in takes every address as confirmed. */

@@ -2,6 +2,7 @@ import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Tls } from '../network';
 import type { ApiContext } from './api';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
@@ -12,16 +13,19 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 import { ApiError } from '../base/api-error';
 import { nameOfSetting } from '../base/clock-watch';
 import { VERSION } from '../base/product';
+import { MachineLists } from '../control/machine-list';
 import { authenticate } from './authenticate';
 import { sendError } from './errors';
 import { Limits, MAX_BODY_BYTES } from './limits';
 import { accountRoutes } from './routes/account';
+import { actionRoutes } from './routes/actions';
 import { alertRoutes } from './routes/alerts';
 import { authRoutes } from './routes/auth';
 import { commandRoutes } from './routes/commands';
 import { grantRoutes } from './routes/grants';
 import { healthRoutes } from './routes/health';
 import { machineRoutes } from './routes/machines';
+import { missRoutes } from './routes/misses';
 import { oilRoutes } from './routes/oil';
 import { pairingRoutes } from './routes/pairing';
 import { scheduleRoutes } from './routes/schedule';
@@ -34,7 +38,9 @@ const FEATURES = [
   accountRoutes,
   pairingRoutes,
   machineRoutes,
+  actionRoutes,
   commandRoutes,
+  missRoutes,
   scheduleRoutes,
   oilRoutes,
   grantRoutes,
@@ -67,7 +73,7 @@ async function addWebApp(scope: FastifyInstance, root: string): Promise<void> {
   await scope.register(staticFiles, { root, wildcard: false, preCompressed: true });
 }
 
-export async function createApp(context: Omit<ApiContext, 'limits'>, { tls, trustedProxies, webRoot }: AppOptions): Promise<FastifyInstance> {
+export async function createApp(context: Omit<ApiContext, 'limits' | 'lists'>, { tls, trustedProxies, webRoot }: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
     ...(tls && { https: tls }),
     loggerInstance: context.log as FastifyBaseLogger,
@@ -104,7 +110,9 @@ export async function createApp(context: Omit<ApiContext, 'limits'>, { tls, trus
   await app.register(async (scope) => {
     // Any origin may call: a token is sent by the app's own code, never by the browser unasked.
     await scope.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: ['ETag', 'Server-Time', 'Server-Clock', 'Retry-After'], maxAge: 7200 });
-    await scope.register(async api => addApi(api, { ...context, limits: new Limits() }));
+    // Every phone takes gzip, and the other encodings cost a server more than they save a link.
+    await scope.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip', 'deflate', 'br'] });
+    await scope.register(async api => addApi(api, { ...context, limits: new Limits(), lists: new MachineLists(context) }));
   });
   if (webRoot)
     await app.register(scope => addWebApp(scope, webRoot));

@@ -14,6 +14,7 @@ const REFUSALS = {
   not_joined: [409, 'The machine has not joined yet'],
   grant_overlaps: [409, 'This guest already has access for part of that time'],
   limit_reached: [409, 'A limit has been reached'],
+  no_missed_off: [409, 'This machine has not missed an Off'],
   offline: [409, 'Machine is offline'],
   oil_empty: [409, 'The oil is empty. Refill it and reset the oil level'],
   expired: [409, 'The command arrived too late'],

@@ -1,6 +1,7 @@
 import type { Caller } from '../accounts/caller';
 import type { Database } from '../db/database';
 import type { Context } from '../fleet/context';
+import { forgetActionsOf } from '../db/action-queries';
 import { inTransaction } from '../db/database';
 
 /** Those that the user owns, and those that joined under their claim and have no owner. */
@@ -23,8 +24,9 @@ async function findVisitedMachines(db: Database, user: Caller): Promise<string[]
 }
 
 async function eraseRows(tx: Database, user: Caller): Promise<void> {
-  for (const table of ['sessions', 'mailedCodes', 'claims', 'alerts', 'commands'] as const)
+  for (const table of ['sessions', 'mailedCodes', 'claims', 'alerts'] as const)
     await tx.sql.deleteFrom(table).where('userId', '=', user.id).execute();
+  await forgetActionsOf(tx, user.id);
   // An address that was never confirmed may be someone else's.
   if (user.emailConfirmed)
     await tx.sql.deleteFrom('grants').where('guestEmail', '=', user.email).execute();

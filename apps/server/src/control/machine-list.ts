@@ -1,11 +1,14 @@
-import type { AccountExtras, MachineList, Outcome } from '@scent/core';
+import type { MachineList, MachinePatch, Outcome } from '@scent/core';
 import type { Caller } from '../accounts/caller';
 import type { Watch } from '../fleet/change-feed';
 import type { Context } from '../fleet/context';
+import type { MachineRecord } from '../machine/record';
 import type { ListEntries, ListIndex } from './list-index';
 import { isSettled } from '@scent/core';
 import { LRUCache } from 'lru-cache';
-import { viewsOf } from '../sharing/guarded-machines';
+import { patchSince } from '../machine/patch';
+import { machineView } from '../machine/view';
+import { loadAccess } from '../sharing/access';
 import { compareEntries, readListIndex } from './list-index';
 
 const MAX_ENTRIES_REMEMBERED = 200_000;
@@ -16,12 +19,15 @@ export type ListRequest = {
   /** The tag of the list that the caller has. */
   etag?: string;
   waitMs?: number;
-  changesOnly?: boolean;
+  /** Asks for just the machines that changed, or just their fields that did. */
+  only?: 'changes' | 'fields';
   signal?: AbortSignal;
 };
 
 /** Without `list`, nothing changed. */
-export type ListAnswer = { etag: string; list?: MachineList & AccountExtras };
+export type ListAnswer = { etag: string; list?: MachineList };
+
+type Comparison = Pick<ListRequest, 'only'> & { earlier: ListEntries | undefined };
 
 /** Answers `GET /machines`: holds it until something changes, and can send just the change. */
 export class MachineLists {
@@ -33,7 +39,7 @@ export class MachineLists {
 
   constructor(private readonly context: Context) {}
 
-  async poll({ caller, recheckCaller, etag, waitMs = 0, changesOnly, signal }: ListRequest): Promise<ListAnswer> {
+  async poll({ caller, recheckCaller, etag, waitMs = 0, only, signal }: ListRequest): Promise<ListAnswer> {
     const { clock, feed } = this.context;
     const until = clock.now() + waitMs;
     const watch = feed.watch({ signal });
@@ -48,12 +54,27 @@ export class MachineLists {
       }
       if (index.etag === etag)
         return { etag };
-      const earlier = changesOnly && etag ? this.sent.get(caller.id + etag) : undefined;
-      return { etag: index.etag, list: await this.list(caller, index, earlier) };
+      const earlier = only && etag ? this.sent.get(caller.id + etag) : undefined;
+      return { etag: index.etag, list: await this.list(caller, index, { earlier, only }) };
     }
     finally {
       watch.close();
     }
+  }
+
+  /** What has changed in these machines since the list with this tag. Those without access are left out. */
+  async patchesSince(caller: Caller, { machineIds, etag }: { machineIds: string[]; etag?: string }) {
+    const { db, fleet, clock } = this.context;
+    const earlier = etag ? this.sent.get(caller.id + etag) : undefined;
+    const records = await fleet.read(machineIds);
+    const accessTo = await loadAccess(db, caller, { records, now: clock.now() });
+    const patches = new Map<string, MachinePatch>();
+    for (const record of records) {
+      const [access, had] = [accessTo(record), earlier?.get(record.id)];
+      if (typeof access !== 'string')
+        patches.set(record.id, had ? patchSince(record, access, had.version) : machineView(record, access));
+    }
+    return patches;
   }
 
   private async index(caller: Caller, watch: Watch): Promise<ListIndex> {
@@ -62,18 +83,31 @@ export class MachineLists {
     return index;
   }
 
-  private async list(caller: Caller, index: ListIndex, earlier: ListEntries | undefined): Promise<MachineList & AccountExtras> {
+  private async list(caller: Caller, index: ListIndex, { earlier, only }: Comparison): Promise<MachineList> {
     const { changed, removed } = compareEntries(index.entries, earlier);
-    const { accessTo } = index.sharing;
-    const records = (await this.context.fleet.read(changed)).filter(record => typeof accessTo(record) !== 'string');
+    const records = await this.context.fleet.read(changed);
     records.sort((left, right) => left.createdAt - right.createdAt || (left.id < right.id ? -1 : 1));
-    const commands: Outcome[] = [];
+
+    const list: MachineList = { machines: [], partial: earlier !== undefined, removed, commands: [], ...index.extras };
+    const patches: NonNullable<MachineList['patches']> = [];
     for (const record of records) {
-      for (const { userId, id, state, reason } of record.taps) {
-        if (userId === caller.id && isSettled({ state }))
-          commands.push({ id, machineId: record.id, state, reason });
-      }
+      const access = index.sharing.accessTo(record);
+      if (typeof access === 'string')
+        continue;
+      const had = earlier?.get(record.id);
+      if (only === 'fields' && had && had.grant === index.entries.get(record.id)?.grant)
+        patches.push({ id: record.id, ...patchSince(record, access, had.version) });
+      else
+        list.machines.push(machineView(record, access));
+      if (only !== 'fields')
+        list.commands.push(...endedTaps(record, caller));
     }
-    return { machines: viewsOf(records, accessTo), partial: earlier !== undefined, removed, commands, ...index.extras };
+    return only === 'fields' ? { ...list, patches } : list;
   }
+}
+
+function endedTaps({ id: machineId, taps }: MachineRecord, caller: Caller): Outcome[] {
+  return taps
+    .filter(tap => tap.userId === caller.id && isSettled(tap))
+    .map(({ id, state, reason }) => ({ id, machineId, state, reason }));
 }

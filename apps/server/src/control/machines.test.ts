@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, MINUTE } from '@scent/core';
 import { describe, expect, it } from 'vitest';
 import { prune } from '../fleet/prune';
@@ -37,10 +38,12 @@ describe('the held poll', () => {
     const { owner, machine, view } = await rig.ownerWithMachine();
     const first = await owner.get('/machines');
     machine.conditions.withholdAcks = true;
+    const poll = held(owner, first);
+    await sleep(100);
     const { command } = (await owner.post(`${machine.path}/commands`, power('off'))).body;
-    expect((await held(owner, first, { wait: 0 })).status).toBe(304);
+    await sleep(100);
     machine.conditions.withholdAcks = false;
-    expect((await held(owner, first)).body.commands).toMatchObject([{ id: command.id, state: 'acked' }]);
+    expect((await poll).body.commands).toMatchObject([{ id: command.id, state: 'acked' }]);
 
     machine.diffuser.addWork(10, 100_000);
     await expect.poll(view).toMatchObject({ fault: 'oil_empty' });
@@ -65,10 +68,12 @@ describe('removing a machine', () => {
     machine.diffuser.setFault('pump');
     await expect.poll(view).toMatchObject({ fault: 'pump' });
     machine.unplug();
-    await owner.post(`${machine.path}/commands`, power('off'));
+    const open = owner.post('/commands', { commands: [power('off', { machineId: machine.id })] }, WAIT);
+    await expect.poll(() => rig.rows('commands')).toHaveLength(1);
 
     expect((await owner.delete(machine.path)).status).toBe(204);
-    expect(await Promise.all(['grants', 'alerts', 'commands'].map(rig.rows))).toMatchObject([[], [], [{ state: 'failed', reason: 'not_found' }]]);
+    expect((await open).body.commands).toMatchObject([{ state: 'failed', reason: 'not_found' }]);
+    expect(await Promise.all(['grants', 'alerts', 'commands'].map(rig.rows))).toEqual([[], [], []]);
     expect(JSON.stringify(await rig.rows('machines'))).not.toContain('Bedroom');
     expect((await owner.post('/machines', { serial: machine.serial, timeZone: 'UTC' })).body.code).toBe('not_joined');
 

@@ -11,7 +11,8 @@ const KEPT: Partial<Record<keyof Tables, string[]>> = {
   machineStates: ['id'],
   grants: ['id'],
   alerts: ['id'],
-  commands: ['id', 'userId'],
+  actions: ['id', 'ownerId'],
+  commands: ['id', 'userId', 'machineId', 'createdAt'],
 };
 
 /** Copies page by page, between either kind of database. Both must have the current format. */

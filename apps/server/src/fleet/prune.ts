@@ -1,20 +1,20 @@
 import type { Cancel } from '@scent/core';
+import type { Period } from '../db/action-queries';
 import type { Context } from './context';
 import { DAY, HOUR, MINUTE } from '@scent/core';
+import { pruneSomeActions, usersWithExcessActions } from '../db/action-queries';
 import { alertIdFloor } from '../db/alert-ids';
 
 const PRUNE_EVERY_MS = 10 * MINUTE;
-const COMMANDS_KEPT_MS = DAY;
+const ACTIONS_KEPT_MS = 30 * DAY;
 const ALERTS_KEPT_MS = 400 * DAY;
 const ENDED_GRANTS_KEPT_MS = 90 * DAY;
-/** Commands go a minute's worth at a time, so that switching never waits behind one long delete. */
-const COMMAND_SLICE_MS = MINUTE;
 
-async function pruneCommands({ db, clock }: Context, before: number): Promise<void> {
-  const oldest = db.sql.selectFrom('commands').select('createdAt').where('createdAt', '<', before).orderBy('createdAt').limit(1);
-  for (let row = await oldest.executeTakeFirst(); row; row = await oldest.executeTakeFirst()) {
-    await db.sql.deleteFrom('commands').where('createdAt', '<', Math.min(before, row.createdAt + COMMAND_SLICE_MS)).execute();
-    await new Promise<void>(resolve => clock.soon(resolve));
+/** A few at a time, so that switching never waits behind one long delete. */
+async function pruneActions({ db, clock }: Context, tooOld: Period): Promise<void> {
+  for (const userId of await usersWithExcessActions(db, tooOld)) {
+    while (await pruneSomeActions(db, userId, tooOld))
+      await new Promise<void>(resolve => clock.soon(resolve));
   }
 }
 
@@ -37,7 +37,7 @@ export async function prune(context: Context): Promise<void> {
     .where('id', '>', alertIdFloor(CLOCK_UNSET_BEFORE))
     .where('id', '<', alertIdFloor(now - ALERTS_KEPT_MS))
     .execute();
-  await pruneCommands(context, now - COMMANDS_KEPT_MS);
+  await pruneActions(context, { after: CLOCK_UNSET_BEFORE, before: now - ACTIONS_KEPT_MS });
   await pruneUnregistered(context);
 }
 

@@ -25,6 +25,7 @@ export function stateOf(record: MachineRecord): MachineState {
   return {
     version: record.version,
     clock: record.clock,
+    changedAt: record.changedAt,
     link: record.link,
     online: record.online,
     lastSeen: record.lastSeen,
@@ -43,6 +44,11 @@ export function stateOf(record: MachineRecord): MachineState {
     leftovers: record.leftovers,
     refusedAt: record.refusedAt,
     taps: record.taps,
+    latest: record.latest,
+    unanswered: record.unanswered,
+    reportedSeq: record.reportedSeq,
+    offOrder: record.offOrder,
+    nextOffAt: record.nextOffAt,
   };
 }
 

@@ -11,6 +11,7 @@ import { ApiError } from '../base/api-error';
 import { withSavepoint } from '../db/database';
 import { onClock } from '../machine/clock-steps';
 import { nextDue } from '../machine/step';
+import { isWorthTelling } from '../machine/version';
 import { sortEffects, storeEffects, usersTold } from './effects';
 import { Workspace } from './workspace';
 
@@ -42,7 +43,7 @@ type Parts = { tx: Database; clock: ProcessClock; clockWatch: ClockWatch; store:
 /** Before a machine is registered, it is its claimant who waits for it. */
 function ownersTold(saved: MachineRecord[], loaded: Map<string, MachineRecord>): string[] {
   return saved
-    .filter(record => record.version !== loaded.get(record.id)?.version)
+    .filter(record => isWorthTelling(loaded.get(record.id), record))
     .map(record => record.ownerId ?? record.claim.userId);
 }
 

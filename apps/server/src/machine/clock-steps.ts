@@ -1,5 +1,5 @@
 import type { Draft } from './change';
-import type { MachineRecord, OpenCommand } from './record';
+import type { MachineRecord, OffOrder, OpenCommand } from './record';
 import { COMMAND_LIFETIME_MS, SECOND } from '@scent/core';
 import { owe } from './own-commands';
 
@@ -17,6 +17,12 @@ function shiftCommand(command: OpenCommand, stepMs: number): OpenCommand {
   return { ...command, expiresAt: command.expiresAt + stepMs, sendAt: command.sendAt + stepMs, silenced };
 }
 
+/** A guest's order never comes to outlast their access, which is a date. */
+function shiftOrder(order: OffOrder, { ownerId }: MachineRecord, stepMs: number): OffOrder {
+  const byMs = order.userId === ownerId ? stepMs : Math.min(0, stepMs);
+  return { ...order, givenAt: order.givenAt + byMs, until: order.until + byMs };
+}
+
 /** Times that measure a wait move with the clock. Dates, such as that of a refill, stay as they were noted. */
 function shift(machine: Draft, stepMs: number, { now, startedAt }: ClockNow): void {
   // One from before this process was read from another clock, which may have been right.
@@ -24,6 +30,8 @@ function shift(machine: Draft, stepMs: number, { now, startedAt }: ClockNow): vo
   machine.lastSeen = moved(machine.lastSeen);
   machine.taps = machine.taps.map(tap => ({ ...tap, at: moved(tap.at) }));
   machine.quietUntil &&= machine.quietUntil + stepMs;
+  machine.nextOffAt &&= machine.nextOffAt + stepMs;
+  machine.offOrder &&= shiftOrder(machine.offOrder, machine, stepMs);
   machine.open = machine.open.map(command => shiftCommand(command, stepMs));
   if (machine.ownerId !== null)
     owe(machine, 'time');

@@ -1,7 +1,8 @@
-import type { Outcome, Setting } from '@scent/core';
+import type { ActivityResult, CommandResult, Setting } from '@scent/core';
 import type { Change } from './change';
-import type { LatestTap, MachineRecord } from './record';
+import type { Ask, LatestTap, MachineRecord } from './record';
 import { ACK_MARGIN_MS, DAY, needsOil } from '@scent/core';
+import { miss, openAsk, resultOf, valueBefore } from './latest';
 import { isOutOfOil } from './oil';
 import { failCommands, openCommand, supersedes } from './open-commands';
 
@@ -11,9 +12,17 @@ const MAX_TAPS_KEPT = 48;
 export type Origin = { userId: string; clientId: string | null; clientSeq: number | null; expiresAt: number };
 
 /** A command that is new to the server, from a user who may send it until `accessEndsAt`. */
-export type CommandAsked = { id: string; setting: Setting; origin: Origin; accessEndsAt: number };
+export type CommandAsked = {
+  id: string;
+  actionId: string;
+  setting: Setting;
+  origin: Origin;
+  accessEndsAt: number;
+  /** For a new try of an action: what the machine had before the first. */
+  firstBefore?: CommandResult['before'];
+};
 
-export type Decision = Pick<Outcome, 'state' | 'reason'>;
+export type Decision = CommandResult & { result?: ActivityResult };
 
 export const failed = (reason: string): Decision => ({ state: 'failed', reason });
 
@@ -27,24 +36,32 @@ function isOvertaken(machine: MachineRecord, asked: CommandAsked): boolean {
   return clientId !== null && clientSeq !== null && latestSeq !== null && clientSeq < latestSeq;
 }
 
-function decide(change: Change, { id, setting, origin, accessEndsAt }: CommandAsked): Decision {
-  const { machine, now } = change;
-  if (!machine.online) {
-    failCommands(change, older => older.from !== null && supersedes(setting.type, older.what.type) && 'superseded');
-    return failed('offline');
-  }
-  if (needsOil(setting) && isOutOfOil(machine))
-    return failed('oil_empty');
-  if (origin.expiresAt - now < ACK_MARGIN_MS)
-    return failed('expired');
+/** What the machine's own state has against it. */
+function obstacleTo(machine: MachineRecord, setting: Setting): 'offline' | 'oil_empty' | undefined {
+  if (!machine.online)
+    return 'offline';
+  return needsOil(setting) && isOutOfOil(machine) ? 'oil_empty' : undefined;
+}
 
+function open(change: Change, { id, setting, origin, accessEndsAt }: CommandAsked, { actionId, order }: Ask): Decision {
   const { seq } = openCommand(change, {
     what: setting,
     from: { userId: origin.userId, id },
+    key: { actionId, order },
     expiresAt: Math.min(origin.expiresAt, accessEndsAt),
     failsAs: accessEndsAt < origin.expiresAt ? 'access_expired' : 'timeout',
   });
+  if (setting.type === 'power' && setting.payload.power === 'on')
+    change.machine.offOrder = null;
   return { state: seq === 0 ? 'queued' : 'sent' };
+}
+
+function refuse(change: Change, ask: Ask, reason: 'offline' | 'oil_empty'): Decision {
+  // They could otherwise be carried out if the machine came back, after the user was told that it is offline.
+  if (reason === 'offline')
+    failCommands(change, older => older.from !== null && supersedes(ask.setting.type, older.what.type) && 'superseded');
+  miss(change, ask, { state: 'failed', reason });
+  return failed(reason);
 }
 
 function rememberTap({ machine, now }: Change, asked: CommandAsked, { state, reason }: Decision): void {
@@ -56,11 +73,18 @@ function rememberTap({ machine, now }: Change, asked: CommandAsked, { state, rea
 
 /** Decides on a command, and opens it if it may go ahead. */
 export function takeCommand(change: Change, asked: CommandAsked): Decision {
-  if (isOvertaken(change.machine, asked))
+  const { machine, now } = change;
+  const { id, actionId, setting, origin: { userId, clientId, expiresAt } } = asked;
+  if (isOvertaken(machine, asked))
     return failed('superseded');
-  const decision = decide(change, asked);
-  // A refused tap is the latest too: an older one that comes after it must not go ahead. An expired one may come again.
-  if (decision.reason !== 'expired')
-    rememberTap(change, asked, decision);
-  return decision;
+  if (expiresAt - now < ACK_MARGIN_MS)
+    return failed('expired');
+
+  const before = asked.firstBefore === undefined ? valueBefore(machine, setting.type) : asked.firstBefore;
+  const ask = openAsk(change, { setting, source: 'user', actionId, from: { userId, id, clientId, before } });
+  const obstacle = obstacleTo(machine, setting);
+  const { state, reason } = obstacle ? refuse(change, ask, obstacle) : open(change, asked, ask);
+  // A refused tap is the latest too: an older one that comes after it must not go ahead.
+  rememberTap(change, asked, { state, reason });
+  return { state, reason, order: ask.order, before, result: resultOf(machine.latest[setting.type] ?? ask) };
 }

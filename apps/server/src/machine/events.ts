@@ -2,20 +2,25 @@ import type { Change, Refusal } from './change';
 import { takeCommand } from './commands';
 import { editDetails } from './details';
 import { forgetUser } from './forget-user';
+import { dismissMiss } from './misses';
 import { refill, setCapacity } from './oil';
-import { revokeAccess } from './open-commands';
 import { discard, discardIfAbandoned, pairAgain, register, remove } from './ownership';
 import { closeLink, loseLinkUnseen } from './presence';
 import { takeReport } from './reports';
 import { restoreFromBackup } from './restore';
+import { cancelOrder, extendAccess, giveOrder, revokeAccess } from './servers-off';
 
 /** All that can happen to a machine, and the rule for each. A rule's second parameter is its event's fields. */
 export const RULES = {
   // From a user.
   command: takeCommand,
+  dismissMiss,
+  giveOrder,
+  cancelOrder,
   editDetails,
   refill,
   setCapacity,
+  extendAccess,
   revokeAccess,
   register,
   remove,

@@ -1,6 +1,7 @@
 import type { Change } from './change';
-import { revokeAccess } from './open-commands';
+import { setLatest } from './latest';
 import { remove } from './ownership';
+import { revokeAccess } from './servers-off';
 
 /** An account is being deleted: its machines are removed, and no record goes on naming it. */
 export function forgetUser(change: Change, { userId }: { userId: string }): void {
@@ -12,4 +13,8 @@ export function forgetUser(change: Change, { userId }: { userId: string }): void
   }
   revokeAccess(change, { userId });
   machine.taps = machine.taps.filter(tap => tap.userId !== userId);
+  for (const ask of Object.values(machine.latest)) {
+    if (ask.from?.userId === userId)
+      setLatest(change, { ...ask, from: undefined });
+  }
 }

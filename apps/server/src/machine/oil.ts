@@ -1,9 +1,10 @@
-import type { OilState, Report, Setting } from '@scent/core';
+import type { OilState, Report } from '@scent/core';
 import type { Change } from './change';
-import type { MachineRecord, OpenCommand } from './record';
-import { addUse, daysLeft, isoTime, isSettingType, needsOil, oilPercent, oilUsed, remainingMl } from '@scent/core';
+import type { MachineRecord } from './record';
+import { addUse, daysLeft, isoTime, needsOil, oilPercent, oilUsed, remainingMl } from '@scent/core';
 import { failCommands } from './open-commands';
-import { openOwnCommand } from './own-commands';
+import { isSetting } from './record';
+import { switchOff } from './servers-off';
 import { readMeter, sameTotals } from './work-meter';
 
 export function isOutOfOil(machine: MachineRecord): boolean {
@@ -28,17 +29,13 @@ export function countWork(change: Change, report: Report): void {
   machine.oil = { ...oil, totals, resetWhileAway: false, usedMl: oil.usedMl + ml * shareSinceReset, history };
 }
 
-function isSetting(what: OpenCommand['what']): what is Setting {
-  return isSettingType(what.type);
-}
-
 export function switchOffIfEmpty(change: Change): void {
   const { machine } = change;
   if (machine.ownerId === null || !isOutOfOil(machine))
     return;
   failCommands(change, ({ what }) => isSetting(what) && needsOil(what) && 'oil_empty');
   if (machine.power === 'on')
-    openOwnCommand(change, { type: 'power', payload: { power: 'off' } });
+    switchOff(change, 'oil_empty');
 }
 
 export function refill({ machine, now }: Change): void {

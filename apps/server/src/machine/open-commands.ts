@@ -1,20 +1,47 @@
 import type { Ack, FailureReason, Outcome } from '@scent/core';
 import type { Change } from './change';
-import type { OpenCommand } from './record';
+import type { LatestTap, OpenCommand } from './record';
 import { isSettingType, REPEAT_EVERY_MS, RETRY_EXPIRED_MS, SETTINGS } from '@scent/core';
+import { confirm, miss } from './latest';
+import { isSetting } from './record';
 
 type Ending = Pick<Outcome, 'state' | 'reason'>;
-type NewCommand = Pick<OpenCommand, 'what' | 'from' | 'expiresAt' | 'failsAs'>;
+type NewCommand = Pick<OpenCommand, 'what' | 'from' | 'key' | 'expiresAt' | 'failsAs'>;
 type CommandType = OpenCommand['what']['type'];
 
-/** Every command that ends, ends here. */
-function settle({ machine, effects }: Change, command: OpenCommand, { state, reason }: Ending): void {
-  machine.open = machine.open.filter(other => other !== command);
-  if (!command.from)
+/** Has a command's new state stored, and told to whoever waits for it. */
+export function tell({ machine, effects }: Change, { from, key }: OpenCommand, { state, reason }: Ending): void {
+  const machineId = machine.id;
+  if (from)
+    effects.push({ type: 'outcome', outcome: { userId: from.userId, id: from.id, machineId, state, reason } });
+  if (key)
+    effects.push({ type: 'progress', progress: { actionId: key.actionId, order: key.order, machineId, state, reason } });
+}
+
+/** Does nothing for a command that a newer ask has replaced. */
+function endAsk(change: Change, { what, key, sendings }: OpenCommand, { state, reason = 'refused' }: Ending): void {
+  const ask = isSetting(what) ? change.machine.latest[what.type] : undefined;
+  if (!ask || ask.order !== key?.order)
     return;
-  const { userId, id } = command.from;
-  effects.push({ type: 'outcome', outcome: { userId, id, machineId: machine.id, state, reason } });
-  machine.taps = machine.taps.map(tap => (tap.id === id && tap.userId === userId ? { ...tap, state, reason } : tap));
+  const heardNothing = reason === 'timeout' || (reason === 'access_expired' && sendings > 0);
+  if (state === 'acked')
+    confirm(change, ask);
+  // The server's further tries of an Off tell nothing new by failing.
+  else if (ask.state === 'open')
+    miss(change, ask, { state: heardNothing ? 'unanswered' : 'failed', reason });
+}
+
+/** Every command that ends, ends here. */
+function settle(change: Change, command: OpenCommand, { state, reason }: Ending): void {
+  const { machine } = change;
+  machine.open = machine.open.filter(other => other !== command);
+  tell(change, command, { state, reason });
+  endAsk(change, command, { state, reason });
+  const { from } = command;
+  if (from) {
+    const isThisOne = (tap: LatestTap) => tap.id === from.id && tap.userId === from.userId;
+    machine.taps = machine.taps.map(tap => (isThisOne(tap) ? { ...tap, state, reason } : tap));
+  }
 }
 
 export function failCommands(change: Change, reasonFor: (command: OpenCommand) => FailureReason | false): void {
@@ -37,12 +64,12 @@ export function nextNumber({ machine, now }: Change): Pick<OpenCommand, 'seq' | 
 }
 
 /** A machine has at most one open command of a type: the newest. */
-export function openCommand(change: Change, { what, from, expiresAt, failsAs }: NewCommand): OpenCommand {
+export function openCommand(change: Change, { what, from, key, expiresAt, failsAs }: NewCommand): OpenCommand {
   const { machine, now } = change;
   failCommands(change, older => supersedes(what.type, older.what.type) && 'superseded');
   // Numbered only once the machine has reported on this link, as it may be ahead of a restored database.
   const { seq, wireId } = machine.link === null ? { seq: 0, wireId: '' } : nextNumber(change);
-  const command = { what, wireId, from, seq, expiresAt, failsAs, sendAt: now };
+  const command = { what, wireId, from, key, seq, sendings: 0, expiresAt, failsAs, sendAt: now };
   machine.open = [...machine.open, command];
   return command;
 }
@@ -66,8 +93,4 @@ export function takeAck(change: Change, ack: Ack): OpenCommand | undefined {
   }
   settle(change, command, ack.ok ? { state: 'acked' } : { state: 'failed', reason: ack.reason ?? 'refused' });
   return command;
-}
-
-export function revokeAccess(change: Change, { userId }: { userId: string }): void {
-  failCommands(change, command => command.from?.userId === userId && 'access_expired');
 }

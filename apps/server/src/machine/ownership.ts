@@ -61,10 +61,10 @@ export function pairAgain({ machine }: Change, { claim }: Pick<MachineRecord, 'c
 export function remove(change: Change): void {
   const { machine, now, effects } = change;
   failCommands(change, () => 'not_found');
+  effects.push({ type: 'disowned', machineId: machine.id, ownerId: machine.ownerId ?? '' });
   const { version, link, lastSeen, boot, rev, uptimeMs, seq } = machine;
   Object.assign(machine, newMachineRecord(machine, now), { version, link, lastSeen, boot, rev, uptimeMs, seq });
   owe(machine, 'reset');
-  effects.push({ type: 'disowned', machineId: machine.id });
 }
 
 /** A machine without an owner has joined anew, and starts over with another record. */

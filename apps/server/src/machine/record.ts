@@ -1,8 +1,31 @@
-import type { AlertKind, DailyUse, Outcome, Power, Setting, SettingType, Slot, ZoneOffset } from '@scent/core';
-import { DEFAULT_CAPACITY_ML, serialEnding } from '@scent/core';
+import type { AlertKind, DailyUse, Latest, Outcome, Power, Setting, SettingType, Slot, ZoneOffset } from '@scent/core';
+import { DEFAULT_CAPACITY_ML, isSettingType, serialEnding } from '@scent/core';
 
 /** What the server tells a machine on its own account. The payload is made at each sending. */
 export type OwnCommandType = 'time' | 'name' | 'reset';
+
+/** Names a stored command, together with its machine. */
+export type CommandKey = Readonly<{ actionId: string; order: number }>;
+
+/** The last thing of one type that was asked of the machine, and how that stands. */
+export type Ask = CommandKey & Readonly<Pick<Latest, 'otherOrder' | 'state' | 'reason'> & {
+  setting: Setting;
+  /** `machine` is its button. */
+  source: 'user' | 'machine' | 'server';
+  from?: NonNullable<Latest['own']> & { userId: string };
+  /** Earlier commands for the same value that it replaced while they were open. */
+  followers?: readonly CommandKey[];
+  /** It took the place of an open command or a miss for the same value. */
+  inherited?: true;
+  /** It is not known to have taken effect, and nobody has dismissed that. */
+  marked?: true;
+  alerted?: true;
+}>;
+
+export type SentCommand = Readonly<{ setting: Setting; order?: number; seq: number; boot: number; applyBy: number }>;
+
+/** "Switch off when it's back". */
+export type OffOrder = Readonly<{ userId: string; givenAt: number; until: number }>;
 
 export type OpenCommand = Readonly<{
   what: Setting | { type: OwnCommandType };
@@ -10,8 +33,11 @@ export type OpenCommand = Readonly<{
   wireId: string;
   /** Null for the server's own commands. */
   from: { userId: string; id: string } | null;
+  /** For a command that is part of an action. */
+  key?: CommandKey;
   /** 0 until it is first sent. */
   seq: number;
+  sendings: number;
   expiresAt: number;
   failsAs: 'timeout' | 'access_expired';
   sendAt: number;
@@ -78,6 +104,8 @@ export type MachineState = {
   version: number;
   /** The setting of the server's clock on which the times here are stated. */
   clock: Readonly<{ process: string; origin: number }>;
+  /** The version at which each field of the view last changed. */
+  changedAt: Readonly<Record<string, number>>;
   /** The connection that its newest report came by, while that is up. */
   link: string | null;
   online: boolean;
@@ -107,6 +135,14 @@ export type MachineState = {
   /** When it last refused a command of the server's own, by type, until it takes one. */
   refusedAt: Readonly<Partial<Record<OwnCommandType | SettingType, number>>>;
   taps: readonly LatestTap[];
+
+  latest: Readonly<Partial<Record<SettingType, Ask>>>;
+  unanswered: readonly SentCommand[];
+  /** The `seq` of its newest report. */
+  reportedSeq: number;
+  offOrder: OffOrder | null;
+  /** The server sends no Off of its own before this. */
+  nextOffAt: number;
 };
 
 /** Everything about one machine. Both halves are stored as JSON, so a change to their shape needs a migration. */
@@ -122,6 +158,7 @@ export function newMachineRecord({ id, serial, claim }: MachineIdentity, now: nu
     claim,
     version: now,
     clock: { process: '', origin: 0 },
+    changedAt: {},
     createdAt: now,
     name: `Diffuser ${serialEnding(serial)}`,
     place: '',
@@ -151,6 +188,11 @@ export function newMachineRecord({ id, serial, claim }: MachineIdentity, now: nu
     leftovers: [],
     refusedAt: {},
     taps: [],
+    latest: {},
+    unanswered: [],
+    reportedSeq: 0,
+    offOrder: null,
+    nextOffAt: 0,
   };
 }
 
@@ -165,6 +207,10 @@ export function fullBottle(now: number): OilLedger {
     history: {},
     trackedSince: now,
   };
+}
+
+export function isSetting(what: OpenCommand['what']): what is Setting {
+  return isSettingType(what.type);
 }
 
 export function isRemoved(record: MachineRecord): boolean {

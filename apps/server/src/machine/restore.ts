@@ -1,4 +1,6 @@
 import type { Change } from './change';
+import { SETTING_TYPES } from '@scent/core';
+import { dismissMiss } from './misses';
 import { failCommands } from './open-commands';
 import { loseLinkUnseen } from './presence';
 import { isRemoved } from './record';
@@ -7,6 +9,8 @@ import { isRemoved } from './record';
 export function restoreFromBackup(change: Change): void {
   const { machine, now } = change;
   failCommands(change, () => 'timeout');
+  machine.offOrder = null;
+  SETTING_TYPES.forEach(setting => dismissMiss(change, { setting }));
   loseLinkUnseen(change);
   machine.version = Math.max(machine.version, now);
   change.deleted = isRemoved(machine);

@@ -2,7 +2,9 @@ import type { Instruction } from '@scent/core';
 import type { Change } from './change';
 import type { MachineRecord, OpenCommand } from './record';
 import { ACK_MARGIN_MS, onReceiverClock, REPEAT_EVERY_MS } from '@scent/core';
-import { nextNumber } from './open-commands';
+import { nextNumber, tell } from './open-commands';
+import { isSetting } from './record';
+import { noteSent } from './unanswered';
 
 function instructionFor({ machine, now }: Change, { what }: OpenCommand): Instruction {
   switch (what.type) {
@@ -26,14 +28,16 @@ function send(change: Change, due: OpenCommand): OpenCommand {
 
   const wasQueued = due.seq === 0;
   const { seq, wireId } = wasQueued ? nextNumber(change) : due;
-  if (wasQueued && due.from)
-    effects.push({ type: 'outcome', outcome: { ...due.from, machineId: machine.id, state: 'sent' } });
+  if (wasQueued)
+    tell(change, due, { state: 'sent' });
 
   const reading = { theirs: machine.uptimeMs, arrivedAt: machine.lastSeen };
   const applyBy = onReceiverClock(reading, due.expiresAt - ACK_MARGIN_MS);
   const command = { id: wireId, seq, boot: machine.boot, applyBy, ...instructionFor(change, due) };
   effects.push({ type: 'send', machineId: machine.id, outgoing: { serial: machine.serial, command } });
-  return { ...due, seq, wireId, sendAt };
+  if (isSetting(due.what))
+    noteSent(machine, { setting: due.what, order: due.key?.order, seq, boot: machine.boot, applyBy });
+  return { ...due, seq, wireId, sendAt, sendings: due.sendings + 1 };
 }
 
 export function sendDueCommands(change: Change): void {

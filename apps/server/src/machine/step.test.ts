@@ -27,6 +27,7 @@ function report(fields) {
 const switchOn = {
   type: 'command',
   id: 'tap',
+  actionId: 'action',
   setting: { type: 'power', payload: { power: 'on' } },
   origin: { userId: 'owner', clientId: null, clientSeq: null, expiresAt: NOW + 10_000 },
   accessEndsAt: Infinity,
@@ -41,14 +42,18 @@ it('sends a command, repeats it under the same id, and settles it on the acknowl
   expect(repeated.effects).toEqual(asked.effects);
 
   const acked = frozenStep(repeated.record, report({ power: 'on', ack: { id: command.id, ok: true } }), NOW + 3000);
-  expect(acked.effects).toMatchObject([{ type: 'outcome', outcome: { id: 'tap', state: 'acked' } }]);
+  expect(acked.effects).toMatchObject([
+    { type: 'outcome', outcome: { id: 'tap', state: 'acked' } },
+    { type: 'progress', progress: { actionId: 'action', state: 'acked' } },
+    { type: 'progress', progress: { actionId: 'action', result: 'done' } },
+  ]);
   expect(acked.record).toMatchObject({ power: 'on', open: [] });
 });
 
 it('raises the version only for what a user can see', () => {
   const record = connected();
   expect(frozenStep(record, report({ uptimeMs: 60_000 })).record.version).toBe(record.version);
-  expect(frozenStep(record, switchOn).record.version).toBe(record.version);
+  expect(frozenStep(record, switchOn).record.changedAt).toMatchObject({ latest: record.version + 1 });
   expect(frozenStep(record, report({ intensity: 9 })).record.version).toBeGreaterThan(record.version);
 });
 

@@ -8,6 +8,7 @@ import { expireCommands } from './open-commands';
 import { openOwedCommands } from './own-commands';
 import { nextPresenceDue, updatePresence } from './presence';
 import { nextCommandDue, sendDueCommands } from './sending';
+import { keepOrder, nextOrderDue } from './servers-off';
 import { nextOffsetDue, refreshOffset } from './time';
 import { raiseVersion } from './version';
 
@@ -25,6 +26,7 @@ function catchUp(change: Change): void {
 /** What follows from the new state, whichever event led to it. */
 function followUp(change: Change): void {
   raiseAlerts(change);
+  keepOrder(change);
   openOwedCommands(change);
   sendDueCommands(change);
 }
@@ -51,5 +53,6 @@ export function step<Event extends MachineEvent>(
 
 /** When the machine next needs a `due` event if nothing else happens. */
 export function nextDue(record: MachineRecord): number {
-  return Math.min(nextCommandDue(record), nextPresenceDue(record), nextOffsetDue(record), Number.MAX_SAFE_INTEGER);
+  const dueTimes = [nextCommandDue(record), nextOrderDue(record), nextPresenceDue(record), nextOffsetDue(record)];
+  return Math.min(...dueTimes, Number.MAX_SAFE_INTEGER);
 }

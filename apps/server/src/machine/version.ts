@@ -3,13 +3,17 @@ import type { MachineRecord } from './record';
 import { isSettled } from '@scent/core';
 import { versionedView } from './view';
 
-function sameValue(left: unknown, right: unknown): boolean {
-  return left === right || (typeof left === 'object' && JSON.stringify(left) === JSON.stringify(right));
+type Field = keyof ReturnType<typeof versionedView>;
+
+/** An ask is replaced whenever it changes, and is too long to compare by its text for nothing. */
+function sameValue(field: Field, left: unknown, right: unknown): boolean {
+  const comparedByText = typeof left === 'object' && field !== 'latest';
+  return left === right || (comparedByText && JSON.stringify(left) === JSON.stringify(right));
 }
 
-function viewDiffers(before: MachineRecord, after: MachineRecord): boolean {
-  const old = Object.values(versionedView(before));
-  return Object.values(versionedView(after)).some((value, index) => !sameValue(value, old[index]));
+function changedFields(before: MachineRecord, after: MachineRecord): Field[] {
+  const [old, current] = [versionedView(before), versionedView(after)];
+  return (Object.keys(current) as Field[]).filter(field => !sameValue(field, current[field], old[field]));
 }
 
 /** A phone reads the oil's own view again when the version rises. */
@@ -17,15 +21,33 @@ function bottleDiffers({ oil: before }: MachineRecord, { oil: after }: MachineRe
   return before.capacityMl !== after.capacityMl || before.lastResetAt !== after.lastResetAt;
 }
 
-/** Polls tell how each phone's latest tap ended, and nothing of one that is still open. */
+/** A list tells how each phone's latest tap ended. */
 function tapHasEnded(before: MachineRecord, after: MachineRecord): boolean {
   return after.taps.some(tap => isSettled(tap) && !before.taps.includes(tap));
 }
 
-/** Raises `version` if the step changed anything that a user can see. */
+/** Raises `version` if the step changed anything that a user can see, and notes which fields. */
 export function raiseVersion({ machine, now }: Change, before: MachineRecord): void {
-  if (tapHasEnded(before, machine) || bottleDiffers(before, machine) || viewDiffers(before, machine)) {
-    // From the clock, so that it doesn't fall even when the database is restored.
-    machine.version = Math.max(machine.version + 1, now);
-  }
+  const fields = changedFields(before, machine);
+  if (fields.length === 0 && !tapHasEnded(before, machine) && !bottleDiffers(before, machine))
+    return;
+  // From the clock, so that it doesn't fall even when the database is restored.
+  machine.version = Math.max(machine.version + 1, now);
+  const changedAt = { ...machine.changedAt };
+  for (const field of fields)
+    changedAt[field] = machine.version;
+  machine.changedAt = changedAt;
+}
+
+export function fieldsChangedSince({ changedAt }: MachineRecord, version: number): string[] {
+  return Object.keys(changedAt).filter(field => changedAt[field]! > version);
+}
+
+/** A command that has only been opened is not worth waking a poll for: its ending is about to. */
+export function isWorthTelling(before: MachineRecord | undefined, after: MachineRecord): boolean {
+  if (!before || after.version === before.version)
+    return !before;
+  const fields = fieldsChangedSince(after, before.version);
+  const asks = Object.values(after.latest).filter(ask => ask !== before.latest[ask.setting.type]);
+  return fields.length !== 1 || fields[0] !== 'latest' || asks.some(({ state }) => state !== 'open');
 }

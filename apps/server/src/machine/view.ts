@@ -1,16 +1,36 @@
-import type { Machine } from '@scent/core';
+import type { Machine, Miss } from '@scent/core';
 import type { MachineRecord } from './record';
 import { isoTime, oilPercent } from '@scent/core';
 import { faultsOf } from './incidents';
+import { isMiss } from './misses';
+import { mayCancelOrder } from './servers-off';
 
 export type GuestTerms = { id: string; startsAt: number; endsAt: number; canEditSchedule: boolean };
 
 /** On what terms a user has a machine. The owner needs no grant. */
-export type Access = { grant: GuestTerms | null };
+export type Access = { userId: string; grant: GuestTerms | null };
 
 const KNOWN_FAULTS = ['none', 'pump', 'fan', 'oil_empty'];
 
-/** The part of the owner's view that `version` stands for. */
+function missesOf(machine: MachineRecord): Miss[] {
+  return Object.values(machine.latest)
+    .filter(ask => isMiss(machine, ask))
+    .map(({ setting, reason = 'timeout', order }) => ({ ...setting, reason, at: isoTime(order) }));
+}
+
+/** A guest learns nothing of what was asked before their access began, but for a miss that still stands. */
+function latestFor({ latest }: MachineRecord, { userId, grant }: Access): Machine['latest'] {
+  const since = grant?.startsAt ?? 0;
+  const seen: Machine['latest'] = {};
+  for (const { setting, order, otherOrder, state, reason, from, marked } of Object.values(latest)) {
+    const own = from?.userId === userId ? { id: from.id, clientId: from.clientId, before: from.before } : undefined;
+    if (order >= since || marked)
+      seen[setting.type] = { ...setting, order, otherOrder: otherOrder >= since ? otherOrder : 0, state, reason, own };
+  }
+  return seen;
+}
+
+/** What `version` stands for: each field is the view's, or what the view's is made from for each user. */
 export function versionedView(machine: MachineRecord) {
   const faults = faultsOf(machine);
   const fault: Machine['fault'] = machine.online ? faults[0] ?? 'none' : 'offline';
@@ -34,16 +54,24 @@ export function versionedView(machine: MachineRecord) {
     faults,
     unknownFault: KNOWN_FAULTS.includes(machine.fault) ? null : machine.fault,
     oilPercent: oilPercent(machine.oil),
+    latest: machine.latest,
+    missed: missesOf(machine),
+    offWhenBack: machine.offOrder,
   };
 }
 
-export function machineView(machine: MachineRecord, { grant }: Access): Machine {
-  return Object.assign(versionedView(machine), {
+export function machineView(machine: MachineRecord, access: Access): Machine {
+  const { grant, userId } = access;
+  const { offOrder } = machine;
+  const view: Omit<ReturnType<typeof versionedView>, 'latest' | 'offWhenBack'> = versionedView(machine);
+  return Object.assign(view, {
     version: machine.version,
     lastSeen: isoTime(machine.lastSeen),
     createdAt: isoTime(machine.createdAt),
     lat: grant ? null : machine.lat,
     lng: grant ? null : machine.lng,
+    latest: latestFor(machine, access),
+    offWhenBack: offOrder && { until: isoTime(offOrder.until), canCancel: mayCancelOrder(machine, userId) },
     role: grant ? 'guest' as const : 'owner' as const,
     grant: grant && { endsAt: isoTime(grant.endsAt), canEditSchedule: grant.canEditSchedule },
   });

@@ -16,15 +16,14 @@ export type AccessLookup = (machine: Owned | undefined) => Access | NoAccess;
 /** What others share with a user, now and later. */
 export type Sharing = {
   accessTo: AccessLookup;
-  /** The machines that are shared now. */
+  /** The machines that are shared now, and the grants by which they are. */
   machineIds: string[];
+  grantIds: string[];
   ownerIds: string[];
   /** When a grant next starts or ends. */
   changesAt: number;
   awaitingConfirmation: boolean;
 };
-
-const OWNER: Access = { grant: null };
 
 export function stateOfGrant({ startsAt, endsAt, revoked }: GrantRow, guestConfirmed: boolean, now: number) {
   return grantState({ startsAt, endsAt, revoked: revoked === 1, guestConfirmed }, now);
@@ -35,6 +34,7 @@ function isActive(grant: GrantRow, caller: Caller, now: number): boolean {
 }
 
 function lookupFrom(grants: GrantRow[], caller: Caller, now: number): AccessLookup {
+  const owner: Access = { userId: caller.id, grant: null };
   const best = new Map<string, GrantRow>();
   for (const grant of grants) {
     if (isActive(grant, caller, now) || !best.has(grant.machineId))
@@ -42,7 +42,7 @@ function lookupFrom(grants: GrantRow[], caller: Caller, now: number): AccessLook
   }
   return (machine) => {
     if (machine?.ownerId === caller.id)
-      return OWNER;
+      return owner;
     const grant = machine && best.get(machine.id);
     // A grant counts only while the one who gave it owns the machine.
     if (!grant || grant.ownerId !== machine.ownerId)
@@ -50,7 +50,7 @@ function lookupFrom(grants: GrantRow[], caller: Caller, now: number): AccessLook
     if (!isActive(grant, caller, now))
       return 'access_expired';
     const { id, startsAt, endsAt, canEditSchedule } = grant;
-    return { grant: { id, startsAt, endsAt, canEditSchedule: canEditSchedule === 1 } };
+    return { userId: caller.id, grant: { id, startsAt, endsAt, canEditSchedule: canEditSchedule === 1 } };
   };
 }
 
@@ -73,10 +73,12 @@ export async function loadAccess(
 
 export async function loadSharing(db: Database, caller: Caller, now: number): Promise<Sharing> {
   const grants = await grantsTo(db, caller).where('endsAt', '>', now).where('revoked', '=', 0).execute();
+  const active = grants.filter(grant => isActive(grant, caller, now));
   const nextChangeOf = ({ startsAt, endsAt }: GrantRow) => (startsAt > now ? startsAt : endsAt);
   return {
     accessTo: lookupFrom(grants, caller, now),
-    machineIds: grants.filter(grant => isActive(grant, caller, now)).map(grant => grant.machineId),
+    machineIds: active.map(grant => grant.machineId),
+    grantIds: active.map(grant => grant.id),
     ownerIds: [...new Set(grants.map(grant => grant.ownerId))],
     changesAt: grants.reduce((first, grant) => Math.min(first, nextChangeOf(grant)), Infinity),
     awaitingConfirmation: !caller.emailConfirmed && grants.length > 0,

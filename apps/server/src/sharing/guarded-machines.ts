@@ -60,17 +60,23 @@ export function ownersOnly(reached: Reached): Reached {
   return reached;
 }
 
-/** Runs a job on a machine, if the caller owns it. */
-export function asOwner<Result>(
-  { fleet }: Context,
-  { caller, id }: OwnedMachine,
-  run: (workspace: Workspace, access: Access) => Result | Promise<Result>,
-): Promise<Result> {
+type GuardedJob<Result> = (workspace: Workspace, access: Access) => Result | Promise<Result>;
+
+/** Runs a job on a machine, if the caller owns it or is an active guest of it. */
+export function withAccess<Result>({ fleet }: Context, { caller, id }: OwnedMachine, run: GuardedJob<Result>) {
   return fleet.change([id], async (workspace): Promise<Result> => {
     const { tx, now } = workspace;
-    const { access } = ownersOnly(await reach(tx, caller, { record: workspace.find(id), now }));
+    const { access } = await reach(tx, caller, { record: workspace.find(id), now });
     return run(workspace, access);
   }, caller.id);
+}
+
+/** Runs a job on a machine, if the caller owns it. */
+export function asOwner<Result>(context: Context, machine: OwnedMachine, run: GuardedJob<Result>): Promise<Result> {
+  return withAccess(context, machine, (workspace, access) => {
+    ownersOnly({ record: workspace.get(machine.id), access });
+    return run(workspace, access);
+  });
 }
 
 /** One event from the owner. Resolves with the machine as it left it. */

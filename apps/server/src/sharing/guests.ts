@@ -4,6 +4,7 @@ import type { GrantRow } from '../db/tables';
 import type { Context } from '../fleet/context';
 import type { Workspace } from '../fleet/workspace';
 import { grantEndProblem, isoTime, readableEmail } from '@scent/core';
+import { findUserByEmail } from '../accounts/accounts';
 import { ApiError, invalid } from '../base/api-error';
 import { keyList } from '../db/many';
 import { liveGrants, revokeIn, tellGuest } from './grants';
@@ -77,7 +78,8 @@ export function revokeGuest(context: Context, parties: Parties): Promise<void> {
 /** Lengthens the guest's last window on each machine. It never shortens one, and leaves the gaps between windows. */
 export function extendGuest(context: Context, caller: Caller, extension: GuestExtension): Promise<void> {
   const endsAt = Date.parse(extension.endsAt);
-  return changeGrants(context, { caller, guestEmail: extension.guestEmail }, async ({ tx, now }, grants) => {
+  return changeGrants(context, { caller, guestEmail: extension.guestEmail }, async (workspace, grants) => {
+    const { tx, now } = workspace;
     if (grants.length === 0)
       throw new ApiError('not_found', { message: 'This guest\'s access has ended. Share the machines again' });
     const lastWindows = new Map(grants.map(grant => [grant.machineId, grant])).values();
@@ -90,5 +92,9 @@ export function extendGuest(context: Context, caller: Caller, extension: GuestEx
       throw invalid('endsAt', problem);
     const ids = keyList(tx, extended.map(({ id }) => id));
     await tx.sql.updateTable('grants').set({ endsAt }).where('id', 'in', ids).execute();
+
+    const guest = await findUserByEmail(tx, extension.guestEmail);
+    for (const { machineId } of guest ? extended.filter(({ startsAt }) => startsAt <= now) : [])
+      workspace.apply(machineId, { type: 'extendAccess', userId: guest!.id, endsAt });
   });
 }

@@ -1,7 +1,5 @@
 import { z } from 'zod';
-import { settingTypeSchema } from './commands';
-
-const payloadSchema = z.record(z.string(), z.unknown());
+import { payloadSchema, settingTypeSchema } from './setting';
 
 /** How a change ended on one machine. `changed` means that something else was asked before it could. */
 export const RESULTS = ['waiting', 'done', 'failed', 'unconfirmed', 'changed'] as const;

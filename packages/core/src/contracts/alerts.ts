@@ -4,7 +4,7 @@ import { idSchema } from './text';
 const alertSchema = z.object({
   id: z.string(),
   machineId: z.string(),
-  kind: z.enum(['pump', 'fan', 'oil_low', 'oil_empty', 'offline']),
+  kind: z.enum(['pump', 'fan', 'oil_low', 'oil_empty', 'offline', 'missed']),
   message: z.string(),
   at: z.string(),
   read: z.boolean(),

@@ -1,28 +1,18 @@
 import { z } from 'zod';
-import { intensitySchema, machineSchema, powerSchema } from './machine';
+import { accountExtrasSchema } from './account-extras';
+import { machineSchema } from './machine';
 import { firstRepeat, sizedList } from './many';
+import { payloadSchema, settingSchema, settingTypeSchema } from './setting';
 import { slotsSchema } from './slots';
 import { idSchema, instantSchema, uuidSchema } from './text';
 
 export const MAX_BATCH = 1000;
 
-const TYPE_MESSAGE = 'Must be "power", "intensity" or "schedule"';
-
-export const settingTypeSchema = z.enum(['power', 'intensity', 'schedule'], TYPE_MESSAGE);
-
-/** The three things that a client may ask for, each with the given extra fields. */
-export function settingSchema<Extra extends z.ZodRawShape>(extra: Extra) {
-  return z.discriminatedUnion('type', [
-    z.object({ ...extra, type: z.literal('power'), payload: z.object({ power: powerSchema }) }),
-    z.object({ ...extra, type: z.literal('intensity'), payload: z.object({ intensity: intensitySchema }) }),
-    z.object({ ...extra, type: z.literal('schedule'), payload: z.object({ slots: slotsSchema }) }),
-  ], TYPE_MESSAGE);
-}
-
-const tapFields = {
+export const tapFields = {
   clientId: z.string().regex(/^[\x20-\x7E]{1,64}$/, 'Must be 1 to 64 ASCII characters').optional(),
   seq: z.int('Must be a whole number').min(0).optional(),
   expiresAt: instantSchema.optional(),
+  clock: z.string().max(64).optional().describe('The `Server-Clock` of the reading on which `expiresAt` is stated'),
 };
 
 export const commandRequestSchema = settingSchema({ id: uuidSchema, ...tapFields });
@@ -44,16 +34,18 @@ export const batchRequestSchema = z.object({
   ...tapFields,
 });
 
+export const commandStateSchema = z.enum(['queued', 'sent', 'acked', 'failed']);
+
 const outcomeSchema = z.object({
   id: z.string(),
   machineId: z.string(),
-  state: z.enum(['queued', 'sent', 'acked', 'failed']),
+  state: commandStateSchema,
   reason: z.string().optional(),
 });
 
 const commandSchema = outcomeSchema.extend({
   type: settingTypeSchema,
-  payload: z.record(z.string(), z.unknown()),
+  payload: payloadSchema,
   createdAt: z.string(),
 });
 
@@ -62,16 +54,17 @@ export const batchAnswerSchema = z.object({ commands: z.array(commandSchema), ma
 
 export const machineListSchema = z.object({
   machines: z.array(machineSchema),
+  patches: z.array(machineSchema.partial().required({ id: true, version: true }))
+    .optional()
+    .describe('With `only=fields`, the changed fields of machines that the caller has'),
   partial: z.boolean().describe('True when `machines` holds only what changed since the If-None-Match tag'),
   removed: z.array(z.string()).describe('In a partial answer, the ids that have left the list'),
   commands: z.array(outcomeSchema).describe('How the caller\'s latest commands on these machines ended'),
   unreadAlerts: z.number(),
   newestAlertId: z.string().nullable(),
-  awaitingConfirmation: z.boolean().describe('A machine is shared with the caller, who has not confirmed their address'),
+  ...accountExtrasSchema.shape,
 });
 
-export type Setting = z.output<ReturnType<typeof settingSchema<Record<never, never>>>>;
-export type SettingType = Setting['type'];
 export type BatchItem = z.output<typeof batchItemSchema>;
 export type BatchRequest = z.output<typeof batchRequestSchema>;
 export type BatchAnswer = z.output<typeof batchAnswerSchema>;

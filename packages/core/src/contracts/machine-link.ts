@@ -1,8 +1,8 @@
 import type { ZoneOffset } from '../rules/run-status';
-import type { Setting } from './commands';
+import type { Setting } from './setting';
 import { z } from 'zod';
 import { MAX_SLOTS } from '../rules/schedule';
-import { intensitySchema, powerSchema } from './machine';
+import { intensitySchema, powerSchema } from './setting';
 import { slotShapeSchema } from './slots';
 
 export const MAX_MQTT_MESSAGE_BYTES = 16 * 1024;

@@ -1,9 +1,7 @@
 import { z } from 'zod';
+import { latestSchema, missSchema, powerSchema, settingTypeSchema } from './setting';
 import { slotShapeSchema } from './slots';
-import { typedLine, wholeNumber } from './text';
-
-export const powerSchema = z.enum(['on', 'off'], 'Must be "on" or "off"');
-export const intensitySchema = wholeNumber('Intensity', { min: 1, max: 10 });
+import { typedLine } from './text';
 
 /** Only the shape: the server knows which zones exist. */
 export const timeZoneSchema = z.string('Must be a time zone, such as Europe/Berlin')
@@ -40,6 +38,9 @@ export const machineSchema = z.object({
   faults: z.array(z.enum(['pump', 'fan', 'oil_empty'])).default([]).describe('All of them, also while offline'),
   unknownFault: z.string().nullable().describe('A fault from newer firmware that this server has no name for'),
   oilPercent: z.number(),
+  latest: z.partialRecord(settingTypeSchema, latestSchema),
+  missed: z.array(missSchema).describe('Changes that did not take effect, at most one of each type'),
+  offWhenBack: z.object({ until: z.string(), canCancel: z.boolean() }).nullable(),
   role: z.enum(['owner', 'guest']),
   grant: z.object({ endsAt: z.string(), canEditSchedule: z.boolean() }).nullable(),
 });
@@ -63,8 +64,9 @@ export const machineRegistrationSchema = z.object({
   claim: z.string().max(256).optional().describe('If given, only a report under this very claim counts'),
 });
 
-export type Power = z.output<typeof powerSchema>;
 export type Machine = z.output<typeof machineSchema>;
+/** The fields that changed, and the version that they bring the machine to. */
+export type MachinePatch = Partial<Machine> & Pick<Machine, 'version'>;
 export type MachineChanges = z.output<typeof machineChangesSchema>;
 export type MachineRegistration = z.output<typeof machineRegistrationSchema>;
 export type Claim = z.output<typeof claimSchema>;

@@ -15,6 +15,7 @@ const STILL_HOLDS: Record<AlertKind, (machine: Machine) => boolean> = {
   fan: ({ faults }) => faults.includes('fan'),
   oil_empty: ({ faults }) => faults.includes('oil_empty'),
   oil_low: ({ oilPercent }) => oilPercent <= OIL_LOW_FRACTION * 100,
+  missed: ({ missed }) => missed.some(miss => miss.type === 'power' && miss.payload.power === 'off'),
   offline: ({ online }) => !online,
 };
 

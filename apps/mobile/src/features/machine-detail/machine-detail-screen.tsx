@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Page } from '@/components/layout/page';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { LatestActivity } from '@/features/activity/components/latest-activity';
-import { MissedBanner } from '@/features/control/components/missed-banner';
+import { MissedBanners } from '@/features/control/components/missed-banner';
 import { OfflineBanner } from '@/features/control/components/offline-banner';
 import { machineScreen } from '@/features/control/machine-screen';
 import { OilCard } from '@/features/oil/components/oil-card';
@@ -15,7 +15,7 @@ type Subpage = 'Schedule' | 'Oil' | 'Sharing' | 'MachineSettings';
 
 export const MachineDetailScreen = machineScreen(({ entry }) => {
   const navigation = useNavigation();
-  const { shown, missed } = entry;
+  const { shown } = entry;
   const machineId = shown.id;
   const open = (screen: Subpage) => () => navigation.navigate(screen, { machineId });
   const slots = t('detail.slots', { count: shown.slots.length });
@@ -24,7 +24,7 @@ export const MachineDetailScreen = machineScreen(({ entry }) => {
       <PowerCard entry={entry} />
       {/* Banners come below the controls, so that one appearing never moves them. */}
       {useServerUnreachable() && <OfflineBanner />}
-      {Object.values(missed).map(miss => <MissedBanner key={miss.id} machineId={machineId} miss={miss} />)}
+      <MissedBanners entry={entry} />
       <ConditionBanners machine={shown} />
       <OilCard machine={shown} onPress={open('Oil')} />
       <RowGroup>

@@ -23,6 +23,11 @@ function drawnSinceLastAsked() {
   return names;
 }
 
+/** What a machine's view says once the server has ended this request's command. */
+function endedAs({ id, clientId, type, payload }, ending) {
+  return { [type]: { type, payload, order: 1, otherOrder: 0, own: { id, clientId, before: null }, ...ending } };
+}
+
 async function showList() {
   const shown = showScreen(MachineListScreen, NAMES.map(name => machine(name)));
   await screen.findByText('Bath');
@@ -38,8 +43,7 @@ it('draws one card for a tap, and that card again for its acknowledgement', asyn
   expect(screen.getByText('Switching on…')).toBeOnTheScreen();
   expect(drawnSinceLastAsked()).toEqual(['Study']);
 
-  const acked = { id: sent[0].commands[0].id, machineId: 'Study', state: 'acked' };
-  await answerPoll({ machines: [machine('Study', { power: 'on', version: 2 })], commands: [acked] });
+  await answerPoll({ patches: [{ id: 'Study', version: 2, power: 'on', latest: endedAs(sent[0], { state: 'confirmed' }) }] });
   expect(screen.getByText('Diffusing')).toBeOnTheScreen();
   expect(drawnSinceLastAsked()).toEqual(['Study']);
 });
@@ -53,7 +57,7 @@ it('draws no card for a heartbeat, even if the whole list comes again', async ()
 });
 
 it('does not count a machine as off until it has said so, and marks it when it never does', async () => {
-  const { clock, answerPoll } = await showList();
+  const { clock, sent, answerPoll } = await showList();
   const machines = [machine('Hall', { power: 'on', version: 2 }), machine('Bath', { connected: false, version: 2 })];
   await answerPoll({ machines });
   fireEvent.press(screen.getByRole('switch', { name: 'Hall power' }));
@@ -61,6 +65,9 @@ it('does not count a machine as off until it has said so, and marks it when it n
   await act(() => clock.advance(9000));
   await answerPoll();
   await act(() => clock.advance(1000));
+  const latest = endedAs(sent[0], { state: 'unanswered', reason: 'timeout' });
+  const missed = [{ type: 'power', payload: { power: 'off' }, reason: 'timeout', at: new Date(1).toISOString() }];
+  await answerPoll({ patches: [{ id: 'Hall', version: 3, latest, missed }] });
   expect(screen.getByTestId('summary')).toHaveTextContent('1 on · 2 off · 1 not responding');
-  expect(screen.getByRole('button', { name: 'Didn\'t switch off. Retry Hall' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Off not confirmed. Retry Hall' })).toBeEnabled();
 });

@@ -1,20 +1,26 @@
-import type { BatchAnswer, BatchItem, Clock, FailureReason, Machine, MachineList, Outcome, Setting, SettingType } from '@scent/core';
+import type { ActivityDetail, Clock, Machine, MachineList, Setting, SettingType } from '@scent/core';
 import type { StoreApi } from 'zustand/vanilla';
-import type { Tap } from './machine-entry';
-import type { MachinesState, NamedSetting, Notice } from './machines-state';
-import type { BatchParts } from './tap-batch';
+import type { Group, PutBackPlan, Target } from './group';
+import type { MachinesState, Saved } from './machines-state';
+import type { Notice } from './notices';
+import type { Tap } from './own-attempt';
+import type { TapRequest } from './tap-sender';
 import type { Answer, Transport } from './transport';
-import { isSettled, MINUTE } from '@scent/core';
+import { addTo, asSetting, COMMAND_LIFETIME_MS, MINUTE, sameSetting, SECOND } from '@scent/core';
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
-import { initialState, membersIn } from './machines-state';
+import { isInGroup, planOf, putBackPlan, verdictsOf } from './group';
+import { initialState } from './machines-state';
+import { noticesOf } from './notices';
+import { OpenTaps } from './open-taps';
+import { isNeedless, placeInTime } from './own-attempt';
 import { Poller } from './poller';
-import { ServerClock } from './server-clock';
+import { ServerTime } from './server-time';
 import { StateChange } from './state-change';
-import { TapBatch } from './tap-batch';
+import { UnheardTaps } from './unheard-taps';
 
 /** One failed poll is a blip. The offline banner needs two. */
 const FAILURES_UNTIL_UNREACHABLE = 2;
+const NONE_SKIPPED = { changed: 0, unknown: 0 };
 
 export type ControlParts = {
   transport: Transport;
@@ -22,46 +28,57 @@ export type ControlParts = {
   clock: Clock;
   wallNow: () => number;
   random: () => number;
-  /** Gives a tap its place in this install's order, and an id for each of its commands. */
-  numberTap: (commands: number) => { clientId: string; seq: number; ids: string[] };
-  cached?: Machine[];
+  /** Gives a tap its id, and its place in this install's order. */
+  numberTap: () => Pick<TapRequest, 'id' | 'clientId' | 'seq'>;
+  saved?: Saved;
   onNotice: (notice: Notice) => void;
   onSignedOut: () => void;
 };
 
-/** A tap whose ending the user has not been shown yet. */
-type Pending = { machineId: string; tap: Tap; batch: TapBatch };
-
-const keyOf = (machineId: string, { type }: Setting): string => `${machineId} ${type}`;
+type NewTap = {
+  targets: Target[];
+  request: (Setting & { joins?: string }) | { type: SettingType; action: string };
+  /** Makes it the result that the bar shows. */
+  shownAs?: Pick<Group, 'setting' | 'skipped'>;
+};
 
 /** Switches machines and keeps the store true to them. Plain TypeScript: its clocks and transport are passed in. */
 export class MachineControl {
   readonly store: StoreApi<MachinesState>;
 
-  private readonly serverClock: ServerClock;
+  private readonly serverTime: ServerTime;
   private readonly poller: Poller;
-  private readonly batchParts: BatchParts;
-  private readonly pending = new Map<string, Pending>();
-  private readonly batches = new Set<TapBatch>();
-  /** Batches that ran out while the app was away. They may have succeeded, so the server is asked first. */
-  private overdue: TapBatch[] = [];
-  private caughtUp = true;
+  private readonly openTaps: OpenTaps;
+  private readonly unheardTaps: UnheardTaps;
   private active = false;
   private pollFailed = false;
+  private ticking = false;
 
   constructor(private readonly parts: ControlParts) {
     const { transport, clock, wallNow, random } = parts;
-    this.serverClock = new ServerClock(clock);
-    this.store = createStore(() => initialState(parts.cached, this.currentMinute()));
-    this.poller = new Poller({ transport, clock, random, onAnswer: answer => this.takePoll(answer), onFailure: inARow => this.takePollFailure(inARow) });
-    this.batchParts = {
+    const update = (edit: (change: StateChange) => void) => this.update(edit);
+    const serverTime = this.serverTime = new ServerTime(clock);
+    this.store = createStore(() => initialState(parts.saved ?? {}, { minute: this.currentMinute(), now: clock.now() }));
+    const poller = this.poller = new Poller({
+      transport,
+      clock,
+      random,
+      onAnswer: (answer, askedAt) => this.takePoll(answer, askedAt),
+      onProgress: () => this.openTaps.noteSignOfLife(),
+      onFailure: inARow => this.takePollFailure(inARow),
+    });
+    this.unheardTaps = new UnheardTaps({ transport, clock, update });
+    this.openTaps = new OpenTaps({
       transport,
       clock,
       wallNow,
-      serverClock: this.serverClock,
-      onAnswer: (batch, answer) => this.takeAnswer(batch, answer),
-      onDeadline: batch => this.takeDeadline(batch),
-    };
+      serverTime,
+      update,
+      listTag: () => poller.tag,
+      onListOutdated: () => this.reloadList(),
+      onOverdue: ({ linkIsDown }) => (linkIsDown ? this.refresh() : this.unheardTaps.ask(this.store.getState())),
+      onSignedOut: () => this.signOut(),
+    });
     this.update(change => this.dropEndedGrants(change));
   }
 
@@ -70,63 +87,104 @@ export class MachineControl {
     if (this.active)
       return;
     this.active = true;
-    this.serverClock.forget();
-    this.update(change => change.state.server = 'unknown');
-    [...this.batches].forEach(batch => batch.returnFromBackground());
+    this.serverTime.forget();
+    this.update((change) => {
+      change.state.server = 'unknown';
+      change.editEveryAttempt(attempt => (attempt.left ? { ...attempt, left: false } : attempt));
+    });
+    this.openTaps.returnFromBackground();
     this.poller.start();
   }
 
   pause(): void {
     this.active = false;
-    this.caughtUp = false;
     this.poller.stop();
-    this.batches.forEach(batch => batch.enterBackground());
+    this.update(change => change.editEveryAttempt((attempt, { verdicts }) => (
+      verdicts[attempt.setting.type]?.kind === 'waiting' ? { ...attempt, left: true } : attempt
+    )));
+    this.openTaps.enterBackground();
   }
 
   /** Ends everything: overlays drop, and nothing is sent again. */
   stop(): void {
-    this.pause();
-    this.overdue = [];
+    this.active = false;
+    this.poller.stop();
+    this.openTaps.stop();
     this.update((change) => {
-      for (const pending of [...this.pending.values()]) {
-        change.dropOverlay(pending.machineId, pending.tap);
-        this.release(pending);
-      }
+      change.state.entries.forEach((_entry, machineId) => change.edit(machineId, () => ({ attempts: {} })));
       change.state.group = null;
     });
   }
 
   set(machineIds: string | string[], setting: Setting): void {
-    this.tap([machineIds].flat(), setting, 'none');
+    const targets = this.listed([machineIds].flat(), setting);
+    const { entries, group } = this.store.getState();
+    const triesAgain = targets.every(({ machineId }) => {
+      const entry = entries.get(machineId);
+      return isInGroup(entry, group) && sameSetting(entry!.attempts[group!.type]!.setting, setting);
+    });
+    this.tap({ targets, request: { ...setting, joins: triesAgain ? group?.actionId : undefined } });
   }
 
+  /** The same tap again, while its result shows, joins that action. */
   setGroup(machineIds: string[], setting: Setting): void {
-    this.tap(machineIds, setting, 'new');
+    const targets = this.listed(machineIds, setting);
+    const { group } = this.store.getState();
+    const addressed = new Set(group?.setting && sameSetting(group.setting, setting) ? group.machineIds : []);
+    if (targets.every(({ machineId }) => addressed.has(machineId)))
+      this.tap({ targets, request: { ...setting, joins: group?.actionId } });
+    else
+      this.tap({ targets, request: setting, shownAs: { setting, skipped: NONE_SKIPPED } });
   }
 
   /** Addresses only the machines of the group that failed. */
   retryGroup(): void {
-    const { group } = this.store.getState();
+    const { group, entries } = this.store.getState();
     if (group)
-      this.tap(membersIn(group, 'failed'), group.setting, 'same');
+      this.askAgain(verdictsOf(group, entries).failures);
   }
 
-  /** Asks again for what these machines missed. It is only ever the user who calls for this. */
-  retry(missed: Pick<NamedSetting, 'machineId' | 'setting'>[]): void {
-    const { entries, group } = this.store.getState();
-    const bySetting = new Map<Setting, string[]>();
-    for (const { machineId, setting } of missed) {
-      if (entries.get(machineId)?.missed[setting.type]?.setting !== setting)
-        continue;
-      const machineIds = bySetting.get(setting) ?? [];
-      machineIds.push(machineId);
-      bySetting.set(setting, machineIds);
-    }
-    bySetting.forEach((machineIds, setting) => this.tap(machineIds, setting, setting === group?.setting ? 'same' : 'none'));
+  /** Asks again for what these machines are still marked for. It is only ever the user who calls for this. */
+  retry(missed: Target[]): void {
+    const { entries } = this.store.getState();
+    this.askAgain(missed.filter(({ machineId, setting }) => {
+      const mark = entries.get(machineId)?.missed[setting.type];
+      return mark && sameSetting(mark.setting, setting);
+    }));
   }
 
+  putBackGroup(): void {
+    const { group, entries } = this.store.getState();
+    const plan = group && putBackPlan(group, entries);
+    if (plan)
+      this.putBack(plan);
+  }
+
+  putBackActivity({ entry: { id, type }, machines }: ActivityDetail): void {
+    this.putBack(planOf({ action: id, type }, machines.map(({ machineId, putBack }) => (
+      { machineId, putBack: typeof putBack === 'string' ? putBack : asSetting(type, putBack) }
+    ))));
+  }
+
+  /** The mark goes at once, and comes back if the server can't be told. */
   dismissMiss(machineId: string, type: SettingType): void {
-    this.update(change => change.dropMiss(machineId, type));
+    const entry = this.store.getState().entries.get(machineId);
+    const attempt = entry?.attempts[type];
+    const at = entry?.confirmed.missed.find(miss => miss.type === type)?.at;
+    this.update((change) => {
+      if (attempt && !entry.open[type])
+        change.setAttempt(machineId, { ...attempt, dismissed: true });
+      if (at)
+        change.edit(machineId, ({ dismissed }) => ({ dismissed: [...dismissed, at] }));
+    });
+    if (!at)
+      return;
+    void this.parts.transport.dismiss({ machineId, type, at }).catch(() => undefined).then((answer) => {
+      if (answer?.status === 204)
+        return;
+      this.update(change => change.edit(machineId, ({ dismissed }) => ({ dismissed: dismissed.filter(each => each !== at) })));
+      this.parts.onNotice({ kind: 'not_dismissed' });
+    });
   }
 
   dismissGroup(): void {
@@ -135,7 +193,7 @@ export class MachineControl {
 
   /** For a machine that another call has answered with. */
   takeMachine(machine: Machine): void {
-    this.update(change => change.takeMachine(machine));
+    this.update(change => change.takePatch(machine.id, machine));
   }
 
   /** For a machine that this phone has removed. */
@@ -151,113 +209,86 @@ export class MachineControl {
 
   /** Unix ms, by the server's clock where that is known. */
   now(): number {
-    return this.serverClock.at(this.parts.clock.now()) ?? this.parts.wallNow();
+    return this.serverTime.now() ?? this.parts.wallNow();
   }
 
-  private tap(machineIds: string[], setting: Setting, group: 'none' | 'new' | 'same'): void {
+  private listed(machineIds: string[], setting: Setting): Target[] {
     const { entries } = this.store.getState();
-    const listed = machineIds.filter(id => entries.has(id));
-    if (listed.length === 0)
+    return machineIds.filter(id => entries.has(id)).map(machineId => ({ machineId, setting }));
+  }
+
+  /** One tap for each value, and apart for the machines of the result, which join its action. */
+  private askAgain(targets: Target[]): void {
+    const { entries, group } = this.store.getState();
+    const taps = new Map<string, Target[]>();
+    for (const target of targets) {
+      const key = JSON.stringify([target.setting, isInGroup(entries.get(target.machineId), group)]);
+      addTo(taps, key, target);
+    }
+    taps.forEach(alike => this.set(alike.map(({ machineId }) => machineId), alike[0]!.setting));
+  }
+
+  private putBack({ action, type, targets, skipped }: PutBackPlan): void {
+    const { entries } = this.store.getState();
+    const listed = targets.filter(({ machineId }) => entries.has(machineId));
+    this.tap({ targets: listed, request: { type, action }, shownAs: { setting: null, skipped } });
+  }
+
+  private tap({ targets, request, shownAs }: NewTap): void {
+    if (targets.length === 0)
       return;
-    const { ids, ...order } = this.parts.numberTap(listed.length);
-    const items = listed.map((machineId, index): BatchItem => ({ id: ids[index]!, machineId, ...setting }));
-    const batch = new TapBatch(this.batchParts, items, order);
-    this.batches.add(batch);
+    const numbers = this.parts.numberTap();
+    const actionId = ('joins' in request ? request.joins : undefined) ?? numbers.id;
+    const tap: Tap = {
+      id: numbers.id,
+      clientId: numbers.clientId,
+      actionId,
+      wallAt: this.parts.wallNow(),
+      serverAt: this.serverTime.now(),
+      deadline: this.parts.clock.now() + COMMAND_LIFETIME_MS,
+    };
+    const machineIds = targets.map(({ machineId }) => machineId);
     this.update((change) => {
-      if (group === 'new')
-        change.state.group = { setting, members: new Map() };
-      for (const { id, machineId } of items) {
-        const older = this.pending.get(keyOf(machineId, setting));
-        if (older)
-          this.release(older);
-        const tap = { id, setting };
-        this.pending.set(keyOf(machineId, setting), { machineId, tap, batch });
-        change.openTap(machineId, tap, { inGroup: group !== 'none' });
+      if (shownAs)
+        change.state.group = { ...shownAs, actionId, type: request.type, machineIds };
+      for (const { machineId, setting } of targets) {
+        const after = change.state.entries.get(machineId)?.confirmed.latest[setting.type]?.order ?? 0;
+        change.setAttempt(machineId, { tap, setting, after, state: 'open' });
       }
     });
-    batch.send();
+    this.openTaps.send({ ...numbers, ...request }, machineIds);
   }
 
-  /** Nothing is sent again once it has settled. */
-  private release({ machineId, tap, batch }: Pending): void {
-    this.pending.delete(keyOf(machineId, tap.setting));
-    batch.open.delete(tap.id);
-    if (batch.open.size === 0) {
-      batch.stop();
-      this.batches.delete(batch);
-    }
-  }
-
-  private pendingFor({ id, machineId }: Pick<Outcome, 'id' | 'machineId'>): Pending | undefined {
-    for (const batch of this.batches) {
-      const item = batch.open.get(id);
-      if (item)
-        return this.pending.get(keyOf(machineId, item));
-    }
-  }
-
-  private takeOutcome(change: StateChange, outcome: Outcome): void {
-    const pending = this.pendingFor(outcome);
-    if (pending && isSettled(outcome) && outcome.reason !== 'expired') {
-      this.release(pending);
-      change.endTap(pending.tap, outcome);
-    }
-    else if (!pending && outcome.state === 'acked') {
-      change.takeLateAck(outcome);
-    }
-  }
-
-  private fail(change: StateChange, batch: TapBatch, reason: FailureReason): void {
-    for (const { id, machineId } of [...batch.open.values()])
-      this.takeOutcome(change, { id, machineId, state: 'failed', reason });
-  }
-
-  private takeDeadline(batch: TapBatch): void {
-    this.update((change) => {
-      if (this.caughtUp)
-        return this.fail(change, batch, batch.trouble);
-      this.overdue.push(batch);
-      for (const item of batch.open.values())
-        change.dropOverlay(item.machineId, { id: item.id, setting: item });
-    });
-  }
-
-  private takeAnswer(batch: TapBatch, { status, body }: Answer<BatchAnswer>): void {
+  private takePoll(answer: Answer<MachineList>, askedAt: number): void {
+    const { status, body } = answer;
     if (status === 401)
       return this.signOut();
-    // An answer leaves out the machines that the user may no longer see. Their cached state must not be uncovered.
-    const answered = new Set(body?.machines.map(({ id }) => id));
-    const gone = body?.commands.filter(({ machineId }) => !answered.has(machineId)) ?? [];
+    this.serverTime.note(answer);
+    const listIsFresh = status !== 429;
+    const { entries } = this.store.getState();
     this.update((change) => {
-      body?.machines.forEach(machine => change.takeMachine(machine));
-      gone.forEach(({ machineId }) => change.remove(machineId));
-      body?.commands.forEach(outcome => this.takeOutcome(change, outcome));
-      // Asking again can't cure these. Any other status is worth the next repeat.
-      if (status === 400 || status === 413)
-        this.fail(change, batch, 'invalid');
-    });
-    if (gone.length > 0) {
-      this.poller.forgetTag();
-      this.refresh();
-    }
-  }
-
-  private takePoll({ status, body, serverTime }: Answer<MachineList>): void {
-    if (status === 401)
-      return this.signOut();
-    this.serverClock.note(serverTime);
-    const reconnected = this.pollFailed;
-    this.pollFailed = false;
-    this.update((change) => {
-      change.state.server = status === 429 ? 'unknown' : 'reachable';
-      if (body) {
+      change.state.server = listIsFresh ? 'reachable' : 'unknown';
+      change.state.minute = this.currentMinute();
+      if (body)
         change.takeList(body);
-        body.commands.forEach(outcome => this.takeOutcome(change, outcome));
-      }
-      this.finishCatchingUp(change);
+      if (listIsFresh)
+        this.reviewUnsent(change, askedAt);
     });
-    if (reconnected)
-      this.batches.forEach(batch => batch.send());
+    if (body?.patches?.some(({ id }) => !entries.has(id)))
+      this.reloadList();
+    this.unheardTaps.ask(this.store.getState());
+    this.openTaps.notePollAnswer({ reconnected: this.pollFailed });
+    this.pollFailed = false;
+  }
+
+  private reviewUnsent(change: StateChange, listAskedAt: number): void {
+    const clocks = { wallNow: this.parts.wallNow(), serverNow: this.now() };
+    change.editEveryAttempt((attempt, { confirmed }) => {
+      if (attempt.state !== 'not_sent')
+        return attempt;
+      const placed = attempt.order === undefined ? placeInTime(attempt, clocks) : attempt;
+      return isNeedless(placed, confirmed, listAskedAt) ? { ...placed, state: 'confirmed' } : placed;
+    });
   }
 
   private takePollFailure(inARow: number): void {
@@ -266,15 +297,12 @@ export class MachineControl {
       return;
     this.update((change) => {
       change.state.server = 'unreachable';
+      change.state.minute = this.currentMinute();
       this.dropEndedGrants(change);
-      this.finishCatchingUp(change, 'network');
+      change.editEveryAttempt(attempt => (
+        attempt.state === 'unheard' && !attempt.reason ? { ...attempt, reason: 'network' } : attempt
+      ));
     });
-  }
-
-  private finishCatchingUp(change: StateChange, reason?: FailureReason): void {
-    this.caughtUp = true;
-    change.state.minute = this.currentMinute();
-    this.overdue.splice(0).forEach(batch => this.fail(change, batch, reason ?? batch.trouble));
   }
 
   /** The server takes these off the list. Without it, the phone must. */
@@ -285,6 +313,11 @@ export class MachineControl {
         this.poller.forgetTag();
       }
     }
+  }
+
+  private reloadList(): void {
+    this.poller.forgetTag();
+    this.refresh();
   }
 
   private signOut(): void {
@@ -298,11 +331,26 @@ export class MachineControl {
 
   private update(edit: (change: StateChange) => void): void {
     const before = this.store.getState();
-    const change = new StateChange(before);
+    const change = new StateChange(before, this.serverTime.now() ?? Infinity);
     edit(change);
-    if (shallow(change.state, before))
+    const after = change.finish();
+    if (after === before)
       return;
-    this.store.setState(change.state, true);
-    change.notices.forEach(this.parts.onNotice);
+    this.store.setState(after, true);
+    this.openTaps.dropSettled(after);
+    noticesOf(before, after, change.touched).forEach(this.parts.onNotice);
+    if (after.unconfirmed && this.active && !this.ticking)
+      this.tick();
+  }
+
+  /** A machine may wait on someone else's command, whose time runs out without any message if the link is down. */
+  private tick(): void {
+    this.ticking = true;
+    this.parts.clock.after(SECOND, () => {
+      this.ticking = false;
+      this.update(change => change.judgeAgain());
+      if (this.store.getState().unconfirmed && this.active && !this.ticking)
+        this.tick();
+    });
   }
 }

@@ -1,52 +1,82 @@
-import type { FailureReason, Machine, MachineList, Setting } from '@scent/core';
-import type { MachineEntry } from './machine-entry';
+import type { Machine, MachineList } from '@scent/core';
+import type { Group } from './group';
+import type { ByType, MachineEntry } from './machine-entry';
+import type { OwnAttempt, Tap } from './own-attempt';
+import { COMMAND_LIFETIME_MS } from '@scent/core';
 import { makeEntry } from './machine-entry';
 
-export type GroupMember = { tapId: string; state: 'open' | 'done' | 'failed'; reason?: FailureReason };
+export type ListExtras = Omit<MachineList, 'machines' | 'patches' | 'partial' | 'removed' | 'commands'>;
 
-/** The latest group action. A machine that another tap has taken over is no longer in it. */
-export type Group = { setting: Setting; members: Map<string, GroupMember> };
-
-export type MachinesState = Pick<MachineList, 'unreadAlerts' | 'newestAlertId' | 'awaitingConfirmation'> & {
-  /** In the order of the list: oldest first, so a new machine moves no card. */
+export type MachinesState = Pick<MachineList, 'unreadAlerts' | 'newestAlertId'> & {
+  /** Oldest first. */
   entries: Map<string, MachineEntry>;
   group: Group | null;
+  /** What else the last list said of the account. */
+  extras: ListExtras | null;
   /** False until the cache or the server has given a list. */
   loaded: boolean;
   /** While it is unknown, the list may be stale, and switches still work. */
   server: 'unknown' | 'reachable' | 'unreachable';
+  /** The machines that wait for an answer, or did when the user left. `deadline` is by the phone's date. */
+  unconfirmed: { count: number; deadline: number } | null;
+  /** Rises whenever a machine's latest command changes. */
+  activityStamp: number;
   /** The current minute in Unix ms, by the server's clock where that is known. */
   minute: number;
 };
 
-export type NamedSetting = { machineId: string; name: string; setting: Setting };
+type SavedAttempt = Omit<OwnAttempt, 'tap'> & { tap: Omit<Tap, 'deadline'> };
 
-/** Something to tell the user. What happens together is one notice. */
-export type Notice
-  = | { kind: 'rolled_back'; machines: (NamedSetting & { reason: FailureReason })[] }
-    | { kind: 'confirmed' | 'after_all' | 'back'; machines: NamedSetting[] }
-    | { kind: 'group_finished'; group: Group };
+/** What outlasts the app: the machines, and the taps and the result that only this phone knows of. */
+export type Saved = { machines?: Machine[]; attempts?: Record<string, ByType<SavedAttempt>>; group?: Group | null };
 
 export function inListOrder(entries: Iterable<MachineEntry>): Map<string, MachineEntry> {
   const keyOf = ({ confirmed }: MachineEntry) => confirmed.createdAt + confirmed.id;
-  return new Map([...entries].sort((left, right) => (keyOf(left) < keyOf(right) ? -1 : 1)).map(entry => [entry.confirmed.id, entry]));
+  const sorted = [...entries].sort((left, right) => (keyOf(left) < keyOf(right) ? -1 : 1));
+  return new Map(sorted.map(entry => [entry.confirmed.id, entry]));
 }
 
-export function initialState(cached: Machine[] | undefined, minute: number): MachinesState {
+/** Nothing repeats a tap from before the app was closed. The server is asked how it ended. */
+function afterRestart(attempts: ByType<SavedAttempt> | undefined, deadline: number): ByType<OwnAttempt> {
+  return Object.fromEntries(Object.entries(attempts ?? {}).map(([type, attempt]) => {
+    const state = attempt.state === 'open' ? 'unheard' : attempt.state;
+    return [type, { ...attempt, tap: { ...attempt.tap, deadline }, state, left: false }];
+  }));
+}
+
+/** `now` is by the monotonic clock, which says nothing of the time before this start. */
+export function initialState(saved: Saved, { minute, now }: { minute: number; now: number }): MachinesState {
+  const { machines, group = null } = saved;
+  const entries = (machines ?? []).map((confirmed) => {
+    const attempts = afterRestart(saved.attempts?.[confirmed.id], now + COMMAND_LIFETIME_MS);
+    return makeEntry({ confirmed, attempts, dismissed: [] }, Infinity);
+  });
   return {
-    entries: inListOrder((cached ?? []).map(confirmed => makeEntry({ confirmed }))),
-    group: null,
-    loaded: cached !== undefined,
+    entries: inListOrder(entries),
+    group,
+    extras: null,
+    loaded: machines !== undefined,
     server: 'unknown',
+    unconfirmed: null,
+    activityStamp: 0,
     minute,
     unreadAlerts: 0,
     newestAlertId: null,
-    awaitingConfirmation: false,
   };
 }
 
-export function membersIn({ members }: Group, state: GroupMember['state']): string[] {
-  return [...members].filter(([, member]) => member.state === state).map(([machineId]) => machineId);
+/** The taps that a restart must not lose: those of the result, and those that the server may not know of. */
+export function tapsToSave({ entries, group }: MachinesState): Pick<Saved, 'attempts' | 'group'> {
+  const attempts: NonNullable<Saved['attempts']> = {};
+  for (const [machineId, entry] of entries) {
+    for (const attempt of Object.values(entry.attempts)) {
+      const { type } = attempt.setting;
+      const marked = entry.missed[type] !== undefined && entry.missed[type].at === undefined;
+      if (attempt.tap.actionId === group?.actionId || entry.open[type] || marked)
+        attempts[machineId] = { ...attempts[machineId], [type]: attempt };
+    }
+  }
+  return { attempts, group };
 }
 
 /** Changes whenever an alert comes or is read, on any phone. */

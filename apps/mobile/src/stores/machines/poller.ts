@@ -3,7 +3,7 @@ import type { Answer, Transport } from './transport';
 import { SECOND } from '@scent/core';
 
 const HOLD_SEC = 5;
-/** How much longer than its hold a poll may take. The first is allowed more, as it brings the whole list. */
+/** How long a poll may bring nothing, beyond its hold. The first is allowed more, as it is for the whole list. */
 const SLACK_MS = { held: 4 * SECOND, first: 9 * SECOND };
 const LONGEST_BACKOFF_MS = 5 * SECOND;
 
@@ -11,9 +11,13 @@ export type PollerParts = {
   transport: Transport;
   clock: Clock;
   random: () => number;
-  onAnswer: (answer: Answer<MachineList>) => void;
+  onAnswer: (answer: Answer<MachineList>, askedAt: number) => void;
+  /** Part of an answer has come. */
+  onProgress: () => void;
   onFailure: (inARow: number) => void;
 };
+
+type Timing = { askedAt: number; cameQuickly: boolean };
 
 /** Keeps one `GET /machines` in flight, which the server holds until something changes. */
 export class Poller {
@@ -34,6 +38,11 @@ export class Poller {
     this.cancel = undefined;
   }
 
+  /** Names the list that the phone has. */
+  get tag(): string | undefined {
+    return this.etag;
+  }
+
   /** For when the list here no longer is the one that the tag stands for. */
   forgetTag(): void {
     this.etag = undefined;
@@ -42,7 +51,7 @@ export class Poller {
   private poll(waitSec: number): void {
     const { transport, clock } = this.parts;
     const request = new AbortController();
-    const startedAt = clock.now();
+    const askedAt = clock.now();
     let cancelTimeout: Cancel;
     const cancel = this.cancel = () => {
       cancelTimeout();
@@ -52,14 +61,23 @@ export class Poller {
       if (this.cancel !== cancel)
         return;
       this.stop();
-      this.take(answer, waitSec > 0 && clock.now() - startedAt < SECOND);
+      this.take(answer, { askedAt, cameQuickly: waitSec > 0 && clock.now() - askedAt < SECOND });
     };
-    cancelTimeout = clock.after(waitSec * SECOND + (this.etag ? SLACK_MS.held : SLACK_MS.first), finish);
-    transport.poll({ etag: this.etag, waitSec }, request.signal).then(finish, () => finish());
+    const slackMs = this.etag ? SLACK_MS.held : SLACK_MS.first;
+    // A long list on a slow link is given all the time that it takes.
+    const onProgress = () => {
+      if (this.cancel !== cancel)
+        return;
+      cancelTimeout();
+      cancelTimeout = clock.after(slackMs, finish);
+      this.parts.onProgress();
+    };
+    cancelTimeout = clock.after(waitSec * SECOND + slackMs, finish);
+    transport.poll({ etag: this.etag }, { waitSec, onProgress, signal: request.signal }).then(finish, () => finish());
   }
 
   // The next poll is lined up before anyone is told, so that they can stop it.
-  private take(answer: Answer<MachineList> | undefined, cameQuickly: boolean): void {
+  private take(answer: Answer<MachineList> | undefined, { askedAt, cameQuickly }: Timing): void {
     const { clock, random, onAnswer, onFailure } = this.parts;
     const pollIn = (delayMs: number, waitSec: number) => this.cancel = clock.after(delayMs, () => this.poll(waitSec));
 
@@ -80,6 +98,6 @@ export class Poller {
       pollIn(SECOND, HOLD_SEC);
     else
       this.poll(HOLD_SEC);
-    onAnswer(answer);
+    onAnswer(answer, askedAt);
   }
 }

@@ -11,9 +11,14 @@ it('opens everything that a phone stored with release 1.0.0', () => {
   const wasStored = key => JSON.parse(released.account[key]);
 
   const { useSession, endSession } = require('@/stores/session/session-store');
-  expect(useSession.getState()).toMatchObject({ session: wasStored('session'), server: JSON.parse(released.device.server) });
-  expect(require('./machine-cache').cachedMachines.read()).toMatchObject(wasStored('machines'));
-  expect(require('./tap-numbers').numberTap(1)).toMatchObject({ clientId: wasStored('last-tap').clientId, seq: wasStored('last-tap').seq + 1 });
+  const server = JSON.parse(released.device.server);
+  expect(useSession.getState()).toMatchObject({ session: wasStored('session'), server });
+  const { readSaved } = require('./machine-cache');
+  const migrated = wasStored('machines').map(machine => ({ ...machine, missed: [], latest: {}, offWhenBack: null }));
+  expect([readSaved().machines, readSaved().machines]).toMatchObject([migrated, migrated]);
+  expect(accountStorage.contains('machines')).toBe(false);
+  const { clientId, seq } = wasStored('last-tap');
+  expect(require('./tap-numbers').numberTap()).toMatchObject({ clientId, seq: seq + 1 });
   expect(require('@/features/alerts/alert-delivery').seenAlerts.read()).toEqual(wasStored('seen-alerts'));
 
   endSession();

@@ -1,11 +1,15 @@
-import type { FailureReason, Machine, MachineList, Outcome, SettingType } from '@scent/core';
-import type { MachineEntry, Miss, Tap } from './machine-entry';
-import type { GroupMember, MachinesState, NamedSetting, Notice } from './machines-state';
-import { hasSetting, makeEntry, without } from './machine-entry';
-import { inListOrder, membersIn } from './machines-state';
+import type { Machine, MachineList, MachinePatch, SettingType } from '@scent/core';
+import type { MachineEntry, MachineFacts } from './machine-entry';
+import type { MachinesState } from './machines-state';
+import type { OwnAttempt } from './own-attempt';
+import { COMMAND_LIFETIME_MS, SETTING_TYPES } from '@scent/core';
+import { shallow } from 'zustand/vanilla/shallow';
+import { makeEntry } from './machine-entry';
+import { inListOrder } from './machines-state';
 
-/** After these the machine may have acted all the same. */
-const UNKNOWN_ENDINGS: FailureReason[] = ['timeout', 'network'];
+type AttemptEdit = (attempt: OwnAttempt, entry: MachineEntry) => OwnAttempt;
+
+const sameJson = (left: unknown, right: unknown): boolean => JSON.stringify(left) === JSON.stringify(right);
 
 /**
  * Gathers edits into one new state, so that an overlay goes in the very update that brings the
@@ -13,148 +17,102 @@ const UNKNOWN_ENDINGS: FailureReason[] = ['timeout', 'network'];
  */
 export class StateChange {
   readonly state: MachinesState;
+  readonly touched = new Set<string>();
 
-  private readonly rolledBack: (NamedSetting & { reason: FailureReason })[] = [];
-  private readonly confirmed: NamedSetting[] = [];
-  private readonly afterAll: NamedSetting[] = [];
-  private readonly back: NamedSetting[] = [];
-
-  constructor(private readonly before: MachinesState) {
+  /** `now` is on the server's clock. */
+  constructor(private readonly before: MachinesState, private readonly now: number) {
     this.state = { ...before };
   }
 
-  get notices(): Notice[] {
-    const { group } = this.state;
-    const wasOpen = this.before.group !== null && membersIn(this.before.group, 'open').length > 0;
-    const notices: Notice[] = [
-      { kind: 'confirmed', machines: this.confirmed },
-      { kind: 'after_all', machines: this.afterAll },
-      { kind: 'back', machines: this.back },
-      { kind: 'rolled_back', machines: this.rolledBack },
-    ];
-    const told = notices.filter(notice => 'machines' in notice && notice.machines.length > 0);
-    return group && wasOpen && membersIn(group, 'open').length === 0 ? [...told, { kind: 'group_finished', group }] : told;
+  /** A new tap replaces the older one of its type. */
+  setAttempt(machineId: string, attempt: OwnAttempt): void {
+    this.edit(machineId, ({ attempts }) => ({ attempts: { ...attempts, [attempt.setting.type]: attempt } }));
   }
 
-  /** A new tap replaces the older one of its type, and its mark. */
-  openTap(machineId: string, tap: Tap, { inGroup }: { inGroup: boolean }): void {
-    const { type } = tap.setting;
-    this.edit(machineId, ({ open, missed }) => ({ open: { ...open, [type]: tap }, missed: without(missed, type) }));
-    if (inGroup)
-      this.setMember(machineId, { tapId: tap.id, state: 'open' });
-    else if (this.state.group?.setting.type === type)
-      this.setMember(machineId, undefined);
+  /** Does nothing if a newer tap has replaced this one. */
+  editAttempt({ machineId, type, tapId }: { machineId: string; type: SettingType; tapId: string }, edit: AttemptEdit) {
+    const entry = this.state.entries.get(machineId);
+    const attempt = entry?.attempts[type];
+    const edited = entry && attempt?.tap.id === tapId ? edit(attempt, entry) : attempt;
+    if (edited && edited !== attempt)
+      this.setAttempt(machineId, edited);
   }
 
-  /** Rolling back is only ever this: no old value is written. */
-  dropOverlay(machineId: string, { id, setting: { type } }: Tap): void {
-    if (this.state.entries.get(machineId)?.open[type]?.id === id)
-      this.edit(machineId, ({ open }) => ({ open: without(open, type) }));
-  }
-
-  endTap(tap: Tap, { machineId, state, reason = 'timeout' }: Outcome): void {
-    this.dropOverlay(machineId, tap);
-    const confirmed = this.state.entries.get(machineId)?.confirmed;
-    if (!confirmed || reason === 'superseded') {
-      this.endMember(machineId, tap.id, undefined);
-      return;
+  editEveryAttempt(edit: AttemptEdit): void {
+    for (const [machineId, { attempts }] of this.state.entries) {
+      for (const { setting: { type }, tap } of Object.values(attempts))
+        this.editAttempt({ machineId, type, tapId: tap.id }, edit);
     }
-    const named = { machineId, name: confirmed.name, setting: tap.setting };
-    if (state === 'acked') {
-      if (!this.endMember(machineId, tap.id, { state: 'done' }))
-        this.confirmed.push(named);
-      return;
-    }
-    if (!(confirmed.connected && hasSetting(confirmed, tap.setting)))
-      this.edit(machineId, ({ missed }) => ({ missed: { ...missed, [tap.setting.type]: { ...tap, reason } } }));
-    if (!this.endMember(machineId, tap.id, { state: 'failed', reason }))
-      this.rolledBack.push({ ...named, reason });
-  }
-
-  /** The server had its acknowledgement in time, and only the news of it was late. */
-  takeLateAck({ id, machineId }: Outcome): void {
-    const miss = Object.values(this.state.entries.get(machineId)?.missed ?? {}).find(missed => missed.id === id);
-    if (miss)
-      this.clearMiss(machineId, miss);
-    this.endMember(machineId, id, { state: 'done' });
   }
 
   /** Only a list adds a machine: a late answer to a command must not bring back one that has gone. */
-  takeMachine(machine: Machine): void {
-    const entry = this.state.entries.get(machine.id);
-    if (!entry || !isNews(machine, entry.confirmed))
+  takePatch(machineId: string, patch: MachinePatch): void {
+    const known = this.state.entries.get(machineId)?.confirmed;
+    if (!known || !(patch.version > known.version))
       return;
-    this.edit(machine.id, () => ({ confirmed: machine }));
-    for (const miss of machine.connected ? Object.values(entry.missed) : []) {
-      const named = { machineId: machine.id, name: machine.name, setting: miss.setting };
-      if (hasSetting(machine, miss.setting)) {
-        this.clearMiss(machine.id, miss);
-        if (UNKNOWN_ENDINGS.includes(miss.reason) && !hasSetting(entry.confirmed, miss.setting))
-          this.afterAll.push(named);
-      }
-      else if (!entry.confirmed.connected) {
-        this.back.push(named);
-      }
-    }
+    this.edit(machineId, () => ({ confirmed: { ...known, ...patch } }));
+    if (patch.latest && this.state.activityStamp === this.before.activityStamp && !sameJson(patch.latest, known.latest))
+      this.state.activityStamp++;
   }
 
-  takeList({ machines, partial, removed, unreadAlerts, newestAlertId, awaitingConfirmation }: MachineList): void {
+  takeList({ machines, patches = [], partial, removed, commands: _commands, ...extras }: MachineList): void {
     const { entries } = this.state;
     const listed = new Set(machines.map(({ id }) => id));
     (partial ? removed : [...entries.keys()].filter(id => !listed.has(id))).forEach(id => this.remove(id));
-    machines.forEach(machine => this.takeMachine(machine));
-    const added = machines.filter(({ id }) => !entries.has(id));
+    patches.forEach(patch => this.takePatch(patch.id, patch));
+    machines.forEach(machine => this.takeListed(machine));
+
+    const added = machines.filter(({ id }) => !entries.has(id))
+      .map(confirmed => makeEntry({ confirmed, attempts: {}, dismissed: [] }, this.now));
     if (added.length > 0)
-      this.state.entries = inListOrder([...this.state.entries.values(), ...added.map(confirmed => makeEntry({ confirmed }))]);
-    Object.assign(this.state, { loaded: true, unreadAlerts, newestAlertId, awaitingConfirmation });
+      this.state.entries = inListOrder([...this.state.entries.values(), ...added]);
+    const { unreadAlerts, newestAlertId } = extras;
+    Object.assign(this.state, { loaded: true, unreadAlerts, newestAlertId });
+    if (!sameJson(extras, this.state.extras))
+      this.state.extras = extras;
   }
 
   remove(machineId: string): void {
+    if (this.state.entries.has(machineId))
+      this.ownEntries().delete(machineId);
+    this.touched.add(machineId);
+  }
+
+  edit(machineId: string, changes: (entry: MachineEntry) => Partial<MachineFacts>): void {
     const entry = this.state.entries.get(machineId);
     if (!entry)
       return;
-    const reason = entry.confirmed.grant ? 'access_expired' : 'not_found';
-    // Out of the group first: with its card gone, only a toast can say what became of its tap.
-    this.setMember(machineId, undefined);
-    for (const tap of Object.values(entry.open))
-      this.endTap(tap, { id: tap.id, machineId, state: 'failed', reason });
-    this.ownEntries().delete(machineId);
+    const { confirmed = entry.confirmed, attempts = entry.attempts, dismissed = entry.dismissed } = changes(entry);
+    this.ownEntries().set(machineId, makeEntry({ confirmed, attempts, dismissed }, this.now));
+    this.touched.add(machineId);
   }
 
-  dropMiss(machineId: string, type: SettingType): void {
-    this.edit(machineId, ({ missed }) => ({ missed: without(missed, type) }));
+  /** For verdicts that time alone can change: those that wait on someone else's command. */
+  judgeAgain(): void {
+    for (const [machineId, { verdicts, open }] of this.state.entries) {
+      if (SETTING_TYPES.some(type => verdicts[type]?.kind === 'waiting' && !open[type]))
+        this.edit(machineId, () => ({}));
+    }
   }
 
-  private clearMiss(machineId: string, miss: Miss): void {
-    this.dropMiss(machineId, miss.setting.type);
-    this.endMember(machineId, miss.id, { state: 'done' });
+  /** Works out what is derived from all machines together. */
+  finish(): MachinesState {
+    const { state, before } = this;
+    const unconfirmed = state.entries === before.entries ? before.unconfirmed : unconfirmedIn(state);
+    state.unconfirmed = shallow(unconfirmed, before.unconfirmed) ? before.unconfirmed : unconfirmed;
+    return shallow(state, before) ? before : state;
   }
 
-  /** False if the tap is not the group's. */
-  private endMember(machineId: string, tapId: string, ending: Omit<GroupMember, 'tapId'> | undefined): boolean {
-    const member = this.state.group?.members.get(machineId);
-    if (member?.tapId === tapId && member.state !== ending?.state)
-      this.setMember(machineId, ending && { tapId, ...ending });
-    return member?.tapId === tapId;
-  }
-
-  private setMember(machineId: string, member: GroupMember | undefined): void {
-    let { group } = this.state;
-    if (!group || (!member && !group.members.has(machineId)))
-      return;
-    if (group === this.before.group)
-      group = { ...group, members: new Map(group.members) };
-    if (member)
-      group.members.set(machineId, member);
-    else
-      group.members.delete(machineId);
-    this.state.group = group.members.size > 0 ? group : null;
-  }
-
-  private edit(machineId: string, changes: (entry: MachineEntry) => Partial<MachineEntry>): void {
-    const entry = this.state.entries.get(machineId);
-    if (entry)
-      this.ownEntries().set(machineId, makeEntry({ ...entry, ...changes(entry) }));
+  /** The user's access can change without the machine's version. Lists come in order, so theirs is the newest. */
+  private takeListed(machine: Machine): void {
+    const known = this.state.entries.get(machine.id)?.confirmed;
+    if (!known || machine.version > known.version)
+      return this.takePatch(machine.id, machine);
+    const { role, grant } = machine;
+    const news = machine.version === known.version ? { ...machine, lastSeen: known.lastSeen } : { role, grant };
+    const confirmed = { ...known, ...news };
+    if (!sameJson(confirmed, known))
+      this.edit(machine.id, () => ({ confirmed }));
   }
 
   private ownEntries(): Map<string, MachineEntry> {
@@ -164,9 +122,18 @@ export class StateChange {
   }
 }
 
-/** One grant can follow another without the machine itself changing. */
-function isNews(machine: Machine, known: Machine): boolean {
-  if (machine.version !== known.version)
-    return machine.version > known.version;
-  return machine.grant !== null && machine.grant.endsAt !== known.grant?.endsAt;
+function unconfirmedIn({ entries }: MachinesState): MachinesState['unconfirmed'] {
+  let [count, lastTapAt] = [0, 0];
+  for (const { attempts, verdicts } of entries.values()) {
+    let waits = false;
+    for (const { setting, tap, left } of Object.values(attempts)) {
+      const kind = verdicts[setting.type]?.kind;
+      if (kind === 'waiting' || (left && kind !== 'done' && kind !== 'changed')) {
+        waits = true;
+        lastTapAt = Math.max(lastTapAt, tap.wallAt);
+      }
+    }
+    count += Number(waits);
+  }
+  return count > 0 ? { count, deadline: lastTapAt + COMMAND_LIFETIME_MS } : null;
 }

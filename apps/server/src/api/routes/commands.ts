@@ -1,7 +1,7 @@
 import type { Api, ApiContext } from '../api';
 import { batchAnswerSchema, batchRequestSchema, commandAnswerSchema, commandRequestSchema } from '@scent/core';
 import { z } from 'zod';
-import { getCommand, submitCommand, submitCommands } from '../../control/submit-commands';
+import { getCommand, submitBatch, submitCommand } from '../../control/batches';
 import { idParams } from '../api';
 import { holdingOf, preferHeader } from '../holding';
 import { MAX_BATCH_BODY_BYTES } from '../limits';
@@ -10,13 +10,27 @@ export function commandRoutes(api: Api, context: ApiContext): void {
   api.post('/commands', {
     config: { limit: 'commands' },
     bodyLimit: MAX_BATCH_BODY_BYTES,
-    schema: { summary: 'Send commands to many machines; each ends by itself', headers: preferHeader, body: z.compile(batchRequestSchema), response: { 200: batchAnswerSchema } },
-  }, ({ caller, body }, reply) => submitCommands(context, caller, { ...body, ...holdingOf(reply) }));
+    schema: {
+      summary: 'Send commands to many machines; each ends by itself',
+      headers: preferHeader,
+      body: z.compile(batchRequestSchema),
+      response: { 200: batchAnswerSchema },
+    },
+  }, ({ caller, body }, reply) => submitBatch(context, caller, { ...body, ...holdingOf(reply) }));
 
   api.post('/machines/:id/commands', {
     config: { limit: 'commands' },
-    schema: { summary: 'Send one command', params: idParams, headers: preferHeader, body: commandRequestSchema, response: { 200: commandAnswerSchema } },
-  }, ({ caller, params, body }, reply) => submitCommand(context, caller, { ...body, commands: [{ ...body, machineId: params.id }], ...holdingOf(reply) }));
+    schema: {
+      summary: 'Send one command',
+      params: idParams,
+      headers: preferHeader,
+      body: commandRequestSchema,
+      response: { 200: commandAnswerSchema },
+    },
+  }, ({ caller, params, body }, reply) => {
+    const commands = [{ ...body, machineId: params.id }];
+    return submitCommand(context, caller, { ...body, commands, ...holdingOf(reply) });
+  });
 
   api.get('/commands/:id', {
     schema: { summary: 'How a command stands', params: idParams, response: { 200: commandAnswerSchema } },

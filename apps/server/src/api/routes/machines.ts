@@ -1,31 +1,31 @@
 import type { Api, ApiContext } from '../api';
-import { accountExtrasSchema, machineChangesSchema, machineListSchema, machineSchema } from '@scent/core';
+import { machineChangesSchema, machineListSchema, machineSchema } from '@scent/core';
 import { z } from 'zod';
-import { MachineLists } from '../../control/machine-list';
 import { removeMachine, updateMachine } from '../../control/machine-settings';
 import { idParams, noContent, ownedMachine } from '../api';
 import { authenticate } from '../authenticate';
 import { holdingOf, preferHeader } from '../holding';
 
-export function machineRoutes(api: Api, context: ApiContext): void {
-  const lists = new MachineLists(context);
+const listQuery = z.object({
+  only: z.enum(['changes', 'fields'])
+    .optional()
+    .describe('Send only the machines that changed since the If-None-Match tag, or only their fields that did'),
+});
 
+export function machineRoutes(api: Api, context: ApiContext): void {
   api.get('/machines', {
     config: { limit: 'polls' },
     schema: {
       summary: 'The caller\'s own and shared machines',
       headers: preferHeader.extend({ 'if-none-match': z.string().optional() }),
-      querystring: z.object({ only: z.literal('changes').optional().describe('Send only what changed since the If-None-Match tag') }),
-      response: {
-        200: machineListSchema.extend(accountExtrasSchema.shape),
-        304: z.null().describe('Nothing changed'),
-      },
+      querystring: listQuery,
+      response: { 200: machineListSchema, 304: z.null().describe('Nothing changed') },
     },
   }, async (request, reply) => {
-    const { etag, list } = await lists.poll({
+    const { etag, list } = await context.lists.poll({
       ...holdingOf(reply),
       etag: request.headers['if-none-match'],
-      changesOnly: request.query.only === 'changes',
+      only: request.query.only,
       caller: request.caller,
       // While it is held, the caller may be signed out or confirm their address.
       recheckCaller: () => authenticate(context, request).then(() => request.caller),

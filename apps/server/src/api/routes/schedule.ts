@@ -2,7 +2,7 @@ import type { Api, ApiContext } from '../api';
 import { randomUUID } from 'node:crypto';
 import { commandAnswerSchema, scheduleRequestSchema, storedSlotSchema } from '@scent/core';
 import { z } from 'zod';
-import { submitCommand } from '../../control/submit-commands';
+import { submitCommand } from '../../control/batches';
 import { readMachine } from '../../sharing/guarded-machines';
 import { idParams } from '../api';
 import { holdingOf, preferHeader } from '../holding';

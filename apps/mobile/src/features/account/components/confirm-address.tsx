@@ -44,7 +44,7 @@ export function ConfirmAddressSheet({ onClose }: { onClose: () => void }) {
 
 /** Shows while guest access waits for the user to confirm their address. */
 export function ConfirmAddressBanner() {
-  const awaiting = useMachines(state => state.awaitingConfirmation);
+  const awaiting = useMachines(state => state.extras?.awaitingConfirmation);
   const [confirming, setConfirming] = useState(false);
   return awaiting && (
     <Banner kind="info" icon="mail" text={t('account.confirmBanner')}>

@@ -31,7 +31,7 @@ function MemberRow({ entry: { type, canPutBack }, member }: { entry: ActivityEnt
       icon={ICONS[result]}
       tile={trouble ? 'amber' : 'grey'}
       title={name}
-      details={[resultText({ type, payload }, result), trouble && reasonText(reason)]}
+      details={[resultText({ type, payload }, result), trouble && reasonText({ reason })]}
       value={earlier ? t('activity.putBackTo', { value: earlier }) : undefined}
     />
   );

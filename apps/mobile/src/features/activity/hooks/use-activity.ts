@@ -10,7 +10,7 @@ const activityKeys = {
 };
 
 function useFollowsMachines(query: { refetch: () => unknown; isFetching: boolean }): void {
-  useRefetchOn(useMachines(state => state.entries), query);
+  useRefetchOn(useMachines(state => state.activityStamp), query);
 }
 
 /** The account's activity or one machine's, newest first. It follows what happens while it is shown. */

@@ -12,6 +12,7 @@ const LOOKS: Record<AlertKind, { icon: IconName; tile: Tile }> = {
   fan: { icon: 'wind', tile: 'rose' },
   oil_low: { icon: 'droplet', tile: 'amber' },
   oil_empty: { icon: 'droplet', tile: 'rose' },
+  missed: { icon: 'power', tile: 'amber' },
   offline: { icon: 'wifi-off', tile: 'amber' },
 };
 

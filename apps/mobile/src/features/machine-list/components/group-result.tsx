@@ -1,87 +1,129 @@
-import type { Group } from '@/stores/machines/machines-state';
+import type { Group, GroupVerdicts } from '@/stores/machines/group';
 import { SECOND } from '@scent/core';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { Row, RowGroup } from '@/components/ui/rows';
-import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { groupResultText, missedText, reasonText } from '@/features/control/wording';
+import { groupResultText, reasonText } from '@/features/control/wording';
 import { t } from '@/lib/i18n';
-import { membersIn } from '@/stores/machines/machines-state';
+import { isSuccess, putBackPlan, verdictsOf } from '@/stores/machines/group';
 import { useControl, useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
+import { FailuresSheet } from './failures-sheet';
 
-const SUCCESS_SHOWN_MS = 4 * SECOND;
-const FAILURES_PER_PAGE = 50;
-const BAR = 'min-h-12 flex-row items-center overflow-hidden rounded-2xl border border-line shadow-lg';
+/** Long enough to see a mistake and put it back. */
+const SHOWN_WITHOUT_FAILURES_MS = 10 * SECOND;
+const BAR = 'min-h-12 flex-row items-center overflow-hidden rounded-2xl border border-line shadow-float';
 
-function FailedRow({ id, reason }: { id: string; reason: string | undefined }) {
-  const machine = useMachines(state => state.entries.get(id)?.confirmed);
-  const isBack = reason === 'offline' && machine?.connected;
-  return machine && <Row icon="alert-circle" tile="amber" title={machine.name} details={[machine.place || undefined, isBack ? t('group.isBack') : reasonText(reason)]} />;
+type BarProps = { group: Group; verdicts: GroupVerdicts };
+
+function PutBackButton({ group }: { group: Group }) {
+  const control = useControl();
+  const possible = useMachines(({ entries }) => putBackPlan(group, entries) !== undefined);
+  const disabled = useServerUnreachable();
+  return possible && (
+    <Button variant="link" label={t('control.result.putBack')} disabled={disabled} onPress={() => control.putBackGroup()} />
+  );
 }
 
-function FailedBar({ group, failed }: { group: Group; failed: string[] }) {
+function DismissButton() {
+  const control = useControl();
+  return <IconButton icon="x" label={t('control.result.dismiss')} onPress={() => control.dismissGroup()} />;
+}
+
+/** Without the server, the counts are only what was last known. */
+function useResultText({ group, verdicts }: BarProps): { text: string; current: boolean } {
+  const server = useMachines(state => state.server);
+  const counts = groupResultText(group, verdicts);
+  if (server === 'reachable')
+    return { text: counts, current: true };
+  const known = verdicts.done > 0 ? t('control.result.lastKnown', { counts }) : counts;
+  const text = server === 'unreachable' ? `${known} · ${reasonText({ reason: 'network' })}` : known;
+  return { text, current: false };
+}
+
+function FailedBar({ group, verdicts }: BarProps) {
   const control = useControl();
   const disabled = useServerUnreachable();
-  // How many failures the sheet lists; 0 while it is closed.
-  const [listed, setListed] = useState(0);
-  const result = groupResultText(group);
+  const [listing, setListing] = useState(false);
+  const { text } = useResultText({ group, verdicts });
   return (
-    <View testID="group-result" className={`${BAR} bg-warn-soft`}>
-      <Touchable aria-label={`${result}. ${t('group.details')}`} onPress={() => setListed(FAILURES_PER_PAGE)} className="min-h-12 flex-1 flex-row items-center gap-2 py-2 pl-3">
+    <View testID="group-result" className={`${BAR} flex-wrap justify-end bg-warn-soft`}>
+      <Touchable
+        aria-label={`${text}. ${t('control.result.details')}`}
+        onPress={() => setListing(true)}
+        className="min-h-12 grow basis-48 flex-row items-center gap-2 px-3 py-2"
+      >
         <Icon name="chevron-up" tone="warn" />
-        <Text variant="label" tone="warn" className="shrink">{result}</Text>
+        <Text variant="label" tone="warn" className="shrink">{text}</Text>
       </Touchable>
-      <Button variant="link" label={t('common.retry')} disabled={disabled} onPress={() => control.retryGroup()} />
-      <IconButton icon="x" label={t('group.dismiss')} onPress={() => control.dismissGroup()} />
-      {listed > 0 && (
-        <Sheet title={missedText(group.setting)} onClose={() => setListed(0)}>
-          <RowGroup>{failed.slice(0, listed).map(id => <FailedRow key={id} id={id} reason={group.members.get(id)?.reason} />)}</RowGroup>
-          {failed.length > listed && <Button variant="link" label={t('common.showMore')} onPress={() => setListed(listed + FAILURES_PER_PAGE)} />}
-          <Button label={t('group.retry', { count: failed.length })} disabled={disabled} onPress={() => control.retryGroup()} />
-        </Sheet>
-      )}
+      <View className="flex-row items-center">
+        <PutBackButton group={group} />
+        <Button variant="link" label={t('common.retry')} disabled={disabled} onPress={() => control.retryGroup()} />
+        <DismissButton />
+      </View>
+      {listing && <FailuresSheet failures={verdicts.failures} onClose={() => setListing(false)} />}
     </View>
   );
 }
 
-function SuccessBar({ group }: { group: Group }) {
+function FinishedBar({ group, verdicts }: BarProps) {
   const control = useControl();
+  const { text, current } = useResultText({ group, verdicts });
+  const green = current && isSuccess(verdicts);
   useEffect(() => {
-    const timer = setTimeout(() => control.dismissGroup(), SUCCESS_SHOWN_MS);
+    const timer = setTimeout(() => control.dismissGroup(), SHOWN_WITHOUT_FAILURES_MS);
     return () => clearTimeout(timer);
   }, [control, group]);
   return (
-    <View testID="group-result" className={`${BAR} pointer-events-none gap-2 bg-raised px-3`}>
-      <Icon name="check-circle" tone="good" />
-      <Text variant="label" className="shrink">{groupResultText(group)}</Text>
+    <View testID="group-result" className={`${BAR} bg-raised pl-3`}>
+      <View testID={green ? 'all-confirmed' : undefined}>
+        <Icon name={green ? 'check-circle' : 'info'} tone={green ? 'good' : 'muted'} />
+      </View>
+      <Text variant="label" className="flex-1 p-2">{text}</Text>
+      <PutBackButton group={group} />
+      <DismissButton />
     </View>
   );
 }
 
-function ProgressBar({ group }: { group: Group }) {
-  const { setting, members: { size: total } } = group;
-  const done = membersIn(group, 'done').length;
-  const doing = t(`control.waiting.${setting.type}`, { ...setting.payload });
+function ProgressBar({ group, verdicts: { done } }: BarProps) {
+  const { setting, machineIds: { length: total } } = group;
+  const doing = setting
+    ? t(`control.waiting.${setting.type}`, { ...setting.payload })
+    : t('control.result.puttingBack');
   return (
-    <View testID="group-result" accessible role="progressbar" aria-label={doing} aria-valuemin={0} aria-valuemax={total} aria-valuenow={done} className={`${BAR} pointer-events-none justify-between bg-raised`}>
+    <View testID="group-result" className={`${BAR} bg-raised`}>
       <View className="absolute inset-y-0 left-0 bg-accent-soft" style={{ width: `${(done / total) * 100}%` }} />
-      <Text variant="label" className="shrink pl-4">{doing}</Text>
-      <Text variant="name" className="px-4">{t('group.progress', { done, total })}</Text>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={doing}
+        aria-valuemin={0}
+        aria-valuemax={total}
+        aria-valuenow={done}
+        className="flex-1 flex-row items-center justify-between"
+      >
+        <Text variant="label" className="shrink pl-4">{doing}</Text>
+        <Text variant="name" className="px-4">{t('control.result.progress', { done, total })}</Text>
+      </View>
+      <PutBackButton group={group} />
     </View>
   );
 }
 
-/** One result for a group action: progress, then a bar that stays if anything failed. */
+function ResultBar({ group }: { group: Group }) {
+  const entries = useMachines(state => state.entries);
+  const verdicts = useMemo(() => verdictsOf(group, entries), [group, entries]);
+  if (verdicts.waiting > 0)
+    return <ProgressBar group={group} verdicts={verdicts} />;
+  const Bar = verdicts.failures.length > 0 ? FailedBar : FinishedBar;
+  return <Bar group={group} verdicts={verdicts} />;
+}
+
+/** One result for a group action: progress, then a bar that stays while anything has failed. */
 export function GroupResult() {
   const group = useMachines(state => state.group);
-  if (!group)
-    return null;
-  if (membersIn(group, 'open').length > 0)
-    return <ProgressBar group={group} />;
-  const failed = membersIn(group, 'failed');
-  return failed.length > 0 ? <FailedBar group={group} failed={failed} /> : <SuccessBar group={group} />;
+  return group && <ResultBar key={group.actionId} group={group} />;
 }

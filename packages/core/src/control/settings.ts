@@ -1,7 +1,6 @@
-import type { Setting, SettingType } from '../contracts/commands';
-import type { Power } from '../contracts/machine';
-import type { Slot } from './schedule';
-import { sameSlots } from './schedule';
+import type { Power, Setting, SettingType } from '../contracts/setting';
+import type { Slot } from '../rules/schedule';
+import { sameSlots } from '../rules/schedule';
 
 /** The fields of a machine that settings change. */
 export type SettingValues = { power: Power; intensity: number; slots: Slot[] };

@@ -1,0 +1,105 @@
+import type { PutBackSkip, Setting, SettingType, Verdict } from '@scent/core';
+import type { MachineEntry } from './machine-entry';
+import { isMissed, PUT_BACK_SKIPS, putBackOf, SETTINGS } from '@scent/core';
+import { isLocal } from './own-attempt';
+
+export type Skipped = { changed: number; unknown: number };
+
+/** The latest group action. It holds no outcome: those are worked out from the machines whenever it is shown. */
+export type Group = {
+  actionId: string;
+  type: SettingType;
+  /** Null for a Put back, which asks each machine for a value of its own. */
+  setting: Setting | null;
+  machineIds: string[];
+  /** What a Put back left alone. */
+  skipped: Skipped;
+};
+
+export type Target = { machineId: string; setting: Setting };
+export type Failure = Target & { name: string; verdict: Verdict };
+
+export type GroupVerdicts = Skipped & {
+  done: number;
+  waiting: number;
+  failures: Failure[];
+  /** A guest may not do this on them. */
+  notAllowed: number;
+  /** They have left the list. */
+  gone: number;
+};
+
+type Entries = Map<string, MachineEntry>;
+
+/** Undefined once the user has asked the machine for something else. */
+function partOf(entry: MachineEntry, { type, actionId }: Group) {
+  const [attempt, verdict] = [entry.attempts[type], entry.verdicts[type]];
+  return attempt?.tap.actionId === actionId && verdict ? { attempt, verdict } : undefined;
+}
+
+export function isInGroup(entry: MachineEntry | undefined, group: Group | null): boolean {
+  return Boolean(entry && group && partOf(entry, group));
+}
+
+export function verdictsOf(group: Group, entries: Entries): GroupVerdicts {
+  const verdicts: GroupVerdicts = { ...group.skipped, done: 0, waiting: 0, failures: [], notAllowed: 0, gone: 0 };
+  for (const machineId of group.machineIds) {
+    const entry = entries.get(machineId);
+    const part = entry && partOf(entry, group);
+    if (!entry)
+      verdicts.gone++;
+    else if (!part)
+      verdicts.changed++;
+    else if (part.verdict.kind === 'done' || part.verdict.kind === 'waiting' || part.verdict.kind === 'changed')
+      verdicts[part.verdict.kind]++;
+    else if (part.verdict.reason === 'forbidden')
+      verdicts.notAllowed++;
+    else if (PUT_BACK_SKIPS.includes(part.verdict.reason as PutBackSkip))
+      verdicts[part.verdict.reason === 'before_unknown' ? 'unknown' : 'changed']++;
+    else if (isMissed(part.verdict))
+      verdicts.failures.push({ machineId, name: entry.confirmed.name, setting: part.attempt.setting, verdict: part.verdict });
+  }
+  return verdicts;
+}
+
+/** Every machine addressed is confirmed as asked. */
+export function isSuccess({ waiting, failures, changed, unknown, notAllowed, gone }: GroupVerdicts): boolean {
+  return waiting + failures.length + changed + unknown + notAllowed + gone === 0;
+}
+
+export type PutBackPlan = { action: string; type: SettingType; targets: Target[]; skipped: Skipped };
+
+/** Sorts machines by what Put back would do with each. */
+export function planOf(
+  { action, type }: Pick<PutBackPlan, 'action' | 'type'>,
+  machines: { machineId: string; putBack: Setting | PutBackSkip }[],
+): PutBackPlan {
+  const count = (skip: PutBackSkip) => machines.filter(({ putBack }) => putBack === skip).length;
+  return {
+    action,
+    type,
+    targets: machines.flatMap(({ machineId, putBack }) => typeof putBack === 'string' ? [] : { machineId, setting: putBack }),
+    skipped: { changed: count('changed_since'), unknown: count('before_unknown') },
+  };
+}
+
+/** What the server will do, as far as the phone can tell. Undefined if there is nothing to put back, or not yet. */
+export function putBackPlan(group: Group, entries: Entries): PutBackPlan | undefined {
+  if (!SETTINGS[group.type].canBePutBack)
+    return;
+  const machines: Parameters<typeof planOf>[1] = [];
+  let action: string | undefined;
+  for (const entry of group.machineIds.flatMap(id => entries.get(id) ?? [])) {
+    const part = partOf(entry, group);
+    const local = part && isLocal(part.attempt);
+    // It could still reach the server, and would then come after the Put back.
+    if (local && part.attempt.state !== 'not_sent')
+      return;
+    if (part && !local && part.attempt.order !== undefined)
+      action ??= part.attempt.tap.id;
+    const putBack = part ? putBackOf(part.verdict, part.attempt.setting, part.attempt.before ?? null) : 'changed_since';
+    machines.push({ machineId: entry.confirmed.id, putBack });
+  }
+  const plan = action === undefined ? undefined : planOf({ action, type: group.type }, machines);
+  return plan?.targets.length ? plan : undefined;
+}

@@ -1,0 +1,78 @@
+import type { SettingType, Verdict } from '@scent/core';
+import type { Failure, Group, GroupVerdicts } from './group';
+import type { MachineEntry } from './machine-entry';
+import type { MachinesState } from './machines-state';
+import { hasSetting, isMissed } from '@scent/core';
+import { verdictsOf } from './group';
+
+const MACHINE_NOTICES = ['confirmed', 'after_all', 'back', 'rolled_back'] as const;
+type MachineNotice = typeof MACHINE_NOTICES[number];
+
+/** Something to tell the user. What happens together is one notice. */
+export type Notice
+  = | { kind: MachineNotice; machines: Failure[] }
+    | { kind: 'group_finished'; group: Group; verdicts: GroupVerdicts }
+    | { kind: 'not_dismissed' };
+
+/** A tap that is merely overdue has no cause yet: the server is asked before the user is told. */
+function hasCause(verdict: Verdict): boolean {
+  return isMissed(verdict) && (verdict.kind !== 'unconfirmed' || verdict.reason !== undefined);
+}
+
+type Change = { was: MachineEntry; is: MachineEntry; group: Group | null };
+
+function noticeOfTap({ was, is, group }: Change, type: SettingType): MachineNotice | undefined {
+  const [attempt, before, verdict] = [is.attempts[type], was.verdicts[type], is.verdicts[type]];
+  if (!attempt || !before || !verdict || attempt.tap !== was.attempts[type]?.tap || attempt.dismissed)
+    return;
+  // The bar speaks for a group.
+  const alone = attempt.tap.actionId !== group?.actionId;
+  if (verdict.kind === 'done' && before.kind !== 'done') {
+    if (!hasCause(before))
+      return alone ? 'confirmed' : undefined;
+    return hasSetting(was.confirmed, attempt.setting) ? undefined : 'after_all';
+  }
+  const timedOut = verdict.reason === 'timeout' && before.reason !== 'timeout';
+  if (timedOut || (alone && hasCause(verdict) && !hasCause(before)))
+    return 'rolled_back';
+}
+
+/** Compares two states, for the machines that were touched between them. */
+export function noticesOf(before: MachinesState, after: MachinesState, touched: Iterable<string>): Notice[] {
+  const told: Record<MachineNotice, Failure[]> = { confirmed: [], after_all: [], back: [], rolled_back: [] };
+  for (const machineId of touched) {
+    const [was, is] = [before.entries.get(machineId), after.entries.get(machineId)];
+    if (!was)
+      continue;
+    const { name, grant, connected } = is?.confirmed ?? was.confirmed;
+    if (!is) {
+      // With its card gone, only a toast can say what became of its tap.
+      const verdict: Verdict = { kind: 'failed', reason: grant ? 'access_expired' : 'not_found' };
+      Object.values(was.open).forEach(({ setting }) => told.rolled_back.push({ machineId, name, setting, verdict }));
+      continue;
+    }
+    for (const { setting } of Object.values(is.attempts)) {
+      const kind = noticeOfTap({ was, is, group: after.group }, setting.type);
+      if (kind)
+        told[kind].push({ machineId, name, setting, verdict: is.verdicts[setting.type]! });
+    }
+    if (connected && !was.confirmed.connected && !is.confirmed.offWhenBack) {
+      const stillMarked = Object.values(is.missed).filter(({ setting }) => was.missed[setting.type]);
+      stillMarked.forEach(({ setting, verdict }) => told.back.push({ machineId, name, setting, verdict }));
+    }
+  }
+  const notices: Notice[] = MACHINE_NOTICES.filter(kind => told[kind].length > 0)
+    .map(kind => ({ kind, machines: told[kind] }));
+  return [...notices, ...groupNotice(before, after)];
+}
+
+function isUndecided({ waiting, failures }: GroupVerdicts): boolean {
+  return waiting > 0 || !failures.every(({ verdict }) => hasCause(verdict));
+}
+
+function groupNotice(before: MachinesState, { group, entries }: MachinesState): Notice[] {
+  if (!group || group !== before.group || entries === before.entries)
+    return [];
+  const verdicts = verdictsOf(group, entries);
+  return !isUndecided(verdicts) && isUndecided(verdictsOf(group, before.entries)) ? [{ kind: 'group_finished', group, verdicts }] : [];
+}

@@ -1,0 +1,44 @@
+import type { Api, ApiContext } from '../api';
+import { instantSchema, machineIdsSchema, machineSchema, manyResultsSchema, settingTypeSchema } from '@scent/core';
+import { z } from 'zod';
+import { cancelOrder, dismissMiss, giveOrder, giveOrders } from '../../control/misses';
+import { idParams, noContent, ownedMachine } from '../api';
+import { MAX_BATCH_BODY_BYTES } from '../limits';
+
+export function missRoutes(api: Api, context: ApiContext): void {
+  api.delete('/machines/:id/missed/:type', {
+    schema: {
+      summary: 'Dismiss a change that didn\'t take effect',
+      params: idParams.extend({ type: settingTypeSchema }),
+      querystring: z.object({ at: instantSchema.optional().describe('Only the miss with this `at`') }),
+      response: noContent,
+    },
+  }, async (request, reply) => {
+    await dismissMiss(context, ownedMachine(request), { type: request.params.type, at: request.query.at });
+    return reply.code(204).send(null);
+  });
+
+  api.put('/machines/:id/off-when-back', {
+    schema: {
+      summary: 'Have a machine that missed an Off switched off when it is back',
+      params: idParams,
+      response: { 200: machineSchema },
+    },
+  }, request => giveOrder(context, ownedMachine(request)));
+
+  api.put('/off-when-back', {
+    bodyLimit: MAX_BATCH_BODY_BYTES,
+    schema: {
+      summary: 'The same for many machines; each is taken or refused by itself',
+      body: z.object({ machineIds: machineIdsSchema }),
+      response: { 200: manyResultsSchema },
+    },
+  }, ({ caller, body }) => giveOrders(context, caller, body.machineIds));
+
+  api.delete('/machines/:id/off-when-back', {
+    schema: { summary: 'Cancel that order, as its giver or the owner', params: idParams, response: noContent },
+  }, async (request, reply) => {
+    await cancelOrder(context, ownedMachine(request));
+    return reply.code(204).send(null);
+  });
+}

@@ -1,0 +1,187 @@
+import type { CommandResult, PutBackSkip, Setting, SettingType } from '@scent/core';
+import type { Caller } from '../accounts/caller';
+import type { ActionRow, CommandRow } from '../db/tables';
+import type { Workspace } from '../fleet/workspace';
+import type { Decision, Origin } from '../machine/commands';
+import type { MachineRecord } from '../machine/record';
+import type { Access } from '../machine/view';
+import type { AccessLookup } from '../sharing/access';
+import { addTo } from '@scent/core';
+import { saveActions } from '../db/action-queries';
+import { commandsById, partsOfAction, retireParts } from '../db/command-queries';
+import { insertMany, keyList } from '../db/many';
+import { failed } from '../machine/commands';
+import { loadAccess, maySend } from '../sharing/access';
+
+/** Says, inside the transaction, what to ask of each machine. */
+export type Plan = (machine: MachineRecord, access: Access) => Setting | PutBackSkip;
+
+/** One tap on any number of machines. */
+export type Action = {
+  id: string;
+  type: SettingType;
+  cause: 'put_back' | null;
+  plan: (workspace: Workspace, machineIds: string[]) => Plan | Promise<Plan>;
+  /** What it asks, as JSON, if that is the same for every machine. */
+  payload?: string;
+  /** Nothing of it can be stored yet. */
+  isNew?: boolean;
+};
+
+export type Item = { id: string; machineId: string; action: Action };
+export type Accepted = CommandResult & { createdAt: number };
+
+export const keyOf = ({ id, machineId }: Pick<Item, 'id' | 'machineId'>): string => `${id} ${machineId}`;
+
+export function acceptedAs({ state, reason, order, before, createdAt }: CommandRow): Accepted {
+  const known = before === null ? null : JSON.parse(before) as Record<string, unknown>;
+  return { state, reason: reason ?? undefined, createdAt, ...(order !== null && { order, before: known }) };
+}
+
+type Earlier = { repeats: Map<string, CommandRow>; takenIds: Set<string> };
+
+/** The commands that are repeated here, and the ids that other actions have used. */
+async function findEarlier({ tx, now }: Workspace, userId: string, items: Item[]): Promise<Earlier> {
+  const actionIds = new Set(items.map(({ action }) => action.id));
+  const rows = await commandsById(tx, { userId, ids: [...new Set(items.map(({ id }) => id))], now })
+    .where(({ eb, or }) => or([
+      eb('actionId', 'not in', keyList(tx, [...actionIds])),
+      eb('machineId', 'in', keyList(tx, items.map(({ machineId }) => machineId))),
+    ]))
+    .execute();
+  const takenIds = new Set(rows.filter(({ actionId }) => !actionIds.has(actionId)).map(({ id }) => id));
+  return { repeats: new Map(rows.map(row => [keyOf(row), row])), takenIds };
+}
+
+type Decided = { machine: MachineRecord; decision: Decision; setting?: Setting };
+
+/** Decides on the commands of one request, and gathers what is to be stored of them. */
+class Acceptance {
+  readonly commands: CommandRow[] = [];
+  readonly actions = new Map<string, ActionRow>();
+
+  constructor(
+    private readonly workspace: Workspace,
+    private readonly origin: Origin,
+    private readonly accessTo: AccessLookup,
+  ) {}
+
+  /** `earlier` is the machine's part in the action so far. */
+  accept(item: Item, plan: Plan, earlier: CommandRow | undefined): Accepted {
+    const machine = this.workspace.find(item.machineId);
+    const access = this.accessTo(machine);
+    if (!machine || access === 'not_found')
+      return { ...failed('not_found'), createdAt: this.workspace.now };
+    if (access === 'access_expired')
+      return this.conclude(item, { machine, decision: failed(access) });
+    // Nothing is stored, so the client's next repeat may find the machine free.
+    if (this.workspace.isLocked(machine.id))
+      return this.conclude(item, { machine, decision: failed('expired') });
+    const setting = plan(machine, access);
+    if (typeof setting === 'string')
+      return this.conclude(item, { machine, decision: failed(setting) });
+    return this.conclude(item, { machine, setting, decision: this.decide(item, { setting, access, earlier }) });
+  }
+
+  private conclude(item: Item, decided: Decided): Accepted {
+    const { state, reason, order, before } = decided.decision;
+    // Other refusals are stored, so that a late repeat of a tap that was rolled back can't go ahead.
+    if (reason !== 'expired')
+      this.store(item, decided);
+    return { state, reason, order, before, createdAt: this.workspace.now };
+  }
+
+  private decide(
+    { id, machineId, action }: Item,
+    { setting, access, earlier }: { setting: Setting; access: Access; earlier: CommandRow | undefined },
+  ): Decision {
+    if (!maySend(access, setting.type))
+      return failed('forbidden');
+    return this.workspace.apply(machineId, {
+      type: 'command',
+      id,
+      actionId: action.id,
+      setting,
+      origin: this.origin,
+      accessEndsAt: access.grant?.endsAt ?? Infinity,
+      firstBefore: earlier && acceptedAs(earlier).before,
+    });
+  }
+
+  private store({ id, machineId, action }: Item, { machine, decision, setting }: Decided): void {
+    const { userId } = this.origin;
+    const { now } = this.workspace;
+    const { state, reason = null, order = null, result = null, before } = decision;
+    const { type, cause } = action;
+    const payload = action.payload ?? JSON.stringify(setting?.payload ?? {});
+    this.commands.push({
+      userId,
+      id,
+      machineId,
+      actionId: action.id,
+      type,
+      payload,
+      before: before ? JSON.stringify(before) : null,
+      order,
+      state,
+      reason,
+      result,
+      createdAt: now,
+    });
+
+    // What was turned away is in no owner's activity.
+    const ownerId = result === null ? '' : machine.ownerId ?? '';
+    const { place } = machine;
+    const row = this.actions.get(action.id + ownerId)
+      ?? { id: action.id, ownerId, userId, source: 'user', cause, type, payload, place, size: 0, startedAt: now, at: now };
+    this.actions.set(action.id + ownerId, row);
+    row.size++;
+    row.place = row.place === place ? place : null;
+    row.payload = row.payload === payload ? payload : '{}';
+  }
+}
+
+function isRepeatOf({ action }: Item, row: CommandRow): boolean {
+  return row.actionId === action.id || (row.type === action.type && row.payload === action.payload);
+}
+
+/** The inside of a request's transaction. Every command from a client is decided here. */
+export async function acceptCommands(
+  workspace: Workspace,
+  caller: Caller,
+  { items, origin }: { items: Item[]; origin: Origin },
+): Promise<Accepted[]> {
+  const { tx, now } = workspace;
+  const { repeats, takenIds } = await findEarlier(workspace, caller.id, items);
+  const records = items.flatMap(item => workspace.find(item.machineId) ?? []);
+  const acceptance = new Acceptance(workspace, origin, await loadAccess(tx, caller, { records, now }));
+
+  const machinesOf = new Map<Action, string[]>();
+  for (const { action, machineId } of items)
+    addTo(machinesOf, action, machineId);
+  const prepared = new Map<Action, { plan: Plan; parts: Map<string, CommandRow>; retried: string[] }>();
+  for (const [action, machineIds] of machinesOf) {
+    const rows = action.isNew ? [] : await partsOfAction(tx, action.id, machineIds);
+    const parts = new Map(rows.map(row => [row.machineId, row]));
+    prepared.set(action, { plan: await action.plan(workspace, machineIds), parts, retried: [] });
+  }
+
+  const accepted = items.map((item): Accepted => {
+    const first = repeats.get(keyOf(item));
+    if (first && isRepeatOf(item, first))
+      return acceptedAs(first);
+    if (takenIds.has(item.id))
+      return { ...failed('id_reused'), createdAt: now };
+    const { plan, parts, retried } = prepared.get(item.action)!;
+    const result = acceptance.accept(item, plan, parts.get(item.machineId));
+    if (result.order !== undefined && parts.has(item.machineId))
+      retried.push(item.machineId);
+    return result;
+  });
+
+  for (const [action, { retried }] of prepared)
+    await retireParts(tx, action.id, retried);
+  await saveActions(tx, [...acceptance.actions.values()]);
+  await insertMany(tx, 'commands', { rows: acceptance.commands });
+  return accepted;
+}

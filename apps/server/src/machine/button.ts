@@ -1,0 +1,42 @@
+import type { Report, Setting } from '@scent/core';
+import type { Change } from './change';
+import type { MachineRecord, SentCommand } from './record';
+import { currentSetting, hasSetting } from '@scent/core';
+import { newDeedId, noteDeed } from './deeds';
+import { confirm, openAsk, setLatest } from './latest';
+
+/** `after` is the command that the machine carried out just before, if that is known. */
+export type Press = { after: SentCommand | undefined };
+
+/**
+ * Reports don't name the button: a press is a change of power that no sent command explains. Call it before
+ * the report's state is taken. `okSeq` is the number of the command that it answers with `ok`.
+ */
+export function findPress(machine: MachineRecord, report: Report, okSeq: number | undefined): Press | undefined {
+  const { power, seq } = report;
+  if (!power || machine.ownerId === null)
+    return;
+  const sent = machine.unanswered.filter(({ setting }) => setting.type === 'power');
+  const after = sent.find(command => command.seq === seq && seq !== machine.reportedSeq);
+  const couldBeDone = sent.filter(command => command.seq < seq || (command.seq === okSeq && okSeq !== seq));
+  const explanations = after
+    ? [after.setting]
+    : [currentSetting(machine, 'power'), ...couldBeDone.map(({ setting }) => setting)];
+  return explanations.some(setting => hasSetting({ ...machine, power }, setting)) ? undefined : { after };
+}
+
+export function takePress(change: Change, { after }: Press): void {
+  const { machine, now } = change;
+  const setting: Setting = currentSetting(machine, 'power');
+  const actionId = newDeedId(change, machine.rev.toString(36).padStart(4, '0'));
+  const ask = machine.latest.power;
+  if (ask && ask.order === after?.order && ask.state !== 'confirmed')
+    confirm(change, ask);
+
+  // It is not known to have come after a change that is still owed, so it doesn't replace one.
+  const owed = machine.latest.power;
+  const leavesOwed = owed?.state === 'open' || (owed?.marked && !hasSetting(machine, owed.setting));
+  if (!leavesOwed)
+    setLatest(change, { ...openAsk(change, { setting, source: 'machine', actionId }), state: 'confirmed' });
+  noteDeed(change, { actionId, order: now, setting, source: 'machine', cause: null, result: 'done' });
+}

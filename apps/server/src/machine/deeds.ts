@@ -1,0 +1,13 @@
+import type { Change, Deed } from './change';
+
+/** `distinction` tells it from the machine's other deeds of the same moment. */
+export function newDeedId({ machine, now }: Change, distinction: string): string {
+  return `${machine.id}-${now.toString(36)}-${distinction}`;
+}
+
+/** Puts a change that no user asked for in the owner's activity. */
+export function noteDeed({ machine, effects }: Change, deed: Omit<Deed, 'machineId' | 'ownerId' | 'place'>): void {
+  const { id: machineId, ownerId, place } = machine;
+  if (ownerId !== null)
+    effects.push({ type: 'deed', deed: { ...deed, machineId, ownerId, place } });
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { slotsSchema } from './slots';
+import { wholeNumber } from './text';
+
+export const powerSchema = z.enum(['on', 'off'], 'Must be "on" or "off"');
+export const intensitySchema = wholeNumber('Intensity', { min: 1, max: 10 });
+
+const TYPE_MESSAGE = 'Must be "power", "intensity" or "schedule"';
+
+export const settingTypeSchema = z.enum(['power', 'intensity', 'schedule'], TYPE_MESSAGE);
+
+/** The three things that a client may ask for, each with the given extra fields. */
+export function settingSchema<Extra extends z.ZodRawShape>(extra: Extra) {
+  return z.discriminatedUnion('type', [
+    z.object({ ...extra, type: z.literal('power'), payload: z.object({ power: powerSchema }) }),
+    z.object({ ...extra, type: z.literal('intensity'), payload: z.object({ intensity: intensitySchema }) }),
+    z.object({ ...extra, type: z.literal('schedule'), payload: z.object({ slots: slotsSchema }) }),
+  ], TYPE_MESSAGE);
+}
+
+export const payloadSchema = z.record(z.string(), z.unknown());
+
+export const beforeSchema = payloadSchema.nullable()
+  .describe('The payload that the machine had before the action, or null if it was not connected');
+
+/** The last thing of one type that was asked of a machine, by anyone or by its button, and how that stands. */
+export const latestSchema = settingSchema({
+  order: z.number().describe('When it was asked, in Unix ms. On one machine it is unique, and only rises'),
+  otherOrder: z.number().describe('The `order` of the last ask for another value or press of the button, or 0'),
+  state: z.enum(['open', 'confirmed', 'failed', 'unanswered']),
+  reason: z.string().optional(),
+  own: z.object({ id: z.string(), clientId: z.string().nullable(), before: beforeSchema })
+    .optional()
+    .describe('Only for the user who asked'),
+});
+
+export const missSchema = settingSchema({ reason: z.string(), at: z.string() });
+
+export type Power = z.output<typeof powerSchema>;
+export type Setting = z.output<ReturnType<typeof settingSchema<Record<never, never>>>>;
+export type SettingType = Setting['type'];
+export type Latest = z.output<typeof latestSchema>;
+export type Miss = z.output<typeof missSchema>;

@@ -1,0 +1,97 @@
+import type { Machine } from '../contracts/machine';
+import type { Latest, Setting } from '../contracts/setting';
+import { COMMAND_LIFETIME_MS } from '../rules/deadlines';
+import { hasSetting, sameSetting, SETTINGS } from './settings';
+
+/** What is known of one action's command to one machine. */
+export type Attempt = {
+  setting: Setting;
+  /**
+   * The server's words, and three of a phone's: it never learned the ending (`unheard`), the server
+   * never took it (`not_sent`), or the user has asked for something else (`changed`).
+   */
+  state: Latest['state'] | 'unheard' | 'not_sent' | 'changed';
+  reason?: string;
+  /** Its place among the machine's commands. Unknown while it may still be on its way to the server. */
+  order?: number;
+};
+
+export type Verdict = {
+  kind: 'changed' | 'done' | 'waiting' | 'not_sent' | 'unconfirmed' | 'failed';
+  /** What is to blame, once that is known. */
+  reason?: string;
+};
+
+type KnownMachine = Pick<Machine, 'power' | 'intensity' | 'slots' | 'connected' | 'latest' | 'missed'>;
+
+const CHANGED: Verdict = { kind: 'changed' };
+const DONE: Verdict = { kind: 'done' };
+const WAITING: Verdict = { kind: 'waiting' };
+
+function otherValueAskedSince(latest: Latest | undefined, { setting, order = Infinity }: Attempt): boolean {
+  return latest !== undefined && (sameSetting(latest, setting) ? latest.otherOrder : latest.order) > order;
+}
+
+/** A miss that stands although the value is there means that an earlier command may still have changed it. */
+export function restsAtValue(machine: KnownMachine, setting: Setting): boolean {
+  const inDoubt = machine.latest[setting.type]?.state === 'open'
+    || machine.missed.some(({ type }) => type === setting.type);
+  return machine.connected && !inDoubt && hasSetting(machine, setting);
+}
+
+/**
+ * How an action stands on one machine, from what is known now. Every mark, count and sentence comes
+ * from this. `now` is on the server's clock.
+ */
+export function verdictOf(machine: KnownMachine, attempt: Attempt, now: number): Verdict {
+  const { setting, order = Infinity } = attempt;
+  const latest = machine.latest[setting.type];
+  if (attempt.state === 'changed' || otherValueAskedSince(latest, attempt))
+    return CHANGED;
+
+  // The machine's latest command is this one, or a later one for the same value that speaks for it.
+  const last = latest && latest.order >= order ? latest : attempt;
+  switch (attempt.state === 'confirmed' ? 'confirmed' : last.state) {
+    case 'confirmed':
+      return hasSetting(machine, setting) ? DONE : CHANGED;
+    case 'open': {
+      const laterOrder = last.order !== undefined && last.order > order ? last.order : Infinity;
+      const laterOneHasTime = Math.abs(now - laterOrder) < COMMAND_LIFETIME_MS;
+      if (attempt.state === 'open' || laterOneHasTime)
+        return WAITING;
+      return { kind: 'unconfirmed', reason: attempt.state === 'unheard' ? attempt.reason : undefined };
+    }
+    case 'not_sent':
+      return { kind: 'not_sent', reason: last.reason };
+    case 'failed':
+      return restsAtValue(machine, setting) ? DONE : { kind: 'failed', reason: last.reason };
+    case 'unanswered':
+      return restsAtValue(machine, setting) ? DONE : { kind: 'unconfirmed', reason: last.reason };
+    default:
+      return { kind: 'unconfirmed', reason: last.reason };
+  }
+}
+
+/** It should have taken effect by now, and is not known to have. */
+export function isMissed({ kind }: Verdict): boolean {
+  return kind === 'not_sent' || kind === 'unconfirmed' || kind === 'failed';
+}
+
+export const PUT_BACK_SKIPS = ['changed_since', 'before_unknown', 'no_change'] as const;
+export type PutBackSkip = typeof PUT_BACK_SKIPS[number];
+
+/** What Put back asks of a machine, or why it leaves it alone. `before` is null if it was not known. */
+export function putBackOf(verdict: Verdict, asked: Setting, before: Setting | null): Setting | PutBackSkip {
+  if (verdict.kind === 'changed')
+    return 'changed_since';
+  if (verdict.kind === 'failed' || verdict.kind === 'not_sent' || !SETTINGS[asked.type].canBePutBack)
+    return 'no_change';
+  if (!before)
+    return 'before_unknown';
+  return sameSetting(before, asked) ? 'no_change' : before;
+}
+
+/** For a payload that was checked against its type before it was stored or sent. */
+export function asSetting(type: Setting['type'], payload: object): Setting {
+  return { type, payload } as Setting;
+}

@@ -1,0 +1,83 @@
+import type { SimMachine } from '../sim-machine';
+import type { Findings, Tap } from './evidence';
+import { COMMAND_LIFETIME_MS, isSettled, PUT_BACK_SKIPS, SECOND } from '@scent/core';
+import { CLEAR_DELAY_MS } from '../hop';
+import { carriedOutAt, rowOf, tapOf, wasPressed } from './evidence';
+
+// The promises about what machines and records do.
+
+/** Links that are back this soon after a tap leave time for a repeat on each hop. */
+const IN_TIME_MS = 4 * SECOND;
+
+function checkMachine({ world, tapByWireId, orders, expect }: Findings, machine: SimMachine): void {
+  const latest = new Map<string, number>();
+  for (const { command, at } of machine.carriedOut) {
+    if (command.type !== 'power' && command.type !== 'intensity')
+      continue;
+    expect(5, command.seq > (latest.get(command.type) ?? -1), 'a machine carried out a command after a later one');
+    latest.set(command.type, command.seq);
+
+    const tap = tapByWireId.get(command.id);
+    const isOff = command.type === 'power' && command.payload.power === 'off';
+    const ordered = isOff && orders.some(order => order.machine === machine && order.at <= at);
+    expect(10, tap ? tap.allowed : ordered, 'a machine carried out what nobody with access asked for');
+    if (!tap)
+      continue;
+    expect(4, at <= tap.at + COMMAND_LIFETIME_MS, 'a machine acted after the 10 s');
+    const source = `${world.phones.indexOf(tap.phone)} ${command.type}`;
+    expect(5, tap.number > (latest.get(source) ?? -1), 'a machine carried out a tap twice, or after a later one');
+    latest.set(source, tap.number);
+  }
+}
+
+function isRival(other: Tap, tap: Tap): boolean {
+  if (other === tap || other.machine !== tap.machine || other.setting.type !== tap.setting.type)
+    return false;
+  return other.phone === tap.phone
+    ? other.number > tap.number && other.at <= tap.at + COMMAND_LIFETIME_MS
+    : Math.abs(other.at - tap.at) <= COMMAND_LIFETIME_MS;
+}
+
+/** Nothing but its own phone's and machine's links matter here: that is promise 8. */
+function hadAFairChance({ troubles, taps, revokedAt }: Findings, tap: Tap): boolean {
+  const { phone, machine, setting, at } = tap;
+  const end = at + COMMAND_LIFETIME_MS;
+  const own = troubles.filter(({ party, from }) => (party === phone || party === machine) && from <= end);
+  const backInTime = own.every(({ until }) => until <= at + IN_TIME_MS);
+
+  // A link whose first report was lost is unknown to the server until the next heartbeat.
+  const lostReports = own.filter(({ party, direction }) => party === machine && direction === 'up');
+  const linkIsKnown = !own.some(outage => outage.outage && outage.party === machine
+    && lostReports.some(({ from, until }) => from <= outage.until && until >= outage.from));
+  // A delayed reading of the server's clock shortens a tap's time on purpose.
+  const readingsWereFresh = tap.clockWasGood && own.every(({ party, direction, longestDelay }) => (
+    party !== phone || direction !== 'down' || longestDelay <= CLEAR_DELAY_MS
+  ));
+  // With its first answer lost, the machine answers a copy of the command after its button was pressed.
+  const buttonCameBetween = lostReports.length > 0 && wasPressed(machine, setting, { from: at, until: end });
+  const unrivalled = !taps.some(other => isRival(other, tap)) && !buttonCameBetween;
+  const keptAccess = tap.allowed && (phone.caller.id === 'owner' || revokedAt > end);
+  return backInTime && linkIsKnown && readingsWereFresh && unrivalled && !tap.phoneLeft && keptAccess;
+}
+
+export function checkSwitching(findings: Findings): { 'carried out': number; 'bound to succeed': number } {
+  const { world, taps, commands, expect } = findings;
+  world.machines.forEach(machine => checkMachine(findings, machine));
+
+  for (const row of commands) {
+    const tap = tapOf(findings, row);
+    expect(3, isSettled(row), 'a command was left open');
+    if (tap && row.state === 'acked')
+      expect(2, carriedOutAt(findings, tap) !== undefined, 'a command was acked that the machine never carried out');
+  }
+
+  const dueToSucceed = taps.filter(tap => hadAFairChance(findings, tap));
+  for (const tap of dueToSucceed) {
+    const row = rowOf(findings, tap);
+    const refusedRightly = PUT_BACK_SKIPS.includes(row?.reason) || row?.reason === 'offline';
+    expect(5, row?.reason !== 'superseded', 'the last tap gave way to an earlier one');
+    expect('3 and 8', row?.state === 'acked' || refusedRightly, 'a tap failed although its own links were back in time');
+  }
+  const carriedOut = taps.filter(tap => carriedOutAt(findings, tap) !== undefined);
+  return { 'carried out': carriedOut.length, 'bound to succeed': dueToSucceed.length };
+}

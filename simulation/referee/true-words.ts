@@ -1,0 +1,115 @@
+import type { Verdict } from '@scent/core';
+import type { Ask, Findings, Showing } from './evidence';
+import { COMMAND_LIFETIME_MS, sameSetting, SECOND } from '@scent/core';
+import { asksOf, carriedOutAt, has, rowOf, statesDuring, tapOf, wasPressed } from './evidence';
+
+// Promise 11. Each verdict that a phone showed is held against what the machine really did.
+
+/** A verdict that waits on someone else's command is looked at again this often. */
+const REVIEW_MS = SECOND;
+
+type Case = Showing & {
+  findings: Findings;
+  asks: Ask[];
+  /** When it was asked for. */
+  since: number;
+  /** The tap's own command, or the later one for the same value that the phone knew to speak for it. */
+  speaking: Ask[];
+};
+
+function caseOf(findings: Findings, showing: Showing): Case {
+  const { machine, setting, tap, latestOrder } = showing;
+  const asks = asksOf(findings, machine, setting.type);
+  const own = asks.find(({ id }) => id === tap?.id);
+  const latest = asks.find(({ order }) => order === latestOrder);
+  const followed = latest && sameSetting(latest.setting, setting) && latest.order > (own?.order ?? tap?.knewOrder ?? 0);
+  const speaking = followed ? [latest] : own ? [own] : [];
+  return { ...showing, findings, asks, speaking, since: tap?.at ?? latest?.createdAt ?? 0 };
+}
+
+/** It really had the value, or it had last reported that and only its button has changed it unseen. */
+function isDone({ machine, setting, since, from }: Case): boolean {
+  if (statesDuring(machine.timeline, since, from).some(state => has(state, setting)))
+    return true;
+  const lastReport = statesDuring(machine.reported, since, from).find(state => has(state, setting));
+  const hadIt = machine.timeline.findLast(state => state.at <= from && has(state, setting));
+  const next = hadIt && machine.timeline[machine.timeline.indexOf(hadIt) + 1];
+  return Boolean(lastReport && next && wasPressed(machine, setting, { from: next.at, until: from }));
+}
+
+/** The command never took effect, or the button undid it before any report showed that it had. */
+function hasFailed({ findings, machine, setting, speaking, tap, from }: Case): boolean {
+  const taps = speaking.length > 0 ? speaking.map(ask => tapOf(findings, ask)) : [tap];
+  return taps.every((each) => {
+    const at = each && carriedOutAt(findings, each);
+    return at === undefined || wasPressed(machine, setting, { from: at, until: from });
+  });
+}
+
+function wasChangedSince({ findings, machine, setting, asks, tap, from }: Case): boolean {
+  if (!tap)
+    return false;
+  const after = asks.find(({ id }) => id === tap.id)?.order ?? tap.knewOrder;
+  const askedAnew = asks.some(ask => ask.order > after && ask.createdAt <= from
+    && (ask.source === 'machine' || !sameSetting(ask.setting, setting))
+    && (tapOf(findings, ask)?.phone !== tap.phone || tapOf(findings, ask)!.number > tap.number));
+  const skipped = rowOf(findings, tap)?.reason === 'changed_since';
+  return askedAnew || skipped || wasPressed(machine, setting, { from: tap.at, until: from });
+}
+
+function isWaiting({ tap, asks, setting, until, lagMs }: Case): boolean {
+  const endOf = (at: number) => at + COMMAND_LIFETIME_MS;
+  return (tap !== undefined && (tap.phoneLeft || until <= endOf(tap.at)))
+    || asks.some(ask => sameSetting(ask.setting, setting) && until <= endOf(ask.order) + REVIEW_MS + lagMs);
+}
+
+function wasNeverTaken({ findings, tap }: Case): boolean {
+  return tap !== undefined && (rowOf(findings, tap)?.order ?? null) === null;
+}
+
+const IS_TRUE: Record<Verdict['kind'], (shown: Case) => boolean> = {
+  done: isDone,
+  failed: hasFailed,
+  changed: wasChangedSince,
+  waiting: isWaiting,
+  not_sent: wasNeverTaken,
+  unconfirmed: () => true,
+};
+
+function blamesRightly({ findings, verdict, phone, speaking, tap, since, from }: Case): boolean {
+  if (verdict.reason === 'timeout')
+    return speaking.some(({ reason, source }) => reason === 'timeout' || reason === 'access_expired' || source === 'server');
+  if (verdict.reason !== 'network')
+    return true;
+  // A late reading of the server's clock outlasts the trouble that delayed it.
+  const linkFailed = findings.troubles.some(({ party, from: began }) => party === phone && began <= from);
+  return linkFailed || (tap?.phoneLeft === true && since <= from);
+}
+
+export function checkWords(findings: Findings): Record<string, number> {
+  const { world, showings, expect } = findings;
+  const counts: Record<string, number> = {};
+  for (const showing of showings) {
+    const shown = caseOf(findings, showing);
+    const { kind, reason } = showing.verdict;
+    expect(11, IS_TRUE[kind](shown), `"${kind}" was shown, and was not true`);
+    expect(11, blamesRightly(shown), `"${reason}" was blamed, and was not the cause`);
+    counts[`shown as ${kind}`] = (counts[`shown as ${kind}`] ?? 0) + 1;
+  }
+
+  for (const machine of world.machines) {
+    const noted = asksOf(findings, machine, 'power').filter(({ source }) => source === 'machine');
+    const real = (index: number) => machine.pressedAt[index] ?? Infinity;
+    expect(11, noted.every(({ createdAt }, index) => real(index) <= createdAt), 'the button was blamed unpressed');
+
+    // All is quiet now, so whatever a phone still counts as done must be so.
+    for (const { attempts, verdicts } of world.phones.flatMap(phone => phone.entry(machine) ?? [])) {
+      for (const { setting } of Object.values(attempts)) {
+        const kind = verdicts[setting.type]?.kind;
+        expect(11, kind !== 'done' || has(machine.flash, setting), 'a machine counts as done, and is not as asked');
+        expect(11, kind !== 'waiting' && kind !== 'unconfirmed', 'a verdict stayed unknown when all was known');
+      }
+    }
+  }
+  return counts;
+}
