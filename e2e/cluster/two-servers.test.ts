@@ -39,25 +39,30 @@ async function twoServers() {
     batch: value => ({ commands: machines.map(({ id }) => power(value, { machineId: id })) }),
     withholdAcks: withholdAcks => machines.forEach(({ conditions }) => Object.assign(conditions, { withholdAcks })),
     /** What a load balancer does when a server dies. */
-    moveMachines: () => machines.forEach(machine => machine.bind({ ...machine.flash.binding, broker: `mqtt://127.0.0.1:${settings[0].MQTT_PORT}` })),
+    moveMachines() {
+      const broker = `mqtt://127.0.0.1:${settings[0].MQTT_PORT}`;
+      machines.forEach(machine => machine.bind({ ...machine.flash.binding, broker }));
+    },
     powers: () => new Set(machines.map(({ flash }) => flash.power)),
   };
 }
 
 const outcomesOf = ({ body }) => new Set(body.commands.map(({ state, reason }) => reason ?? state));
 
-it('carries commands, acknowledgements and news between the servers, in one order', async () => {
+it('carries commands, acknowledgements and changes between the servers, in one order', async () => {
   const { phone, viaMachineSide, machines, batch, powers } = await twoServers();
   expect(outcomesOf(await phone.post('/commands', batch('on'), WAIT))).toEqual(new Set(['acked']));
 
   const poll = phone.get('/machines?only=changes', heldAfter(await phone.get('/machines'), 25));
   await sleep(200);
   machines[3].diffuser.pressButton();
-  expect((await Promise.race([poll, sleep(15_000, {})])).body, 'woken well before its hold ends').toMatchObject({ machines: [{ id: machines[3].id, power: 'off' }] });
+  const woken = await Promise.race([poll, sleep(15_000, {})]);
+  expect(woken.body, 'well before its hold ends').toMatchObject({ machines: [{ id: machines[3].id, power: 'off' }] });
 
   // Twenty taps of one phone race each other, each sent to both servers.
   const taps = Array.from({ length: 20 }, (_, seq) => ({ ...batch(seq % 2 ? 'off' : 'on'), clientId: 'phone', seq }));
-  const answers = await Promise.all(taps.flatMap(tap => [phone, viaMachineSide].map(server => server.post('/commands', tap, WAIT))));
+  const sendToBoth = tap => [phone, viaMachineSide].map(server => server.post('/commands', tap, WAIT));
+  const answers = await Promise.all(taps.flatMap(sendToBoth));
   expect(new Set(answers.map(({ status }) => status))).toEqual(new Set([200]));
   expect([outcomesOf(answers.at(-1)), powers()]).toEqual([new Set(['acked']), new Set(['off'])]);
 });
@@ -80,14 +85,16 @@ it('takes over the repeats and timeouts of a killed server that had answered the
   await phoneSide.stop('SIGKILL');
   machines.slice(1).forEach(({ conditions }) => conditions.withholdAcks = false);
   const stateOf = async ({ id }) => (await viaMachineSide.get(`/commands/${id}`)).body.command.state;
-  await expect.poll(() => Promise.all(commands.map(stateOf)), { interval: 200 }).toEqual(['failed', ...machines.slice(1).map(() => 'acked')]);
+  const endings = ['failed', ...machines.slice(1).map(() => 'acked')];
+  await expect.poll(() => Promise.all(commands.map(stateOf)), { interval: 200 }).toEqual(endings);
 });
 
 it('stays truthful while Redis is down, and finishes a batch once it is back', async () => {
   const { phone, machines, redis, restartRedis, batch, powers } = await twoServers();
   await redis.kill();
   machines[0].diffuser.setFault('pump');
-  await expect.poll(async () => (await phone.get('/machines')).body.machines.find(({ id }) => id === machines[0].id).fault).toBe('pump');
+  const faulty = async () => (await phone.get('/machines')).body.machines.find(({ id }) => id === machines[0].id);
+  await expect.poll(faulty).toMatchObject({ fault: 'pump' });
 
   const answer = phone.post('/commands', batch('on'), WAIT);
   await sleep(2500);
@@ -103,9 +110,11 @@ it('sends no alert twice when both servers see machines go offline at the same m
   const owner = await servers[0].signUp();
   const machines = await Promise.all(Array.from({ length: 20 }, () => pairedMachine(owner)));
   machines.forEach(machine => machine.unplug());
-  await expect.poll(async () => (await owner.get('/machines')).body.machines.some(({ connected }) => connected)).toBe(false);
+  const anyConnected = async () => (await owner.get('/machines')).body.machines.some(({ connected }) => connected);
+  await expect.poll(anyConnected).toBe(false);
   servers.forEach(({ clock }) => clock.jump(11 * MINUTE));
   await expect.poll(async () => (await servers[0].rows('alerts')).length).toBeGreaterThanOrEqual(20);
   await Promise.all(servers.map(({ clock }) => clock.skip(MINUTE)));
-  expect((await servers[0].rows('alerts')).map(({ machineId }) => machineId).sort()).toEqual(machines.map(({ id }) => id).sort());
+  const alerted = (await servers[0].rows('alerts')).map(({ machineId }) => machineId);
+  expect(alerted.sort()).toEqual(machines.map(({ id }) => id).sort());
 });

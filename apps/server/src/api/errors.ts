@@ -9,7 +9,10 @@ function asRefusal(error: FastifyError): ApiError | undefined {
   if (error instanceof StorageError)
     return new ApiError('unavailable', { message: `The server can't store or read data now. ${error.message}` });
   const [issue] = error.validation ?? [];
-  return issue && invalid(issue.instancePath.slice(1).replaceAll('/', '.') || (error.validationContext ?? 'body'), issue.message ?? 'Not valid');
+  if (!issue)
+    return;
+  const field = issue.instancePath.slice(1).replaceAll('/', '.') || (error.validationContext ?? 'body');
+  return invalid(field, issue.message ?? 'Not valid');
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
@@ -18,8 +21,10 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   const send = (code: number, body: ErrorBody) => void reply.code(code).send(body);
   if (refusal)
     return send(refusal.statusCode, refusal.body);
-  if (status === 413)
-    return send(status, { code: 'too_large', field: 'body', message: `body: Must be at most ${request.routeOptions.bodyLimit} bytes` });
+  if (status === 413) {
+    const message = `body: Must be at most ${request.routeOptions.bodyLimit} bytes`;
+    return send(status, { code: 'too_large', field: 'body', message });
+  }
   if (status < 500)
     return send(status, { code: 'invalid', message: error.message });
   // The stack alone: a database error's other fields can quote stored values.

@@ -11,6 +11,8 @@ import { openPostgres } from '../db/postgres';
 import { openSqlite } from '../db/sqlite';
 import { DATABASE_FILE } from '../db/storage';
 
+const OTHER_FORMAT = 'The database is empty or from an older release. Back it up with the release that runs on it.';
+
 function openSource({ dataDir, databaseUrl }: StorageSettings & { dataDir: string }): Database {
   if (databaseUrl)
     return openPostgres(databaseUrl, { patient: true });
@@ -30,7 +32,7 @@ export async function backUp(settings: StorageSettings & { dataDir: string }, fi
   let target: Database | undefined;
   try {
     if (await readFormat(source) !== FORMAT_VERSION)
-      throw new StartupError('The database is empty or from an older release. Back it up with the release that runs on it.');
+      throw new StartupError(OTHER_FORMAT);
     closeSync(openSync(unfinished, 'wx', 0o600));
     const copy = target = openSqlite(unfinished);
     await migrate(copy);

@@ -18,6 +18,10 @@ import { createContext } from '../fleet/start-fleet';
 
 export type RestoredGrant = { machine: string; owner: string; guestEmail: string; endsAt: string };
 
+type Options = { replace: boolean };
+
+const HAS_DATA = 'The database has data, which a restore would replace. Back it up first, then add --replace.';
+
 const log = pino({ level: 'silent' });
 
 async function bringUpToDate(backup: Database): Promise<void> {
@@ -35,15 +39,18 @@ async function liveGrants(db: Database): Promise<RestoredGrant[]> {
     .where('endsAt', '>', systemClock.now())
     .orderBy('owner')
     .execute();
-  return rows.map(({ profile, owner, guestEmail, endsAt }) => ({ machine: (JSON.parse(profile) as MachineProfile).name, owner, guestEmail, endsAt: isoTime(endsAt) }));
+  return rows.map(({ profile, owner, guestEmail, endsAt }) => {
+    const { name } = JSON.parse(profile) as MachineProfile;
+    return { machine: name, owner, guestEmail, endsAt: isoTime(endsAt) };
+  });
 }
 
-async function replaceData(settings: StorageSettings, backup: Database, { replace }: { replace: boolean }): Promise<void> {
+async function replaceData(settings: StorageSettings, backup: Database, { replace }: Options): Promise<void> {
   const storage = await openStorage(settings, log, { restoring: true });
   try {
     await inTransaction(storage.db, async (tx) => {
       if (!replace && await tx.sql.selectFrom('users').select('id').limit(1).executeTakeFirst())
-        throw new StartupError('The database has data, which a restore would replace. Back it up first, then add --replace.');
+        throw new StartupError(HAS_DATA);
       await deleteAllData(tx);
       await copyData(backup, tx);
     });
@@ -54,7 +61,7 @@ async function replaceData(settings: StorageSettings, backup: Database, { replac
 }
 
 /** Replaces all data with a backup's, or changes nothing. Resolves with the grants that are in force again. */
-export async function restore(settings: StorageSettings, file: string, options: { replace: boolean }): Promise<RestoredGrant[]> {
+export async function restore(settings: StorageSettings, file: string, options: Options): Promise<RestoredGrant[]> {
   // The work is done on a copy, so the backup itself stays as it is.
   const scratch = mkdtempSync(join(tmpdir(), 'scent-restore-'));
   let backup: Database | undefined;
@@ -67,7 +74,9 @@ export async function restore(settings: StorageSettings, file: string, options: 
         throw new Error('it is empty or damaged');
     }
     catch (error) {
-      throw error instanceof StartupError ? error : new StartupError(`Can't read ${file} as a backup: ${messageOf(error)}`);
+      if (error instanceof StartupError)
+        throw error;
+      throw new StartupError(`Can't read ${file} as a backup: ${messageOf(error)}`);
     }
     await bringUpToDate(backup);
     await replaceData(settings, backup, options);

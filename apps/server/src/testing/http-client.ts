@@ -7,13 +7,19 @@ export function httpClient(url, token) {
   const call = method => async (path, body, headers = {}) => {
     const response = await fetch(url + path, {
       method,
-      headers: { ...token && { Authorization: `Bearer ${token}` }, ...body !== undefined && { 'Content-Type': 'application/json' }, ...headers },
+      headers: {
+        ...token && { Authorization: `Bearer ${token}` },
+        ...body !== undefined && { 'Content-Type': 'application/json' },
+        ...headers,
+      },
       body: typeof body === 'string' ? body : JSON.stringify(body),
     });
     const text = await response.text();
-    return { status: response.status, headers: response.headers, text, body: response.headers.get('content-type')?.includes('json') && text ? JSON.parse(text) : undefined };
+    const isJson = response.headers.get('content-type')?.includes('json') && text;
+    return { status: response.status, headers: response.headers, text, body: isJson ? JSON.parse(text) : undefined };
   };
-  return { url, token, call, get: (path, headers) => call('GET')(path, undefined, headers), post: call('POST'), put: call('PUT'), patch: call('PATCH'), delete: call('DELETE') };
+  const get = (path, headers) => call('GET')(path, undefined, headers);
+  return { url, token, call, get, post: call('POST'), put: call('PUT'), patch: call('PATCH'), delete: call('DELETE') };
 }
 
 export async function signUp(url, email = `${randomUUID()}@example.com`) {
@@ -28,7 +34,9 @@ export async function signIn(url, { email, password = PASSWORD }) {
 export const WAIT = { Prefer: 'wait=12' };
 
 /** The headers that hold a poll until the list differs from this answer. */
-export const heldAfter = ({ headers }, waitSec) => ({ 'If-None-Match': headers.get('ETag'), 'Prefer': `wait=${waitSec}` });
+export function heldAfter({ headers }, waitSec) {
+  return { 'If-None-Match': headers.get('ETag'), 'Prefer': `wait=${waitSec}` };
+}
 
 export function power(value, extra = {}) {
   return { id: randomUUID(), type: 'power', payload: { power: value }, ...extra };

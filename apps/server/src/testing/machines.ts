@@ -7,7 +7,8 @@ import { systemClock } from '../base/clock';
 
 async function register(owner, serial) {
   let answer;
-  await expect.poll(async () => (answer = await owner.post('/machines', { serial, timeZone: 'Europe/Berlin' })).status).toBe(200);
+  const attempt = async () => answer = await owner.post('/machines', { serial, timeZone: 'Europe/Berlin' });
+  await expect.poll(attempt).toMatchObject({ status: 200 });
   return answer.body.id;
 }
 
@@ -22,7 +23,9 @@ export async function pairedMachine(owner, { clock = systemClock, ca, ...setting
 }
 
 export async function connectAs({ serial, claim, broker }, options = {}) {
-  const client = await mqtt.connectAsync(broker, { protocolVersion: 4, clientId: serial, username: serial, password: claim, reconnectPeriod: 0, ...options }, false);
+  const identity = { clientId: serial, username: serial, password: claim };
+  const settings = { protocolVersion: 4, reconnectPeriod: 0, ...identity, ...options };
+  const client = await mqtt.connectAsync(broker, settings, false);
   onTestFinished(() => client.endAsync(true));
   return client.on('error', () => {});
 }
@@ -41,7 +44,9 @@ export async function handMadeMachine(owner) {
   await client.subscribeAsync(commandsTopic(binding.serial));
   let rev = 0;
   const publish = payload => client.publishAsync(reportsTopic(binding.serial), payload);
-  const report = (fields = {}) => publish(JSON.stringify({ boot: 1, rev: rev++, uptimeMs: 1000, seq: 0, firmware: '1.0.0', power: 'off', intensity: 5, slots: [], fault: 'none', ...fields }));
+  const state = { firmware: '1.0.0', power: 'off', intensity: 5, slots: [], fault: 'none' };
+  const counters = () => ({ boot: 1, rev: rev++, uptimeMs: 1000, seq: 0 });
+  const report = fields => publish(JSON.stringify({ ...counters(), ...state, ...fields }));
   await report();
   const id = await register(owner, binding.serial);
   return { ...binding, id, path: `/machines/${id}`, client, commands, publish, report };

@@ -14,6 +14,9 @@ export function scratchFolder() {
 export async function freePort() {
   const port = 10_000 + Math.floor(Math.random() * 20_000);
   const server = createServer();
-  const free = await new Promise(resolve => server.once('error', () => resolve(false)).listen(port, '127.0.0.1', () => server.close(() => resolve(true))));
+  const free = await new Promise((resolve) => {
+    server.once('error', () => resolve(false));
+    server.listen(port, '127.0.0.1', () => server.close(() => resolve(true)));
+  });
   return free ? String(port) : freePort();
 }

@@ -24,7 +24,8 @@ export const FORMAT_1: MigrationStep[] = [
   `create index commands_by_age on commands ("createdAt")`,
   `create table grants (
     id text primary key, "machineId" text not null, "ownerId" text not null, "guestEmail" text not null,
-    "startsAt" bigint not null, "endsAt" bigint not null, "canEditSchedule" integer not null, revoked integer not null)`,
+    "startsAt" bigint not null, "endsAt" bigint not null, "canEditSchedule" integer not null,
+    revoked integer not null)`,
   `create index grants_by_machine on grants ("machineId", "guestEmail")`,
   `create index grants_by_guest on grants ("guestEmail", "endsAt")`,
   `create table alerts (
