@@ -1,6 +1,7 @@
 import { it } from 'vitest';
 import { PASSWORD } from '../../apps/server/src/testing/http-client';
 import { codeIn, testServer } from '../../apps/server/src/testing/test-server';
+import { makeCertificate } from '../system/certificate';
 import { expect, standIn } from './harness';
 import { ownerWithMachine } from './owner-with-machine';
 import { phoneUsing } from './phone-using';
@@ -45,6 +46,17 @@ it('says that mail can\'t be sent, and promises no code', async () => {
   await expect(phone.text('on its way')).toBeHidden();
 });
 
+it('finds a local server behind TLS when its address is typed without a scheme', async () => {
+  const rig = await testServer({ env: makeCertificate().paths });
+  const { host } = new URL(rig.url);
+  const phone = await phoneUsing(await standIn(), host, { ignoreHTTPSErrors: true });
+  await phone.tap('Create account');
+  await phone.fill({ 'E-mail': 'b&b@example.com', 'Password': PASSWORD });
+  await phone.tap('Create account');
+  await phone.tap('Account');
+  await expect(phone.text(`https://${host}`)).toBeVisible();
+});
+
 it('changes the password and the address, and then deletes the account with its machine', async () => {
   const { stand, owner, machine, phone } = await ownerWithMachine();
   await phone.tap('Account');
@@ -74,6 +86,24 @@ it('changes the password and the address, and then deletes the account with its 
   await expect(phone.text('Your account has been deleted')).toBeVisible();
   await expect(phone.text('Your sign-in has expired')).toBeHidden();
   await expect.poll(machine.state).toMatchObject({ bound: false });
+});
+
+it('follows the notification setting of another phone, also of one in another time zone', async () => {
+  const stand = await standIn();
+  const owner = await stand.signUp();
+  const phones = [await stand.phone(owner), await stand.phone(owner, { timezoneId: 'Asia/Tokyo' })];
+  const [here, there] = phones.map(phone => phone.page.getByRole('switch', { name: 'Notifications' }));
+  for (const phone of phones)
+    await phone.tap('Account');
+  await expect.poll(async () => (await owner.get('/me')).body.timeZone).toBe('Asia/Tokyo');
+  const writes = [];
+  phones[0].page.on('request', request => request.method() === 'PATCH' && writes.push(request.postData()));
+
+  await there.click();
+  await expect(here).not.toBeChecked();
+  await there.click();
+  await expect(here).toBeChecked();
+  expect(writes).toEqual([]);
 });
 
 it('ends the token of a sign-out made offline once the network is back, across a restart', async () => {

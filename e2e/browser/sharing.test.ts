@@ -117,10 +117,13 @@ it('has a guest confirm their address, even after leaving the sheet, and then sh
   await phone.tap('I already have a code');
   await phone.fill({ 'Code from the e-mail': codeIn(rig.mails[0]) });
   await phone.sheet.getByRole('button', { name: 'Confirm' }).click();
-  await expect(phone.sheet).toBeHidden();
+  const coming = phone.text(/^Anna has shared Hall with you, from \d/);
+  await expect(coming).toBeVisible();
+  await expect(phone.text('ask its owner')).toBeHidden();
 
   await rig.clock.skip(2 * MINUTE);
   await expect(phone.card('Hall')).toBeVisible();
+  await expect(coming).toBeHidden();
 });
 
 it('extends a guest\'s access to 40 machines at one go, and ends it in four taps', async () => {

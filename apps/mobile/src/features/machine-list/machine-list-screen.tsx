@@ -9,6 +9,7 @@ import { RoundButton } from '@/components/ui/round-button';
 import { ConfirmAddressBanner } from '@/features/account/components/confirm-address';
 import { OfflineBanner } from '@/features/control/components/offline-banner';
 import { EndedAccessBanner } from '@/features/sharing/components/ended-access-banner';
+import { UpcomingAccessBanner } from '@/features/sharing/components/upcoming-access-banner';
 import { t } from '@/lib/i18n';
 import { useServerUnreachable } from '@/stores/machines/use-machines';
 import { GroupActions } from './components/group-actions';
@@ -81,6 +82,7 @@ export function MachineListScreen() {
       <Dock onHeight={height => setDockHeight(tallest => Math.max(tallest, height))}>
         <ConfirmAddressBanner />
         <EndedAccessBanner />
+        <UpcomingAccessBanner />
         <GroupResult />
         {unreachable && <OfflineBanner />}
         <Actions view={view} selection={selection} />

@@ -2,6 +2,7 @@ import type { User } from '@scent/core';
 import { useQuery } from '@tanstack/react-query';
 import { accountApi } from '@/lib/api/account';
 import { phoneTimeZone, withPhoneZone } from '@/lib/phone-zone';
+import { useMachines } from '@/stores/machines/use-machines';
 import { updateUser, useSession } from '@/stores/session/session-store';
 
 export async function refreshProfile({ signal }: { signal?: AbortSignal } = {}): Promise<User> {
@@ -21,7 +22,8 @@ async function saveTimeZone(): Promise<null> {
 
 /** The stored profile at once. It is fetched again when the poll says that it has changed, on any phone. */
 export function useProfile(): User | undefined {
-  useQuery({ queryKey: ['profile'], queryFn: refreshProfile, retry: 3 });
+  const stamp = useMachines(state => state.extras?.profileStamp);
+  useQuery({ queryKey: ['profile', stamp], queryFn: refreshProfile, retry: 3 });
   // Not with each change: two phones in different zones would answer each other for ever.
   useQuery({ queryKey: ['profile-zone'], queryFn: saveTimeZone });
   return useSession(state => state.session?.user);
