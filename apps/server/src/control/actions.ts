@@ -10,6 +10,7 @@ import { ApiError, invalid } from '../base/api-error';
 import { findAction } from '../db/action-queries';
 import { partsOfAction } from '../db/command-queries';
 import { acceptedAs } from './accept-commands';
+import { listTagIn } from './list-tag';
 import { putBackFor } from './put-back';
 import { submitCommands, uniformAction } from './submit-commands';
 
@@ -30,7 +31,7 @@ async function carryOut(
   const { id, machineIds, since } = request;
   const items = machineIds.map(machineId => ({ id, machineId, action }));
   const accepted = await submitCommands(context, caller, { items, terms: request });
-  const patches = await context.lists.patchesSince(caller, { machineIds, etag: since });
+  const patches = await context.lists.patchesSince(caller, { machineIds, etag: listTagIn(since) });
   return {
     results: accepted.map(({ state, reason, order, before }, index) => (
       { state, reason, order, before, machine: patches.get(machineIds[index]!) ?? null }

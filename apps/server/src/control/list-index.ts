@@ -4,11 +4,11 @@ import type { Database } from '../db/database';
 import type { Watch } from '../fleet/change-feed';
 import type { Context } from '../fleet/context';
 import type { Sharing } from '../sharing/access';
-import { hashOf } from '../base/secrets';
 import { keyList } from '../db/many';
 import { loadSharing } from '../sharing/access';
 import { accountExtras } from '../sharing/account-extras';
 import { summariseAlerts } from './alerts';
+import { listTag } from './list-tag';
 
 /** By machine id: its version, and the grant by which a guest sees it. */
 export type ListEntries = Map<string, { version: number; grant: string | undefined }>;
@@ -48,7 +48,7 @@ export async function readListIndex(context: Context, caller: Caller, watch: Wat
   const entries = await readEntries(db, caller, sharing);
   const extras = { ...await summariseAlerts(db, caller.id), ...await accountExtras(context, caller, sharing) };
   // Weak, because `lastSeen` moves without a new version.
-  const etag = `W/"${hashOf(JSON.stringify([[...entries], extras])).slice(0, 22)}"`;
+  const etag = listTag([[...entries], extras]);
   return { etag, entries, sharing, extras };
 }
 

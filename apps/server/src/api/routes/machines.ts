@@ -1,6 +1,7 @@
 import type { Api, ApiContext } from '../api';
 import { machineChangesSchema, machineListSchema, machineSchema } from '@scent/core';
 import { z } from 'zod';
+import { listTagIn } from '../../control/list-tag';
 import { removeMachine, updateMachine } from '../../control/machine-settings';
 import { idParams, noContent, ownedMachine } from '../api';
 import { authenticate } from '../authenticate';
@@ -24,7 +25,7 @@ export function machineRoutes(api: Api, context: ApiContext): void {
   }, async (request, reply) => {
     const { etag, list } = await context.lists.poll({
       ...holdingOf(reply),
-      etag: request.headers['if-none-match'],
+      etag: listTagIn(request.headers['if-none-match']),
       only: request.query.only,
       caller: request.caller,
       // While it is held, the caller may be signed out or confirm their address.
