@@ -39,11 +39,8 @@ async function buildWebApp() {
 
 function buildServer() {
   return build({
-    entryPoints: {
-      'cli': join(root, 'apps/server/src/cli/main.ts'),
-      'broker-thread': join(root, 'apps/server/src/cli/broker-thread.ts'),
-    },
-    outdir: join(root, 'dist'),
+    entryPoints: [join(root, 'apps/server/src/cli/main.ts')],
+    outfile: join(root, 'dist/cli.js'),
     bundle: true,
     platform: 'node',
     format: 'esm',

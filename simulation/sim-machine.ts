@@ -120,7 +120,7 @@ export class SimMachine {
         if (this.link !== link)
           return;
         this.noteReported(copy);
-        void takeReport(context, session, JSON.stringify(copy));
+        void takeReport(context, session, copy);
       }));
     });
   }

@@ -67,7 +67,7 @@ export class World {
     const { id, claim } = await this.run(async (context) => {
       const claim = await issueClaim(context, OWNER, { serial, secret });
       const session = await admitMachine(context, serial, claim);
-      await takeReport(context, session!, JSON.stringify({ boot: 0, rev: 0, uptimeMs: 0, seq: 0, power: flash.power }));
+      await takeReport(context, session!, { boot: 0, rev: 0, uptimeMs: 0, seq: 0, power: flash.power });
       const { id } = await registerMachine(context, OWNER, { serial, timeZone });
       await updateMachine(context, { caller: OWNER, id }, { name: `Machine ${this.machines.length + 1}` });
       return { id, claim };

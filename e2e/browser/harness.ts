@@ -1,7 +1,6 @@
 import { join } from 'node:path';
 import { expect as baseExpect, chromium } from '@playwright/test';
 import { afterAll, onTestFinished } from 'vitest';
-import { createBroker } from '../../apps/server/src/broker/broker';
 import { readSettings } from '../../apps/server/src/settings';
 import { startStandIn } from '../../apps/server/src/stand-in/stand-in';
 import { httpClient, PASSWORD, signUp } from '../../apps/server/src/testing/http-client';
@@ -50,7 +49,8 @@ function phoneOn(page) {
 export async function standIn({ start } = {}) {
   const clock = new SkippingClock(start);
   const settings = readSettings({ PORT: '0', MQTT_PORT: '0', LOG_LEVEL: 'silent' });
-  const { url, close } = await startStandIn(settings, { memory: true, lan: false, webRoot: join(root, 'dist/web'), clock, makeBroker: createBroker });
+  const webRoot = join(root, 'dist/web');
+  const { url, close } = await startStandIn(settings, { memory: true, lan: false, webRoot, clock });
   onTestFinished(close);
   const sim = httpClient(`${url}/sim`);
 

@@ -70,6 +70,39 @@ describe('mail by SMTP', () => {
   });
 });
 
+describe('when mail cannot be sent', () => {
+  const askReset = (user, email = user.email) => user.post('/auth/reset', { email });
+
+  it('says so alike for any address, counts no try, and recovers', async () => {
+    const smtp = await mailServer(NO_TLS);
+    smtp.password = 'changed';
+    const { server, user } = await serving({ SMTP_URL: smtp.urlAt('127.0.0.1') });
+    for (let count = 0; count < 10; count++) {
+      const [known, unknown] = [await askReset(user), await askReset(user, 'nobody@example.com')];
+      expect([known.status, known.body.code, known.text]).toEqual([503, 'mail_failed', unknown.text]);
+    }
+    expect(smtp.signIns.length).toBeLessThan(10);
+    expect(server.stdout.match(/Wrong password/g)).toHaveLength(1);
+
+    smtp.password = 'p@ss';
+    await expect.poll(async () => (await askReset(user)).status, { interval: 200 }).toBe(204);
+    await expect.poll(() => smtp.mails).toHaveLength(1);
+  });
+
+  it('says so of a mail server that is slow', async () => {
+    const smtp = await mailServer({ ...NO_TLS, onAuth: () => {} });
+    const { server, user } = await serving({ SMTP_URL: smtp.urlAt('127.0.0.1') });
+    expect((await askReset(user)).body.code).toBe('mail_failed');
+    await expect.poll(() => server.stdout).toContain('No answer in 5 s');
+  });
+
+  it('says so when none is set up, and at the start too', async () => {
+    const { server, user } = await serving({});
+    expect((await askReset(user)).body.code).toBe('mail_failed');
+    expect(server.stdout).toMatch(/Mail goes nowhere.*SMTP_URL/);
+  });
+});
+
 it('writes mail to private files in MAIL_OUTBOX', async () => {
   const MAIL_OUTBOX = join(scratchFolder(), 'outbox');
   const { server, user } = await serving({ MAIL_OUTBOX });

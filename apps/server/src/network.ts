@@ -1,4 +1,5 @@
 import type { AddressInfo, Server, Socket } from 'node:net';
+import type { Server as TlsServer } from 'node:tls';
 import { once } from 'node:events';
 import { BlockList, isIP } from 'node:net';
 import { messageOf, StartupError } from './base/startup-error';
@@ -29,6 +30,11 @@ export function isLoopback(host: string): boolean {
 
 export function hostInUrl(host: string): string {
   return isIP(host) === 6 ? `[${host}]` : host;
+}
+
+/** For a server that was made with TLS. Connections that are up stay up. */
+export function serveCertificate(server: Server, tls: Tls): void {
+  (server as TlsServer).setSecureContext(tls);
 }
 
 export type Listening = {

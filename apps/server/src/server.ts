@@ -1,8 +1,7 @@
 import type { FastifyInstance } from 'fastify';
-import type { Server as TlsServer } from 'node:tls';
 import type { Logger } from 'pino';
 import type { ProcessClock } from './base/clock';
-import type { Broker, BrokerHost } from './broker/contract';
+import type { Broker } from './broker/broker';
 import type { Context } from './fleet/context';
 import type { Mailer } from './mail/mailer';
 import type { Tls } from './network';
@@ -10,18 +9,16 @@ import type { Settings } from './settings';
 import { createApp } from './api/app';
 import { systemClock } from './base/clock';
 import { createLog } from './base/log';
-import { brokerHost } from './broker/host';
+import { startBroker } from './broker/broker';
 import { watchCertificate } from './certificates';
 import { openStorage } from './db/storage';
 import { keepReadingClock } from './fleet/clock-steps';
 import { startPruning } from './fleet/prune';
 import { createContext, startFleet } from './fleet/start-fleet';
 import { openMailer } from './mail/open-mailer';
-import { hostInUrl, listen } from './network';
+import { hostInUrl, listen, serveCertificate } from './network';
 
 export type ServerOptions = {
-  /** It has no default, so that the command loads the broker's libraries on the broker's thread alone. */
-  makeBroker: (host: BrokerHost) => Broker;
   clock?: ProcessClock;
   log?: Logger;
   mailer?: Mailer;
@@ -54,8 +51,8 @@ async function closeGently(app: FastifyInstance): Promise<void> {
 
 /** The API, the broker and their database, in one process. */
 export async function startServer(settings: Settings, options: ServerOptions): Promise<RunningServer> {
-  const { host, tls, tlsFiles, trustedProxies, redisUrl } = settings;
-  const { clock = systemClock, log = createLog(settings.logLevel), makeBroker, confirmsByItself = false } = options;
+  const { host, tls, tlsFiles, trustedProxies } = settings;
+  const { clock = systemClock, log = createLog(settings.logLevel), confirmsByItself = false } = options;
   const cleanUps: (() => unknown)[] = [];
   const close = async () => {
     for (const cleanUp of cleanUps.splice(0).reverse())
@@ -69,10 +66,9 @@ export async function startServer(settings: Settings, options: ServerOptions): P
     const context = createContext({ db: storage.db, clock, log, send: commands => broker?.send(commands) });
     cleanUps.push(await startFleet(context), startPruning(context), keepReadingClock(context));
 
-    broker = makeBroker(brokerHost(context, session => broker?.drop(session)));
+    broker = await startBroker(context, settings);
     cleanUps.push(broker.close);
-    const mqttPort = await broker.start({ host, tls, trustedProxies, redisUrl, mqttPort: settings.mqttPort });
-    context.feed.relay = redisUrl ? broker.relayChanges : undefined;
+    const { server: mqttServer, port: mqttPort } = broker;
     const scheme = tls ? 'mqtts' : 'mqtt';
     const brokerUrl = (hostname: string) => settings.brokerUrl ?? `${scheme}://${hostname}:${mqttPort}`;
 
@@ -87,11 +83,8 @@ export async function startServer(settings: Settings, options: ServerOptions): P
     });
     const port = await listen(app.server, { host, port: settings.port, setting: 'PORT', onlyFrom: trustedProxies });
 
-    function takeCertificate(renewed: Tls): void {
-      (app.server as unknown as TlsServer).setSecureContext(renewed);
-      broker?.takeCertificate(renewed);
-    }
-    const certificate = tls && tlsFiles && watchCertificate({ files: tlsFiles, inUse: tls, log, use: takeCertificate });
+    const use = (renewed: Tls) => [app.server, mqttServer].forEach(server => serveCertificate(server, renewed));
+    const certificate = tls && tlsFiles && watchCertificate({ files: tlsFiles, inUse: tls, log, use });
     cleanUps.push(() => certificate?.stop());
 
     const ownName = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : hostInUrl(host);

@@ -101,6 +101,7 @@ export class SimulatedMachine {
 
   bind(binding: Claim): void {
     this.flash.binding = binding;
+    this.flash.done = {};
     this.options.store?.();
     this.connect();
   }

@@ -1,34 +1,38 @@
-import type { Server as TlsServer } from 'node:tls';
-import type { Cluster } from './cluster';
-import type { Broker, BrokerHost } from './contract';
+import type { Server, Socket } from 'node:net';
+import type { Context } from '../fleet/context';
+import type { Settings } from '../settings';
 import type { MachineLinks } from './machine-links';
 import { listen } from '../network';
 import { joinCluster } from './cluster';
+import { brokerHost } from './host';
 import { openMachineLinks } from './machine-links';
 import { createMqttPort } from './mqtt-port';
 
-/** The embedded MQTT broker, on the thread that calls this. */
-export function createBroker(host: BrokerHost): Broker {
-  let cluster: Cluster | undefined;
-  let links: MachineLinks | undefined;
-  let port: ReturnType<typeof createMqttPort> | undefined;
+export type Broker = Pick<MachineLinks, 'send' | 'close'> & { server: Server; port: number };
 
-  return {
-    async start(settings) {
-      cluster = settings.redisUrl ? await joinCluster(host, settings.redisUrl) : undefined;
-      links = await openMachineLinks(host, cluster?.emitter);
-      port = createMqttPort(links.aedes, settings.tls);
-      const address = { host: settings.host, port: settings.mqttPort };
-      return listen(port.server, { ...address, setting: 'MQTT_PORT', onlyFrom: settings.trustedProxies });
-    },
-    send: commands => links?.send(commands),
-    drop: session => links?.drop(session),
-    takeCertificate: tls => (port?.server as TlsServer).setSecureContext(tls),
-    relayChanges: notice => cluster?.relayChanges(notice),
-    async close() {
-      await links?.close();
-      port?.close();
-      cluster?.close();
-    },
-  };
+/** The embedded MQTT broker. */
+export async function startBroker(context: Context, settings: Settings): Promise<Broker> {
+  const host = brokerHost(context);
+  const cluster = settings.redisUrl ? await joinCluster(context, settings.redisUrl) : undefined;
+  const links = await openMachineLinks(host, cluster?.emitter);
+  const { server, close: closePort } = createMqttPort(links.aedes, settings.tls);
+  server.on('tlsClientError', ({ code, message }: NodeJS.ErrnoException, socket: Socket) => {
+    host.noteProblem({ problem: 'tls', reason: code ?? message, address: socket.remoteAddress });
+  });
+
+  async function close(): Promise<void> {
+    await links.close();
+    closePort();
+    cluster?.close();
+  }
+
+  try {
+    const address = { host: settings.host, port: settings.mqttPort };
+    const port = await listen(server, { ...address, setting: 'MQTT_PORT', onlyFrom: settings.trustedProxies });
+    return { server, port, send: links.send, close };
+  }
+  catch (error) {
+    await close();
+    throw error;
+  }
 }

@@ -1,6 +1,6 @@
 import type { MQEmitter } from 'mqemitter';
 import type { ChangeNotice } from '../fleet/change-feed';
-import type { Broker, BrokerHost } from './contract';
+import type { Context } from '../fleet/context';
 import { randomUUID } from 'node:crypto';
 import { Redis } from 'ioredis';
 import redisEmitter from 'mqemitter-redis';
@@ -8,14 +8,14 @@ import { messageOf, StartupError } from '../base/startup-error';
 
 const CHANGES_CHANNEL = 'scent/changes';
 
-export type Cluster = Pick<Broker, 'relayChanges'> & { emitter: MQEmitter; close: () => void };
+export type Cluster = { emitter: MQEmitter; close: () => void };
 
 /**
  * Joins the other servers through Redis: aedes's cluster mode carries commands to the server that
  * holds a machine's connection, and news wakes held polls. Redis stores nothing. While it is away
  * messages are dropped rather than queued, since commands are repeated and polls look again.
  */
-export async function joinCluster(host: BrokerHost, url: string): Promise<Cluster> {
+export async function joinCluster({ feed, log }: Context, url: string): Promise<Cluster> {
   const connect = () => new Redis(url, { lazyConnect: true, maxRetriesPerRequest: null, retryStrategy: () => 250 });
   const [subConn, pubConn] = [connect(), connect()];
   const close = () => [subConn, pubConn].forEach(connection => connection.disconnect());
@@ -23,7 +23,7 @@ export async function joinCluster(host: BrokerHost, url: string): Promise<Cluste
   let lastError: unknown;
   (emitter as unknown as { state: NodeJS.EventEmitter }).state.on('error', (error: unknown) => {
     if (!lastError)
-      host.warn({ reason: messageOf(error) }, 'Redis is not reachable');
+      log.warn({ reason: messageOf(error) }, 'Redis is not reachable');
     lastError = error;
   });
   try {
@@ -35,7 +35,7 @@ export async function joinCluster(host: BrokerHost, url: string): Promise<Cluste
   }
   subConn.on('ready', () => {
     lastError = undefined;
-    host.hearChanges(null);
+    feed.wakeAll();
   });
 
   // aedes stops reading from a machine until these call back, so they must not wait for Redis.
@@ -59,8 +59,9 @@ export async function joinCluster(host: BrokerHost, url: string): Promise<Cluste
   const serverId = randomUUID();
   patient.on(CHANGES_CHANNEL, (message, done) => {
     if (message.serverId !== serverId)
-      host.hearChanges(JSON.parse(message.notice as string) as ChangeNotice);
+      feed.hear(JSON.parse(message.notice as string) as ChangeNotice);
     done();
   });
-  return { emitter: patient, close, relayChanges: notice => patient.emit({ topic: CHANGES_CHANNEL, serverId, notice: JSON.stringify(notice) }) };
+  feed.relay = notice => patient.emit({ topic: CHANGES_CHANNEL, serverId, notice: JSON.stringify(notice) });
+  return { emitter: patient, close };
 }

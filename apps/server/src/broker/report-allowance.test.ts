@@ -16,7 +16,7 @@ it('bounds what waits for the server, by number and by size', () => {
 });
 
 it('allows 12,000 in each minute while the server keeps up', () => {
-  vi.useFakeTimers();
+  vi.useFakeTimers({ toFake: ['performance'] });
   onTestFinished(() => vi.useRealTimers());
   const allowance = new ReportAllowance();
   expect(reportsUntilRefused(allowance, { bytes: 16 * 1024, taken: true })).toBe(12_000);

@@ -2,22 +2,22 @@ import { MAX_MQTT_MESSAGE_BYTES, MINUTE } from '@scent/core';
 
 // Far above a machine's need, and low enough that one gone wild can't crowd out the rest.
 const MAX_REPORTS_PER_MINUTE = 12_000;
-// The broker's thread reads faster than the server stores, so what waits between them needs a bound.
+// Sockets are read faster than reports are stored, so what waits in between needs a bound.
 const MAX_WAITING_REPORTS = 500;
 const MAX_WAITING_BYTES = 256 * 1024;
 
 /** How much one connection may report. */
 export class ReportAllowance {
   private reports = 0;
-  private countedSince = Date.now();
+  private countedSince = performance.now();
   private waitingReports = 0;
   private waitingBytes = 0;
 
   /** Counts a report. Returns the limit that it breaks, if any. */
   spend(bytes: number): string | undefined {
-    if (Date.now() - this.countedSince > MINUTE) {
+    if (performance.now() - this.countedSince > MINUTE) {
       this.reports = 0;
-      this.countedSince = Date.now();
+      this.countedSince = performance.now();
     }
     this.waitingBytes += bytes;
     if (bytes > MAX_MQTT_MESSAGE_BYTES)

@@ -18,7 +18,8 @@ describe('backup and restore', () => {
     await owner.delete(removed.path);
     const grant = (await owner.post(`${machine.path}/grants`, rig.window({ email: 'guest@example.com' }))).body;
     machine.conditions.withholdAcks = true;
-    const { command } = (await owner.post(`${machine.path}/commands`, { ...power(), type: 'intensity', payload: { intensity: 9 } })).body;
+    const level = { ...power(), type: 'intensity', payload: { intensity: 9 } };
+    const { command } = (await owner.post(`${machine.path}/commands`, level)).body;
     const file = join(scratchFolder(), 'backup.db');
     await backUp(rig.settings, file);
     expect(statSync(file).mode & 0o077).toBe(0);
@@ -33,7 +34,8 @@ describe('backup and restore', () => {
     await rig.stop();
 
     await expect(restore(rig.settings, file, { replace: false })).rejects.toThrow(/--replace/);
-    expect(await restore(rig.settings, file, { replace: true })).toMatchObject([{ owner: owner.email, guestEmail: 'guest@example.com' }]);
+    const grantsBack = await restore(rig.settings, file, { replace: true });
+    expect(grantsBack).toMatchObject([{ owner: owner.email, guestEmail: 'guest@example.com' }]);
     await rig.start();
     removed.plugIn();
     expect((await owner.get('/me')).status).toBe(401);
@@ -49,7 +51,8 @@ describe('backup and restore', () => {
   it('refuses to overwrite a file, and to restore one that is no backup or is from a newer release', async () => {
     const rig = await testServer();
     const user = await rig.signUp();
-    const [good, text, empty, cut, newer] = ['good', 'text', 'empty', 'cut', 'newer'].map(name => join(scratchFolder(), name));
+    const folder = scratchFolder();
+    const [good, text, empty, cut, newer] = ['good', 'text', 'empty', 'cut', 'newer'].map(name => join(folder, name));
     await backUp(rig.settings, good);
     await expect(backUp(rig.settings, good)).rejects.toThrow(/exists already/);
     writeFileSync(text, 'name,place\nHall,Home\n');

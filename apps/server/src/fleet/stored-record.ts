@@ -31,6 +31,7 @@ export function stateOf(record: MachineRecord): MachineState {
     lastSeen: record.lastSeen,
     boot: record.boot,
     rev: record.rev,
+    wentBack: record.wentBack,
     uptimeMs: record.uptimeMs,
     power: record.power,
     intensity: record.intensity,

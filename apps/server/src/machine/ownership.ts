@@ -2,6 +2,7 @@ import type { Change } from './change';
 import type { MachineIdentity, MachineRecord } from './record';
 import { DAY, SETTING_TYPES } from '@scent/core';
 import { Refusal } from './change';
+import { restartCounters } from './counters';
 import { failCommands } from './open-commands';
 import { owe } from './own-commands';
 import { fullBottle, isRemoved, newMachineRecord } from './record';
@@ -53,8 +54,8 @@ export function register(change: Change, { userId, timeZone, claimHash }: Regist
 /** Paired again by its owner: all its data stays, and the order of its reports starts over. */
 export function pairAgain({ machine }: Change, { claim }: Pick<MachineRecord, 'claim'>): void {
   machine.claim = claim;
-  machine.boot = -1;
   machine.link = null;
+  restartCounters(machine);
 }
 
 /** Only what it takes to reach the machine is kept, until it has been reset. */

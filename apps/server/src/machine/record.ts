@@ -114,6 +114,8 @@ export type MachineState = {
   /** -1 until the first report under the claim. */
   boot: number;
   rev: number;
+  /** Which counter last had a report ignored, and on what connection. */
+  wentBack: Readonly<{ counter: 'boot' | 'rev'; link: string }> | null;
   uptimeMs: number;
   power: Power;
   intensity: number;
@@ -171,6 +173,7 @@ export function newMachineRecord({ id, serial, claim }: MachineIdentity, now: nu
     lastSeen: now,
     boot: -1,
     rev: 0,
+    wentBack: null,
     uptimeMs: 0,
     firmware: '',
     power: 'off',

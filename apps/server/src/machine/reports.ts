@@ -3,6 +3,7 @@ import type { Change } from './change';
 import type { MachineRecord, OpenCommand } from './record';
 import { hasSetting, sameSlots, withSetting } from '@scent/core';
 import { findPress, takePress } from './button';
+import { noteWentBack, takeCounters } from './counters';
 import { reviewLatest } from './latest';
 import { alertMissedOff } from './misses';
 import { countWork, switchOffIfEmpty } from './oil';
@@ -30,7 +31,7 @@ function takeState(change: Change, report: Report): void {
   machine.online = true;
   machine.quietUntil = 0;
   machine.reportedSeq = report.seq;
-  machine.seq = Math.max(machine.seq, report.seq);
+  takeCounters(machine, report);
   machine.firmware = report.firmware ?? machine.firmware;
   machine.power = report.power ?? machine.power;
   machine.intensity = report.intensity ?? machine.intensity;
@@ -80,6 +81,9 @@ export function takeReport(change: Change, { report, link, claimHash }: ReportAr
     dropAnswered(machine, report, report.ack?.reason === 'expired' ? undefined : answered?.seq);
     if (machine.link !== link)
       takeLink(change, link);
+  }
+  else {
+    noteWentBack(change, report, link);
   }
   // An overtaken report changes no state, but its acknowledgement is still the machine's word.
   const ack = report.ack && belied ? { ...report.ack, ok: false, reason: 'unchanged' } : report.ack;

@@ -47,6 +47,7 @@ export function versionedView(machine: MachineRecord) {
     firmware: machine.firmware,
     connected: machine.link !== null,
     online: machine.online,
+    bootCounterFell: machine.wentBack?.counter === 'boot',
     power: machine.power,
     intensity: machine.intensity,
     slots: machine.slots,

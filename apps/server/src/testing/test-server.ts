@@ -2,7 +2,6 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, isoTime } from '@scent/core';
 import { pino } from 'pino';
 import { expect, onTestFinished } from 'vitest';
-import { createBroker } from '../broker/broker';
 import { startServer } from '../server';
 import { readSettings } from '../settings';
 import { httpClient, signUp } from './http-client';
@@ -21,7 +20,7 @@ export async function testServer({ env, start, ...options } = {}) {
   const logs = [];
   const log = pino({ level: 'debug' }, { write: line => logs.push(line) });
   const mailer = { send: async mail => void mails.push(mail), isWorking: async () => true };
-  const launch = () => startServer(settings, { clock, log, makeBroker: createBroker, mailer, ...options });
+  const launch = () => startServer(settings, { clock, log, mailer, ...options });
   let server = await launch();
   onTestFinished(() => server.close());
 

@@ -29,6 +29,7 @@ export const machineSchema = z.object({
   firmware: z.string(),
   connected: z.boolean(),
   online: z.boolean(),
+  bootCounterFell: z.boolean().optional().describe('It connects, but is ignored until it is paired again'),
   lastSeen: z.string(),
   createdAt: z.string(),
   power: powerSchema,
