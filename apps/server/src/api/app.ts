@@ -31,6 +31,9 @@ import { pairingRoutes } from './routes/pairing';
 import { scheduleRoutes } from './routes/schedule';
 
 export type AppOptions = { tls?: Tls; trustedProxies?: string[]; webRoot?: string };
+type AppContext = Omit<ApiContext, 'limits' | 'lists'>;
+
+const DESCRIPTION = 'Errors are `{code, message, field?}`. Every answer has a `Server-Time` header, in Unix ms.';
 
 const FEATURES = [
   healthRoutes,
@@ -60,7 +63,10 @@ function addApi(scope: FastifyInstance, context: ApiContext): void {
   });
 
   const api = scope.withTypeProvider<ZodTypeProvider>();
-  api.get('/openapi.json', { config: { public: true }, schema: { summary: 'This description', security: [] } }, () => scope.swagger());
+  api.get('/openapi.json', {
+    config: { public: true },
+    schema: { summary: 'This description', security: [] },
+  }, () => scope.swagger());
   FEATURES.forEach(addRoutes => addRoutes(api, context));
 }
 
@@ -73,7 +79,8 @@ async function addWebApp(scope: FastifyInstance, root: string): Promise<void> {
   await scope.register(staticFiles, { root, wildcard: false, preCompressed: true });
 }
 
-export async function createApp(context: Omit<ApiContext, 'limits' | 'lists'>, { tls, trustedProxies, webRoot }: AppOptions): Promise<FastifyInstance> {
+export async function createApp(context: AppContext, options: AppOptions): Promise<FastifyInstance> {
+  const { tls, trustedProxies, webRoot } = options;
   const app = Fastify({
     ...(tls && { https: tls }),
     loggerInstance: context.log as FastifyBaseLogger,
@@ -93,7 +100,9 @@ export async function createApp(context: Omit<ApiContext, 'limits' | 'lists'>, {
   });
   // A call without a body is fine, whatever its Content-Type says.
   const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => (body ? parseJson(request, body, done) : done(null)));
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    return body ? parseJson(request, body, done) : done(null);
+  });
   app.addHook('onSend', async (_request, reply) => {
     const { now, setting } = context.clockWatch.read();
     reply.header('Server-Time', now).header('Server-Clock', nameOfSetting(setting));
@@ -101,7 +110,7 @@ export async function createApp(context: Omit<ApiContext, 'limits' | 'lists'>, {
 
   await app.register(swagger, {
     openapi: {
-      info: { title: 'Scent Control', version: VERSION, description: 'Errors are `{code, message, field?}`. Every answer has a `Server-Time` header, in Unix ms.' },
+      info: { title: 'Scent Control', version: VERSION, description: DESCRIPTION },
       components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
       security: [{ token: [] }],
     },
@@ -109,10 +118,15 @@ export async function createApp(context: Omit<ApiContext, 'limits' | 'lists'>, {
   });
   await app.register(async (scope) => {
     // Any origin may call: a token is sent by the app's own code, never by the browser unasked.
-    await scope.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: ['ETag', 'Server-Time', 'Server-Clock', 'Retry-After'], maxAge: 7200 });
+    await scope.register(cors, {
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: ['ETag', 'Server-Time', 'Server-Clock', 'Retry-After'],
+      maxAge: 7200,
+    });
     // Every phone takes gzip, and the other encodings cost a server more than they save a link.
     await scope.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip', 'deflate', 'br'] });
-    await scope.register(async api => addApi(api, { ...context, limits: new Limits(), lists: new MachineLists(context) }));
+    const apiContext = { ...context, limits: new Limits(), lists: new MachineLists(context) };
+    await scope.register(async api => addApi(api, apiContext));
   });
   if (webRoot)
     await app.register(scope => addWebApp(scope, webRoot));

@@ -62,6 +62,18 @@ describe('a machine speaks only for itself', () => {
   });
 });
 
+it('keeps its longest command under the 768 bytes that firmware makes room for', async () => {
+  const { owner, machine, view } = await scene();
+  await machine.report({ boot: 2 ** 32, uptimeMs: 2 ** 52, seq: 2 ** 52, firmware: 'old' });
+  await expect.poll(view).toMatchObject({ firmware: 'old' });
+  const days = [1, 2, 3, 4, 5, 6, 7];
+  const slot = { start: '00:00', end: '24:00', workSec: 600, pauseSec: 3600, days, enabled: false };
+  const schedule = { ...power(), type: 'schedule', payload: { slots: [slot, slot, slot, slot] } };
+  await owner.post(`${machine.path}/commands`, schedule);
+  await expect.poll(() => machine.commands.at(-1)?.type).toBe('schedule');
+  expect(JSON.stringify(machine.commands.at(-1)).length).toBeLessThan(768);
+});
+
 describe('reports', () => {
   it('logs malformed ones, which harm nothing', async () => {
     const { rig, machine, view, expectNeighbourWorks } = await scene();
