@@ -17,7 +17,7 @@ export default defineConfig({
       project('system', ['e2e/system/*.test.ts']),
       project('browser', ['e2e/browser/*.test.ts'], { globalSetup: 'e2e/browser/find-chromium.ts' }),
       project('cluster', ['e2e/cluster/*.test.ts']),
-      project('release', ['e2e/release/*.test.ts']),
+      project('release', ['e2e/release/*.test.ts'], { globalSetup: 'e2e/browser/find-chromium.ts' }),
       project('newest-node', ['e2e/newest-node/*.test.ts']),
     ],
   },
