@@ -47,7 +47,7 @@ it('leaves nothing of the person, as an owner or as a guest, also on machines th
     machine.conditions.withholdAcks = true;
   await user.post(`${host.machine.path}/commands`, power('off'));
   await rig.clock.skip(11 * SECOND);
-  await user.put(`${host.machine.path}/off-when-back`, {});
+  await expect.poll(async () => (await user.put(`${host.machine.path}/off-when-back`, {})).status).toBe(200);
   await user.post(`${host.machine.path}/commands`, { ...power('on'), type: 'intensity', payload: { intensity: 9 } });
   await user.delete(removed.path);
 

@@ -15,10 +15,11 @@ async function findOwnMachines({ db, fleet }: Context, userId: string): Promise<
 
 /** Also those of an earlier address, as far as the user's commands show. */
 async function findVisitedMachines(db: Database, user: Caller): Promise<string[]> {
+  const actions = db.sql.selectFrom('actions').select('id').where('userId', '=', user.id);
   const rows = await db.sql.selectFrom('grants')
     .select('machineId')
     .where('guestEmail', '=', user.email)
-    .union(db.sql.selectFrom('commands').select('machineId').where('userId', '=', user.id))
+    .union(db.sql.selectFrom('commands').select('machineId').where('actionId', 'in', actions))
     .execute();
   return rows.map(({ machineId }) => machineId);
 }
@@ -37,7 +38,10 @@ async function eraseRows(tx: Database, user: Caller): Promise<void> {
 async function erase(context: Context, user: Caller): Promise<void> {
   const { db, fleet } = context;
   const ids = new Set([...await findOwnMachines(context, user.id), ...await findVisitedMachines(db, user)]);
-  await fleet.applyToEach([...ids], { type: 'forgetUser', userId: user.id });
+  await fleet.changeInSlices({ account: user.id, items: [...ids], machineIdOf: id => id }, (workspace, slice) => {
+    for (const id of slice.filter(id => workspace.find(id)))
+      workspace.apply(id, { type: 'forgetUser', userId: user.id });
+  });
   await inTransaction(db, tx => eraseRows(tx, user));
 }
 

@@ -23,6 +23,7 @@ export type Sharing = {
   /** When a grant next starts or ends. */
   changesAt: number;
   awaitingConfirmation: boolean;
+  moreToCome: boolean;
 };
 
 export function stateOfGrant({ startsAt, endsAt, revoked }: GrantRow, guestConfirmed: boolean, now: number) {
@@ -71,17 +72,20 @@ export async function loadAccess(
   return lookupFrom(grants, caller, now);
 }
 
+/** Every poll does this, so of the grants still to come it reads only the first start. */
 export async function loadSharing(db: Database, caller: Caller, now: number): Promise<Sharing> {
-  const grants = await grantsTo(db, caller).where('endsAt', '>', now).where('revoked', '=', 0).execute();
-  const active = grants.filter(grant => isActive(grant, caller, now));
-  const nextChangeOf = ({ startsAt, endsAt }: GrantRow) => (startsAt > now ? startsAt : endsAt);
+  const unrevoked = grantsTo(db, caller).where('revoked', '=', 0);
+  const current = await unrevoked.where('startsAt', '<=', now).where('endsAt', '>', now).execute();
+  const next = await unrevoked.where('startsAt', '>', now).orderBy('startsAt').limit(1).executeTakeFirst();
+  const active = current.filter(grant => isActive(grant, caller, now));
   return {
-    accessTo: lookupFrom(grants, caller, now),
+    accessTo: lookupFrom(current, caller, now),
     machineIds: active.map(grant => grant.machineId),
     grantIds: active.map(grant => grant.id),
-    ownerIds: [...new Set(grants.map(grant => grant.ownerId))],
-    changesAt: grants.reduce((first, grant) => Math.min(first, nextChangeOf(grant)), Infinity),
-    awaitingConfirmation: !caller.emailConfirmed && grants.length > 0,
+    ownerIds: [...new Set(active.map(grant => grant.ownerId))],
+    changesAt: current.reduce((first, { endsAt }) => Math.min(first, endsAt), next?.startsAt ?? Infinity),
+    awaitingConfirmation: !caller.emailConfirmed && (current.length > 0 || next !== undefined),
+    moreToCome: next !== undefined,
   };
 }
 

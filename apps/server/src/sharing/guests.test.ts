@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR, isoTime } from '@scent/core';
+import { DAY, HOUR, isoTime, SECOND } from '@scent/core';
 import { describe, expect, it } from 'vitest';
 import { insertMany } from '../db/many';
-import { heldAfter, power } from '../testing/http-client';
+import { heldAfter, power, WAIT } from '../testing/http-client';
 import { pairedMachine } from '../testing/machines';
 import { codeIn, testServer } from '../testing/test-server';
 
@@ -128,6 +128,19 @@ describe('an owner\'s guests', () => {
     const endsAt = after(5 * DAY);
     expect((await extend(endsAt)).status).toBe(204);
     expect((await poll).body.machines).toMatchObject([{ grant: { endsAt } }, { grant: { endsAt } }]);
+  });
+
+  it('keep their "Switch off when it\'s back" until the new end', async () => {
+    const { rig, guest, hall, share, extend, after } = await scene();
+    await share([hall], { to: HOUR });
+    await guest.post(`${hall.path}/commands`, power('on'), WAIT);
+    hall.conditions.withholdAcks = true;
+    await guest.post(`${hall.path}/commands`, power('off'));
+    await rig.clock.skip(11 * SECOND);
+    await expect.poll(async () => (await guest.put(`${hall.path}/off-when-back`, {})).status).toBe(200);
+    const until = after(DAY);
+    await extend(until);
+    expect((await listOf(guest)).machines).toMatchObject([{ offWhenBack: { until } }]);
   });
 
   it('keep a gap between two windows, and a window that is longer already', async () => {

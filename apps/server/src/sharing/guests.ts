@@ -3,12 +3,14 @@ import type { Caller } from '../accounts/caller';
 import type { GrantRow } from '../db/tables';
 import type { Context } from '../fleet/context';
 import type { Workspace } from '../fleet/workspace';
+import type { Selection } from './many-machines';
 import { grantEndProblem, isoTime, readableEmail } from '@scent/core';
 import { findUserByEmail } from '../accounts/accounts';
 import { ApiError, invalid } from '../base/api-error';
 import { keyList } from '../db/many';
 import { liveGrants, revokeIn, tellGuest } from './grants';
 import { loadMachineNames } from './machine-names';
+import { changeOwned } from './many-machines';
 
 // An owner's grants, seen by person instead of by machine.
 
@@ -50,51 +52,78 @@ export async function listGuests(context: Context, caller: Caller): Promise<Gues
 }
 
 type Parties = { caller: Caller; guestEmail: string };
+type Pay = (machines: number) => Promise<void>;
 
-/** Runs a job on the guest's current and future grants from this owner, with their machines locked. */
-async function changeGrants(
-  context: Context,
-  { caller, guestEmail }: Parties,
-  run: (workspace: Workspace, grants: GrantRow[]) => Promise<void>,
-): Promise<void> {
-  const read = ({ tx, now }: Pick<Workspace, 'tx' | 'now'>) => liveGrants(tx, now)
-    .selectAll()
-    .where('ownerId', '=', caller.id)
-    .where('guestEmail', '=', guestEmail)
-    .orderBy('endsAt')
+/** By machine: the end of the guest's last window on it. */
+async function readLastEnds({ db, clock }: Context, parties: Parties): Promise<Map<string, number>> {
+  const rows = await liveGrants(db, clock.now())
+    .where('ownerId', '=', parties.caller.id)
+    .where('guestEmail', '=', parties.guestEmail)
+    .select(({ fn }) => ['machineId', fn.max('endsAt').as('endsAt')])
+    .groupBy('machineId')
     .execute();
-  const ids = new Set((await read({ tx: context.db, now: context.clock.now() })).map(grant => grant.machineId));
-  await context.fleet.change([...ids], async (workspace) => {
-    await run(workspace, (await read(workspace)).filter(grant => ids.has(grant.machineId)));
-  });
-  await tellGuest(context, guestEmail);
+  return new Map(rows.map(({ machineId, endsAt }) => [machineId, endsAt]));
 }
 
-/** Also what was still to come. For someone without access it does nothing, so it can be repeated. */
-export function revokeGuest(context: Context, parties: Parties): Promise<void> {
-  return changeGrants(context, parties, (workspace, grants) => revokeIn(workspace, parties.guestEmail, grants));
+/** Runs a job on the guest's current and future grants, earliest first, for a slice of the machines at a time. */
+async function changeGrants(
+  context: Context,
+  { machineIds, ...parties }: Parties & Selection,
+  run: (workspace: Workspace, grants: GrantRow[]) => Promise<void>,
+): Promise<void> {
+  const refusals = await changeOwned(context, { caller: parties.caller, machineIds }, async (workspace, ownedIds) => {
+    const { tx, now } = workspace;
+    const grants = await liveGrants(tx, now)
+      .selectAll()
+      .where('machineId', 'in', keyList(tx, ownedIds))
+      .where('guestEmail', '=', parties.guestEmail)
+      .execute();
+    await run(workspace, grants.sort((left, right) => left.endsAt - right.endsAt));
+    return new Map();
+  });
+  await tellGuest(context, parties.guestEmail);
+  // The other machines are done, and asking again does no harm.
+  if ([...refusals.values()].includes('unavailable'))
+    throw new ApiError('unavailable');
+}
+
+/** Also what was still to come. It is never refused for the work that it takes, as each grant can end only once. */
+export async function revokeGuest(context: Context, parties: Parties): Promise<void> {
+  const machineIds = [...(await readLastEnds(context, parties)).keys()];
+  await changeGrants(context, { ...parties, machineIds }, (workspace, grants) => (
+    revokeIn(workspace, parties.guestEmail, grants)
+  ));
+}
+
+async function extendIn(workspace: Workspace, grants: GrantRow[], endsAt: number): Promise<void> {
+  const { tx, now } = workspace;
+  const lastWindows = [...new Map(grants.map(grant => [grant.machineId, grant])).values()];
+  const extended = lastWindows.filter(grant => grant.endsAt < endsAt);
+  const ids = keyList(tx, extended.map(({ id }) => id));
+  await tx.sql.updateTable('grants').set({ endsAt }).where('id', 'in', ids).execute();
+
+  const guest = extended[0] && await findUserByEmail(tx, extended[0].guestEmail);
+  for (const { machineId, startsAt } of extended) {
+    if (guest && startsAt <= now)
+      workspace.apply(machineId, { type: 'extendAccess', userId: guest.id, endsAt });
+  }
 }
 
 /** Lengthens the guest's last window on each machine. It never shortens one, and leaves the gaps between windows. */
-export function extendGuest(context: Context, caller: Caller, extension: GuestExtension): Promise<void> {
+export async function extendGuest(context: Context, extension: Parties & GuestExtension, pay: Pay): Promise<void> {
   const endsAt = Date.parse(extension.endsAt);
-  return changeGrants(context, { caller, guestEmail: extension.guestEmail }, async (workspace, grants) => {
-    const { tx, now } = workspace;
-    if (grants.length === 0)
-      throw new ApiError('not_found', { message: 'This guest\'s access has ended. Share the machines again' });
-    const lastWindows = new Map(grants.map(grant => [grant.machineId, grant])).values();
-    const extended = [...lastWindows].filter(grant => grant.endsAt <= endsAt);
-    const [first] = extended;
-    if (!first)
-      throw invalid('endsAt', 'The new end must be after the present one');
-    const problem = grantEndProblem({ startsAt: first.startsAt, endsAt }, now);
-    if (problem)
-      throw invalid('endsAt', problem);
-    const ids = keyList(tx, extended.map(({ id }) => id));
-    await tx.sql.updateTable('grants').set({ endsAt }).where('id', 'in', ids).execute();
+  const lastEnds = await readLastEnds(context, extension);
+  if (lastEnds.size === 0)
+    throw new ApiError('not_found', { message: 'This guest\'s access has ended. Share the machines again' });
+  await pay(lastEnds.size);
 
-    const guest = await findUserByEmail(tx, extension.guestEmail);
-    for (const { machineId } of guest ? extended.filter(({ startsAt }) => startsAt <= now) : [])
-      workspace.apply(machineId, { type: 'extendAccess', userId: guest!.id, endsAt });
-  });
+  // The same end again is a request repeated, not a mistake.
+  const machineIds = [...lastEnds].filter(([, lastEnd]) => lastEnd <= endsAt).map(([machineId]) => machineId);
+  if (machineIds.length === 0)
+    throw invalid('endsAt', 'The new end must be after the present one');
+  const now = context.clock.now();
+  const problem = grantEndProblem({ startsAt: now, endsAt }, now);
+  if (problem)
+    throw invalid('endsAt', problem);
+  await changeGrants(context, { ...extension, machineIds }, (workspace, grants) => extendIn(workspace, grants, endsAt));
 }

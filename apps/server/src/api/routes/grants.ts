@@ -64,7 +64,7 @@ export function grantRoutes(api: Api, context: ApiContext): void {
   api.post('/guests/extend', {
     schema: { summary: 'Extend all of a guest\'s access', body: guestExtensionSchema, response: noContent },
   }, async ({ caller, body }, reply) => {
-    await extendGuest(context, caller, body);
+    await extendGuest(context, { caller, ...body }, machines => context.limits.charge('managed', machines, reply));
     return reply.code(204).send(null);
   });
 

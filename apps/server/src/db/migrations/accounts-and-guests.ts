@@ -11,4 +11,7 @@ export const ACCOUNTS_AND_GUESTS: MigrationStep[] = [
   `drop table "mailedCodes"`,
   `alter table "severalCodes" rename to "mailedCodes"`,
   `create index grants_by_owner on grants ("ownerId", "guestEmail")`,
+  // With it, a poll reads neither a guest's ended grants nor their future ones.
+  `drop index grants_by_guest`,
+  `create index grants_by_guest on grants ("guestEmail", revoked, "startsAt", "endsAt")`,
 ];
