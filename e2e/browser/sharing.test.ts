@@ -120,6 +120,11 @@ it('has a guest confirm their address, even after leaving the sheet, and then sh
   const coming = phone.text(/^Anna has shared Hall with you, from \d/);
   await expect(coming).toBeVisible();
   await expect(phone.text('ask its owner')).toBeHidden();
+  await phone.tap('Details');
+  await phone.tap('Hide for now');
+  await expect(coming).toBeHidden();
+  await phone.page.reload();
+  await expect(coming).toBeVisible();
 
   await rig.clock.skip(2 * MINUTE);
   await expect(phone.card('Hall')).toBeVisible();

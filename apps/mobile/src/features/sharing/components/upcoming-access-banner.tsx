@@ -9,7 +9,9 @@ import { t } from '@/lib/i18n';
 import { useUpcomingAccess } from '../hooks/use-upcoming-access';
 import { machinesText, windowText } from '../wording';
 
-function UpcomingSheet({ upcoming, onClose }: { upcoming: UpcomingAccess[]; onClose: () => void }) {
+type UpcomingSheetProps = { upcoming: UpcomingAccess[]; onHide: () => void; onClose: () => void };
+
+function UpcomingSheet({ upcoming, onHide, onClose }: UpcomingSheetProps) {
   return (
     <Sheet title={t('sharing.upcoming.title')} onClose={onClose}>
       <RowGroup>
@@ -23,6 +25,7 @@ function UpcomingSheet({ upcoming, onClose }: { upcoming: UpcomingAccess[]; onCl
           />
         ))}
       </RowGroup>
+      <Button variant="secondary" label={t('sharing.upcoming.hide')} onPress={onHide} />
     </Sheet>
   );
 }
@@ -31,15 +34,21 @@ function UpcomingSheet({ upcoming, onClose }: { upcoming: UpcomingAccess[]; onCl
 export function UpcomingAccessBanner() {
   const upcoming = useUpcomingAccess();
   const [open, setOpen] = useState(false);
+  // It can be months away. Hidden, it returns with any news of it, or with the app's next start.
+  const [hidden, setHidden] = useState<string>();
   const [next] = upcoming;
-  if (!next)
+  if (!next || hidden === JSON.stringify(upcoming))
     return null;
+  function hide() {
+    setOpen(false);
+    setHidden(JSON.stringify(upcoming));
+  }
   const facts = { from: next.from, machines: machinesText(next), start: formatDateTime(next.startsAt) };
   const more = upcoming.length > 1 ? t('sharing.upcoming.all') : t('sharing.upcoming.details');
   return (
     <Banner kind="info" icon="calendar" text={t('sharing.upcoming.banner', facts)}>
       <Button variant="link" label={more} onPress={() => setOpen(true)} />
-      {open && <UpcomingSheet upcoming={upcoming} onClose={() => setOpen(false)} />}
+      {open && <UpcomingSheet upcoming={upcoming} onHide={hide} onClose={() => setOpen(false)} />}
     </Banner>
   );
 }
