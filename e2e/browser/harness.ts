@@ -11,6 +11,8 @@ import { doubleTap, tapLikeAPerson } from './taps';
 /** Long enough for a rollback, on a busy machine. */
 export const expect = baseExpect.configure({ timeout: 20_000 });
 
+const PHONE = { viewport: { width: 390, height: 844 }, timezoneId: 'UTC', locale: 'en-GB' };
+
 let browser;
 afterAll(async () => (await browser)?.close());
 
@@ -68,20 +70,27 @@ export async function standIn({ start } = {}) {
     sim,
     signUp: email => signUp(url, email),
     /** Without an owner, they are in pairing mode. */
-    addMachines: async (owner, machines) => (await sim.post('/machines', { owner: owner?.email, ...machines })).body.machines.map(handleOf),
-    demoMachines: async () => Object.fromEntries((await sim.get('/machines')).body.machines.map(machine => [machine.name, handleOf(machine)])),
+    async addMachines(owner, machines) {
+      const { body } = await sim.post('/machines', { owner: owner?.email, ...machines });
+      return body.machines.map(handleOf);
+    },
+    async demoMachines() {
+      const { body } = await sim.get('/machines');
+      return Object.fromEntries(body.machines.map(machine => [machine.name, handleOf(machine)]));
+    },
 
     /** Each phone is a browser context of its own, with its own storage. */
     async phone(account, options = {}) {
       browser ??= chromium.launch({ executablePath: process.env.CHROMIUM, args: ['--disable-background-networking'] });
-      const context = await (await browser).newContext({ viewport: { width: 390, height: 844 }, timezoneId: 'UTC', locale: 'en-GB', ...options });
+      const context = await (await browser).newContext({ ...PHONE, ...options });
       const page = await context.newPage();
       const errors = [];
       page.setDefaultTimeout(20_000);
       page.on('pageerror', error => errors.push(error.message));
       onTestFinished(async ({ task }) => {
-        if (task.result?.state === 'fail')
-          await page.screenshot({ path: join(root, 'test-results', `${task.name.replace(/\W+/g, '-').slice(0, 60)}.png`) });
+        const picture = `${task.name.replace(/\W+/g, '-').slice(0, 60)}.png`;
+        if (task.result?.state === 'fail' && !page.isClosed())
+          await page.screenshot({ path: join(root, 'test-results', picture) });
         await context.close();
         expect(errors).toEqual([]);
       });

@@ -6,6 +6,9 @@ const INTERVAL_MINUTES = 15;
 
 /** Call it while the module loads: the system may start the app for the task alone, with no screen. */
 export function defineBackgroundTask(name: string, run: () => Promise<void>): (enabled: boolean) => Promise<void> {
-  TaskManager.defineTask(name, () => run().then(() => BackgroundTask.BackgroundTaskResult.Success, () => BackgroundTask.BackgroundTaskResult.Failed));
-  return enabled => (enabled ? BackgroundTask.registerTaskAsync(name, { minimumInterval: INTERVAL_MINUTES }) : BackgroundTask.unregisterTaskAsync(name));
+  const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
+  TaskManager.defineTask(name, () => run().then(() => Success, () => Failed));
+  return enabled => (enabled
+    ? BackgroundTask.registerTaskAsync(name, { minimumInterval: INTERVAL_MINUTES })
+    : BackgroundTask.unregisterTaskAsync(name));
 }

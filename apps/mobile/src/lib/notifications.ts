@@ -13,7 +13,12 @@ export type LocalNotification = { title: string; body?: string } & NotificationS
 
 // Without a handler, a notification is not shown while the app is open.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
 });
 
 export async function notificationsAllowed(): Promise<boolean> {
@@ -23,8 +28,10 @@ export async function notificationsAllowed(): Promise<boolean> {
 /** Asks the user, if the system still allows asking. */
 export async function askForNotifications(): Promise<void> {
   // Android 13 shows its prompt only once a channel exists.
-  if (Platform.OS === 'android')
-    await Notifications.setNotificationChannelAsync(CHANNEL, { name: t('alerts.title'), importance: Notifications.AndroidImportance.HIGH });
+  if (Platform.OS === 'android') {
+    const channel = { name: t('alerts.title'), importance: Notifications.AndroidImportance.HIGH };
+    await Notifications.setNotificationChannelAsync(CHANNEL, channel);
+  }
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (!granted && canAskAgain)
     await Notifications.requestPermissionsAsync();

@@ -4,7 +4,9 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('expo-crypto', () => ({ getRandomBytes: length => new Uint8Array(require('node:crypto').randomBytes(length)) }));
+jest.mock('expo-crypto', () => ({
+  getRandomBytes: length => new Uint8Array(require('node:crypto').randomBytes(length)),
+}));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return { getItem: key => items.get(key) ?? null, setItem: (key, value) => void items.set(key, value) };

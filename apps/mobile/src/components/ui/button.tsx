@@ -21,7 +21,13 @@ const button = tv({
   },
 });
 
-const TONES = { primary: 'on-accent', secondary: 'ink', strong: 'on-ink', danger: 'danger', link: 'accent-ink' } as const;
+const TONES = {
+  primary: 'on-accent',
+  secondary: 'ink',
+  strong: 'on-ink',
+  danger: 'danger',
+  link: 'accent-ink',
+} as const;
 
 type ButtonProps = TouchableProps & { label: string; variant?: keyof typeof TONES; icon?: IconName; busy?: boolean };
 
@@ -29,8 +35,15 @@ export function Button({ label, variant = 'primary', icon, busy = false, disable
   const tone = TONES[variant];
   const colors = useColors();
   return (
-    <Touchable aria-label={label} aria-busy={busy} disabled={disabled || busy} className={button({ variant, disabled: Boolean(disabled), className })} {...props}>
-      {busy ? <ActivityIndicator aria-hidden color={colors[tone]} /> : icon && <Icon name={icon} size={18} tone={tone} />}
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      className={button({ variant, disabled: Boolean(disabled), className })}
+      {...props}
+    >
+      {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
+      {!busy && icon && <Icon name={icon} size={18} tone={tone} />}
       <Text variant="name" tone={tone} className="shrink text-center">{label}</Text>
     </Touchable>
   );

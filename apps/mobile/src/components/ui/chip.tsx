@@ -5,6 +5,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+const PILL = 'min-h-9 max-w-84 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5';
 const LOOKS = {
   plain: { box: 'border-line bg-card', tone: 'ink' },
   warn: { box: 'border-warn-soft bg-warn-soft', tone: 'warn' },
@@ -18,8 +19,14 @@ export function Chip({ label, selected = false, warn = false, icon, role = 'butt
   const { box, tone } = LOOKS[selected ? 'selected' : warn ? 'warn' : 'plain'];
   const state = role === 'tab' ? { 'aria-selected': selected } : role === 'checkbox' && { 'aria-checked': selected };
   return (
-    <Touchable role={role} aria-label={label} className="min-h-11 min-w-11 justify-center rounded-full" {...state} {...props}>
-      <View className={`min-h-9 max-w-84 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${box}`}>
+    <Touchable
+      role={role}
+      aria-label={label}
+      className="min-h-11 min-w-11 justify-center rounded-full"
+      {...state}
+      {...props}
+    >
+      <View className={`${PILL} ${box}`}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
         <Text variant="label" tone={tone} numberOfLines={1} className="shrink">{label}</Text>
       </View>

@@ -49,6 +49,15 @@ export function useFilledSize() {
   return { minHeight: 14 + 40 * scale, paddingTop: 6 + 16 * scale, paddingBottom: 6 };
 }
 
+const LABEL = {
+  position: 'absolute',
+  left: 14,
+  right: 4,
+  pointerEvents: 'none',
+  transitionProperty: 'transform',
+  transitionDuration: 150,
+} as const;
+
 type FilledFieldProps = FieldProps & {
   invalid?: boolean;
   focused?: boolean;
@@ -60,21 +69,16 @@ type FilledFieldProps = FieldProps & {
 };
 
 /** A filled box with a floating label. */
-export function FilledField({ label, focused = false, empty = false, accessory, children, ...props }: FilledFieldProps) {
-  const { invalid = Boolean(props.error), ...notes } = props;
+export function FilledField(props: FilledFieldProps) {
+  const { label, focused, empty, invalid = Boolean(props.error), accessory, children, ...notes } = props;
   const scale = useTextScale();
   const resting = empty && !focused;
   const border = invalid ? 'border-danger' : focused ? 'border-ink' : 'border-line';
-  const float = {
-    transform: [{ translateY: resting ? 7 + 8 * scale : 7 }],
-    transitionProperty: 'transform',
-    transitionDuration: 150,
-  } as const;
   return (
     <WithNotes {...notes}>
       <View className={`flex-row items-center rounded-xl border bg-fill ${border}`}>
         <View className="flex-1">
-          <Animated.View aria-hidden style={[{ position: 'absolute', left: 14, right: 4, pointerEvents: 'none' }, float]}>
+          <Animated.View aria-hidden style={[LABEL, { transform: [{ translateY: resting ? 7 + 8 * scale : 7 }] }]}>
             <Text variant={resting ? 'body' : 'small'} tone={invalid ? 'danger' : 'muted'} numberOfLines={1}>
               {label}
             </Text>

@@ -15,7 +15,9 @@ type FormInputProps<Values> = InputProps & { form: SchemaForm<Values>; name: key
 export function FormInput<Values>({ form, name, ...props }: FormInputProps<Values>) {
   const { value, onChange, error } = useFormField(form, name);
   const onChangeText = onChange as (text: string) => void;
-  return <Input value={String(value)} onChangeText={onChangeText} error={error} onSubmitEditing={form.submit} {...props} />;
+  return (
+    <Input value={String(value)} onChangeText={onChangeText} error={error} onSubmitEditing={form.submit} {...props} />
+  );
 }
 
 type FormSubmitProps<Values> = { form: SchemaForm<Values>; label: string; variant?: 'primary' | 'danger' };

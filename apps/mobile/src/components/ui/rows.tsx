@@ -5,7 +5,14 @@ import { Icon } from './icon';
 import { SectionTitle, Text } from './text';
 import { Touchable } from './touchable';
 
-const TILES = { lime: 'bg-accent-soft', sky: 'bg-sky-soft', violet: 'bg-violet-soft', amber: 'bg-warn-soft', rose: 'bg-danger-soft', grey: 'bg-fill' };
+const TILES = {
+  lime: 'bg-accent-soft',
+  sky: 'bg-sky-soft',
+  violet: 'bg-violet-soft',
+  amber: 'bg-warn-soft',
+  rose: 'bg-danger-soft',
+  grey: 'bg-fill',
+};
 
 export type Tile = keyof typeof TILES;
 
@@ -40,12 +47,16 @@ type RowProps = {
 
 export function Row({ icon, tile, title, details = [], value, label, onPress, children }: RowProps) {
   const lines = details.filter(line => typeof line === 'string');
+  const destructive = tile === 'rose' && onPress && lines.length === 0;
+  const spoken = [label, title, value, ...lines].filter(Boolean).join(', ');
   const content = (
     <>
-      <View className={`size-9 items-center justify-center rounded-xl ${TILES[tile]}`}><Icon name={icon} size={18} /></View>
+      <View className={`size-9 items-center justify-center rounded-xl ${TILES[tile]}`}>
+        <Icon name={icon} size={18} />
+      </View>
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="max-w-full shrink">
-          <Text variant="label" tone={tile === 'rose' && onPress && lines.length === 0 ? 'danger' : 'ink'}>{title}</Text>
+          <Text variant="label" tone={destructive ? 'danger' : 'ink'}>{title}</Text>
           {lines.map(line => <Text key={line} variant="note" tone="muted">{line}</Text>)}
         </View>
         {value !== undefined && <Text variant="note" tone="muted" className="max-w-full shrink">{value}</Text>}
@@ -57,7 +68,7 @@ export function Row({ icon, tile, title, details = [], value, label, onPress, ch
   return (
     <View className={`flex-row items-center border-t border-line ${children ? 'pr-3' : ''}`}>
       {onPress
-        ? <Touchable aria-label={[label, title, value, ...lines].filter(Boolean).join(', ')} onPress={onPress} className={layout}>{content}</Touchable>
+        ? <Touchable aria-label={spoken} onPress={onPress} className={layout}>{content}</Touchable>
         : <View accessible className={layout}>{content}</View>}
       {children}
     </View>

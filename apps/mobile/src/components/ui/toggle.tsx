@@ -3,9 +3,12 @@ import Animated from 'react-native-reanimated';
 import { tick } from '@/lib/haptics';
 import { Touchable } from './touchable';
 
+const KNOB = { width: 22, transitionProperty: 'transform', transitionDuration: 150 } as const;
+
 type ToggleProps = { label: string; value: boolean; onChange: (value: boolean) => void; disabled?: boolean };
 
 export function Toggle({ label, value, onChange, disabled = false }: ToggleProps) {
+  const track = value ? 'border-accent bg-accent' : 'border-edge bg-fill';
   return (
     <Touchable
       role="switch"
@@ -18,8 +21,8 @@ export function Toggle({ label, value, onChange, disabled = false }: ToggleProps
         onChange(!value);
       }}
     >
-      <View className={`h-8 w-13 justify-center rounded-full border px-1 ${value ? 'border-accent bg-accent' : 'border-edge bg-fill'}`}>
-        <Animated.View style={{ transform: [{ translateX: value ? 20 : 0 }], transitionProperty: 'transform', transitionDuration: 150, width: 22 }}>
+      <View className={`h-8 w-13 justify-center rounded-full border px-1 ${track}`}>
+        <Animated.View style={[KNOB, { transform: [{ translateX: value ? 20 : 0 }] }]}>
           <View className={`size-5.5 rounded-full ${value ? 'bg-on-accent' : 'bg-edge'}`} />
         </Animated.View>
       </View>

@@ -26,7 +26,8 @@ type Options<Values, Parsed> = {
 };
 
 /** Checks on submit, and from then on with each edit. What was typed stays, whatever fails. */
-export function useSchemaForm<Values extends object, Parsed>({ schema, defaults: initial, onSubmit, onDone }: Options<Values, Parsed>): SchemaForm<Values> {
+export function useSchemaForm<Values extends object, Parsed>(options: Options<Values, Parsed>): SchemaForm<Values> {
+  const { schema, defaults: initial, onSubmit, onDone } = options;
   const [defaults] = useState(initial);
   const [failure, setFailure] = useState<{ problem: Problem; values: Values }>();
   const api = useForm({
@@ -52,7 +53,8 @@ export function useSchemaForm<Values extends object, Parsed>({ schema, defaults:
   return { api: api as AnyFormApi, defaults, problem, busy, edited, submitThen, submit: () => submitThen() };
 }
 
-export function useFormField<Values, Name extends keyof Values & string>({ api, problem }: SchemaForm<Values>, name: Name) {
+export function useFormField<Values, Name extends keyof Values & string>(form: SchemaForm<Values>, name: Name) {
+  const { api, problem } = form;
   const field = useField({ form: api, name });
   const [issue] = field.state.meta.errors as (Problem | undefined)[];
   return {
