@@ -8,6 +8,7 @@ export async function authenticate(context: Context, request: FastifyRequest): P
   const caller = token && await findCaller(context, token);
   if (!token || !caller)
     throw new ApiError('unauthorized');
+  context.pacer.noteRequest(caller.id);
   request.token = token;
   request.caller = caller;
 }

@@ -35,7 +35,8 @@ export async function submitBatch(context: Context, caller: Caller, batch: Batch
     return { id, machineId, type, payload, state, reason, createdAt: isoTime(createdAt) };
   });
   const machineIds = [...new Set(commands.map(({ machineId }) => machineId))];
-  return { commands, machines: await viewMachines(context, caller, machineIds) };
+  const view = () => viewMachines(context, caller, machineIds);
+  return { commands, machines: await context.pacer.runIfLarge(caller.id, machineIds.length, view) };
 }
 
 const REFUSED_AT_ONCE = [

@@ -22,12 +22,15 @@ export type ListRequest = {
   /** Asks for just the machines that changed, or just their fields that did. */
   only?: 'changes' | 'fields';
   signal?: AbortSignal;
+  /** Told how many machines the answer will hold. It may refuse. */
+  charge?: (machines: number) => Promise<void>;
 };
 
 /** Without `list`, nothing changed. */
 export type ListAnswer = { etag: string; list?: MachineList };
 
-type Comparison = Pick<ListRequest, 'only'> & { earlier: ListEntries | undefined };
+type PatchRequest = { machineIds: string[]; etag?: string };
+type Comparison = Pick<ListRequest, 'only'> & ReturnType<typeof compareEntries> & { earlier: ListEntries | undefined };
 
 /** Answers `GET /machines`: holds it until something changes, and can send just the change. */
 export class MachineLists {
@@ -39,8 +42,8 @@ export class MachineLists {
 
   constructor(private readonly context: Context) {}
 
-  async poll({ caller, recheckCaller, etag, waitMs = 0, only, signal }: ListRequest): Promise<ListAnswer> {
-    const { clock, feed } = this.context;
+  async poll({ caller, recheckCaller, etag, waitMs = 0, only, signal, charge }: ListRequest): Promise<ListAnswer> {
+    const { clock, feed, pacer } = this.context;
     const until = clock.now() + waitMs;
     const watch = feed.watch({ signal });
     watch.follow(caller.id);
@@ -55,7 +58,11 @@ export class MachineLists {
       if (index.etag === etag)
         return { etag };
       const earlier = only && etag ? this.sent.get(caller.id + etag) : undefined;
-      return { etag: index.etag, list: await this.list(caller, index, { earlier, only }) };
+      const comparison = { ...compareEntries(index.entries, earlier), earlier, only };
+      const size = comparison.changed.length;
+      await charge?.(size);
+      const list = await pacer.runIfLarge(caller.id, size, () => this.list(caller, index, comparison));
+      return { etag: index.etag, list };
     }
     finally {
       watch.close();
@@ -63,7 +70,11 @@ export class MachineLists {
   }
 
   /** What has changed in these machines since the list with this tag. Those without access are left out. */
-  async patchesSince(caller: Caller, { machineIds, etag }: { machineIds: string[]; etag?: string }) {
+  patchesSince(caller: Caller, asked: PatchRequest): Promise<Map<string, MachinePatch>> {
+    return this.context.pacer.runIfLarge(caller.id, asked.machineIds.length, () => this.patches(caller, asked));
+  }
+
+  private async patches(caller: Caller, { machineIds, etag }: PatchRequest) {
     const { db, fleet, clock } = this.context;
     const earlier = etag ? this.sent.get(caller.id + etag) : undefined;
     const records = await fleet.read(machineIds);
@@ -78,13 +89,13 @@ export class MachineLists {
   }
 
   private async index(caller: Caller, watch: Watch): Promise<ListIndex> {
-    const index = await readListIndex(this.context, caller, watch);
+    const index = await this.context.pacer.run(caller.id, () => readListIndex(this.context, caller, watch));
     this.sent.set(caller.id + index.etag, index.entries);
     return index;
   }
 
-  private async list(caller: Caller, index: ListIndex, { earlier, only }: Comparison): Promise<MachineList> {
-    const { changed, removed } = compareEntries(index.entries, earlier);
+  private async list(caller: Caller, index: ListIndex, comparison: Comparison): Promise<MachineList> {
+    const { changed, removed, earlier, only } = comparison;
     const records = await this.context.fleet.read(changed);
     records.sort((left, right) => left.createdAt - right.createdAt || (left.id < right.id ? -1 : 1));
 

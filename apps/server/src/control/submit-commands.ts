@@ -26,6 +26,7 @@ async function accept(context: Context, caller: Caller, { items, terms }: Submis
   const slices = await context.fleet.changeInSlices(work, (workspace, slice) => (
     acceptCommands(workspace, caller, { items: slice, origin: { ...asker, expiresAt: workspace.timeOf(deadline) } })
   ));
+  context.commandCap.count(caller.id, items.length);
   return slices.flat();
 }
 

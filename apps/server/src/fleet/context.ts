@@ -4,6 +4,7 @@ import type { ClockWatch } from '../base/clock-watch';
 import type { Pacer } from '../base/pacer';
 import type { Database } from '../db/database';
 import type { ChangeFeed } from './change-feed';
+import type { CommandCap } from './command-cap';
 import type { Fleet } from './fleet';
 import type { ReportIntake } from './report-intake';
 
@@ -17,4 +18,5 @@ export type Context = {
   fleet: Fleet;
   intake: ReportIntake;
   pacer: Pacer;
+  commandCap: CommandCap;
 };

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { ProcessClock } from '../base/clock';
 import type { ClockWatch } from '../base/clock-watch';
+import type { Pacer } from '../base/pacer';
 import type { Database } from '../db/database';
 import type { Outgoing } from '../machine/change';
 import type { MachineEvent, ResultOf } from '../machine/events';
@@ -25,6 +26,7 @@ type FleetParts = {
   clockWatch: ClockWatch;
   feed: ChangeFeed;
   log: Logger;
+  pacer: Pacer;
   send: SendToMachines;
 };
 type Job = Work & { lane: Lane; resolve: (result: never) => void; reject: (error: unknown) => void };
@@ -68,9 +70,13 @@ export class Fleet {
     { account, items, machineIdOf }: Sliced<Item>,
     run: (workspace: Workspace, slice: Item[]) => Result | Promise<Result>,
   ): Promise<Result[]> {
-    return Promise.all(inSlices(items).map(slice => (
-      this.change(slice.map(machineIdOf), workspace => run(workspace, slice), account)
-    )));
+    const { pacer } = this.parts;
+    const slices = inSlices(items);
+    const change = (slice: Item[]) => this.change(slice.map(machineIdOf), workspace => run(workspace, slice), account);
+    // Alone, an account's slices share transactions. Among others, they leave gaps for their taps.
+    const paced = slices.length > 1 && pacer.othersArePresent(account);
+    const changeInTurn = (slice: Item[]) => pacer.run(account, () => change(slice), 'changes');
+    return Promise.all(slices.map(paced ? changeInTurn : change));
   }
 
   /** One event for one machine. Resolves with undefined if there is no such machine. */

@@ -2,7 +2,7 @@ import type { Cancel } from '@scent/core';
 import type { Period } from '../db/action-queries';
 import type { Context } from './context';
 import { DAY, HOUR, MINUTE } from '@scent/core';
-import { pruneSomeActions, usersWithExcessActions } from '../db/action-queries';
+import { usersWithExcessActions } from '../db/action-queries';
 import { alertIdFloor } from '../db/alert-ids';
 
 const PRUNE_EVERY_MS = 10 * MINUTE;
@@ -10,12 +10,9 @@ const ACTIONS_KEPT_MS = 30 * DAY;
 const ALERTS_KEPT_MS = 400 * DAY;
 const ENDED_GRANTS_KEPT_MS = 90 * DAY;
 
-/** A few at a time, so that switching never waits behind one long delete. */
-async function pruneActions({ db, clock }: Context, tooOld: Period): Promise<void> {
-  for (const userId of await usersWithExcessActions(db, tooOld)) {
-    while (await pruneSomeActions(db, userId, tooOld))
-      await new Promise<void>(resolve => clock.soon(resolve));
-  }
+async function pruneActions({ db, commandCap }: Context, tooOld: Period): Promise<void> {
+  for (const userId of await usersWithExcessActions(db, tooOld))
+    await commandCap.prune(userId, tooOld);
 }
 
 /** Machines that joined and were never registered. */

@@ -28,25 +28,33 @@ const pageQuery = z.object({
 });
 
 export function actionRoutes(api: Api, context: ApiContext): void {
+  const { limits, pacer } = context;
+
   api.post('/actions', {
     ...switching,
     schema: { ...answered, summary: 'Ask the same of many machines; each ends by itself', body: actionRequestSchema },
-  }, ({ caller, body }, reply) => submitAction(context, caller, { ...body, ...holdingOf(reply) }));
+  }, async ({ caller, body }, reply) => {
+    await limits.charge('commanded', body.machineIds.length, reply);
+    return submitAction(context, caller, { ...body, ...holdingOf(reply) });
+  });
 
   api.post('/actions/put-back', {
     ...switching,
     schema: { ...answered, summary: 'Give machines the values that they had before an action', body: putBackRequestSchema },
-  }, ({ caller, body }, reply) => submitPutBack(context, caller, { ...body, ...holdingOf(reply) }));
+  }, async ({ caller, body }, reply) => {
+    await limits.charge('commanded', body.machineIds.length, reply);
+    return submitPutBack(context, caller, { ...body, ...holdingOf(reply) });
+  });
 
   api.get('/actions/:id', {
     schema: { summary: 'How one of the caller\'s requests stands', params: idParams, response: { 200: actionStandingSchema } },
-  }, ({ caller, params }) => actionStanding(context, caller, params.id));
+  }, ({ caller, params }) => pacer.run(caller.id, () => actionStanding(context, caller, params.id)));
 
   api.get('/activity', {
     schema: { summary: 'Who changed what, newest first', querystring: pageQuery, response: { 200: activityPageSchema } },
-  }, ({ caller, query }) => listActivity(context, caller, query));
+  }, ({ caller, query }) => pacer.run(caller.id, () => listActivity(context, caller, query)));
 
   api.get('/activity/:id', {
     schema: { summary: 'How an action ended on each machine', params: idParams, response: { 200: activityDetailSchema } },
-  }, ({ caller, params }) => activityDetail(context, caller, params.id));
+  }, ({ caller, params }) => pacer.run(caller.id, () => activityDetail(context, caller, params.id)));
 }

@@ -16,7 +16,10 @@ export function commandRoutes(api: Api, context: ApiContext): void {
       body: z.compile(batchRequestSchema),
       response: { 200: batchAnswerSchema },
     },
-  }, ({ caller, body }, reply) => submitBatch(context, caller, { ...body, ...holdingOf(reply) }));
+  }, async ({ caller, body }, reply) => {
+    await context.limits.charge('commanded', body.commands.length, reply);
+    return submitBatch(context, caller, { ...body, ...holdingOf(reply) });
+  });
 
   api.post('/machines/:id/commands', {
     config: { limit: 'commands' },

@@ -28,6 +28,7 @@ export function machineRoutes(api: Api, context: ApiContext): void {
       etag: listTagIn(request.headers['if-none-match']),
       only: request.query.only,
       caller: request.caller,
+      charge: machines => context.limits.charge('listed', machines, reply),
       // While it is held, the caller may be signed out or confirm their address.
       recheckCaller: () => authenticate(context, request).then(() => request.caller),
     });
