@@ -133,3 +133,22 @@ it('goes back one step at a time with Android\'s Back, and keeps what was typed'
   await choose(phone, machine);
   await expect(phone.field('Network name')).toHaveValue('Half typed');
 });
+
+it.each(['+05:30', 'Asia/Newtown'])('pairs from a phone whose zone is %s, with its offset', async (zone) => {
+  const { stand, owner, listed } = await newOwner();
+  const [machine] = await stand.addMachines();
+  const phone = await stand.phone(undefined, { timezoneId: 'Asia/Kolkata' });
+  await phone.page.evaluate((timeZone) => {
+    const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+    Intl.DateTimeFormat.prototype.resolvedOptions = function () {
+      return { ...resolvedOptions.call(this), timeZone };
+    };
+  }, zone);
+  await phone.signIn(owner);
+  await phone.tap('Add machine');
+  await pair(phone, machine);
+  await expect(phone.text('Name your machine')).toBeVisible();
+  expect(await listed()).toMatchObject([{ timeZone: '+05:30' }]);
+  await expect.poll(machine.state).toMatchObject({ offsetMinutes: 330 });
+  expect((await owner.get('/me')).body.timeZone).toBe('+05:30');
+});

@@ -1,3 +1,4 @@
+import { DAY, isoTime, MINUTE } from '@scent/core';
 import { it } from 'vitest';
 import { DEMO_ACCOUNT } from '../../apps/server/src/stand-in/demo-data';
 import { expect, standIn } from './harness';
@@ -98,4 +99,35 @@ it('fits the seven days on one row of a small phone, each large enough for a thu
   expect(new Set(boxes.map(({ top }) => top)).size).toBe(1);
   expect(Math.min(...boxes.flatMap(({ width, height }) => [width, height]))).toBeGreaterThanOrEqual(44);
   expect(boxes.filter(({ left, right }) => left < 0 || right > 320)).toEqual([]);
+});
+
+it('shows the slots of a missed save with its mark after a restart, and can send them again', async () => {
+  const { stand, owner, machine, phone } = await onSchedule();
+  await machine.do('unplug');
+  await stand.clock.skip(11 * MINUTE);
+  await addSlot(phone, { Start: '06:15' });
+  await phone.tap('Save');
+  await expect(phone.text(/^Schedule not saved/)).toBeVisible();
+
+  async function openSchedule(on) {
+    await on.open('Hall');
+    await on.tap(/^Schedule,/);
+  }
+  await phone.page.reload();
+  await openSchedule(phone);
+  await expect(phone.text('06:15–17:00')).toBeVisible();
+  await expect(phone.text(/^Schedule not saved/)).toBeVisible();
+
+  const guest = await stand.signUp();
+  const window = { startsAt: isoTime(stand.clock.now()), endsAt: isoTime(stand.clock.now() + DAY) };
+  await owner.post(`/machines/${machine.id}/grants`, { guestEmail: guest.email, canEditSchedule: false, ...window });
+  const guestsPhone = await stand.phone(guest);
+  await openSchedule(guestsPhone);
+  await expect(guestsPhone.text('Works all day')).toBeVisible();
+
+  await machine.do('plug-in');
+  await expect.poll(async () => (await owner.get('/machines')).body.machines[0].connected).toBe(true);
+  await phone.tap('Save');
+  await expect.poll(machine.state).toMatchObject({ slots: [{ start: '06:15' }] });
+  await expect(phone.text(/^Schedule not saved/)).toBeHidden();
 });

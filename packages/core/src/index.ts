@@ -15,6 +15,7 @@ export * from './contracts/oil';
 export * from './contracts/setting';
 export * from './contracts/slots';
 export * from './contracts/text';
+export * from './contracts/time-zone';
 export * from './control/settings';
 export * from './control/verdict';
 export * from './lists';

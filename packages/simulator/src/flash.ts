@@ -1,4 +1,5 @@
 import type { Claim, Power, Slot } from '@scent/core';
+import { FACTORY_SETTINGS } from '@scent/core';
 
 /** All that a diffuser keeps through a power cut. */
 export type Flash = {
@@ -20,7 +21,7 @@ export type Flash = {
 
 /** What a `reset` command puts back. */
 export function factorySettings() {
-  return { binding: null, pairing: false, power: 'off', intensity: 5, slots: [], name: '' } satisfies Partial<Flash>;
+  return { binding: null, pairing: false, name: '', ...FACTORY_SETTINGS } satisfies Partial<Flash>;
 }
 
 export function newFlash(secret: string): Flash {

@@ -1,6 +1,6 @@
 import { MINUTE, reportsTopic } from '@scent/core';
 import { expect, it } from 'vitest';
-import { power, WAIT } from '../testing/http-client';
+import { PASSWORD, power, WAIT } from '../testing/http-client';
 import { claimFor, connectAs } from '../testing/machines';
 import { testServer } from '../testing/test-server';
 
@@ -84,6 +84,7 @@ it('gives a machine that missed its reset to the next owner with factory setting
   const seen = await firstSight(buyer, machine);
   expect(seen).toMatchObject(FACTORY);
   expect(machine.flash).toMatchObject({ ...FACTORY, name: seen.name });
+  expect([seen.missed, (await buyer.get('/activity')).body.entries]).toEqual([[], []]);
   expect([seen.id === machine.id, machine.flash.done.reset]).toEqual([false, undefined]);
   expect((await buyer.post(`/machines/${seen.id}/commands`, power('on'), WAIT)).body.command.state).toBe('acked');
 });
@@ -103,4 +104,16 @@ it('shows nobody the old settings while the machine has them, through a second t
 it('leaves the settings of a machine that was owed no reset', async () => {
   const { view } = await (await testServer()).ownerWithMachine(FIRST_OWNERS);
   expect(await view()).toMatchObject(FIRST_OWNERS);
+});
+
+it('takes a fixed offset as the zone of an account and of a machine', async () => {
+  const rig = await testServer();
+  const account = { email: 'new@example.com', password: PASSWORD, timeZone: 'GMT+0530' };
+  expect((await rig.nobody.post('/auth/register', account)).body.user.timeZone).toBe('+05:30');
+
+  const { owner, machine } = await rig.ownerWithMachine();
+  expect((await owner.patch(machine.path, { timeZone: 'UTC-3:30' })).body.timeZone).toBe('-03:30');
+  await expect.poll(() => machine.diffuser.status.offsetMinutes).toBe(-210);
+  for (const timeZone of ['+15:00', 'Mars/Olympus', 'constructor'])
+    expect((await owner.patch(machine.path, { timeZone })).body).toMatchObject({ code: 'invalid', field: 'timeZone' });
 });

@@ -1,11 +1,8 @@
 import type { Ack } from '@scent/core';
 import type { Change, Draft } from './change';
 import type { OpenCommand, OwnCommandType } from './record';
-import { COMMAND_LIFETIME_MS, currentSetting, SECOND } from '@scent/core';
+import { COMMAND_LIFETIME_MS, currentSetting, FACTORY_SETTINGS, SECOND } from '@scent/core';
 import { openCommand } from './open-commands';
-
-/** What a `reset` leaves, by docs/firmware.md. */
-const FACTORY_SETTINGS = { power: 'off' as const, intensity: 5, slots: [] };
 
 /** A refused command is tried again at the first step after this, which is the next heartbeat at the latest. */
 const PAUSE_AFTER_REFUSAL_MS = 10 * SECOND;

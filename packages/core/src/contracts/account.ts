@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { accountEmailSchema, emailSchema } from './email';
-import { timeZoneSchema } from './machine';
 import { typedLine } from './text';
+import { timeZoneSchema } from './time-zone';
 
 const passwordSchema = z.string('Enter a password')
   .max(200, 'A password can have at most 200 characters')

@@ -10,6 +10,9 @@ export const MAX_MQTT_MESSAGE_BYTES = 16 * 1024;
 export const reportsTopic = (serial: string): string => `machines/${serial}/reports`;
 export const commandsTopic = (serial: string): string => `machines/${serial}/commands`;
 
+/** What a new machine has, and what a `reset` leaves. */
+export const FACTORY_SETTINGS = { power: 'off' as const, intensity: 5, slots: [] };
+
 const counterSchema = z.int().min(0);
 const wordSchema = z.string().regex(/^[\x20-\x7E]{1,64}$/);
 

@@ -2,11 +2,7 @@ import { z } from 'zod';
 import { latestSchema, missSchema, powerSchema, settingTypeSchema } from './setting';
 import { slotShapeSchema } from './slots';
 import { typedLine } from './text';
-
-/** Only the shape: the server knows which zones exist. */
-export const timeZoneSchema = z.string('Must be a time zone, such as Europe/Berlin')
-  .trim()
-  .regex(/^[a-z][\w+\-/]{0,63}$/i, 'Must be a time zone, such as Europe/Berlin');
+import { timeZoneSchema } from './time-zone';
 
 export const serialSchema = z.string('Must be 20 hex digits').trim().toUpperCase().regex(/^[0-9A-F]{20}$/, 'Must be 20 hex digits');
 

@@ -23,13 +23,12 @@ import { scheduleText } from './slot-wording';
 export const ScheduleScreen = machineScreen(({ entry }) => {
   const { shown, open, missed } = entry;
   const draft = useScheduleDraft(entry);
-  const { copy, changedElsewhere } = draft;
+  const { canEdit, copy, changedElsewhere } = draft;
   const unreachable = useServerUnreachable();
   // The sheet holds on to its copy, as the index would mean another slot if the machine's changed under it.
   const [editing, setEditing] = useState<ScheduleCopy & { index: number }>();
   const [question, setQuestion] = useState<'deleteLast' | 'discard' | 'replace'>();
   const endQuestion = () => setQuestion(undefined);
-  const canEdit = shown.grant?.canEditSchedule !== false;
 
   function takeEdit(slots: Slot[], { madeFrom }: ScheduleCopy) {
     setEditing(undefined);
@@ -52,6 +51,7 @@ export const ScheduleScreen = machineScreen(({ entry }) => {
         onEdit={index => setEditing({ ...copy, index })}
         onChange={slots => takeEdit(slots, copy)}
       />
+      {missed.schedule && !draft.unsent && <MissedBanner machineId={shown.id} miss={missed.schedule} />}
       {!draft.changed && <OffNotice machine={shown} />}
       {canEdit
         ? (
@@ -62,7 +62,6 @@ export const ScheduleScreen = machineScreen(({ entry }) => {
                 onPress={changedElsewhere ? () => setQuestion('replace') : draft.save}
               />
               {unreachable && <OfflineBanner />}
-              {missed.schedule && !draft.unsent && <MissedBanner machineId={shown.id} miss={missed.schedule} />}
               {draft.changed && (
                 <Button variant="link" label={t('common.discard')} onPress={() => setQuestion('discard')} />
               )}

@@ -1,11 +1,20 @@
 import type { Api, ApiContext } from '../api';
-import { machineChangesSchema, machineListSchema, machineSchema } from '@scent/core';
+import {
+  machineChangesSchema,
+  machineIdsSchema,
+  machineLabelSchema,
+  machineListSchema,
+  machineSchema,
+  manyResultsSchema,
+} from '@scent/core';
 import { z } from 'zod';
 import { listTagIn } from '../../control/list-tag';
 import { removeMachine, updateMachine } from '../../control/machine-settings';
+import { applyToOwned } from '../../sharing/many-machines';
 import { idParams, noContent, ownedMachine } from '../api';
 import { authenticate } from '../authenticate';
 import { holdingOf, preferHeader } from '../holding';
+import { MAX_BATCH_BODY_BYTES } from '../limits';
 
 const listQuery = z.object({
   only: z.enum(['changes', 'fields'])
@@ -38,6 +47,18 @@ export function machineRoutes(api: Api, context: ApiContext): void {
   api.patch('/machines/:id', {
     schema: { summary: 'Change a machine\'s name, place or time zone', params: idParams, body: machineChangesSchema, response: { 200: machineSchema } },
   }, request => updateMachine(context, ownedMachine(request), request.body));
+
+  api.patch('/machines', {
+    bodyLimit: MAX_BATCH_BODY_BYTES,
+    schema: {
+      summary: 'Move many machines to a place. Each succeeds or fails alone',
+      body: machineLabelSchema.pick({ place: true }).extend({ machineIds: machineIdsSchema }),
+      response: { 200: manyResultsSchema },
+    },
+  }, async ({ caller, body: { machineIds, place } }, reply) => {
+    await context.limits.charge('managed', machineIds.length, reply);
+    return applyToOwned(context, { caller, machineIds }, { type: 'editDetails', changes: { place } });
+  });
 
   api.delete('/machines/:id', {
     schema: { summary: 'Remove a machine with its slots, grants and alerts, and reset it', params: idParams, response: noContent },

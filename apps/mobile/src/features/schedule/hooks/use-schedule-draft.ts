@@ -2,6 +2,7 @@ import type { Slot } from '@scent/core';
 import type { MachineEntry } from '@/stores/machines/machine-entry';
 import { sameSlots } from '@scent/core';
 import { useState } from 'react';
+import { canActOn } from '@/stores/machines/machine-entry';
 import { useControl } from '@/stores/machines/use-machines';
 
 /** What the screen shows, and the machine's slots at the time that it was made from them. */
@@ -11,7 +12,9 @@ export type ScheduleCopy = { slots: Slot[]; madeFrom: Slot[] };
 export function useScheduleDraft({ shown, missed }: MachineEntry) {
   const control = useControl();
   const [draft, setDraft] = useState<ScheduleCopy>();
-  const miss = missed.schedule?.setting;
+  const canEdit = canActOn(shown, 'schedule');
+  // Someone who can't send them again is shown what the machine really runs.
+  const miss = canEdit ? missed.schedule?.setting : undefined;
   const untouched = miss?.type === 'schedule' ? miss.payload.slots : shown.slots;
   const copy = draft ?? { slots: untouched, madeFrom: shown.slots };
   const changed = !sameSlots(copy.slots, shown.slots);
@@ -19,6 +22,7 @@ export function useScheduleDraft({ shown, missed }: MachineEntry) {
   const rolledBack = miss !== undefined && sameSlots(copy.madeFrom, untouched);
 
   return {
+    canEdit,
     copy,
     changed,
     /** Leaving the screen would lose something. */

@@ -1,6 +1,7 @@
 import type { Slot } from '@scent/core';
 import { sameSlots } from '@scent/core';
 import { useState } from 'react';
+import { canActOn } from '@/stores/machines/machine-entry';
 import { useControl, useMachines } from '@/stores/machines/use-machines';
 import { canBeSaved, hasEnabledSlot } from '../slot-list';
 
@@ -13,7 +14,7 @@ export function useSelectionSchedule(machineIds: string[]) {
   const [switchOn, setSwitchOn] = useState(false);
 
   const machines = machineIds.flatMap(id => entries.get(id)?.shown ?? []);
-  const allowed = machines.filter(({ grant }) => grant?.canEditSchedule !== false);
+  const allowed = machines.filter(machine => canActOn(machine, 'schedule'));
   const replaced = allowed.filter(machine => machine.slots.length > 0 && !(slots && sameSlots(machine.slots, slots)));
   const off = slots && hasEnabledSlot(slots) ? allowed.filter(({ power }) => power === 'off') : [];
 
