@@ -5,7 +5,18 @@ import type { Cipher, RandomBytes } from './security1';
 import { equalBytes } from '@noble/ciphers/utils.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { boundSchema, bytesToJson, identitySchema, jsonToBytes } from './endpoints';
-import { CONFIG_STEP, configMessage, CONTROL_STEP, controlMessage, SECURITY_SCHEME_1, SESSION_STEP, sessionMessage, STATUS, WIFI_FAILURE, WIFI_STATE } from './messages';
+import {
+  CONFIG_STEP,
+  configMessage,
+  CONTROL_STEP,
+  controlMessage,
+  SECURITY_SCHEME_1,
+  SESSION_STEP,
+  sessionMessage,
+  STATUS,
+  WIFI_FAILURE,
+  WIFI_STATE,
+} from './messages';
 import { newKeyExchange } from './security1';
 
 export type WifiStatus = 'joining' | 'joined' | 'wrong_password' | 'network_not_found';
@@ -17,12 +28,16 @@ function expectSuccess<Answer extends { status: number }>(answer: Answer | undef
 }
 
 async function handshake(exchange: Exchange, randomBytes: RandomBytes): Promise<Cipher> {
-  const send = async (sec1: SessionMessage['sec1']) =>
-    sessionMessage.fromBinary(await exchange('prov-session', sessionMessage.toBinary({ secVer: SECURITY_SCHEME_1, sec1 }))).sec1;
+  async function send(sec1: SessionMessage['sec1']) {
+    const request = sessionMessage.toBinary({ secVer: SECURITY_SCHEME_1, sec1 });
+    return sessionMessage.fromBinary(await exchange('prov-session', request)).sec1;
+  }
   const keys = newKeyExchange(randomBytes);
-  const device = expectSuccess((await send({ msg: SESSION_STEP.command0, sc0: { clientPubkey: keys.publicKey } }))?.sr0, 'the key exchange');
+  const greeting = await send({ msg: SESSION_STEP.command0, sc0: { clientPubkey: keys.publicKey } });
+  const device = expectSuccess(greeting?.sr0, 'the key exchange');
   const cipher = keys.cipherWith(device.devicePubkey, device.deviceRandom);
-  const proof = expectSuccess((await send({ msg: SESSION_STEP.command1, sc1: { clientVerifyData: cipher(device.devicePubkey) } }))?.sr1, 'our proof');
+  const verified = await send({ msg: SESSION_STEP.command1, sc1: { clientVerifyData: cipher(device.devicePubkey) } });
+  const proof = expectSuccess(verified?.sr1, 'our proof');
   if (!equalBytes(cipher(proof.deviceVerifyData), keys.publicKey))
     throw new Error('The machine\'s proof is wrong');
   return cipher;
@@ -33,9 +48,12 @@ export async function openPairingSession(exchange: Exchange, randomBytes: Random
   const cipher = await handshake(exchange, randomBytes);
   const secure = async (endpoint: Endpoint, request: Uint8Array) => cipher(await exchange(endpoint, cipher(request)));
   const custom = async (request: object) => bytesToJson(await secure('custom-data', jsonToBytes(request)));
-  const config = async (request: ConfigMessage) => configMessage.fromBinary(await secure('prov-config', configMessage.toBinary(request)));
-  const control = async (request: Omit<ControlMessage, 'status'>) =>
-    controlMessage.fromBinary(await secure('prov-ctrl', controlMessage.toBinary({ ...request, status: STATUS.success })));
+  const config = async (request: ConfigMessage) =>
+    configMessage.fromBinary(await secure('prov-config', configMessage.toBinary(request)));
+  async function control(request: Omit<ControlMessage, 'status'>) {
+    const bytes = controlMessage.toBinary({ ...request, status: STATUS.success });
+    return controlMessage.fromBinary(await secure('prov-ctrl', bytes));
+  }
 
   return {
     identify: async () => identitySchema.parse(await custom({ op: 'identify' })),
@@ -49,12 +67,14 @@ export async function openPairingSession(exchange: Exchange, randomBytes: Random
     },
 
     async sendWifi({ ssid, password }: Wifi): Promise<void> {
-      expectSuccess((await config({ msg: CONFIG_STEP.set, set: { ssid: utf8ToBytes(ssid), passphrase: utf8ToBytes(password) } })).setDone, 'the Wi-Fi settings');
+      const set = { ssid: utf8ToBytes(ssid), passphrase: utf8ToBytes(password) };
+      expectSuccess((await config({ msg: CONFIG_STEP.set, set })).setDone, 'the Wi-Fi settings');
       expectSuccess((await config({ msg: CONFIG_STEP.apply, apply: {} })).applyDone, 'to apply the Wi-Fi settings');
     },
 
     async wifiStatus(): Promise<WifiStatus> {
-      const { state, failReason } = expectSuccess((await config({ msg: CONFIG_STEP.getStatus, getStatus: {} })).status, 'to give its status');
+      const { status } = await config({ msg: CONFIG_STEP.getStatus, getStatus: {} });
+      const { state, failReason } = expectSuccess(status, 'to give its status');
       if (state === WIFI_STATE.failed)
         return failReason === WIFI_FAILURE.networkNotFound ? 'network_not_found' : 'wrong_password';
       return state === WIFI_STATE.connected ? 'joined' : 'joining';

@@ -7,7 +7,13 @@ export const PAIRING_SERVICE_UUID = '5ce27d1f-6c0e-4b5a-9d43-8f0a2b7c1e64';
 export const ADVERTISED_NAME_PREFIX = 'SCENT_';
 
 /** Espressif's own 16-bit ids. The first endpoint that firmware adds gets ff54. */
-const ENDPOINT_IDS = { 'prov-ctrl': 'ff4f', 'prov-session': 'ff51', 'prov-config': 'ff52', 'proto-ver': 'ff53', 'custom-data': 'ff54' };
+const ENDPOINT_IDS = {
+  'prov-ctrl': 'ff4f',
+  'prov-session': 'ff51',
+  'prov-config': 'ff52',
+  'proto-ver': 'ff53',
+  'custom-data': 'ff54',
+};
 
 export type Endpoint = keyof typeof ENDPOINT_IDS;
 export const ENDPOINTS = Object.keys(ENDPOINT_IDS) as [Endpoint, ...Endpoint[]];
@@ -39,7 +45,10 @@ export const wifiSchema = z.object({
     .min(1, 'Enter the network\'s name')
     .refine(ssid => byteLength(ssid) <= 32, 'A network name has at most 32 bytes; accents and emoji take several each'),
   password: z.string()
-    .refine(password => password === '' || byteLength(password) >= 8, 'A Wi-Fi password has at least 8 characters. Leave it empty for an open network')
+    .refine(
+      password => password === '' || byteLength(password) >= 8,
+      'A Wi-Fi password has at least 8 characters. Leave it empty for an open network',
+    )
     .refine(password => byteLength(password) <= 63, 'A Wi-Fi password has at most 63 characters'),
 });
 

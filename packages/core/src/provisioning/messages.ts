@@ -63,7 +63,14 @@ export const configMessage = new MessageType<ConfigMessage>('NetworkConfigPayloa
   nested(15, 'applyDone', [number(1, 'status')]),
 ]);
 
-export type ControlMessage = { msg: number; status: number; reset?: object; resetDone?: object; reprovision?: object; reprovisionDone?: object };
+export type ControlMessage = {
+  msg: number;
+  status: number;
+  reset?: object;
+  resetDone?: object;
+  reprovision?: object;
+  reprovisionDone?: object;
+};
 
 export const controlMessage = new MessageType<ControlMessage>('NetworkCtrlPayload', [
   number(1, 'msg'),

@@ -15,6 +15,7 @@ it('runs one AES-256-CTR stream on from message to message, as OpenSSL does', ()
 
 it('writes Espressif\'s field numbers, and a zero that is part of a oneof', () => {
   const hex = message => Buffer.from(configMessage.toBinary(message)).toString('hex');
-  expect(hex({ msg: CONFIG_STEP.set, set: { ssid: Uint8Array.of(0x41), passphrase: Uint8Array.of(0x42) } })).toBe('080262060a0141120142');
+  const set = { ssid: Uint8Array.of(0x41), passphrase: Uint8Array.of(0x42) };
+  expect(hex({ msg: CONFIG_STEP.set, set })).toBe('080262060a0141120142');
   expect(hex({ msg: CONFIG_STEP.status, status: { status: 0, state: 3, failReason: 0 } })).toBe('08015a0410035000');
 });

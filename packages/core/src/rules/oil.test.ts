@@ -13,7 +13,11 @@ describe('oil', () => {
     expect([199.9, 199.999_999_9].map(usedMl => oilPercent({ capacityMl: 200, usedMl }))).toEqual([1, 0]);
   });
 
-  it.each([[2 * HOUR, 9], [3 * DAY, 27], [30 * DAY, 270]])('after %i ms of even use, 20 ml of 200 leave %i days', (span, days) => {
+  it.each([
+    [2 * HOUR, 9],
+    [3 * DAY, 27],
+    [30 * DAY, 270],
+  ])('after %i ms of even use, 20 ml of 200 leave %i days', (span, days) => {
     const from = Date.parse('2027-01-06T15:00:00Z');
     const history = addUse({}, 20, { from, to: from + span });
     expect(daysLeft({ capacityMl: 200, usedMl: 20, history, trackedSince: from }, from + span)).toBe(days);
@@ -27,11 +31,18 @@ describe('oil', () => {
     expect(daysLeft({ capacityMl: 200, usedMl: 70, history: afterwards, trackedSince: now - 7 * DAY }, now)).toBe(13);
   });
 
-  it.each([['250 ml', 250], [' 250ML ', 250], ['250,0', 250], ['1 000', 1000], [5000, 5000]])('reads a capacity of %j', (typed, ml) => {
+  it.each([
+    ['250 ml', 250],
+    [' 250ML ', 250],
+    ['250,0', 250],
+    ['1 000', 1000],
+    [5000, 5000],
+  ])('reads a capacity of %j', (typed, ml) => {
     expect(oilChangesSchema.parse({ capacityMl: typed }).capacityMl).toBe(ml);
   });
 
-  it.each(['187,5', 187.5, '1.000', '1,000', '', 'a lot', null])('asks for whole millilitres instead of guessing at %j', (typed) => {
-    expect(oilChangesSchema.safeParse({ capacityMl: typed }).error.issues[0].message).toBe('Enter whole millilitres, such as 250');
+  it.each(['187,5', 187.5, '1.000', '1,000', '', 'a lot', null])('makes no guess at %j', (typed) => {
+    const { error } = oilChangesSchema.safeParse({ capacityMl: typed });
+    expect(error.issues[0].message).toBe('Enter whole millilitres, such as 250');
   });
 });

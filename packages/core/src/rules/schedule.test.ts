@@ -9,7 +9,18 @@ const slot = (start, end, more) => ({ start, end, workSec: 15, pauseSec: 120, da
 const problemOf = slots => slotsSchema.safeParse(slots).error?.issues[0].message;
 
 describe('slots', () => {
-  it.each([['9:00', '09:00'], [' 9.30 ', '09:30'], ['0930', '09:30'], ['930', '09:30'], ['9', '09:00'], ['17', '17:00'], ['9h', '09:00'], ['9 PM', '21:00'], ['12:15 a.m.', '00:15'], ['24:00', '24:00']])('reads %j as %s', (typed, time) => {
+  it.each([
+    ['9:00', '09:00'],
+    [' 9.30 ', '09:30'],
+    ['0930', '09:30'],
+    ['930', '09:30'],
+    ['9', '09:00'],
+    ['17', '17:00'],
+    ['9h', '09:00'],
+    ['9 PM', '21:00'],
+    ['12:15 a.m.', '00:15'],
+    ['24:00', '24:00'],
+  ])('reads %j as %s', (typed, time) => {
     expect(normaliseTimeOfDay(typed)).toBe(time);
   });
 
@@ -18,17 +29,28 @@ describe('slots', () => {
   });
 
   it('may touch, end at 24:00, and overlap while disabled or on other days', () => {
-    expect(problemOf([slot('09:00', '12:00'), slot('12:00', '24:00'), slot('10:00', '13:00', { enabled: false }), slot('10:00', '13:00', { days: [2] })])).toBeUndefined();
+    expect(problemOf([
+      slot('09:00', '12:00'),
+      slot('12:00', '24:00'),
+      slot('10:00', '13:00', { enabled: false }),
+      slot('10:00', '13:00', { days: [2] }),
+    ])).toBeUndefined();
     expect(problemOf([slot('09:00', '12:00', { days: [], enabled: false })])).toBeUndefined();
   });
 
   it.each([
-    [[slot('22:00', '02:00')], 'End must be after start. To run overnight, use two slots: 22:00–24:00 and 00:00–02:00'],
+    [
+      [slot('22:00', '02:00')],
+      'End must be after start. To run overnight, use two slots: 22:00–24:00 and 00:00–02:00',
+    ],
     [[slot('22:00', '00:00')], 'End must be after start. For midnight, use 24:00'],
     [[slot('09:00', '09:00')], 'End must be after start'],
     [[slot('09:00', '12:00', { days: [] })], 'Choose at least one day'],
     [[slot('09:00', '12:00', { workSec: 4 })], 'Work seconds must be a whole number from 5 to 600'],
-    [[slot('9:00', '12:00', { days: [1, 3] }), slot('11:59', '13:00', { days: [3] })], 'Slots 1 and 2 overlap on Wednesday'],
+    [
+      [slot('9:00', '12:00', { days: [1, 3] }), slot('11:59', '13:00', { days: [3] })],
+      'Slots 1 and 2 overlap on Wednesday',
+    ],
   ])('refuses %j', (slots, message) => {
     expect(problemOf(slots)).toBe(message);
   });
@@ -37,18 +59,29 @@ describe('slots', () => {
 describe('the next run', () => {
   const STEP = 30 * MINUTE;
   const timeOf = step => `${String(Math.floor(step / 2)).padStart(2, '0')}:${step % 2 ? '30' : '00'}`;
-  const anySlot = fc.tuple(fc.nat(47), fc.integer({ min: 1, max: 4 }), fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }))
+  const anyDays = fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 });
+  const anySlot = fc.tuple(fc.nat(47), fc.integer({ min: 1, max: 4 }), anyDays)
     .map(([start, length, days]) => slot(timeOf(start), timeOf(Math.min(48, start + length)), { days }));
 
   it('is the first moment at which a machine following the wall clock would run, across any change of offset', () => {
     const start = Date.parse('2027-03-22T00:00:00Z');
-    fc.assert(fc.property(fc.array(anySlot, { minLength: 1, maxLength: 4 }), fc.record({ from: fc.nat(7 * 48), until: fc.nat(96), zone: fc.integer({ min: -24, max: 28 }), shift: fc.constantFrom(-60, -30, 30, 60) }), (slots, { from, until, zone, shift }) => {
+    const anySlots = fc.array(anySlot, { minLength: 1, maxLength: 4 });
+    const anyTime = fc.record({
+      from: fc.nat(7 * 48),
+      until: fc.nat(96),
+      zone: fc.integer({ min: -24, max: 28 }),
+      shift: fc.constantFrom(-60, -30, 30, 60),
+    });
+    fc.assert(fc.property(anySlots, anyTime, (slots, { from, until, zone, shift }) => {
       const now = start + from * STEP;
-      const offset = { offsetMinutes: zone * 30, next: { atUtcMs: now + until * STEP, offsetMinutes: zone * 30 + shift } };
+      const next = { atUtcMs: now + until * STEP, offsetMinutes: zone * 30 + shift };
+      const offset = { offsetMinutes: zone * 30, next };
       let expected = now;
       while (!slotAt(slots, wallTime(offset, expected)) && expected < now + 15 * DAY + HOUR)
         expected += STEP;
-      expect(runStatus({ power: 'on', slots, offset }, now)).toEqual(expected === now ? { kind: 'diffusing' } : { kind: 'next_run', atUtcMs: expected, wallMs: wallTime(offset, expected) });
+      const nextRun = { kind: 'next_run', atUtcMs: expected, wallMs: wallTime(offset, expected) };
+      const status = runStatus({ power: 'on', slots, offset }, now);
+      expect(status).toEqual(expected === now ? { kind: 'diffusing' } : nextRun);
     }), { seed: 1, numRuns: 3000 });
   });
 });

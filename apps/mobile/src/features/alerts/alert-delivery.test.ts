@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import { accountApi } from '@/lib/api/account';
 import { alertsApi } from '@/lib/api/alerts';
-import { phoneTimeZone } from '@/lib/dates';
+import { phoneTimeZone } from '@/lib/phone-zone';
 import { endSession, startSession, updateUser } from '@/stores/session/session-store';
 import { pushChannel, setBackgroundChecks } from './alert-delivery';
 

@@ -9,15 +9,25 @@ import { holdingOf, preferHeader } from '../holding';
 
 export function scheduleRoutes(api: Api, context: ApiContext): void {
   api.get('/machines/:id/schedule', {
-    schema: { summary: 'The slots that the machine last confirmed', params: idParams, response: { 200: z.object({ slots: z.array(storedSlotSchema) }) } },
+    schema: {
+      summary: 'The slots that the machine last confirmed',
+      params: idParams,
+      response: { 200: z.object({ slots: z.array(storedSlotSchema) }) },
+    },
   }, async ({ caller, params }) => {
-    const { record } = await readMachine(context, caller, params.id);
-    return { slots: record.slots.map((slot, index) => ({ id: `${record.id}:${index}`, machineId: record.id, index, ...slot })) };
+    const { record: { id: machineId, slots } } = await readMachine(context, caller, params.id);
+    return { slots: slots.map((slot, index) => ({ id: `${machineId}:${index}`, machineId, index, ...slot })) };
   });
 
   api.put('/machines/:id/schedule', {
     config: { limit: 'commands' },
-    schema: { summary: 'Replace the slots, as a command', params: idParams, headers: preferHeader, body: scheduleRequestSchema, response: { 200: commandAnswerSchema } },
+    schema: {
+      summary: 'Replace the slots, as a command',
+      params: idParams,
+      headers: preferHeader,
+      body: scheduleRequestSchema,
+      response: { 200: commandAnswerSchema },
+    },
   }, ({ caller, params, body: { id = randomUUID(), slots, ...tap } }, reply) => submitCommand(context, caller, {
     ...tap,
     ...holdingOf(reply),
