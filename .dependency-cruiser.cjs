@@ -19,7 +19,7 @@ const SERVER_LAYERS = [
   'network.ts',
   'base/',
 ];
-const APP_LAYERS = ['app/', 'features/', 'components/', '(stores|lib)/'];
+const APP_LAYERS = ['app/', 'features/', 'components/', 'stores/', 'lib/'];
 
 function pointingDown(root, layers) {
   return layers.slice(1).map((layer, index) => ({
