@@ -3,8 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { expect, it, onTestFinished } from 'vitest';
 import { httpClient, power } from '../../apps/server/src/testing/http-client';
+import { median } from '../../bench/figures';
 import { seed } from '../../bench/seed';
-import { median } from '../../bench/tools';
 import { freshSettings, running } from './command-line';
 import { ownerWithMachine } from './one-machine';
 
