@@ -7,11 +7,13 @@ import { Text } from '@/components/ui/text';
 import { reasonText } from '@/features/control/wording';
 import { formatDateTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
+import { compareNames } from '@/lib/places';
 import { useMachines } from '@/stores/machines/use-machines';
 import { askedText, authorText, isTrouble, outcomeText, resultText, subjectText } from '../activity-wording';
 import { useActivityDetail } from '../hooks/use-activity';
+import { PutBack } from './put-back';
 
-type Member = ActivityDetail['machines'][number];
+type Member = ActivityDetail['machines'][number] & { name: string };
 
 const ICONS = {
   done: 'check',
@@ -22,11 +24,10 @@ const ICONS = {
 } as const;
 
 function MemberRow({ entry: { type, canPutBack }, member }: { entry: ActivityEntry; member: Member }) {
-  const { machineId, payload, result, reason, putBack } = member;
-  const name = useMachines(state => state.entries.get(machineId)?.confirmed.name);
+  const { name, payload, result, reason, putBack } = member;
   const trouble = isTrouble(result);
   const earlier = canPutBack && typeof putBack === 'object' && askedText({ type, payload: putBack });
-  return name !== undefined && (
+  return (
     <Row
       icon={ICONS[result]}
       tile={trouble ? 'amber' : 'grey'}
@@ -37,8 +38,16 @@ function MemberRow({ entry: { type, canPutBack }, member }: { entry: ActivityEnt
   );
 }
 
-function troubleFirst(members: Member[]): Member[] {
-  return [...members].sort((left, right) => Number(isTrouble(right.result)) - Number(isTrouble(left.result)));
+function Members({ detail: { entry, machines } }: { detail: ActivityDetail }) {
+  const entries = useMachines(state => state.entries);
+  const named = machines.flatMap((member) => {
+    const name = entries.get(member.machineId)?.confirmed.name;
+    return name === undefined ? [] : { ...member, name };
+  });
+  named.sort((left, right) => (
+    Number(isTrouble(right.result)) - Number(isTrouble(left.result)) || compareNames(left.name, right.name)
+  ));
+  return <SomeRows items={named} row={member => <MemberRow key={member.machineId} entry={entry} member={member} />} />;
 }
 
 /** One entry, machine by machine. */
@@ -50,12 +59,8 @@ export function ActivitySheet({ entry: listed, onClose }: { entry: ActivityEntry
     <Sheet title={subjectText(entry)} onClose={onClose}>
       <Text tone="muted">{`${outcomeText(entry)}\n${authorText(entry)} · ${formatDateTime(entry.at)}`}</Text>
       <QueryStatus query={query} />
-      {detail && (
-        <SomeRows
-          items={troubleFirst(detail.machines)}
-          row={member => <MemberRow key={member.machineId} entry={entry} member={member} />}
-        />
-      )}
+      {detail && entry.canPutBack && <PutBack detail={detail} onDone={onClose} />}
+      {detail && <Members detail={detail} />}
     </Sheet>
   );
 }
