@@ -34,15 +34,15 @@ function waitingForThree() {
   };
 }
 
-it('schedules a notification for the deadline on leaving, and keeps it when the deadline passes', async () => {
+it('schedules a notification for the deadline on leaving, and does not repeat it afterwards', async () => {
   const { go, stillAwait, due } = waitingForThree();
   go('inactive');
   expect(await due()).toEqual([]);
   go('background');
   expect(await due()).toEqual([['You left before 3 machines confirmed', 7]]);
   jest.advanceTimersByTime(7000);
-  stillAwait(0);
-  expect(await due()).toHaveLength(1);
+  stillAwait(2);
+  expect(await due()).toEqual([['You left before 3 machines confirmed', 7]]);
 });
 
 it('follows what the app still learns, and withdraws it once all have confirmed', async () => {

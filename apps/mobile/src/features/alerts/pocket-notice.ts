@@ -1,26 +1,24 @@
 import type { StoreApi } from 'zustand';
+import type { MachinesState } from '@/stores/machines/machines-state';
 import { SECOND } from '@scent/core';
 import { AppState } from 'react-native';
 import { t } from '@/lib/i18n';
 import { scheduleNotification, withdrawNotification } from '@/lib/notifications';
 
 const NOTICE_ID = 'left-early';
-/** The app's own timer for the deadline may fire a little before the clock shows it. */
-const TIMER_SLACK_MS = 250;
 
-type Unconfirmed = { count: number; deadline: number };
-type Store = Pick<StoreApi<{ unconfirmed: Unconfirmed | null }>, 'getState' | 'subscribe'>;
+type Unconfirmed = MachinesState['unconfirmed'];
 
 /**
  * For a phone that goes into the pocket while machines are still unconfirmed. The system may freeze the app from then
  * on, so the notification is scheduled at once, and says only what is certain. Returns what stops it.
  */
-export function noticeLeavingEarly(store: Store): () => void {
-  let scheduled: Unconfirmed | null = null;
+export function noticeLeavingEarly(store: StoreApi<MachinesState>): () => void {
+  let scheduled: Unconfirmed = null;
   // In order, so that a withdrawal can't overtake what it withdraws.
   let calls = Promise.resolve();
 
-  function replaceNotice(next: Unconfirmed | null) {
+  function replaceNotice(next: Unconfirmed) {
     scheduled = next;
     calls = calls.then(() => {
       if (!next)
@@ -40,8 +38,10 @@ export function noticeLeavingEarly(store: Store): () => void {
   });
 
   const unsubscribe = store.subscribe(({ unconfirmed }) => {
-    // At the deadline they stop being awaited without having confirmed, and the notification stands.
-    if (scheduled && Date.now() < scheduled.deadline - TIMER_SLACK_MS && unconfirmed?.count !== scheduled.count)
+    if (!scheduled || unconfirmed?.count === scheduled.count)
+      return;
+    // After the deadline it has probably been shown, and a new count would show it again.
+    if (!unconfirmed || Date.now() < scheduled.deadline)
       replaceNotice(unconfirmed);
   });
 
