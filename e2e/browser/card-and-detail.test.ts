@@ -1,6 +1,7 @@
 import { MINUTE } from '@scent/core';
 import { it } from 'vitest';
 import { expect, standIn } from './harness';
+import { ownerWithMachine } from './owner-with-machine';
 
 const MONDAY_NOON = '2027-01-04T12:00Z';
 const slot = (start, end) => ({ start, end, workSec: 15, pauseSec: 120, days: [1], enabled: true });
@@ -65,6 +66,14 @@ it('shows on Detail every fault, also while offline, and since when that is', as
   await stand.clock.skip(11 * MINUTE);
   for (const banner of [/^Offline since 4 Jan 12:00/, /^Pump fault\. /, /^Out of oil\. /])
     await expect(phone.text(banner)).toBeVisible();
+});
+
+it('says on Detail what to do about a machine whose boot counter fell', async () => {
+  const { machine, phone } = await ownerWithMachine();
+  await phone.open('Hall');
+  await machine.do('erase-boot-counter');
+  await expect(phone.text(/lost its memory.* add it again/)).toBeVisible();
+  await expect(phone.text(/Changes are tried/)).toBeHidden();
 });
 
 it('gives on Detail the next run also while diffusing', async () => {

@@ -3,7 +3,9 @@ import { Banner } from '@/components/ui/banner';
 import { formatDateTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 
-function ReachBanner({ machine: { online, connected, lastSeen } }: { machine: Machine }) {
+function ReachBanner({ machine: { online, connected, lastSeen, bootCounterFell, role } }: { machine: Machine }) {
+  if (bootCounterFell)
+    return <Banner kind="danger" text={t(`detail.lostMemory.${role}`)} />;
   if (!online)
     return <Banner kind="warn" icon="wifi-off" text={t('detail.offline', { when: formatDateTime(lastSeen) })} />;
   return connected ? null : <Banner kind="warn" text={t('detail.notResponding')} />;
