@@ -3,7 +3,7 @@ import { it } from 'vitest';
 import { expect, standIn } from './harness';
 import { ownerWithMachine } from './owner-with-machine';
 
-it('acceptance 10: a pump fault gives a notification, an alert and a banner', async () => {
+it('a pump fault gives a notification, an alert and a banner', async () => {
   const { machine, phone } = await ownerWithMachine();
   await machine.set({ fault: 'pump' });
   await expect(phone.toast).toContainText('Hall has a pump fault');

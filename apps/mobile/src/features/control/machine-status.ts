@@ -10,7 +10,7 @@ export type Status = {
   tone: 'good' | 'muted' | 'warn' | 'danger';
   /** Only a machine that is connected and has no fault is `online`. */
   condition: Reach | 'faulty';
-  /** It is known to give scent now, and nobody on this phone is switching it off. */
+  /** It is known to give scent now, and this phone is not switching it. */
   diffusing: boolean;
 };
 
@@ -27,20 +27,28 @@ function waitingWords({ open }: MachineEntry): Words | undefined {
   return setting && { text: t(`control.waiting.${setting.type}`, { ...setting.payload }), tone: 'muted' };
 }
 
+/** It may have switched, and only its answer be lost. */
+export function isPowerInDoubt({ missed }: MachineEntry): boolean {
+  return missed.power?.verdict.kind === 'unconfirmed';
+}
+
 /** The one line that says most about a machine right now. */
 export function statusOf(entry: MachineEntry, now: number): Status {
-  const { confirmed, shown } = entry;
+  const { confirmed, open } = entry;
   const reach = reachOf(confirmed);
   const fault = faultOf(confirmed);
   const run = runStatus(confirmed, now);
   const condition = reach === 'online' && fault ? 'faulty' : reach;
-  const diffusing = condition === 'online' && run.kind === 'diffusing' && shown.power === 'on';
+  const inDoubt = isPowerInDoubt(entry);
+  const diffusing = condition === 'online' && !inDoubt && run.kind === 'diffusing' && !open.power;
 
   function settledWords(): Words {
     if (reach !== 'online')
       return { text: t(`machine.reach.${reach}`), tone: reach === 'offline' ? 'muted' : 'warn' };
     if (fault)
       return { text: t(`machine.fault.${fault}`), tone: 'danger' };
+    if (inDoubt)
+      return { text: t('control.lastKnownPower', { power: confirmed.power }), tone: 'muted' };
     const when = run.kind === 'next_run' && formatWallTime(run.wallMs);
     return { text: t(`machine.status.${run.kind}`, { when }), tone: diffusing ? 'good' : 'muted' };
   }

@@ -12,6 +12,7 @@ export function MissedBanner({ machineId, miss }: { machineId: string; miss: Mar
   const disabled = useServerUnreachable();
   const { setting } = miss;
   const allowed = useMachines(({ entries }) => canActOn(entries.get(machineId)?.confirmed, setting.type));
+  const dismiss = () => control.dismissMiss(machineId, setting.type);
   return (
     <Banner kind="warn" text={missedSentences(miss)}>
       {allowed && (
@@ -22,7 +23,7 @@ export function MissedBanner({ machineId, miss }: { machineId: string; miss: Mar
             disabled={disabled}
             onPress={() => control.retry([{ machineId, setting }])}
           />
-          <IconButton icon="x" label={t('control.dismiss')} onPress={() => control.dismissMiss(machineId, setting.type)} />
+          <IconButton icon="x" label={t('control.dismiss')} onPress={dismiss} />
         </>
       )}
     </Banner>

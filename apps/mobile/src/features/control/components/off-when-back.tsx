@@ -6,7 +6,7 @@ import { t } from '@/lib/i18n';
 import { useServerUnreachable } from '@/stores/machines/use-machines';
 import { useOffWhenBack } from '../hooks/use-off-when-back';
 
-export function OffWhenBackButton({ machineIds }: { machineIds: string[] }) {
+export function OffWhenBackButton({ machineIds, onGiven }: { machineIds: string[]; onGiven?: () => void }) {
   const { give } = useOffWhenBack();
   return (
     <Button
@@ -15,7 +15,8 @@ export function OffWhenBackButton({ machineIds }: { machineIds: string[] }) {
       label={t('control.order.give', { count: machineIds.length })}
       busy={give.isPending}
       disabled={useServerUnreachable()}
-      onPress={() => give.mutate(machineIds)}
+      // Not `onSuccess`: the poll may take this button away before the answer comes. The hook tells of a failure.
+      onPress={() => void give.mutateAsync(machineIds).then(onGiven, () => {})}
     />
   );
 }

@@ -6,6 +6,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { tick } from '@/lib/haptics';
 import { t } from '@/lib/i18n';
 import { useControl, useServerUnreachable } from '@/stores/machines/use-machines';
+import { isPowerInDoubt } from '../machine-status';
 
 // Made once and shared, as a group action starts a ring on every card.
 const TURN = css.keyframes({ from: { transform: [{ rotate: '0deg' }] }, to: { transform: [{ rotate: '360deg' }] } });
@@ -38,11 +39,12 @@ function WaitingRing() {
 }
 
 /** It moves at once, and stays usable while it waits. */
-export function PowerButton({ entry: { shown, open }, size }: { entry: MachineEntry; size: keyof typeof SIZES }) {
+export function PowerButton({ entry, size }: { entry: MachineEntry; size: keyof typeof SIZES }) {
+  const { shown, open } = entry;
   const control = useControl();
   const disabled = useServerUnreachable();
   const on = shown.power === 'on';
-  const current = shown.connected || open.power !== undefined;
+  const current = (shown.connected && !isPowerInDoubt(entry)) || open.power !== undefined;
   const { face, tone } = LOOKS[on ? (current ? 'on' : 'lastKnownOn') : 'off'];
   const { outer, inner, icon } = SIZES[size];
 

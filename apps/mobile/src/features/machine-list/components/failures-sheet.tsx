@@ -15,12 +15,12 @@ function FailureRow({ failure, title }: { failure: Failure; title: string }) {
   const isBack = failure.verdict.reason === 'offline' && machine?.connected;
   const missed = missedText(failure);
   const details = [
-    machine?.place || undefined,
     missed !== title && missed,
     isBack ? t('control.result.isBack') : reasonText(failure.verdict),
     Boolean(machine?.offWhenBack) && t('control.order.short'),
   ];
-  return <Row icon="alert-circle" tile="amber" title={failure.name} details={details} />;
+  const place = machine?.place || undefined;
+  return <Row icon="alert-circle" tile="amber" title={failure.name} value={place} details={details} />;
 }
 
 export function FailuresSheet({ failures, onClose }: { failures: Failure[]; onClose: () => void }) {
@@ -38,7 +38,7 @@ export function FailuresSheet({ failures, onClose }: { failures: Failure[]; onCl
         disabled={useServerUnreachable()}
         onPress={() => control.retryGroup()}
       />
-      {orderable.length > 0 && <OffWhenBackButton machineIds={orderable} />}
+      {orderable.length > 0 && <OffWhenBackButton machineIds={orderable} onGiven={onClose} />}
     </Sheet>
   );
 }

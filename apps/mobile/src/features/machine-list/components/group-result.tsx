@@ -14,7 +14,8 @@ import { FailuresSheet } from './failures-sheet';
 
 /** Long enough to see a mistake and put it back. */
 const SHOWN_WITHOUT_FAILURES_MS = 10 * SECOND;
-const BAR = 'min-h-12 flex-row items-center overflow-hidden rounded-2xl border border-line shadow-float';
+const FRAME = 'overflow-hidden rounded-2xl border border-line shadow-float';
+const BAR = `${FRAME} min-h-12 flex-row items-center`;
 
 type BarProps = { group: Group; verdicts: GroupVerdicts };
 
@@ -22,8 +23,9 @@ function PutBackButton({ group }: { group: Group }) {
   const control = useControl();
   const possible = useMachines(({ entries }) => putBackPlan(group, entries) !== undefined);
   const disabled = useServerUnreachable();
+  const putBack = () => control.putBackGroup();
   return possible && (
-    <Button variant="link" label={t('control.result.putBack')} disabled={disabled} onPress={() => control.putBackGroup()} />
+    <Button variant="link" label={t('control.result.putBack')} disabled={disabled} onPress={putBack} />
   );
 }
 
@@ -48,19 +50,22 @@ function FailedBar({ group, verdicts }: BarProps) {
   const disabled = useServerUnreachable();
   const [listing, setListing] = useState(false);
   const { text } = useResultText({ group, verdicts });
+  const retry = () => control.retryGroup();
   return (
-    <View testID="group-result" className={`${BAR} flex-wrap justify-end bg-warn-soft`}>
+    <View testID="group-result" className={`${FRAME} bg-warn-soft`}>
       <Touchable
         aria-label={`${text}. ${t('control.result.details')}`}
         onPress={() => setListing(true)}
-        className="min-h-12 grow basis-48 flex-row items-center gap-2 px-3 py-2"
+        className="min-h-11 flex-row items-center gap-2 pt-2 pl-4"
       >
-        <Icon name="chevron-up" tone="warn" />
-        <Text variant="label" tone="warn" className="shrink">{text}</Text>
+        <Text variant="label" tone="warn" className="flex-1">{text}</Text>
+        <View className="w-11 items-center"><Icon name="chevron-up" tone="warn" /></View>
       </Touchable>
-      <View className="flex-row items-center">
+      {/* Retry and Put back do opposite things, so they lie far apart. */}
+      <View className="flex-row items-center pl-2">
+        <Button variant="link" icon="rotate-cw" label={t('common.retry')} disabled={disabled} onPress={retry} />
+        <View className="flex-1" />
         <PutBackButton group={group} />
-        <Button variant="link" label={t('common.retry')} disabled={disabled} onPress={() => control.retryGroup()} />
         <DismissButton />
       </View>
       {listing && <FailuresSheet failures={verdicts.failures} onClose={() => setListing(false)} />}
@@ -103,12 +108,14 @@ function ProgressBar({ group, verdicts: { done } }: BarProps) {
         aria-valuemin={0}
         aria-valuemax={total}
         aria-valuenow={done}
-        className="flex-1 flex-row items-center justify-between"
+        className="flex-1 flex-row flex-wrap items-center gap-x-2 py-1 pl-4"
       >
-        <Text variant="label" className="shrink pl-4">{doing}</Text>
-        <Text variant="name" className="px-4">{t('control.result.progress', { done, total })}</Text>
+        <Text variant="label" className="shrink">{doing}</Text>
+        <Text variant="name">{t('control.result.progress', { done, total })}</Text>
       </View>
       <PutBackButton group={group} />
+      {/* In the cross's place, so that Put back doesn't move from under a finger when the last machine confirms. */}
+      <View className="w-11 items-center"><Icon name="loader" tone="muted" /></View>
     </View>
   );
 }

@@ -1,0 +1,38 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { onTestFinished } from 'vitest';
+
+/** A phone whose way to the server can stall as mobile data does: nothing is refused, and nothing arrives. */
+export async function phoneOnStallingLink(stand, account) {
+  const stalled = { requests: false, answers: false };
+  const sockets = new Set();
+
+  const proxy = createServer((phoneSide) => {
+    const serverSide = connect(Number(new URL(stand.url).port), '127.0.0.1');
+    for (const [from, to, direction] of [[phoneSide, serverSide, 'requests'], [serverSide, phoneSide, 'answers']]) {
+      sockets.add(from);
+      from.on('data', data => stalled[direction] || to.write(data)).on('error', () => {});
+      from.on('close', () => to.destroy());
+    }
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  const dropConnections = () => sockets.forEach(socket => socket.destroy());
+  onTestFinished(() => {
+    dropConnections();
+    proxy.close();
+  });
+
+  const phone = await stand.phone();
+  await phone.page.goto(`http://127.0.0.1:${proxy.address().port}`);
+  await phone.signIn(account);
+  const link = {
+    stallAnswers: () => Object.assign(stalled, { answers: true }),
+    stall: () => Object.assign(stalled, { requests: true, answers: true }),
+    /** What was held up is lost. */
+    recover() {
+      Object.assign(stalled, { requests: false, answers: false });
+      dropConnections();
+    },
+  };
+  return { phone, link };
+}
