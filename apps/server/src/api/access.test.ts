@@ -7,7 +7,14 @@ import { codeIn, testServer } from '../testing/test-server';
 
 const OK = 'ok';
 const ROLES = ['nobody', 'stranger', 'pending', 'unconfirmed', 'expired', 'revoked', 'guest', 'scheduler', 'owner'];
-const outsiders = { nobody: 'unauthorized', stranger: 'not_found', pending: 'access_expired', unconfirmed: 'access_expired', expired: 'access_expired', revoked: 'access_expired' };
+const outsiders = {
+  nobody: 'unauthorized',
+  stranger: 'not_found',
+  pending: 'access_expired',
+  unconfirmed: 'access_expired',
+  expired: 'access_expired',
+  revoked: 'access_expired',
+};
 const forAll = outcome => Object.fromEntries(ROLES.map(role => [role, outcome]));
 
 const ANYONE = forAll(OK);
@@ -43,13 +50,27 @@ const TABLE = {
   'GET /me': { may: SIGNED_IN },
   'PATCH /me': { may: SIGNED_IN, body: () => ({ displayName: 'Someone' }) },
   'GET /machines': { may: SIGNED_IN },
-  'POST /claims': { may: onlyOwnerOr('owned_by_other'), body: ({ machine }) => ({ serial: machine.serial, secret: machine.flash.secret }) },
-  'POST /machines': { may: onlyOwnerOr('owned_by_other'), body: ({ machine }) => ({ serial: machine.serial, timeZone: 'UTC' }) },
+  'POST /claims': {
+    may: onlyOwnerOr('owned_by_other'),
+    body: ({ machine }) => ({ serial: machine.serial, secret: machine.flash.secret }),
+  },
+  'POST /machines': {
+    may: onlyOwnerOr('owned_by_other'),
+    body: ({ machine }) => ({ serial: machine.serial, timeZone: 'UTC' }),
+  },
   'PATCH /machines/{id}': { may: OWNER, body: () => ({ name: 'Renamed' }) },
   'POST /machines/{id}/commands': { may: GUESTS, body: () => power('on') },
-  'POST /machines/{id}/commands (schedule)': { may: SCHEDULERS, body: () => ({ id: randomUUID(), type: 'schedule', payload: { slots: [] } }) },
+  'POST /machines/{id}/commands (schedule)': {
+    may: SCHEDULERS,
+    body: () => ({ id: randomUUID(), type: 'schedule', payload: { slots: [] } }),
+  },
   'POST /commands': { may: GUESTS, body: ({ machine }) => ({ commands: [power('off', { machineId: machine.id })] }) },
-  'POST /commands (schedule)': { may: SCHEDULERS, body: ({ machine }) => ({ commands: [{ id: randomUUID(), machineId: machine.id, type: 'schedule', payload: { slots: [] } }] }) },
+  'POST /commands (schedule)': {
+    may: SCHEDULERS,
+    body: ({ machine }) => (
+      { commands: [{ id: randomUUID(), machineId: machine.id, type: 'schedule', payload: { slots: [] } }] }
+    ),
+  },
   'POST /actions': { may: GUESTS, body: ({ machine }) => power('off', { machineIds: [machine.id] }) },
   'POST /actions (schedule)': {
     may: SCHEDULERS,
@@ -68,7 +89,10 @@ const TABLE = {
   'GET /actions/{id}': { may: SIGNED_IN, id: ({ commandId }) => commandId },
   'GET /activity': { may: SIGNED_IN },
   'GET /activity?machineId={id} (one machine)': { may: GUESTS },
-  'GET /activity/{id}': { may: { ...onlyOwnerOr('not_found'), guest: OK, scheduler: OK }, id: ({ entryId }) => entryId },
+  'GET /activity/{id}': {
+    may: { ...onlyOwnerOr('not_found'), guest: OK, scheduler: OK },
+    id: ({ entryId }) => entryId,
+  },
   'DELETE /machines/{id}/missed/{type}': { may: GUESTS, type: 'power' },
   'DELETE /machines/{id}/missed/{type} (schedule)': { may: SCHEDULERS, type: 'schedule' },
   // There is no missed Off here, so those who may give the order are told that.
@@ -104,7 +128,10 @@ const TABLE = {
   'POST /alerts/read': { may: SIGNED_IN, body: ({ alertId }) => ({ upTo: alertId }) },
   'DELETE /machines/{id}': { may: OWNER },
   'POST /auth/confirm': { may: SIGNED_IN },
-  'POST /auth/confirm/complete': { may: SIGNED_IN, body: async ({ rig }, user) => ({ code: user.token && await freshCode(rig, () => user.post('/auth/confirm')) }) },
+  'POST /auth/confirm/complete': {
+    may: SIGNED_IN,
+    body: async ({ rig }, user) => ({ code: user.token && await freshCode(rig, () => user.post('/auth/confirm')) }),
+  },
   'POST /me/password': { may: SIGNED_IN, body: () => ({ password: PASSWORD, newPassword: PASSWORD }) },
   'POST /me/email': { may: SIGNED_IN, body: newAddress },
   'POST /me/email/complete': {
@@ -123,10 +150,18 @@ const TABLE = {
 async function cast(rig) {
   const { owner, machine } = await rig.ownerWithMachine();
   const users = { nobody: rig.nobody, owner, stranger: await rig.confirmedUser(), unconfirmed: await rig.signUp() };
-  const windows = { unconfirmed: {}, pending: { from: DAY, to: 2 * DAY }, expired: { to: MINUTE / 2 }, revoked: {}, guest: {}, scheduler: { canEditSchedule: true } };
+  const share = async (guest, window) => (await owner.post(`${machine.path}/grants`, rig.window(guest, window))).body;
+  const windows = {
+    unconfirmed: {},
+    pending: { from: DAY, to: 2 * DAY },
+    expired: { to: MINUTE / 2 },
+    revoked: {},
+    guest: {},
+    scheduler: { canEditSchedule: true },
+  };
   const grants = {};
   for (const [role, window] of Object.entries(windows))
-    grants[role] = (await owner.post(`${machine.path}/grants`, rig.window(users[role] ??= await rig.confirmedUser(), window))).body;
+    grants[role] = await share(users[role] ??= await rig.confirmedUser(), window);
   await owner.delete(`${machine.path}/grants/${grants.revoked.id}`);
   await rig.clock.skip(MINUTE / 2);
 
@@ -141,27 +176,34 @@ it('lets each kind of user do on each route just what the table says, and answer
   const rig = await testServer();
   const scene = await cast(rig);
   const { paths } = (await rig.nobody.get('/openapi.json')).body;
-  const routes = Object.entries(paths).flatMap(([path, methods]) => Object.keys(methods).map(method => `${method.toUpperCase()} ${path}`));
-  expect(Object.keys(TABLE).filter(route => !route.includes('(')).sort(), 'every route is in the table').toEqual(routes.sort());
+  const routes = Object.entries(paths)
+    .flatMap(([path, methods]) => Object.keys(methods).map(method => `${method.toUpperCase()} ${path}`));
+  const tabled = Object.keys(TABLE).filter(route => !route.includes('('));
+  expect(tabled.sort(), 'every route is in the table').toEqual(routes.sort());
 
-  for (const [route, { may, body, id = () => scene.machine.id, type, spareToken, spareAccount }] of Object.entries(TABLE)) {
+  for (const [route, row] of Object.entries(TABLE)) {
+    const { may, body, id = () => scene.machine.id, type, spareToken, spareAccount } = row;
     const [method, pattern] = route.split(' ');
     const outcomes = {};
     for (const role of ROLES) {
       const user = spareAccount && role !== 'nobody' ? await rig.signUp() : scene.users[role];
       const spare = spareToken && user.token && (await signIn(rig.url, user)).token;
       const path = pattern.replace('{id}', id(scene)).replace('{grantId}', scene.grantId).replace('{type}', type);
-      const answer = await user.call(method)(path, await body?.(scene, user), { ...method !== 'GET' && WAIT, ...spare && { Authorization: `Bearer ${spare}` } });
-      outcomes[role] = answer.status < 300 ? (answer.body?.commands ?? answer.body?.results)?.[0]?.reason ?? OK : answer.body.code;
+      const headers = { ...method !== 'GET' && WAIT, ...spare && { Authorization: `Bearer ${spare}` } };
+      const answer = await user.call(method)(path, await body?.(scene, user), headers);
+      const firstResult = (answer.body?.commands ?? answer.body?.results)?.[0];
+      outcomes[role] = answer.status < 300 ? firstResult?.reason ?? OK : answer.body.code;
 
       if (role in outsiders && route.startsWith('GET /act') && answer.status === 200)
         expect(answer.body.entries ?? answer.body.results, `${route} is empty for ${role}`).toEqual([]);
       expect(Number(answer.headers.get('Server-Time'))).toBeGreaterThan(0);
       if (role in outsiders)
         expect(answer.text, `${route} tells ${role} nothing of the machine`).not.toContain(scene.machine.serial);
-      const described = paths[pattern.split('?')[0]][method.toLowerCase()].responses[answer.status]?.content?.['application/json'].schema;
+      const { responses } = paths[pattern.split('?')[0]][method.toLowerCase()];
+      const described = responses[answer.status]?.content?.['application/json'].schema;
+      const schema = described && z.fromJSONSchema(described, { defaultTarget: 'openapi-3.0' });
       if (described && answer.body)
-        expect(z.fromJSONSchema(described, { defaultTarget: 'openapi-3.0' }).safeParse(answer.body).error, route).toBeUndefined();
+        expect(schema.safeParse(answer.body).error, route).toBeUndefined();
     }
     expect(outcomes, route).toEqual(may);
   }

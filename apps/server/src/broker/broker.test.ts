@@ -30,7 +30,7 @@ describe('a machine speaks only for itself', () => {
   it('can subscribe to nothing but its own commands', async () => {
     const { machine, neighbour } = await scene();
     const neighbours = [commandsTopic(neighbour.serial), reportsTopic(neighbour.serial)];
-    for (const topic of ['#', 'machines/+/commands', '$SYS/#', 'scent/news', ...neighbours])
+    for (const topic of ['#', 'machines/+/commands', '$SYS/#', 'scent/changes', ...neighbours])
       await expect(machine.client.subscribeAsync(topic), topic).rejects.toThrow();
   });
 

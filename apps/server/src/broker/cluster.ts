@@ -12,7 +12,7 @@ export type Cluster = { emitter: MQEmitter; close: () => void };
 
 /**
  * Joins the other servers through Redis: aedes's cluster mode carries commands to the server that
- * holds a machine's connection, and news wakes held polls. Redis stores nothing. While it is away
+ * holds a machine's connection, and notices wake held polls. Redis stores nothing. While it is away
  * messages are dropped rather than queued, since commands are repeated and polls look again.
  */
 export async function joinCluster({ feed, log }: Context, url: string): Promise<Cluster> {

@@ -132,8 +132,9 @@ class Acceptance {
     // What was turned away is in no owner's activity.
     const ownerId = result === null ? '' : machine.ownerId ?? '';
     const { place } = machine;
+    const identity = { id: action.id, ownerId, userId, source: 'user' } as const;
     const row = this.actions.get(action.id + ownerId)
-      ?? { id: action.id, ownerId, userId, source: 'user', cause, type, payload, place, size: 0, startedAt: now, at: now };
+      ?? { ...identity, cause, type, payload, place, size: 0, startedAt: now, at: now };
     this.actions.set(action.id + ownerId, row);
     row.size++;
     row.place = row.place === place ? place : null;

@@ -24,7 +24,8 @@ async function viewerOf(context: Context, caller: Caller, machineId?: string): P
 
 /** The commands to the viewer's own machines, and to shared ones since their access began. */
 function visibleCommands({ context: { db }, caller, sharing, machineId }: Viewer) {
-  const commands = db.sql.selectFrom('commands').where('result', 'is not', null).where(({ or, exists, selectFrom }) => or([
+  const shown = db.sql.selectFrom('commands').where('result', 'is not', null);
+  const commands = shown.where(({ or, exists, selectFrom }) => or([
     exists(selectFrom('machines')
       .select('machines.id')
       .whereRef('machines.id', '=', 'commands.machineId')
@@ -69,7 +70,8 @@ async function entryOf(viewer: Viewer, rows: ActionRow[]): Promise<ActivityEntry
 
   const total = (some: typeof counts) => some.reduce((sum, { count }) => sum + count, 0);
   const shared = <Value>(values: Value[]) => (new Set(values).size === 1 ? values[0] : undefined);
-  const results = Object.fromEntries(RESULTS.map(kind => [kind, total(counts.filter(({ result }) => result === kind))]));
+  const totalOf = (kind: string) => total(counts.filter(({ result }) => result === kind));
+  const results = Object.fromEntries(RESULTS.map(kind => [kind, totalOf(kind)]));
   return {
     id,
     at: isoTime(Math.max(0, ...counts.map(({ at }) => at))),
@@ -105,7 +107,9 @@ export async function listActivity(context: Context, caller: Caller, request: Pa
   const found: ActionRow[] = [];
   for (const ownerId of ownerIds) {
     const newest = visibleActions(viewer, ownerId).orderBy('at', 'desc').orderBy('id', 'desc').limit(limit + 1);
-    const page = cursor ? newest.where(({ eb, refTuple, tuple }) => eb(refTuple('at', 'id'), '<', tuple(cursor.at, cursor.id))) : newest;
+    const page = cursor
+      ? newest.where(({ eb, refTuple, tuple }) => eb(refTuple('at', 'id'), '<', tuple(cursor.at, cursor.id)))
+      : newest;
     found.push(...await page.execute());
   }
   const actions = new Map<string, ActionRow[]>();
@@ -131,7 +135,8 @@ export async function activityDetail(context: Context, caller: Caller, id: strin
   const parts = await visibleCommands(viewer).selectAll('commands').where('actionId', '=', id).execute();
   const records = new Map((await context.fleet.read(parts.map(part => part.machineId))).map(each => [each.id, each]));
   const ownerIds = new Set([...records.values()].map(({ ownerId }) => ownerId));
-  const all = await context.db.sql.selectFrom('actions').selectAll().where('id', '=', id).orderBy('startedAt').execute();
+  const stored = context.db.sql.selectFrom('actions').selectAll().where('id', '=', id);
+  const all = await stored.orderBy('startedAt').execute();
   const rows = all.filter(({ ownerId }) => ownerIds.has(ownerId));
   if (rows.length === 0)
     throw new ApiError('not_found');

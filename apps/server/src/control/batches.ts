@@ -14,6 +14,8 @@ import { submitCommands, uniformAction } from './submit-commands';
 
 type Batch = BatchRequest & Terms;
 
+const newActionFor = (command: BatchItem): Action => ({ ...uniformAction(randomUUID(), command), isNew: true });
+
 /** The commands that ask for the same are one action, in which a machine has at most one part. */
 function itemsOf(commands: BatchItem[]): Item[] {
   const latest = new Map<string, { action: Action; machineIds: Set<string> }>();
@@ -22,7 +24,7 @@ function itemsOf(commands: BatchItem[]): Item[] {
     const key = JSON.stringify([type, payload]);
     let group = latest.get(key);
     if (!group || group.machineIds.has(machineId))
-      latest.set(key, group = { action: { ...uniformAction(randomUUID(), command), isNew: true }, machineIds: new Set() });
+      latest.set(key, group = { action: newActionFor(command), machineIds: new Set() });
     group.machineIds.add(machineId);
     return { id, machineId, action: group.action };
   });

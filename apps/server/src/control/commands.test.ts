@@ -18,7 +18,10 @@ describe('one command', () => {
     const { send, machine, view } = await scene();
     const before = await view();
     const { body } = await send(power('on'), WAIT);
-    expect(body).toMatchObject({ command: { state: 'acked', type: 'power' }, machine: { power: 'on', connected: true, role: 'owner' } });
+    expect(body).toMatchObject({
+      command: { state: 'acked', type: 'power' },
+      machine: { power: 'on', connected: true, role: 'owner' },
+    });
     expect(body.machine.version).toBeGreaterThan(before.version);
     expect(machine.flash.power).toBe('on');
   });
@@ -40,7 +43,8 @@ describe('one command', () => {
     await Promise.all([1, 2, 3].map(() => send(command, WAIT)));
     machine.diffuser.pressButton();
     expect((await send(command, WAIT)).body.command.state).toBe('acked');
-    expect(await send({ ...command, payload: { power: 'off' } })).toMatchObject({ status: 409, body: { code: 'id_reused' } });
+    expect(await send({ ...command, payload: { power: 'off' } }))
+      .toMatchObject({ status: 409, body: { code: 'id_reused' } });
     expect(machine.flash.power).toBe('off');
     expect((await rig.rows('commands')).filter(({ id }) => id === command.id)).toHaveLength(1);
   });
@@ -50,13 +54,15 @@ describe('one command', () => {
     const guest = await rig.confirmedUser();
     await owner.post(`${machine.path}/grants`, rig.window(guest));
     const { id } = (await send(power('on'), WAIT)).body.command;
-    expect((await guest.post(`${machine.path}/commands`, power('off', { id }), WAIT)).body).toMatchObject({ command: { state: 'acked' }, machine: { power: 'off' } });
+    expect((await guest.post(`${machine.path}/commands`, power('off', { id }), WAIT)).body)
+      .toMatchObject({ command: { state: 'acked' }, machine: { power: 'off' } });
   });
 
   it('is refused as expired with under a second left, and can be tried again', async () => {
     const { rig, send } = await scene();
     const command = power('on');
-    expect(await send({ ...command, expiresAt: isoTime(rig.clock.now() + 900) })).toMatchObject({ status: 409, body: { code: 'expired' } });
+    expect(await send({ ...command, expiresAt: isoTime(rig.clock.now() + 900) }))
+      .toMatchObject({ status: 409, body: { code: 'expired' } });
     expect((await send(command, WAIT)).body.command.state).toBe('acked');
   });
 
@@ -65,7 +71,8 @@ describe('one command', () => {
     await send(power('off', { clientId: 'a', seq: 8 }), WAIT);
     await rig.stop();
     await rig.start();
-    expect((await send(power('on', { clientId: 'a', seq: 7 }), WAIT)).body.command).toMatchObject({ state: 'failed', reason: 'superseded' });
+    expect((await send(power('on', { clientId: 'a', seq: 7 }), WAIT)).body.command)
+      .toMatchObject({ state: 'failed', reason: 'superseded' });
     expect(machine.flash.power).toBe('off');
     expect((await send(power('on', { clientId: 'b', seq: 1 }), WAIT)).body.command.state).toBe('acked');
   });
@@ -83,7 +90,7 @@ describe('one command', () => {
     expect(machine.flash.power).toBe('off');
   });
 
-  it('has its deadline on the machine\'s uptime, a number above the machine\'s, and the machine\'s reason if refused', async () => {
+  it('has its deadline on the machine\'s uptime, a number above its own, and its reason if refused', async () => {
     const owner = await (await testServer()).signUp();
     const machine = await handMadeMachine(owner);
     await machine.report({ boot: 7, uptimeMs: 81_000, seq: 500, intensity: 6 });
@@ -102,16 +109,21 @@ describe('a batch', () => {
   it('gives an outcome per command, in order; an unknown or foreign machine fails alone', async () => {
     const { rig, owner, machine } = await scene();
     const [second, { machine: foreign }] = [await pairedMachine(owner), await rig.ownerWithMachine()];
-    const commands = [machine.id, randomUUID(), foreign.id, second.id, second.id].map(machineId => power('on', { machineId }));
+    const machineIds = [machine.id, randomUUID(), foreign.id, second.id, second.id];
+    const commands = machineIds.map(machineId => power('on', { machineId }));
     const { body } = await owner.post('/commands', { commands }, WAIT);
-    expect(body.commands.map(({ id, state, reason }) => [id, reason ?? state])).toEqual(['acked', 'not_found', 'not_found', 'superseded', 'acked'].map((outcome, index) => [commands[index].id, outcome]));
-    expect(body.machines.map(({ id, power }) => [id, power]).sort()).toEqual([[machine.id, 'on'], [second.id, 'on']].sort());
+    const outcomes = ['acked', 'not_found', 'not_found', 'superseded', 'acked'];
+    expect(body.commands.map(({ id, state, reason }) => [id, reason ?? state]))
+      .toEqual(outcomes.map((outcome, index) => [commands[index].id, outcome]));
+    expect(body.machines.map(({ id, power }) => [id, power]).sort())
+      .toEqual([[machine.id, 'on'], [second.id, 'on']].sort());
     expect(foreign.flash.power).toBe('off');
   });
 
   it('takes 1,000 commands', async () => {
     const { owner, machine } = await scene();
-    const { body } = await owner.post('/commands', { commands: Array.from({ length: 1000 }, (_, index) => power(index % 2 ? 'on' : 'off', { machineId: machine.id })) }, WAIT);
+    const toggle = (_, index) => power(index % 2 ? 'on' : 'off', { machineId: machine.id });
+    const { body } = await owner.post('/commands', { commands: Array.from({ length: 1000 }, toggle) }, WAIT);
     expect(body.commands.filter(({ reason }) => reason === 'superseded')).toHaveLength(999);
     expect(machine.flash.power).toBe('on');
   });

@@ -3,6 +3,7 @@ import type { Caller } from '../accounts/caller';
 import type { Database } from '../db/database';
 import type { Watch } from '../fleet/change-feed';
 import type { Context } from '../fleet/context';
+import type { Access } from '../machine/view';
 import type { Sharing } from '../sharing/access';
 import { keyList } from '../db/many';
 import { loadSharing } from '../sharing/access';
@@ -21,6 +22,8 @@ export type ListIndex = {
   extras: Pick<MachineList, 'unreadAlerts' | 'newestAlertId'> & AccountExtras;
 };
 
+const termsOf = ({ grant }: Access) => (grant ? JSON.stringify(grant) : undefined);
+
 async function readEntries(db: Database, caller: Caller, { machineIds, accessTo }: Sharing): Promise<ListEntries> {
   const versions = db.sql.selectFrom('machines')
     .innerJoin('machineStates', 'machineStates.id', 'machines.id')
@@ -34,7 +37,7 @@ async function readEntries(db: Database, caller: Caller, { machineIds, accessTo 
   for (const machine of [...own, ...shared]) {
     const access = accessTo(machine);
     if (typeof access !== 'string')
-      entries.set(machine.id, { version: machine.version, grant: access.grant ? JSON.stringify(access.grant) : undefined });
+      entries.set(machine.id, { version: machine.version, grant: termsOf(access) });
   }
   return entries;
 }

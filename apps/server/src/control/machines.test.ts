@@ -30,10 +30,11 @@ describe('the held poll', () => {
 
     const { command } = (await owner.post(`${machine.path}/commands`, power('on'), WAIT)).body;
     await owner.delete(other.path);
-    expect((await held(owner, change, { query: '?only=changes' })).body).toMatchObject({ removed: [other.id], commands: [{ id: command.id, state: 'acked' }] });
+    expect((await held(owner, change, { query: '?only=changes' })).body)
+      .toMatchObject({ removed: [other.id], commands: [{ id: command.id, state: 'acked' }] });
   });
 
-  it('is not woken by a tap that is still open, but by its end or a refusal, even if the machine is as it was', async () => {
+  it('is not woken by an open tap, but by its end or a refusal, even if the machine is as it was', async () => {
     const rig = await testServer();
     const { owner, machine, view } = await rig.ownerWithMachine();
     const first = await owner.get('/machines');
@@ -49,13 +50,15 @@ describe('the held poll', () => {
     await expect.poll(view).toMatchObject({ fault: 'oil_empty' });
     const [empty, refused] = [await owner.get('/machines'), power('on')];
     await owner.post(`${machine.path}/commands`, refused);
-    expect((await held(owner, empty, { wait: 0 })).body.commands).toMatchObject([{ id: refused.id, reason: 'oil_empty' }]);
+    expect((await held(owner, empty, { wait: 0 })).body.commands)
+      .toMatchObject([{ id: refused.id, reason: 'oil_empty' }]);
   });
 
   it('sends the whole list for a tag that it does not know, such as another user\'s', async () => {
     const rig = await testServer();
     const [{ owner }, { owner: other, machine }] = [await rig.ownerWithMachine(), await rig.ownerWithMachine()];
-    expect((await held(other, await owner.get('/machines'), { query: '?only=changes' })).body).toMatchObject({ partial: false, removed: [], machines: [{ id: machine.id }] });
+    expect((await held(other, await owner.get('/machines'), { query: '?only=changes' })).body)
+      .toMatchObject({ partial: false, removed: [], machines: [{ id: machine.id }] });
   });
 });
 

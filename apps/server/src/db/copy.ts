@@ -21,7 +21,9 @@ export async function copyData(from: Database, to: Database): Promise<void> {
     const keyColumns = sql.join(key.map(column => sql.id(column)));
     let after = sql``;
     for (let more = true; more;) {
-      const { rows } = await sql<Record<string, unknown>>`select * from ${sql.id(table)} ${after} order by ${keyColumns} limit ${ROWS_PER_PAGE}`.execute(from.sql);
+      const page = sql<Record<string, unknown>>`
+        select * from ${sql.id(table)} ${after} order by ${keyColumns} limit ${ROWS_PER_PAGE}`;
+      const { rows } = await page.execute(from.sql);
       const last = rows.at(-1);
       more = last !== undefined;
       if (last) {

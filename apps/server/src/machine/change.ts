@@ -6,7 +6,12 @@ export type Outgoing = { serial: string; command: MachineCommand };
 export type NewAlert = { userId: string; machineId: string; kind: AlertKind; message: string };
 
 /** News of a stored command. */
-export type Progress = CommandKey & { machineId: string; state?: Outcome['state']; reason?: string; result?: ActivityResult };
+export type Progress = CommandKey & {
+  machineId: string;
+  state?: Outcome['state'];
+  reason?: string;
+  result?: ActivityResult;
+};
 
 /** A change that no user asked for, for the owner's activity. */
 export type Deed = CommandKey & {

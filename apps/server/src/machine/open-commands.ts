@@ -14,8 +14,12 @@ export function tell({ machine, effects }: Change, { from, key }: OpenCommand, {
   const machineId = machine.id;
   if (from)
     effects.push({ type: 'outcome', outcome: { userId: from.userId, id: from.id, machineId, state, reason } });
-  if (key)
-    effects.push({ type: 'progress', progress: { actionId: key.actionId, order: key.order, machineId, state, reason } });
+  if (key) {
+    effects.push({
+      type: 'progress',
+      progress: { actionId: key.actionId, order: key.order, machineId, state, reason },
+    });
+  }
 }
 
 /** Does nothing for a command that a newer ask has replaced. */

@@ -15,7 +15,8 @@ export const codeIn = mail => /\d{8}/.exec(mail.text)[0];
 /** The real server on loopback, with its own database, for one test. */
 export async function testServer({ env, start, ...options } = {}) {
   const clock = new SkippingClock(start);
-  const settings = readSettings({ PORT: await freePort(), MQTT_PORT: await freePort(), DATA_DIR: scratchFolder(), ...await sharedServices(), ...env });
+  const ports = { PORT: await freePort(), MQTT_PORT: await freePort() };
+  const settings = readSettings({ ...ports, DATA_DIR: scratchFolder(), ...await sharedServices(), ...env });
   const mails = [];
   const logs = [];
   const log = pino({ level: 'debug' }, { write: line => logs.push(line) });
@@ -42,7 +43,8 @@ export async function testServer({ env, start, ...options } = {}) {
     async ownerWithMachine(machineSettings) {
       const owner = await rig.signUp();
       const machine = await pairedMachine(owner, { clock, ...machineSettings });
-      return { owner, machine, view: async () => (await owner.get('/machines')).body.machines.find(({ id }) => id === machine.id) };
+      const view = async () => (await owner.get('/machines')).body.machines.find(({ id }) => id === machine.id);
+      return { owner, machine, view };
     },
 
     async confirmedUser(email) {
@@ -54,7 +56,12 @@ export async function testServer({ env, start, ...options } = {}) {
 
     /** A grant's body. Times are in ms from now. */
     window: (guest, { from = 0, to = DAY, canEditSchedule = false } = {}) => (
-      { guestEmail: guest.email, startsAt: isoTime(clock.now() + from), endsAt: isoTime(clock.now() + to), canEditSchedule }
+      {
+        guestEmail: guest.email,
+        startsAt: isoTime(clock.now() + from),
+        endsAt: isoTime(clock.now() + to),
+        canEditSchedule,
+      }
     ),
   };
   return rig;

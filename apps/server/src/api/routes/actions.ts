@@ -19,7 +19,9 @@ import { MAX_BATCH_BODY_BYTES } from '../limits';
 const switching = { config: { limit: 'commands' }, bodyLimit: MAX_BATCH_BODY_BYTES } as const;
 const answered = { headers: preferHeader, response: { 200: actionAnswerSchema } };
 
-const emptyAsAbsent = <Schema extends z.ZodType>(schema: Schema) => z.preprocess(text => text || undefined, schema.optional());
+function emptyAsAbsent<Schema extends z.ZodType>(schema: Schema) {
+  return z.preprocess(text => text || undefined, schema.optional());
+}
 
 const pageQuery = z.object({
   machineId: emptyAsAbsent(idSchema),
@@ -40,21 +42,37 @@ export function actionRoutes(api: Api, context: ApiContext): void {
 
   api.post('/actions/put-back', {
     ...switching,
-    schema: { ...answered, summary: 'Give machines the values that they had before an action', body: putBackRequestSchema },
+    schema: {
+      ...answered,
+      summary: 'Give machines the values that they had before an action',
+      body: putBackRequestSchema,
+    },
   }, async ({ caller, body }, reply) => {
     await limits.charge('commanded', body.machineIds.length, reply);
     return submitPutBack(context, caller, { ...body, ...holdingOf(reply) });
   });
 
   api.get('/actions/:id', {
-    schema: { summary: 'How one of the caller\'s requests stands', params: idParams, response: { 200: actionStandingSchema } },
+    schema: {
+      summary: 'How one of the caller\'s requests stands',
+      params: idParams,
+      response: { 200: actionStandingSchema },
+    },
   }, ({ caller, params }) => pacer.run(caller.id, () => actionStanding(context, caller, params.id)));
 
   api.get('/activity', {
-    schema: { summary: 'Who changed what, newest first', querystring: pageQuery, response: { 200: activityPageSchema } },
+    schema: {
+      summary: 'Who changed what, newest first',
+      querystring: pageQuery,
+      response: { 200: activityPageSchema },
+    },
   }, ({ caller, query }) => pacer.run(caller.id, () => listActivity(context, caller, query)));
 
   api.get('/activity/:id', {
-    schema: { summary: 'How an action ended on each machine', params: idParams, response: { 200: activityDetailSchema } },
+    schema: {
+      summary: 'How an action ended on each machine',
+      params: idParams,
+      response: { 200: activityDetailSchema },
+    },
   }, ({ caller, params }) => pacer.run(caller.id, () => activityDetail(context, caller, params.id)));
 }

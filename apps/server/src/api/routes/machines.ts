@@ -45,7 +45,12 @@ export function machineRoutes(api: Api, context: ApiContext): void {
   });
 
   api.patch('/machines/:id', {
-    schema: { summary: 'Change a machine\'s name, place or time zone', params: idParams, body: machineChangesSchema, response: { 200: machineSchema } },
+    schema: {
+      summary: 'Change a machine\'s name, place or time zone',
+      params: idParams,
+      body: machineChangesSchema,
+      response: { 200: machineSchema },
+    },
   }, request => updateMachine(context, ownedMachine(request), request.body));
 
   api.patch('/machines', {
@@ -61,7 +66,11 @@ export function machineRoutes(api: Api, context: ApiContext): void {
   });
 
   api.delete('/machines/:id', {
-    schema: { summary: 'Remove a machine with its slots, grants and alerts, and reset it', params: idParams, response: noContent },
+    schema: {
+      summary: 'Remove a machine with its slots, grants and alerts, and reset it',
+      params: idParams,
+      response: noContent,
+    },
   }, async (request, reply) => {
     await removeMachine(context, ownedMachine(request));
     return reply.code(204).send(null);

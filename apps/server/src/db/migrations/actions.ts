@@ -21,7 +21,8 @@ export const ACTIONS: MigrationStep[] = [
   `create index actions_by_owner on actions ("ownerId", at, id)`,
   `create index actions_by_user on actions ("userId", at)`,
   `insert into actions
-    select 'format-1-' || row_number() over (order by "userId"), '', "userId", 'user', null, 'power', '{}', null, count(*),
+    select 'format-1-' || row_number() over (order by "userId"),
+      '', "userId", 'user', null, 'power', '{}', null, count(*),
       min("createdAt"), max("createdAt")
     from commands group by "userId"`,
 
