@@ -18,9 +18,8 @@ it('closes a hotel of 40 with one tap, names the three that did not go off, and 
   await phone.tap('All off (40)');
   await expect(phone.result).toContainText('37 of 40');
   await expect(phone.result).toContainText('37 off · 3 didn\'t respond');
-  await expect(phone.summary).toHaveText('3 on · 37 off');
-  await expect(phone.toast).toBeHidden();
-  expect(await phone.heard()).toHaveLength(1);
+  await expect(phone.summary).toHaveText('37 off · 3 not confirmed');
+  expect(await phone.heard(), 'one toast and one result, however many failed').toHaveLength(2);
   expect(await topOfList()).toEqual(before);
 
   await rooms[0].do('press-button');
@@ -29,7 +28,7 @@ it('closes a hotel of 40 with one tap, names the three that did not go off, and 
   for (const name of ['Room 5', 'Room 18', 'Room 40'])
     await expect(phone.sheet.getByText(name, { exact: true })).toBeVisible();
   await phone.tap('Retry these 3');
-  await expect(phone.result).toContainText('40 off');
+  await expect(phone.result).toContainText('39 off · 1 changed since');
   expect(await powersOf([rooms[0], ...silent])).toEqual(['on', 'off', 'off', 'off']);
 });
 
@@ -70,7 +69,7 @@ it('never counts an offline machine as off, and offers the retry when it returns
   await expect(phone.summary).toHaveText('1 off · 1 offline');
 
   await phone.tap('All off (2)');
-  await expect(phone.result).toContainText('1 off · 1 offline');
+  await expect(phone.result).toContainText('1 off · Hall offline');
   await phone.page.getByRole('tab', { name: /Needs attention/ }).click();
   await expect(phone.page.getByTestId('machine-card')).toHaveCount(1);
 

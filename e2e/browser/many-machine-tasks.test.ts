@@ -1,6 +1,6 @@
 import { it } from 'vitest';
 import { expect } from './harness';
-import { cardNames, countTaps, hotel } from './hotel';
+import { cardNames, countTaps, hotel, tab } from './hotel';
 
 const listOf = async account => (await account.get('/machines')).body.machines;
 
@@ -63,4 +63,23 @@ it('shares 40 machines with one guest within 8 taps', async () => {
 
   expect(await taps()).toBeLessThanOrEqual(8);
   expect(await listOf(guest)).toHaveLength(40);
+});
+
+it('finds the 10 of 40 that are low on oil and marks them as refilled, within 6 taps', async () => {
+  const { stand, owner, machines } = await hotel();
+  const isLow = index => index % 4 === 0;
+  await Promise.all(machines.map((machine, index) =>
+    machine.do('work', { level: 10, seconds: isLow(index) ? 18_000 : 10_000 })));
+  const phone = await stand.phone(owner);
+  const taps = await countTaps(phone);
+
+  await tab(phone, 'Needs attention (10)').click();
+  await withAllInView(phone, 'Mark as refilled');
+  await phone.tap('Reset to full');
+  await expect(phone.toast).toContainText('10 marked as refilled');
+
+  expect(await taps()).toBeLessThanOrEqual(6);
+  const oil = new Map((await listOf(owner)).map(({ id, oilPercent }) => [id, oilPercent]));
+  expect(machines.map(({ id }) => oil.get(id))).toEqual(machines.map((_, index) => (isLow(index) ? 100 : 50)));
+  await expect(tab(phone, 'Needs attention (0)')).toBeVisible();
 });

@@ -82,7 +82,6 @@ it('skips and counts what a guest may not do to the shared machines of a selecti
 
   for (const name of ['Select', 'Select all', 'More', 'Set a schedule', 'Add slot', 'Done', 'Set on 2 machines'])
     await phone.tap(name);
-  await expect(phone.result).toContainText('2 saved');
-  await expect(phone.result).toContainText(/1\s(skipped|refused)/);
+  await expect(phone.result).toContainText('2 saved · 1 not allowed');
   expect((await lent.state()).slots).toEqual([]);
 });

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useStatus } from '@/features/control/hooks/use-status';
+import { foldText } from '@/lib/fold-text';
+import { needsAttention } from '@/stores/machines/machine-entry';
 import { machine, showScreen } from '@/testing/machines';
 import { MachineListScreen } from './machine-list-screen';
 
@@ -7,6 +9,12 @@ import { MachineListScreen } from './machine-list-screen';
 jest.mock('@/features/control/hooks/use-status', () => ({
   useStatus: jest.fn(jest.requireActual('@/features/control/hooks/use-status').useStatus),
 }));
+jest.mock('@/lib/fold-text', () => ({ foldText: jest.fn(jest.requireActual('@/lib/fold-text').foldText) }));
+// A pass over the machines calls this once for each.
+jest.mock('@/stores/machines/machine-entry', () => {
+  const actual = jest.requireActual('@/stores/machines/machine-entry');
+  return { ...actual, needsAttention: jest.fn(actual.needsAttention) };
+});
 // Jest has no layout, so the list is told a screen's size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -16,6 +24,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 const NAMES = ['Hall', 'Study', 'Kitchen', 'Bath'];
+
+beforeEach(jest.clearAllMocks);
 
 function drawnSinceLastAsked() {
   const names = useStatus.mock.calls.map(([entry]) => entry.confirmed.name);
@@ -43,9 +53,25 @@ it('draws one card for a tap, and that card again for its acknowledgement', asyn
   expect(screen.getByText('Switching on…')).toBeOnTheScreen();
   expect(drawnSinceLastAsked()).toEqual(['Study']);
 
-  await answerPoll({ patches: [{ id: 'Study', version: 2, power: 'on', latest: endedAs(sent[0], { state: 'confirmed' }) }] });
+  const latest = endedAs(sent[0], { state: 'confirmed' });
+  await answerPoll({ patches: [{ id: 'Study', version: 2, power: 'on', latest }] });
   expect(screen.getByText('Diffusing')).toBeOnTheScreen();
   expect(drawnSinceLastAsked()).toEqual(['Study']);
+});
+
+it('counts all sections in one pass for All on, and folds no name again', async () => {
+  const room = index => machine(`Room ${index}`, { place: `Floor ${index % 100}` });
+  const machines = Array.from({ length: 200 }, (_, index) => room(index));
+  const { answerPoll } = showScreen(MachineListScreen, machines);
+  await screen.findByText('Room 0');
+  await answerPoll();
+  jest.clearAllMocks();
+
+  fireEvent.press(screen.getByText('All on (200)'));
+  expect(screen.getByTestId('summary')).toHaveTextContent('200 switching');
+  expect(screen.getAllByText('2 switching').length).toBeGreaterThan(1);
+  expect(needsAttention).toHaveBeenCalledTimes(200);
+  expect(foldText).not.toHaveBeenCalled();
 });
 
 it('draws no card for a heartbeat, even if the whole list comes again', async () => {
@@ -68,6 +94,6 @@ it('does not count a machine as off until it has said so, and marks it when it n
   const latest = endedAs(sent[0], { state: 'unanswered', reason: 'timeout' });
   const missed = [{ type: 'power', payload: { power: 'off' }, reason: 'timeout', at: new Date(1).toISOString() }];
   await answerPoll({ patches: [{ id: 'Hall', version: 3, latest, missed }] });
-  expect(screen.getByTestId('summary')).toHaveTextContent('1 on · 2 off · 1 not responding');
+  expect(screen.getByTestId('summary')).toHaveTextContent('2 off · 1 not confirmed · 1 not responding');
   expect(screen.getByRole('button', { name: 'Off not confirmed. Retry Hall' })).toBeEnabled();
 });

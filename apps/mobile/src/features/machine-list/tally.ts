@@ -2,10 +2,11 @@ import type { Entries } from './catalog';
 import type { Section } from './sections';
 import type { MachineEntry } from '@/stores/machines/machine-entry';
 import type { MachinesState } from '@/stores/machines/machines-state';
+import { isPowerInDoubt } from '@/features/control/machine-status';
 import { needsAttention, reachOf } from '@/stores/machines/machine-entry';
 
 /** Each machine is counted as exactly one of these. */
-export const CONDITIONS = ['on', 'off', 'waiting', 'not_responding', 'offline'] as const;
+export const CONDITIONS = ['on', 'off', 'waiting', 'unconfirmed', 'not_responding', 'offline'] as const;
 
 export type Condition = typeof CONDITIONS[number];
 
@@ -16,19 +17,21 @@ export type SectionTally = Counts & { switchedOn: boolean };
 export type Tally = { counts: Counts; sections: Map<string, SectionTally>; attention: number };
 
 /** Only what a reachable machine has confirmed counts as on or off. */
-export function conditionOf({ confirmed, open }: MachineEntry): Condition {
-  const reach = reachOf(confirmed);
+export function conditionOf(entry: MachineEntry): Condition {
+  const reach = reachOf(entry.confirmed);
   if (reach !== 'online')
     return reach;
-  return open.power ? 'waiting' : confirmed.power;
+  if (entry.open.power)
+    return 'waiting';
+  return isPowerInDoubt(entry) ? 'unconfirmed' : entry.confirmed.power;
 }
 
 /** A machine that was on when it went silent doesn't count, or its section could never be switched on again. */
-export function holdsSwitchOn({ shown, open }: MachineEntry): boolean {
+function holdsSwitchOn({ shown, open }: MachineEntry): boolean {
   return shown.power === 'on' && (open.power !== undefined || reachOf(shown) === 'online');
 }
 
-const noCounts = (): Counts => ({ on: 0, off: 0, waiting: 0, not_responding: 0, offline: 0 });
+const noCounts = (): Counts => ({ on: 0, off: 0, waiting: 0, unconfirmed: 0, not_responding: 0, offline: 0 });
 
 function tallyOf(entries: Entries, sectionOf: Map<string, string>): Tally {
   const tally: Tally = { counts: noCounts(), sections: new Map(), attention: 0 };

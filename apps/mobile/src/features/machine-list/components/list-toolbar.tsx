@@ -9,9 +9,12 @@ import { SearchBox } from './search-box';
 
 type ListToolbarProps = { view: ListView; selection: Selection };
 
-function SelectButton({ view: { allIds, shownIds }, selection: { chosen, ids, toggle, clear } }: ListToolbarProps) {
+/** Where a row that scrolls sideways ends. */
+const Edge = () => <View className="mr-0.5 h-6 w-px bg-edge/40" />;
+
+function SelectButton({ view: { shownIds }, selection: { chosen, ids, toggle, clear } }: ListToolbarProps) {
   if (!chosen)
-    return allIds.length > 1 && <Button variant="link" label={t('group.select')} onPress={clear} />;
+    return <Button variant="link" label={t('group.select')} onPress={clear} />;
   if (ids.length > 0 && shownIds.every(id => chosen.has(id)))
     return <Button variant="link" label={t('group.selectNone')} onPress={clear} />;
   return <Button variant="link" label={t('group.selectAll')} onPress={() => toggle(shownIds)} />;
@@ -24,14 +27,20 @@ export function ListToolbar({ view, selection }: ListToolbarProps) {
       <View className="min-h-11 flex-row items-center">
         {view.search === null ? <ListTabs view={view} /> : <SearchBox view={view} />}
         {view.search === null && view.searchable && (
-          <View className="pr-3.5">
+          <View className="flex-row items-center pr-3.5">
+            <Edge />
             <IconButton icon="search" label={t('list.search')} onPress={() => view.setSearch('')} />
           </View>
         )}
       </View>
       <View className="min-h-11 flex-row items-center pr-2">
         <ListSummary view={view} />
-        <SelectButton view={view} selection={selection} />
+        {(selection.chosen || view.allIds.length > 1) && (
+          <>
+            <Edge />
+            <SelectButton view={view} selection={selection} />
+          </>
+        )}
       </View>
     </View>
   );
