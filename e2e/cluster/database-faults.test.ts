@@ -20,6 +20,14 @@ function onPort(services, port) {
   return { ...services, DATABASE_URL: Object.assign(new URL(services.DATABASE_URL), { port }).href };
 }
 
+async function openTransaction({ DATABASE_URL }) {
+  const client = new pg.Client(DATABASE_URL);
+  await client.connect();
+  onTestFinished(() => client.end());
+  await client.query('begin');
+  return client;
+}
+
 /** A server whose way to PostgreSQL the test can break. */
 async function serverBehindRelay() {
   const services = await sharedServices();
@@ -50,10 +58,7 @@ it('fails only the machine whose row is locked, on both servers and within its o
   const { owner, machine: locked, tap, view } = await ownerWithMachine(servers[0].url);
   const sibling = await pairedMachine(owner);
 
-  const outside = new pg.Client(services.DATABASE_URL);
-  await outside.connect();
-  onTestFinished(() => outside.end());
-  await outside.query('begin');
+  const outside = await openTransaction(services);
   await outside.query('select from "machineStates" where id = $1 for update', [locked.id]);
 
   locked.diffuser.setFault('pump');
@@ -66,6 +71,23 @@ it('fails only the machine whose row is locked, on both servers and within its o
   await outside.query('rollback');
   await expect.poll(view).toMatchObject({ fault: 'pump', power: 'off' });
   expect(await tap('on')).toBe('acked');
+});
+
+it('goes on for a neighbour while the row of another account\'s open command is locked', async () => {
+  const services = await sharedServices();
+  const { url } = await serve(services);
+  const [{ owner, machine }, neighbour] = await Promise.all([ownerWithMachine(url), ownerWithMachine(url)]);
+  machine.conditions.withholdAcks = true;
+  await owner.post(`${machine.path}/commands`, power('on'));
+  const outside = await openTransaction(services);
+  await outside.query('select from commands for update');
+  machine.conditions.withholdAcks = false;
+
+  // The command is repeated after 2 s, and from then on its acknowledgement can't be stored.
+  const until = Date.now() + 5 * SECOND;
+  for (let count = 0; Date.now() < until; count++)
+    expect(await neighbour.tap(count % 2 ? 'off' : 'on')).toBe('acked');
+  expect(machine.flash.power).toBe('on');
 });
 
 it('recovers by itself when its connections go silent', async () => {

@@ -167,18 +167,21 @@ export class Fleet {
   }
 
   private async recover(jobs: Job[], error: unknown, wasAlone: boolean): Promise<void> {
+    const { clock, db } = this.parts;
     const fault = error instanceof StorageError ? error.fault : undefined;
+    // SQLite locks the whole file, and PostgreSQL a row that only one of the jobs may need.
+    const hitsAll = fault === 'failing' || (fault === 'locked' && !db.shared);
     for (const job of jobs) {
-      if (fault === 'locked' && this.parts.clock.monotonic() < job.waitsUntil) {
-        this.blocked.push(job);
-      }
-      else if (wasAlone || fault === 'locked' || fault === 'failing') {
-        this.health.note(error);
-        job.reject(error);
-      }
-      else {
+      if (!hitsAll && !wasAlone) {
         // So that one bad job doesn't take the others with it.
         await this.run([job], { alone: true });
+      }
+      else if (fault === 'locked' && clock.monotonic() < job.waitsUntil) {
+        this.blocked.push(job);
+      }
+      else {
+        this.health.note(error);
+        job.reject(error);
       }
     }
   }
