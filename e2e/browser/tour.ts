@@ -90,7 +90,9 @@ async function aSelection({ stand, phone, inspect, visit, peek }) {
   const place = 'The long gallery behind the winter garden';
   const [lent] = await stand.addMachines(neighbour, { name: 'Ανατολική πτέρυγα 🌿 3', place });
   const window = { startsAt: new Date().toISOString(), endsAt: new Date(Date.now() + DAY).toISOString() };
-  await neighbour.post(`/machines/${lent.id}/grants`, { guestEmail: DEMO_ACCOUNT.email, ...window });
+  const access = { guestEmail: DEMO_ACCOUNT.email, canEditSchedule: false, ...window };
+  const { status } = await neighbour.post(`/machines/${lent.id}/grants`, access);
+  expect(status).toBe(201);
   await phone.tap('Select');
   await visit('Select all', 'selection');
   await peek('Level', 'level');

@@ -22,7 +22,7 @@ export function BareInput({ className = '', onFocus, onBlur, ...props }: TextInp
     <>
       <Control
         ref={inputRef}
-        className={`font-regular text-[1rem] text-ink outline-none ${className}`}
+        className={`font-regular text-[1rem] text-ink web:outline-none ${className}`}
         placeholderTextColor={useColors().muted}
         autoCorrect={false}
         onPress={noteTap}

@@ -18,7 +18,7 @@ function TitleBar({ title, onClose }: { title: string; onClose: () => void }) {
   useEffect(() => takeFocus(headingRef.current!), []);
   return (
     <View className="flex-row items-center">
-      <View ref={headingRef} accessible role="heading" aria-level={2} className="flex-1 outline-none">
+      <View ref={headingRef} accessible role="heading" aria-level={2} className="flex-1 web:outline-none">
         <Text variant="title">{title}</Text>
       </View>
       <IconButton icon="x" label={t('common.close')} onPress={onClose} />

@@ -81,7 +81,7 @@ export function Slider({ label, value, onRelease, disabled = false }: SliderProp
           accessibilityActions={ACTIONS}
           onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'increment' ? up() : down())}
           {...onKeys({ ArrowRight: up, ArrowUp: up, ArrowLeft: down, ArrowDown: down })}
-          onStartShouldSetResponderCapture={touch.judge}
+          {...touch.props}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           className="h-11 flex-row items-center"
         >

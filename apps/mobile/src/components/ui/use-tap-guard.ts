@@ -1,4 +1,4 @@
-import type { GestureResponderEvent, Role } from 'react-native';
+import type { GestureResponderEvent, Role, View } from 'react-native';
 import type { Control, Tap } from './second-tap';
 import { useMemo } from 'react';
 import { create } from 'zustand';
@@ -10,13 +10,13 @@ let fading: ReturnType<typeof setTimeout> | undefined;
 
 export const useJustTapped = (): boolean => useLastTap(state => state.recent);
 
-function counts(control: Control, event: GestureResponderEvent | undefined): boolean {
+function counts(control: Control, event?: GestureResponderEvent, view?: View | null): boolean {
   // A key or a screen reader presses a control at no spot.
   if (!event?.nativeEvent.pageX && !event?.nativeEvent.pageY)
     return true;
   // The event's own time, as drawing what the first tap did may hold the second one up.
   const { pageX: x, pageY: y, timestamp: at = event.timeStamp } = event.nativeEvent;
-  const tap = { x, y, at, control, frame: event.currentTarget.getBoundingClientRect() };
+  const tap = { x, y, at, control, frame: (view ?? event.currentTarget).getBoundingClientRect() };
   const first = useLastTap.getState().tap;
   if (first && isSecondTap(first, tap))
     return false;
@@ -38,13 +38,17 @@ export function useTapGuard(role: Role, name: string | undefined): (event?: Gest
 
 function gestureGuard(control: Control) {
   let counted = true;
+  let view: View | null;
   return {
-    /** For `onStartShouldSetResponderCapture`. It leaves the touch to the gestures. */
-    judge(event: GestureResponderEvent) {
-      counted = counts(control, event);
-      return false;
-    },
     counts: () => counted,
+    /** For the control's view. The touch is left to the gestures. On a phone this event has no `currentTarget`. */
+    props: {
+      ref: (mounted: View | null) => void (view = mounted),
+      onStartShouldSetResponderCapture(event: GestureResponderEvent) {
+        counted = counts(control, event, view);
+        return false;
+      },
+    },
   };
 }
 
