@@ -131,5 +131,7 @@ it('switches machines off when they are back, if told to from the failures\' she
   await Promise.all(away.map(machine => machine.do('plug-in')));
   await expect.poll(() => powersOf(away)).toEqual(['off', 'off', 'on']);
   await expect(marks(phone)).toHaveText([/Didn't switch off/]);
-  await expect(phone.result).toContainText('39 off');
+  await expect(phone.result).toContainText('39 off · Bar 3 missed it');
+  await phone.open('Bar 3');
+  await expect(phone.text('Didn\'t switch off. Machine was offline.')).toBeVisible();
 });

@@ -27,6 +27,18 @@ it('names the three that failed on both phones, when a second phone repeats All 
   }
 });
 
+it('tells both phones when each has asked one machine in vain', async () => {
+  const closing = await hotelAtClosingTime();
+  const { stand, owner, bar } = closing;
+  const phones = [await stand.phone(owner), await stand.phone(owner)];
+  await silence([bar[0]]);
+  for (const phone of phones)
+    await phone.power('Bar 1').click();
+  await passDeadline(closing, 1);
+  for (const phone of phones)
+    await expect.poll(phone.heard).toEqual(['Machine didn\'t respond. Bar 1: Off not confirmed']);
+});
+
 it('blames the connection, not the machines, when it stalls after All off has left', async () => {
   const { stand, owner, machines } = await hotelAtClosingTime();
   const { phone, link } = await phoneOnStallingLink(stand, owner);

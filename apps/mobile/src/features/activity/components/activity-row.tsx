@@ -16,7 +16,7 @@ const LOOKS = {
 
 const SOURCE_ICONS = { user: 'user', machine: 'disc', server: 'zap' } as const;
 
-/** One day's rows join up into one card. */
+/** One day's rows join up into one card. A row is reversed, so that its time is read last. */
 export function ActivityRow({ entry, first, last, onPress }: DayEntry & { onPress: () => void }) {
   const { icon, disc } = LOOKS[kindOf(entry)];
   const trouble = hadTrouble(entry);
@@ -30,14 +30,9 @@ export function ActivityRow({ entry, first, last, onPress }: DayEntry & { onPres
       <Touchable
         aria-label={[subject, outcome, author, time].join(', ')}
         onPress={onPress}
-        className="flex-row items-center gap-3 p-3"
+        className="flex-row-reverse items-center gap-3 p-3"
       >
-        <View className="min-w-13 items-center gap-1">
-          <View className={`size-10 items-center justify-center rounded-full ${trouble ? 'bg-warn-soft' : disc}`}>
-            <Icon name={icon} size={18} tone={trouble ? 'warn' : 'ink'} />
-          </View>
-          <Text variant="small" tone="muted">{time}</Text>
-        </View>
+        <Icon name="chevron-right" size={18} tone="muted" />
         <View className="flex-1 gap-0.5">
           <Text variant="name">{subject}</Text>
           <Text variant="note" tone={trouble ? 'warn' : 'ink'}>{outcome}</Text>
@@ -46,7 +41,12 @@ export function ActivityRow({ entry, first, last, onPress }: DayEntry & { onPres
             <Text variant="small" tone="muted" className="shrink">{author}</Text>
           </View>
         </View>
-        <Icon name="chevron-right" size={18} tone="muted" />
+        <View className="min-w-13 items-center gap-1">
+          <View className={`size-10 items-center justify-center rounded-full ${trouble ? 'bg-warn-soft' : disc}`}>
+            <Icon name={icon} size={18} tone={trouble ? 'warn' : 'ink'} />
+          </View>
+          <Text variant="small" tone="muted">{time}</Text>
+        </View>
       </Touchable>
     </View>
   );

@@ -4,7 +4,7 @@ import { SomeRows } from '@/components/base/some-rows';
 import { Row } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { reasonText } from '@/features/control/wording';
+import { pastReasonText } from '@/features/control/wording';
 import { formatDateTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 import { compareNames } from '@/lib/places';
@@ -32,7 +32,7 @@ function MemberRow({ entry: { type, canPutBack }, member }: { entry: ActivityEnt
       icon={ICONS[result]}
       tile={trouble ? 'amber' : 'grey'}
       title={name}
-      details={[resultText({ type, payload }, result), trouble && reasonText({ reason })]}
+      details={[resultText({ type, payload }, result), trouble && pastReasonText({ reason })]}
       value={earlier ? t('activity.putBackTo', { value: earlier }) : undefined}
     />
   );

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
 import { OffWhenBackButton } from '@/features/control/components/off-when-back';
-import { missedText, reasonText, sharedMissedText } from '@/features/control/wording';
+import { missedText, pastReasonText, sharedMissedText } from '@/features/control/wording';
 import { t } from '@/lib/i18n';
 import { canOrderOff } from '@/stores/machines/machine-entry';
 import { useControl, useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
@@ -16,7 +16,7 @@ function FailureRow({ failure, title }: { failure: Failure; title: string }) {
   const missed = missedText(failure);
   const details = [
     missed !== title && missed,
-    isBack ? t('control.result.isBack') : reasonText(failure.verdict),
+    isBack ? t('control.result.isBack') : pastReasonText(failure.verdict),
     Boolean(machine?.offWhenBack) && t('control.order.short'),
   ];
   const place = machine?.place || undefined;

@@ -37,7 +37,7 @@ function DismissButton() {
 /** Without the server, the counts are only what was last known. */
 function useResultText({ group, verdicts }: BarProps): { text: string; current: boolean } {
   const server = useMachines(state => state.server);
-  const counts = groupResultText(group, verdicts);
+  const counts = useMachines(({ entries }) => groupResultText(group, verdicts, entries));
   if (server === 'reachable')
     return { text: counts, current: true };
   const known = verdicts.done > 0 ? t('control.result.lastKnown', { counts }) : counts;
