@@ -3,12 +3,16 @@ import type { Change } from './change';
 import type { MachineRecord, Moment, WorkReading } from './record';
 import { MAX_WORK_SEC, SECOND } from '@scent/core';
 
-/** For totals and clocks that are rounded to seconds, and for a report's time on the way. */
+/** For totals and clocks that are rounded to seconds. */
 const SLACK_SEC = 5;
+/** A report that takes longer than this has lost its link. */
+const LONGEST_WAY_SEC = 30;
 
 function secondsBetween(from: Moment, to: Moment): number {
-  const sameBoot = from.boot === to.boot && from.uptimeMs <= to.uptimeMs;
-  return Math.max(0, sameBoot ? to.uptimeMs - from.uptimeMs : to.at - from.at) / SECOND;
+  if (from.boot === to.boot && from.uptimeMs <= to.uptimeMs)
+    return (to.uptimeMs - from.uptimeMs) / SECOND;
+  // A clock that has been set back says nothing of the time that has passed.
+  return to.at < from.at ? Infinity : (to.at - from.at) / SECOND + LONGEST_WAY_SEC;
 }
 
 const lastReport = ({ boot, uptimeMs, lastSeen }: MachineRecord): Moment => ({ boot, uptimeMs, at: lastSeen });
