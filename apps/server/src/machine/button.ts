@@ -3,7 +3,7 @@ import type { Change } from './change';
 import type { MachineRecord, SentCommand } from './record';
 import { currentSetting, hasSetting } from '@scent/core';
 import { newDeedId, noteDeed } from './deeds';
-import { confirm, openAsk, setLatest } from './latest';
+import { confirm, nextOrder, openAsk, setLatest } from './latest';
 
 /** `after` is the command that the machine carried out just before, if that is known. */
 export type Press = { after: SentCommand | undefined };
@@ -26,7 +26,8 @@ export function findPress(machine: MachineRecord, report: Report, okSeq: number 
 }
 
 export function takePress(change: Change, { after }: Press): void {
-  const { machine, now } = change;
+  const { machine } = change;
+  const order = nextOrder(change);
   const setting: Setting = currentSetting(machine, 'power');
   const actionId = newDeedId(change, machine.rev.toString(36).padStart(4, '0'));
   const ask = machine.latest.power;
@@ -38,5 +39,5 @@ export function takePress(change: Change, { after }: Press): void {
   const leavesOwed = owed?.state === 'open' || (owed?.marked && !hasSetting(machine, owed.setting));
   if (!leavesOwed)
     setLatest(change, { ...openAsk(change, { setting, source: 'machine', actionId }), state: 'confirmed' });
-  noteDeed(change, { actionId, order: now, setting, source: 'machine', cause: null, result: 'done' });
+  noteDeed(change, { actionId, order, setting, source: 'machine', cause: null, result: 'done' });
 }

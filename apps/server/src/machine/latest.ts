@@ -33,13 +33,17 @@ export function valueBefore(machine: MachineRecord, type: Setting['type']): Sett
   return machine.link === null ? null : currentSetting(machine, type).payload;
 }
 
+/** From the clock, so that it doesn't fall even when the database is restored. */
+export function nextOrder({ machine, now }: Change): number {
+  return Math.max(now, ...Object.values(machine.latest).map(({ order }) => order + 1));
+}
+
 type NewAsk = Pick<Ask, 'setting' | 'source' | 'actionId' | 'from'>;
 
 /** Makes this the latest ask of its type, which ends the miss of the one before. */
 export function openAsk(change: Change, { setting, source, actionId, from }: NewAsk): Ask {
-  const { machine, now } = change;
-  const previous = machine.latest[setting.type];
-  const order = Math.max(now, ...Object.values(machine.latest).map(each => each.order + 1));
+  const previous = change.machine.latest[setting.type];
+  const order = nextOrder(change);
   const continues = previous !== undefined && source !== 'machine' && sameSetting(previous.setting, setting);
 
   // A command that is replaced by one for the same value ends as that one does.

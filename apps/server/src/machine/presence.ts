@@ -3,7 +3,7 @@ import type { MachineRecord } from './record';
 import { HEARTBEAT_MS, MINUTE, OFFLINE_AFTER_MS } from '@scent/core';
 
 /** A server that is killed can't say that its links are gone, so a missed heartbeat says it too. */
-const LINK_LAPSES_MS = HEARTBEAT_MS * 1.5;
+export const LINK_LAPSES_MS = HEARTBEAT_MS * 1.5;
 const TIME_TO_RECONNECT_MS = 2 * MINUTE;
 
 /** The machine may have been there all along and the server not, so it gets time to come back before any alert. */

@@ -4,7 +4,9 @@ import { slotShapeSchema } from './slots';
 import { typedLine } from './text';
 import { timeZoneSchema } from './time-zone';
 
-export const serialSchema = z.string('Must be 20 hex digits').trim().toUpperCase().regex(/^[0-9A-F]{20}$/, 'Must be 20 hex digits');
+const SERIAL_MESSAGE = 'Must be 20 hex digits';
+
+export const serialSchema = z.string(SERIAL_MESSAGE).trim().toUpperCase().regex(/^[0-9A-F]{20}$/, SERIAL_MESSAGE);
 
 export const zoneOffsetSchema = z.object({
   offsetMinutes: z.number(),
@@ -47,9 +49,14 @@ export const machineLabelSchema = z.object({
   place: typedLine('Place', { min: 0, max: 60 }),
 });
 
+function degrees(limit: number) {
+  const message = `Must be from -${limit} to ${limit}`;
+  return z.number('Must be a number').min(-limit, message).max(limit, message).nullable();
+}
+
 export const machineChangesSchema = machineLabelSchema.extend({
-  lat: z.number('Must be a number').min(-90, 'Must be from -90 to 90').max(90, 'Must be from -90 to 90').nullable(),
-  lng: z.number('Must be a number').min(-180, 'Must be from -180 to 180').max(180, 'Must be from -180 to 180').nullable(),
+  lat: degrees(90),
+  lng: degrees(180),
   timeZone: timeZoneSchema,
 }).partial();
 

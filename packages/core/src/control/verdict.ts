@@ -28,14 +28,21 @@ const CHANGED: Verdict = { kind: 'changed' };
 const DONE: Verdict = { kind: 'done' };
 const WAITING: Verdict = { kind: 'waiting' };
 
-function otherValueAskedSince(latest: Latest | undefined, { setting, order = Infinity }: Attempt): boolean {
-  return latest !== undefined && (sameSetting(latest, setting) ? latest.otherOrder : latest.order) > order;
+function otherValueAskedSince(latest: Latest | undefined, { setting, state, order = Infinity }: Attempt): boolean {
+  if (!latest || !sameSetting(latest, setting))
+    return latest !== undefined && latest.order > order;
+  // What came between an unsent tap and a later command for its value may have been an earlier tap of its own phone.
+  const wasPressed = latest.otherOrder === latest.order;
+  return latest.otherOrder > order && (wasPressed || state !== 'not_sent');
 }
 
-/** A miss that stands although the value is there means that an earlier command may still have changed it. */
+/** Connected and at this value, with no command that may have changed that unseen. */
 export function restsAtValue(machine: KnownMachine, setting: Setting): boolean {
-  const inDoubt = machine.latest[setting.type]?.state === 'open'
-    || machine.missed.some(({ type }) => type === setting.type);
+  const latest = machine.latest[setting.type];
+  const otherIsUnanswered = latest?.state === 'unanswered' && !sameSetting(latest, setting);
+  // The server keeps a miss for the value that the machine has only while an earlier command is unanswered.
+  const stillMissed = machine.missed.some(miss => sameSetting(miss, setting));
+  const inDoubt = latest?.state === 'open' || otherIsUnanswered || stillMissed;
   return machine.connected && !inDoubt && hasSetting(machine, setting);
 }
 

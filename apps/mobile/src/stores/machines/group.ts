@@ -1,6 +1,6 @@
 import type { PutBackSkip, Setting, SettingType, Verdict } from '@scent/core';
 import type { MachineEntry } from './machine-entry';
-import { isMissed, PUT_BACK_SKIPS, putBackOf, SETTINGS } from '@scent/core';
+import { putBackOf, SETTINGS } from '@scent/core';
 import { isLocal } from './own-attempt';
 
 export type Skipped = { changed: number; unknown: number };
@@ -14,6 +14,8 @@ export type Group = {
   machineIds: string[];
   /** What a Put back left alone. */
   skipped: Skipped;
+  /** How many of its machines have left the list. */
+  gone: number;
 };
 
 export type Target = { machineId: string; setting: Setting };
@@ -25,7 +27,6 @@ export type GroupVerdicts = Skipped & {
   failures: Failure[];
   /** A guest may not do this on them. */
   notAllowed: number;
-  /** They have left the list. */
   gone: number;
 };
 
@@ -34,30 +35,44 @@ type Entries = Map<string, MachineEntry>;
 /** Undefined once the user has asked the machine for something else. */
 function partOf(entry: MachineEntry, { type, actionId }: Group) {
   const [attempt, verdict] = [entry.attempts[type], entry.verdicts[type]];
-  return attempt?.tap.actionId === actionId && verdict ? { attempt, verdict } : undefined;
+  return attempt?.tap.actionId === actionId && verdict ? { attempt, setting: attempt.setting, verdict } : undefined;
 }
 
 export function isInGroup(entry: MachineEntry | undefined, group: Group | null): boolean {
   return Boolean(entry && group && partOf(entry, group));
 }
 
+/** Nothing is kept of a machine that has left the list, but that there was one. */
+export function withoutGone(group: Group, entries: Entries): Group | null {
+  const machineIds = group.machineIds.filter(id => entries.has(id));
+  const gone = group.gone + group.machineIds.length - machineIds.length;
+  if (gone === group.gone)
+    return group;
+  return machineIds.length > 0 ? { ...group, machineIds, gone } : null;
+}
+
+/** A refusal that no Retry could cure is not a failure. */
+function countFor({ kind, reason }: Verdict): keyof GroupVerdicts {
+  if (kind === 'done' || kind === 'waiting' || kind === 'changed')
+    return kind;
+  if (reason === 'forbidden')
+    return 'notAllowed';
+  if (reason === 'before_unknown')
+    return 'unknown';
+  return reason === 'no_change' ? 'changed' : 'failures';
+}
+
 export function verdictsOf(group: Group, entries: Entries): GroupVerdicts {
-  const verdicts: GroupVerdicts = { ...group.skipped, done: 0, waiting: 0, failures: [], notAllowed: 0, gone: 0 };
+  const { skipped, gone } = group;
+  const verdicts: GroupVerdicts = { ...skipped, gone, done: 0, waiting: 0, failures: [], notAllowed: 0 };
   for (const machineId of group.machineIds) {
     const entry = entries.get(machineId);
     const part = entry && partOf(entry, group);
-    if (!entry)
-      verdicts.gone++;
-    else if (!part)
-      verdicts.changed++;
-    else if (part.verdict.kind === 'done' || part.verdict.kind === 'waiting' || part.verdict.kind === 'changed')
-      verdicts[part.verdict.kind]++;
-    else if (part.verdict.reason === 'forbidden')
-      verdicts.notAllowed++;
-    else if (PUT_BACK_SKIPS.includes(part.verdict.reason as PutBackSkip))
-      verdicts[part.verdict.reason === 'before_unknown' ? 'unknown' : 'changed']++;
-    else if (isMissed(part.verdict))
-      verdicts.failures.push({ machineId, name: entry.confirmed.name, setting: part.attempt.setting, verdict: part.verdict });
+    const count = part ? countFor(part.verdict) : 'changed';
+    if (count !== 'failures')
+      verdicts[count]++;
+    else if (entry && part)
+      verdicts.failures.push({ ...part, machineId, name: entry.confirmed.name });
   }
   return verdicts;
 }
@@ -78,7 +93,9 @@ export function planOf(
   return {
     action,
     type,
-    targets: machines.flatMap(({ machineId, putBack }) => typeof putBack === 'string' ? [] : { machineId, setting: putBack }),
+    targets: machines.flatMap(({ machineId, putBack }) => (
+      typeof putBack === 'string' ? [] : { machineId, setting: putBack }
+    )),
     skipped: { changed: count('changed_since'), unknown: count('before_unknown') },
   };
 }
@@ -97,7 +114,7 @@ export function putBackPlan(group: Group, entries: Entries): PutBackPlan | undef
       return;
     if (part && !local && part.attempt.order !== undefined)
       action ??= part.attempt.tap.id;
-    const putBack = part ? putBackOf(part.verdict, part.attempt.setting, part.attempt.before ?? null) : 'changed_since';
+    const putBack = part ? putBackOf(part.verdict, part.setting, part.attempt.before ?? null) : 'changed_since';
     machines.push({ machineId: entry.confirmed.id, putBack });
   }
   const plan = action === undefined ? undefined : planOf({ action, type: group.type }, machines);

@@ -35,6 +35,7 @@ const groupSchema = z.object({
   setting: settingOnly.nullable(),
   machineIds: z.array(z.string()),
   skipped: z.object({ changed: z.number(), unknown: z.number() }),
+  gone: z.number(),
 });
 
 const cachedMachines = stored(accountStorage, 'machines-2', z.array(machineSchema));

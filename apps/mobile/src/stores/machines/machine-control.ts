@@ -53,6 +53,8 @@ export class MachineControl {
   private active = false;
   private pollFailed = false;
   private ticking = false;
+  /** When the poll was sent whose answer the store has. */
+  private listAskedAt = -Infinity;
 
   constructor(private readonly parts: ControlParts) {
     const { transport, clock, wallNow, random } = parts;
@@ -67,7 +69,14 @@ export class MachineControl {
       onProgress: () => this.openTaps.noteSignOfLife(),
       onFailure: inARow => this.takePollFailure(inARow),
     });
-    this.unheardTaps = new UnheardTaps({ transport, clock, update });
+    this.unheardTaps = new UnheardTaps({
+      transport,
+      clock,
+      update: edit => this.update((change) => {
+        edit(change);
+        this.reviewUnsent(change);
+      }),
+    });
     this.openTaps = new OpenTaps({
       transport,
       clock,
@@ -182,7 +191,9 @@ export class MachineControl {
     void this.parts.transport.dismiss({ machineId, type, at }).catch(() => undefined).then((answer) => {
       if (answer?.status === 204)
         return;
-      this.update(change => change.edit(machineId, ({ dismissed }) => ({ dismissed: dismissed.filter(each => each !== at) })));
+      this.update(change => change.edit(machineId, ({ dismissed }) => (
+        { dismissed: dismissed.filter(each => each !== at) }
+      )));
       this.parts.onNotice({ kind: 'not_dismissed' });
     });
   }
@@ -250,7 +261,7 @@ export class MachineControl {
     const machineIds = targets.map(({ machineId }) => machineId);
     this.update((change) => {
       if (shownAs)
-        change.state.group = { ...shownAs, actionId, type: request.type, machineIds };
+        change.state.group = { ...shownAs, actionId, type: request.type, machineIds, gone: 0 };
       for (const { machineId, setting } of targets) {
         const after = change.state.entries.get(machineId)?.confirmed.latest[setting.type]?.order ?? 0;
         change.setAttempt(machineId, { tap, setting, after, state: 'open' });
@@ -265,14 +276,15 @@ export class MachineControl {
       return this.signOut();
     this.serverTime.note(answer);
     const listIsFresh = status !== 429;
+    if (listIsFresh)
+      this.listAskedAt = askedAt;
     const { entries } = this.store.getState();
     this.update((change) => {
       change.state.server = listIsFresh ? 'reachable' : 'unknown';
       change.state.minute = this.currentMinute();
       if (body)
         change.takeList(body);
-      if (listIsFresh)
-        this.reviewUnsent(change, askedAt);
+      this.reviewUnsent(change);
     });
     if (body?.patches?.some(({ id }) => !entries.has(id)))
       this.reloadList();
@@ -281,13 +293,16 @@ export class MachineControl {
     this.pollFailed = false;
   }
 
-  private reviewUnsent(change: StateChange, listAskedAt: number): void {
-    const clocks = { wallNow: this.parts.wallNow(), serverNow: this.now() };
+  private reviewUnsent(change: StateChange): void {
+    const serverNow = this.serverTime.now();
+    if (serverNow === undefined)
+      return;
+    const clocks = { wallNow: this.parts.wallNow(), serverNow };
     change.editEveryAttempt((attempt, { confirmed }) => {
       if (attempt.state !== 'not_sent')
         return attempt;
       const placed = attempt.order === undefined ? placeInTime(attempt, clocks) : attempt;
-      return isNeedless(placed, confirmed, listAskedAt) ? { ...placed, state: 'confirmed' } : placed;
+      return isNeedless(placed, confirmed, this.listAskedAt) ? { ...placed, state: 'confirmed' } : placed;
     });
   }
 

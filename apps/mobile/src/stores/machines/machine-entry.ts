@@ -95,8 +95,8 @@ export function firstMiss({ missed }: MachineEntry): Mark | undefined {
 
 /** "Switch off when it's back" is only for an Off that the server knows to have been missed. */
 export function canOrderOff({ missed: { power }, confirmed }: MachineEntry): boolean {
-  const isMissedOff = power?.at !== undefined && power.setting.type === 'power' && power.setting.payload.power === 'off';
-  return isMissedOff && confirmed.offWhenBack === null;
+  const isOff = power?.setting.type === 'power' && power.setting.payload.power === 'off';
+  return isOff && power.at !== undefined && confirmed.offWhenBack === null;
 }
 
 export function needsAttention(entry: MachineEntry): boolean {

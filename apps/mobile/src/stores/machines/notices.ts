@@ -71,8 +71,9 @@ function isUndecided({ waiting, failures }: GroupVerdicts): boolean {
 }
 
 function groupNotice(before: MachinesState, { group, entries }: MachinesState): Notice[] {
-  if (!group || group !== before.group || entries === before.entries)
+  if (!group || group.actionId !== before.group?.actionId || entries === before.entries)
     return [];
   const verdicts = verdictsOf(group, entries);
-  return !isUndecided(verdicts) && isUndecided(verdictsOf(group, before.entries)) ? [{ kind: 'group_finished', group, verdicts }] : [];
+  const hasJustEnded = !isUndecided(verdicts) && isUndecided(verdictsOf(before.group, before.entries));
+  return hasJustEnded ? [{ kind: 'group_finished', group, verdicts }] : [];
 }

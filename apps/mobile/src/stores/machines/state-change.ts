@@ -4,6 +4,7 @@ import type { MachinesState } from './machines-state';
 import type { OwnAttempt } from './own-attempt';
 import { COMMAND_LIFETIME_MS, SETTING_TYPES } from '@scent/core';
 import { shallow } from 'zustand/vanilla/shallow';
+import { withoutGone } from './group';
 import { makeEntry } from './machine-entry';
 import { inListOrder } from './machines-state';
 
@@ -18,6 +19,7 @@ const sameJson = (left: unknown, right: unknown): boolean => JSON.stringify(left
 export class StateChange {
   readonly state: MachinesState;
   readonly touched = new Set<string>();
+  private anyRemoved = false;
 
   /** `now` is on the server's clock. */
   constructor(private readonly before: MachinesState, private readonly now: number) {
@@ -76,6 +78,7 @@ export class StateChange {
     if (this.state.entries.has(machineId))
       this.ownEntries().delete(machineId);
     this.touched.add(machineId);
+    this.anyRemoved = true;
   }
 
   edit(machineId: string, changes: (entry: MachineEntry) => Partial<MachineFacts>): void {
@@ -98,6 +101,8 @@ export class StateChange {
   /** Works out what is derived from all machines together. */
   finish(): MachinesState {
     const { state, before } = this;
+    if (state.group && this.anyRemoved)
+      state.group = withoutGone(state.group, state.entries);
     const unconfirmed = state.entries === before.entries ? before.unconfirmed : unconfirmedIn(state);
     state.unconfirmed = shallow(unconfirmed, before.unconfirmed) ? before.unconfirmed : unconfirmed;
     return shallow(state, before) ? before : state;
