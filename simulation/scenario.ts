@@ -34,6 +34,20 @@ function movesOn(stage: Stage): Moves {
     putBack: step => referee.putBack(phoneOf(step)),
     dismiss: step => referee.dismiss(phoneOf(step), machineOf(step), step.type),
     orderOff: step => referee.orderOff(phoneOf(step), machineOf(step)),
+    // These two line up steps that chance alone seldom does.
+    async regret(step) {
+      referee.tap(phoneOf(step), world.machines, step.setting);
+      await world.advance(step.afterMs);
+      referee.putBack(phoneOf(step));
+    },
+    missOff: step => referee.during([machineOf(step)], async () => {
+      machineOf(step).disconnect();
+      referee.tap(phoneOf(step), [machineOf(step)], { type: 'power', payload: { power: 'off' } });
+      await world.advance(11 * SECOND);
+      if (step.order)
+        await referee.orderOff(phoneOf(step), machineOf(step));
+      machineOf(step).reconnect();
+    }),
     wait: ({ ms }) => world.advance(ms),
     async rapidTaps(step) {
       for (const power of ['on', 'off', 'on', 'off'] as const) {
@@ -74,6 +88,7 @@ function movesOn(stage: Stage): Moves {
       await world.server.start();
       await world.advance(SECOND);
     }),
+    stepServerClock: ({ skewMs }) => referee.stepServerClock(skewMs),
     async background(step) {
       const phone = phoneOf(step);
       referee.phoneLeaves(phone, () => phone.leave(step));
@@ -101,7 +116,7 @@ export async function play({ secondPhoneIsGuest, faultsAtStart, steps }: Scenari
   const { world, machine } = await createWorld({ machines: STARTING_STATES });
   try {
     const now = world.clock.now();
-    const window = { startsAt: isoTime(now), endsAt: isoTime(now + 30 * DAY) };
+    const window = { startsAt: isoTime(now - DAY), endsAt: isoTime(now + 30 * DAY) };
     const request = { ...window, guestEmail: GUEST.email, canEditSchedule: false };
     const grant = await world.run(context => shareMachine(context, { caller: OWNER, id: machine.id }, request));
     await world.addPhone(secondPhoneIsGuest ? GUEST : OWNER);
@@ -111,10 +126,10 @@ export async function play({ secondPhoneIsGuest, faultsAtStart, steps }: Scenari
     for (const step of [...faultsAtStart, ...steps])
       await (moves[step.do] as (step: Step) => unknown)(step);
 
-    // Long enough for the slowest message to arrive, for a heartbeat after it, and for an order to be carried out.
+    // Long enough for each tap to end, the slowest message to arrive, a heartbeat after it, and an order's Off.
     moves.clearLinks({ do: 'clearLinks' });
-    await world.advance(26 * SECOND);
-    await awayFromPhones(stage, MINUTE + 11 * SECOND);
+    await world.advance(12 * SECOND);
+    await awayFromPhones(stage, MINUTE + 25 * SECOND);
     await world.advance(SECOND);
     return await stage.referee.finish();
   }
@@ -124,7 +139,7 @@ export async function play({ secondPhoneIsGuest, faultsAtStart, steps }: Scenari
 }
 
 /** Rejects with the seed and the smallest scenario that still fails. */
-export async function simulate(options: { seed: number; numRuns: number }): Promise<Record<string, number>> {
+export async function simulate(options: Pick<fc.Parameters, 'seed' | 'numRuns' | 'endOnFailure'>) {
   const totals: Record<string, number> = {};
   await fc.assert(fc.asyncProperty(scenarios, async (scenario) => {
     for (const [name, count] of Object.entries(await play(scenario)))

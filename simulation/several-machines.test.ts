@@ -1,13 +1,10 @@
 import { MINUTE, SECOND } from '@scent/core';
 import { describe, expect, it } from 'vitest';
+import { failedOn, idsOf, isSend, OFF, running } from './cases';
 import { createWorld } from './world';
 
-const OFF = { type: 'power', payload: { power: 'off' } };
-const running = count => Array.from({ length: count }).fill({ power: 'on' });
-const idsOf = machines => machines.map(({ id }) => id);
 const powersOn = (phone, machines) => machines.map(machine => phone.entry(machine).shown.power);
-const sendsOf = phone => phone.hop.up.sent.filter(({ kind }) => kind === 'send').map(({ body }) => body.machineIds);
-const failedOn = phone => phone.result.failures.map(({ machineId }) => machineId);
+const sendsOf = phone => phone.hop.up.sent.filter(isSend).map(({ body }) => body.machineIds);
 
 describe('several machines on a bad day', () => {
   it('each of five ends by itself, in one result, and Retry addresses only the two that failed', async () => {

@@ -13,6 +13,9 @@ import { MachineLists } from '../apps/server/src/control/machine-list';
 import { dismissMiss } from '../apps/server/src/control/misses';
 import { createContext, startFleet } from '../apps/server/src/fleet/start-fleet';
 
+/** Unlike TCP, the links here repeat and reorder reports, of which the server rightly warns. */
+const OVERTAKEN_REPORT = '"problem":"rev"';
+
 export type Request = { waitSec?: number } & (
   | { kind: 'ping' }
   | { kind: 'poll'; etag?: string }
@@ -64,7 +67,7 @@ export class SimServer {
     // Whatever a killed server still had to do never happens.
     const run = ++this.run;
     const after: Clock['after'] = (delayMs, work) => this.clock.after(delayMs, () => this.run === run && work());
-    const log = pino({ level: 'warn' }, { write: line => this.errors.push(line) });
+    const log = pino({ level: 'warn' }, { write: line => line.includes(OVERTAKEN_REPORT) || this.errors.push(line) });
     const context = createContext({
       db: this.db,
       log,

@@ -1,5 +1,5 @@
 import type { Setting } from '@scent/core';
-import { DAY, MINUTE, SECOND } from '@scent/core';
+import { DAY, HOUR, MINUTE, SECOND } from '@scent/core';
 import fc from 'fast-check';
 import { CLEAR_DELAY_MS } from './hop';
 
@@ -20,7 +20,8 @@ const fates = fc.array(fc.oneof(
 const phone = fc.nat(1);
 const machine = fc.nat(STARTING_STATES.length - 1);
 const power = fc.constantFrom('on', 'off').map((value): Setting => ({ type: 'power', payload: { power: value } }));
-const level = fc.integer({ min: 1, max: 10 }).map((intensity): Setting => ({ type: 'intensity', payload: { intensity } }));
+const level = fc.integer({ min: 1, max: 10 })
+  .map((intensity): Setting => ({ type: 'intensity', payload: { intensity } }));
 const setting = fc.oneof({ weight: 2, arbitrary: power }, { weight: 1, arbitrary: level });
 const direction = fc.constantFrom('up', 'down');
 const skewMs = fc.constantFrom(0, 12 * MINUTE, -12 * MINUTE, -DAY);
@@ -44,9 +45,11 @@ const anyStep = fc.oneof(
   step(5, 'rapidTaps', { phone, machine, gapMs: fc.nat(300) }),
   step(6, 'group', { phone, setting }),
   step(2, 'retry', { phone }),
-  step(4, 'putBack', { phone }),
-  step(1, 'dismiss', { phone, machine, type: fc.constantFrom('power', 'intensity') }),
-  step(2, 'orderOff', { phone, machine }),
+  step(3, 'putBack', { phone }),
+  step(2, 'regret', { phone, setting, afterMs: fc.oneof(fc.nat(2 * SECOND), fc.nat(12 * SECOND)) }),
+  step(2, 'dismiss', { phone, machine, type: fc.constantFrom('power', 'intensity') }),
+  step(1, 'orderOff', { phone, machine }),
+  step(1, 'missOff', { phone, machine, order: fc.boolean() }),
   step(10, 'wait', { ms: fc.nat(1500) }),
   step(8, 'wait', { ms: fc.nat(14 * SECOND) }),
   ...faults,
@@ -56,6 +59,7 @@ const anyStep = fc.oneof(
   step(1, 'goOffline', { machine }),
   step(2, 'reconnect', { machine }),
   step(2, 'restartServer', { downMs: fc.nat(6 * SECOND) }),
+  step(2, 'stepServerClock', { skewMs: fc.constantFrom(0, 3 * SECOND, -5 * SECOND, -30 * SECOND, HOUR, -HOUR) }),
   step(2, 'background', { phone, asleep: fc.boolean(), skewMs, awayMs: fc.nat(20 * SECOND) }),
   step(3, 'restartApp', { phone, awayMs: fc.nat(20 * SECOND) }),
   step(2, 'setDate', { phone, skewMs }),

@@ -1,9 +1,8 @@
 import { MINUTE, SECOND } from '@scent/core';
 import { describe, expect, it } from 'vitest';
+import { isPoll, isSend } from './cases';
 import { createWorld } from './world';
 
-const isPoll = ({ kind }) => kind === 'poll';
-const isSend = ({ kind }) => kind === 'send';
 const rolledBack = reason => ({ kind: 'rolled_back', machines: [{ name: 'Machine 1', verdict: { reason } }] });
 
 describe('a tap', () => {
@@ -242,7 +241,7 @@ describe('a switch on a bad day', () => {
     expect(phone.entry(machine).shown.power).toBe('off');
   });
 
-  it.each([false, true])('an unplugged machine is offline after 10 min, with one alert (restart: %s)', async (restart) => {
+  it.each([false, true])('an unplugged machine gives one alert after 10 min (restart: %s)', async (restart) => {
     const { world, phone, machine } = await createWorld({ machines: [{ power: 'on' }] });
     machine.diffuser.addWork(1, 1);
     await world.advance(5);

@@ -20,6 +20,7 @@ export const OWNER: Caller = { id: 'owner', email: 'owner@example.com', emailCon
 export const GUEST: Caller = { id: 'guest', email: 'guest@example.com', emailConfirmed: true };
 
 type MachineSettings = Partial<Flash> & { timeZone?: string };
+type WorldSettings = { machines?: number | MachineSettings[]; start?: string };
 
 /** Phones, a server and machines, all the real logic, on one fake clock with no sockets between them. */
 export class World {
@@ -108,7 +109,7 @@ function userRow({ id, email }: Caller): Tables['users'] {
 }
 
 /** `machines` is a number, or each machine's starting settings. */
-export async function createWorld({ machines = 1, start }: { machines?: number | MachineSettings[]; start?: string } = {}) {
+export async function createWorld({ machines = 1, start }: WorldSettings = {}) {
   const world = new World(start);
   await migrate(world.db);
   await world.db.sql.insertInto('users').values([OWNER, GUEST].map(userRow)).execute();

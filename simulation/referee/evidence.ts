@@ -1,8 +1,8 @@
 import type { Setting, SettingType, Verdict } from '@scent/core';
-import type { CommandRow } from '../../apps/server/src/db/tables';
 import type { Moment, SimMachine, State } from '../sim-machine';
 import type { SimPhone } from '../sim-phone';
 import type { World } from '../world';
+import type { StoredCommand } from './server-records';
 import { hasSetting } from '@scent/core';
 
 /** One gesture's part on one machine. */
@@ -21,6 +21,8 @@ export type Tap = {
   /** The id that a Put back named its action by. */
   putsBack?: string;
   phoneLeft?: boolean;
+  /** The server's clock was stepped during its 10 s. */
+  acrossStep?: boolean;
   dismissed?: boolean;
 };
 
@@ -66,7 +68,7 @@ export type Evidence = {
 };
 
 /** The same, with the server's records once the scenario is over. */
-export type Findings = Evidence & { commands: CommandRow[]; sourceOf: Map<string, string> };
+export type Findings = Evidence & { commands: StoredCommand[]; steppedBackMs: number };
 
 export function has(state: State, setting: Setting): boolean {
   return hasSetting({ ...state, slots: [] }, setting);
@@ -77,25 +79,24 @@ export function statesDuring(timeline: Moment[], from: number, until: number): M
   return timeline.filter(({ at }, index) => at <= until && (timeline[index + 1]?.at ?? Infinity) >= from);
 }
 
-export function rowOf({ commands }: Findings, tap: Tap): CommandRow | undefined {
+export function rowOf({ commands }: Findings, tap: Tap): StoredCommand | undefined {
   return commands.find(({ id, machineId }) => id === tap.id && machineId === tap.machine.id);
 }
 
-export function tapOf({ taps }: Findings, row: CommandRow): Tap | undefined {
+export function tapOf({ taps }: Findings, row: StoredCommand): Tap | undefined {
   return taps.find(({ id, machine }) => id === row.id && machine.id === row.machineId);
 }
 
-export type Ask = CommandRow & { order: number; setting: Setting; source: string };
+export type Ask = StoredCommand & { order: number; setting: Setting };
 
 /** All that the server took up for one setting of a machine, in order. */
-export function asksOf({ commands, sourceOf }: Findings, machine: SimMachine, type: SettingType): Ask[] {
+export function asksOf({ commands }: Findings, machine: SimMachine, type: SettingType): Ask[] {
   return commands
     .filter(row => row.machineId === machine.id && row.type === type && row.order !== null)
     .map(row => ({
       ...row,
       order: row.order!,
       setting: { type, payload: JSON.parse(row.payload) } as Setting,
-      source: sourceOf.get(row.actionId) ?? '',
     }))
     .sort((left, right) => left.order - right.order);
 }

@@ -10,6 +10,14 @@ import { asksOf, has, rowOf, statesDuring } from './evidence';
 const TYPES: SettingType[] = ['power', 'intensity'];
 const OFF: Setting = { type: 'power', payload: { power: 'off' } };
 
+/** An earlier command that is carried out late must not be taken to have left the machine as it was. */
+function lastChangeByOthers(machine: SimMachine, owed: Setting, since: number): number {
+  const others = machine.carriedOut.filter(({ command }) => (
+    command.type === owed.type && !sameSetting(command as Setting, owed)
+  ));
+  return Math.max(since, ...others.map(({ at }) => at + 1));
+}
+
 /** The latest thing that the server took up, if the machine has never been in that state since. */
 function owedByServer(findings: Findings, machine: SimMachine, type: SettingType): Setting | undefined {
   const ask = asksOf(findings, machine, type).findLast(({ source }) => source !== 'machine');
@@ -17,19 +25,22 @@ function owedByServer(findings: Findings, machine: SimMachine, type: SettingType
     return;
   const dismissed = findings.dismissals.some(each => each.machine === machine && each.order === ask.order);
   // A report can take a while, so the server may hear after the ask that the machine was in that state.
-  const heardSince = machine.reported.filter(({ at }) => at >= ask.createdAt);
-  const states = [...statesDuring(machine.timeline, ask.createdAt, Infinity), ...heardSince];
+  const since = lastChangeByOthers(machine, ask.setting, ask.createdAt);
+  const heard = machine.reported.filter(({ at }) => at >= since);
+  const states = [...statesDuring(machine.timeline, since, Infinity), ...heard];
   return dismissed || states.some(state => has(state, ask.setting)) ? undefined : ask.setting;
 }
 
 /** The phone's last tap, if it never reached the server and nothing has put an end to it. */
 function owedByPhone(findings: Findings, { phone, machine, type }: Spot): Setting | undefined {
-  const tap = findings.taps.findLast(each => each.phone === phone && each.machine === machine && each.setting.type === type);
+  const own = findings.taps.filter(each => each.phone === phone && each.machine === machine);
+  const tap = own.findLast(({ setting }) => setting.type === type);
   if (!tap || tap.dismissed || rowOf(findings, tap))
     return;
-  const isOwnEarlier = (id: string) => findings.taps.some(each => each.id === id && each.phone === phone);
-  const askedAnew = asksOf(findings, machine, type).some(({ id, order }) => order > tap.knewOrder && !isOwnEarlier(id));
-  const states = [machine.timeline, machine.reported].flatMap(timeline => statesDuring(timeline, tap.at, Infinity));
+  const askedAnew = asksOf(findings, machine, type)
+    .some(({ id, order }) => order > tap.knewOrder && !own.some(earlier => earlier.id === id));
+  const since = lastChangeByOthers(machine, tap.setting, tap.at);
+  const states = [machine.timeline, machine.reported].flatMap(timeline => statesDuring(timeline, since, Infinity));
   return askedAnew || states.some(state => has(state, tap.setting)) ? undefined : tap.setting;
 }
 
@@ -40,7 +51,7 @@ function checkMark(findings: Findings, spot: Spot): boolean {
   const entry = phone.entry(machine);
   const mark = entry?.missed[type];
   const [own, servers] = [owedByPhone(findings, spot), owedByServer(findings, machine, type)];
-  const marks = (setting: Setting | undefined) => !setting || (mark !== undefined && sameSetting(mark.setting, setting));
+  const marks = (owed: Setting | undefined) => !owed || (mark !== undefined && sameSetting(mark.setting, owed));
   const ownMarkCovers = mark !== undefined && mark.at === undefined;
   findings.expect(12, !entry || marks(own), 'a tap that never reached the server is not marked');
   findings.expect(12, !entry || marks(servers) || ownMarkCovers, 'a change that never took effect is not marked');

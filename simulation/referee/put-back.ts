@@ -9,12 +9,13 @@ function checkPutBack(findings: Findings, tap: Tap): boolean {
   const asks = asksOf(findings, tap.machine, tap.setting.type);
   const actionId = commands.find(({ id }) => id === tap.putsBack)?.actionId;
   const putBack = asks.find(({ id }) => id === tap.id);
-  const madeAt = rowOf(findings, tap)?.createdAt ?? 0;
-  const tries = asks.filter(ask => ask.actionId === actionId && ask.order < (putBack?.order ?? madeAt + asks.length));
+  const row = rowOf(findings, tap);
+  const earlier = commands.slice(0, row ? commands.indexOf(row) : 0).map(({ id }) => id);
+  const tries = asks.filter(ask => ask.actionId === actionId && earlier.includes(ask.id));
   const [first, last] = [tries[0], tries.at(-1)];
   if (!putBack) {
-    const skippedAsUnchanged = rowOf(findings, tap)?.reason === 'no_change';
-    expect(13, !skippedAsUnchanged || last?.state !== 'acked', 'Put back skipped a machine that the action had changed');
+    const wronglySkipped = row?.reason === 'no_change' && last?.state === 'acked';
+    expect(13, !wronglySkipped, 'Put back skipped a machine that the action had changed');
     return false;
   }
   expect(13, first !== undefined, 'Put back changed a machine that the action had not addressed');

@@ -44,7 +44,7 @@ export class ScreenWatch {
     const now = evidence.world.clock.now();
     const key = `${machine.id} ${place}`;
     const before = this.showing.get(key);
-    const lagMs = Math.max(0, now - phone.control.now());
+    const lagMs = Math.max(0, evidence.world.server.now() - phone.control.now());
     if (before)
       Object.assign(before, { until: now, lagMs: Math.max(before.lagMs, lagMs) });
     const latestOrder = said && (phone.entry(machine)?.confirmed.latest[said.setting.type]?.order ?? 0);

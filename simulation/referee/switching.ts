@@ -1,6 +1,7 @@
 import type { SimMachine } from '../sim-machine';
 import type { Findings, Tap } from './evidence';
 import { COMMAND_LIFETIME_MS, isSettled, PUT_BACK_SKIPS, SECOND } from '@scent/core';
+import { LINK_LAPSES_MS } from '../../apps/server/src/machine/presence';
 import { CLEAR_DELAY_MS } from '../hop';
 import { carriedOutAt, rowOf, tapOf, wasPressed } from './evidence';
 
@@ -8,6 +9,7 @@ import { carriedOutAt, rowOf, tapOf, wasPressed } from './evidence';
 
 /** Links that are back this soon after a tap leave time for a repeat on each hop. */
 const IN_TIME_MS = 4 * SECOND;
+const RIGHTFUL_REFUSALS: string[] = [...PUT_BACK_SKIPS, 'offline'];
 
 function checkMachine({ world, tapByWireId, orders, expect }: Findings, machine: SimMachine): void {
   const latest = new Map<string, number>();
@@ -45,10 +47,12 @@ function hadAFairChance({ troubles, taps, revokedAt }: Findings, tap: Tap): bool
   const own = troubles.filter(({ party, from }) => (party === phone || party === machine) && from <= end);
   const backInTime = own.every(({ until }) => until <= at + IN_TIME_MS);
 
-  // A link whose first report was lost is unknown to the server until the next heartbeat.
+  // A link whose first report was lost, or that has lapsed, is unknown to the server until the next heartbeat.
+  const lastHeardAt = machine.reported.findLast(report => report.at <= at)?.at ?? 0;
   const lostReports = own.filter(({ party, direction }) => party === machine && direction === 'up');
-  const linkIsKnown = !own.some(outage => outage.outage && outage.party === machine
+  const firstReportLost = own.some(outage => outage.outage && outage.party === machine
     && lostReports.some(({ from, until }) => from <= outage.until && until >= outage.from));
+  const linkIsKnown = !firstReportLost && end - lastHeardAt <= LINK_LAPSES_MS;
   // A delayed reading of the server's clock shortens a tap's time on purpose.
   const readingsWereFresh = tap.clockWasGood && own.every(({ party, direction, longestDelay }) => (
     party !== phone || direction !== 'down' || longestDelay <= CLEAR_DELAY_MS
@@ -57,7 +61,8 @@ function hadAFairChance({ troubles, taps, revokedAt }: Findings, tap: Tap): bool
   const buttonCameBetween = lostReports.length > 0 && wasPressed(machine, setting, { from: at, until: end });
   const unrivalled = !taps.some(other => isRival(other, tap)) && !buttonCameBetween;
   const keptAccess = tap.allowed && (phone.caller.id === 'owner' || revokedAt > end);
-  return backInTime && linkIsKnown && readingsWereFresh && unrivalled && !tap.phoneLeft && keptAccess;
+  const undisturbed = !tap.phoneLeft && !tap.acrossStep;
+  return backInTime && linkIsKnown && readingsWereFresh && unrivalled && undisturbed && keptAccess;
 }
 
 export function checkSwitching(findings: Findings): { 'carried out': number; 'bound to succeed': number } {
@@ -74,9 +79,9 @@ export function checkSwitching(findings: Findings): { 'carried out': number; 'bo
   const dueToSucceed = taps.filter(tap => hadAFairChance(findings, tap));
   for (const tap of dueToSucceed) {
     const row = rowOf(findings, tap);
-    const refusedRightly = PUT_BACK_SKIPS.includes(row?.reason) || row?.reason === 'offline';
+    const refusedRightly = RIGHTFUL_REFUSALS.includes(row?.reason ?? '');
     expect(5, row?.reason !== 'superseded', 'the last tap gave way to an earlier one');
-    expect('3 and 8', row?.state === 'acked' || refusedRightly, 'a tap failed although its own links were back in time');
+    expect('3 and 8', row?.state === 'acked' || refusedRightly, 'a tap failed although its links were back in time');
   }
   const carriedOut = taps.filter(tap => carriedOutAt(findings, tap) !== undefined);
   return { 'carried out': carriedOut.length, 'bound to succeed': dueToSucceed.length };

@@ -57,10 +57,11 @@ function wasChangedSince({ findings, machine, setting, asks, tap, from }: Case):
   return askedAnew || skipped || wasPressed(machine, setting, { from: tap.at, until: from });
 }
 
-function isWaiting({ tap, asks, setting, until, lagMs }: Case): boolean {
+function isWaiting({ findings, tap, asks, setting, until, lagMs }: Case): boolean {
   const endOf = (at: number) => at + COMMAND_LIFETIME_MS;
+  const slackMs = REVIEW_MS + lagMs + findings.steppedBackMs + asks.length;
   return (tap !== undefined && (tap.phoneLeft || until <= endOf(tap.at)))
-    || asks.some(ask => sameSetting(ask.setting, setting) && until <= endOf(ask.order) + REVIEW_MS + lagMs);
+    || asks.some(ask => sameSetting(ask.setting, setting) && until <= endOf(ask.createdAt) + slackMs);
 }
 
 function wasNeverTaken({ findings, tap }: Case): boolean {
@@ -78,7 +79,7 @@ const IS_TRUE: Record<Verdict['kind'], (shown: Case) => boolean> = {
 
 function blamesRightly({ findings, verdict, phone, speaking, tap, since, from }: Case): boolean {
   if (verdict.reason === 'timeout')
-    return speaking.some(({ reason, source }) => reason === 'timeout' || reason === 'access_expired' || source === 'server');
+    return speaking.some(ask => ask.reason === 'timeout' || ask.reason === 'access_expired' || ask.source === 'server');
   if (verdict.reason !== 'network')
     return true;
   // A late reading of the server's clock outlasts the trouble that delayed it.
