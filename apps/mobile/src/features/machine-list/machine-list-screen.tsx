@@ -15,13 +15,12 @@ import { useServerUnreachable } from '@/stores/machines/use-machines';
 import { GroupActions } from './components/group-actions';
 import { GroupResult } from './components/group-result';
 import { LeftButtons, RightButtons } from './components/header-buttons';
-import { tabKey } from './components/list-tabs';
 import { ListToolbar } from './components/list-toolbar';
 import { MachineGrid } from './components/machine-grid';
 import { NoMachines } from './components/no-machines';
 import { NoMatch } from './components/no-match';
 import { SelectionActions } from './components/selection-actions';
-import { useListView } from './hooks/use-list-view';
+import { tabKey, useListView } from './hooks/use-list-view';
 import { useSelection } from './hooks/use-selection';
 
 /** Room under the last card for the buttons and a result, so that one appearing moves nothing. */

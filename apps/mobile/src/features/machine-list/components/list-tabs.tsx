@@ -6,12 +6,11 @@ import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { t } from '@/lib/i18n';
 import { useMachines } from '@/stores/machines/use-machines';
+import { tabKey } from '../hooks/use-list-view';
 import { tabName } from '../wording';
 
 /** How much of the tab before the chosen one stays in sight. */
 const LEAD_IN = 64;
-
-export const tabKey = (tab: Tab): string => (typeof tab === 'string' ? tab : `place:${tab.key}`);
 
 /** Scrolls the row to the chosen tab, also when others come or go before it. */
 function useTabInSight(tabKeys: string[], chosenKey: string) {

@@ -14,6 +14,8 @@ const SEARCH_FROM = 12;
 
 export type Tab = 'all' | 'attention' | Place;
 
+export const tabKey = (tab: Tab): string => (typeof tab === 'string' ? tab : `place:${tab.key}`);
+
 /** What narrows the list. Only the user changes it: a place that loses its last machine stays, as an empty tab. */
 export type Scope = {
   tab: Tab;
