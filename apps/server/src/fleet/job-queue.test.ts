@@ -27,3 +27,10 @@ it('does not keep an account\'s reports behind its own commands', () => {
   queue.add({ ids: machines(1), lane: { account: 'greedy', fromMachines: true } });
   expect(sizesOf(queue.take())).toContain('greedy 1');
 });
+
+it('takes as many reports as commands, so that repeats never crowd out the answers that would end them', () => {
+  const queue = queueWith('upkeep', 5000);
+  machines(5000).forEach(id => queue.add({ ids: [id], lane: { account: 'hotel', fromMachines: true } }));
+  const taken = [...queue.take(), ...queue.take()];
+  expect(taken.filter(({ lane }) => lane.fromMachines)).toHaveLength(250);
+});

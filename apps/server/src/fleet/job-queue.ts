@@ -33,9 +33,12 @@ export class JobQueue<Job extends Queued> {
     for (const [key, waiting] of this.lanes) {
       if (room <= 0)
         break;
-      const job = waiting.shift()!;
-      taken.push(job);
-      room -= Math.max(1, job.ids.length);
+      // A turn is counted in machines. Counted in jobs, one report would take turns with a slice of commands.
+      const turnEndsAt = Math.max(0, room - MACHINES_PER_SLICE);
+      while (room > turnEndsAt && waiting[0]) {
+        room -= Math.max(1, waiting[0].ids.length);
+        taken.push(waiting.shift()!);
+      }
       this.lanes.delete(key);
       if (waiting.length > 0)
         this.lanes.set(key, waiting);
