@@ -117,7 +117,7 @@ export async function openMachineLinks(host: BrokerHost, cluster?: MQEmitter): P
     close: () => new Promise(resolve => aedes.close(resolve)),
     send(commands) {
       for (const { serial, command } of commands) {
-        const packet = { ...AT_MOST_ONCE, topic: commandsTopic(serial), payload: JSON.stringify(command) };
+        const packet = { topic: commandsTopic(serial), payload: JSON.stringify(command), ...AT_MOST_ONCE };
         const client = bySerial.get(serial);
         // QoS 0 may lose a message, so none is queued for a stalled socket: the command is repeated.
         if (!client || !connections.get(client)?.subscribed)

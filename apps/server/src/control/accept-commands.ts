@@ -43,12 +43,13 @@ type Earlier = { repeats: Map<string, CommandRow>; takenIds: Set<string> };
 /** The commands that are repeated here, and the ids that other actions have used. */
 async function findEarlier({ tx, now }: Workspace, userId: string, items: Item[]): Promise<Earlier> {
   const actionIds = new Set(items.map(({ action }) => action.id));
-  const rows = await commandsById(tx, { userId, ids: [...new Set(items.map(({ id }) => id))], now })
-    .where(({ eb, or }) => or([
-      eb('actionId', 'not in', keyList(tx, [...actionIds])),
-      eb('machineId', 'in', keyList(tx, items.map(({ machineId }) => machineId))),
-    ]))
-    .execute();
+  const ids = [...new Set(items.map(({ id }) => id))];
+  const withIds = commandsById(tx, { userId, ids, now });
+  const ofThisSlice = withIds.where('machineId', 'in', keyList(tx, items.map(({ machineId }) => machineId)));
+  // An action's one id has a row for each machine of its earlier slices, and any of them tells whose id it is.
+  const rows = ids.length === 1
+    ? [...await withIds.limit(1).execute(), ...await ofThisSlice.execute()]
+    : await withIds.execute();
   const takenIds = new Set(rows.filter(({ actionId }) => !actionIds.has(actionId)).map(({ id }) => id));
   return { repeats: new Map(rows.map(row => [keyOf(row), row])), takenIds };
 }

@@ -30,6 +30,8 @@ async function carryOut(
 ): Promise<ActionAnswer> {
   const { id, machineIds, since } = request;
   const items = machineIds.map(machineId => ({ id, machineId, action }));
+  if (request.waitMs)
+    context.lists.giveHeadStart(caller, machineIds.length);
   const accepted = await submitCommands(context, caller, { items, terms: request });
   const patches = await context.lists.patchesSince(caller, { machineIds, etag: listTagIn(since) });
   return {

@@ -4,7 +4,7 @@ import type { Watch } from '../fleet/change-feed';
 import type { Context } from '../fleet/context';
 import type { MachineRecord } from '../machine/record';
 import type { ListEntries, ListIndex } from './list-index';
-import { isSettled } from '@scent/core';
+import { isSettled, SECOND, sleep } from '@scent/core';
 import { LRUCache } from 'lru-cache';
 import { patchSince } from '../machine/patch';
 import { machineView } from '../machine/view';
@@ -12,6 +12,8 @@ import { loadAccess } from '../sharing/access';
 import { compareEntries, readListIndex } from './list-index';
 
 const MAX_ENTRIES_REMEMBERED = 200_000;
+/** About what a group action takes when all its machines answer. */
+const HEAD_START = { msPerMachine: 0.3, longestMs: SECOND };
 
 export type ListRequest = {
   caller: Caller;
@@ -40,7 +42,19 @@ export class MachineLists {
     sizeCalculation: entries => entries.size + 4,
   });
 
+  /** By account, until when its held polls stay back, on the monotonic clock. */
+  private readonly headStarts = new LRUCache<string, number>({ max: 10_000 });
+
   constructor(private readonly context: Context) {}
+
+  /**
+   * For a held request whose answer will tell of these machines. A poll would say the same, in several
+   * parts, and take the server's time and the phone's link from that answer.
+   */
+  giveHeadStart(caller: Caller, machines: number): void {
+    const leadMs = Math.min(Math.floor(machines * HEAD_START.msPerMachine), HEAD_START.longestMs);
+    this.headStarts.set(caller.id, this.context.clock.monotonic() + leadMs);
+  }
 
   async poll({ caller, recheckCaller, etag, waitMs = 0, only, signal, charge }: ListRequest): Promise<ListAnswer> {
     const { clock, feed, pacer } = this.context;
@@ -51,6 +65,7 @@ export class MachineLists {
       let index = await this.index(caller, watch);
       while (index.etag === etag && clock.now() < until) {
         await watch.next(Math.min(until, index.sharing.changesAt));
+        await this.stayBack(caller);
         if (watch.ended())
           break;
         index = await this.index(await recheckCaller?.() ?? caller, watch);
@@ -86,6 +101,13 @@ export class MachineLists {
         patches.set(record.id, had ? patchSince(record, access, had.version) : machineView(record, access));
     }
     return patches;
+  }
+
+  private async stayBack(caller: Caller): Promise<void> {
+    const { clock } = this.context;
+    const leadMs = (this.headStarts.get(caller.id) ?? -Infinity) - clock.monotonic();
+    if (leadMs > 0)
+      await sleep(clock, leadMs);
   }
 
   private async index(caller: Caller, watch: Watch): Promise<ListIndex> {

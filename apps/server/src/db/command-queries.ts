@@ -44,7 +44,7 @@ export async function saveProgress(tx: Database, news: Progress[]): Promise<void
   const byCommand = new Map<string, Progress>();
   for (const progress of news) {
     const key = `${progress.actionId} ${progress.order} ${progress.machineId}`;
-    byCommand.set(key, { ...byCommand.get(key), ...progress });
+    byCommand.set(key, Object.assign(byCommand.get(key) ?? {}, progress));
   }
   const kinds = new Map<string, { progress: Progress; machineIds: string[] }>();
   for (const progress of byCommand.values()) {

@@ -1,11 +1,9 @@
 import type { RawBuilder } from 'kysely';
 import type { Database } from './database';
 import type { Tables } from './tables';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 
-// Any number of keys or rows travel as one parameter, so a group of any size is one short statement.
-
-/** For `where(column, 'in', keyList(db, keys))`. */
+/** For `where(column, 'in', keyList(db, keys))`. Any number of keys travel as one parameter. */
 export function keyList(db: Database, keys: readonly string[]): RawBuilder<string> {
   return db.shared
     ? sql`(select unnest(${keys}::text[]))`
@@ -18,6 +16,13 @@ type Insertion<Row> = {
   orReplace?: (keyof Row & string)[];
 };
 
+/** SQLite keeps each statement that it has prepared, so they come in few sizes. */
+const ROWS_PER_STATEMENT = 32;
+
+const quoted = (name: string) => `"${name}"`;
+const times = (count: number, text: string) => Array.from({ length: count }).fill(text).join();
+
+/** PostgreSQL gets all rows as one JSON value, in one round trip. SQLite has none to save, and binds each value. */
 export async function insertMany<Table extends keyof Tables>(
   db: Database,
   table: Table,
@@ -25,14 +30,21 @@ export async function insertMany<Table extends keyof Tables>(
 ): Promise<void> {
   if (!rows[0])
     return;
-  const names = Object.keys(rows[0]);
-  const columns = sql.join(names.map(name => sql.id(name)));
-  const json = JSON.stringify(rows);
-  // Without a `where`, SQLite would take `on conflict` for a join's condition.
-  const source = db.shared
-    ? sql`select ${columns} from json_populate_recordset(null::${sql.id(table)}, ${json})`
-    : sql`select ${sql.join(names.map(name => sql`value ->> ${sql.lit(name)}`))} from jsonb_each(${json}) where true`;
-  const replacements = orReplace?.map(name => sql`${sql.id(name)} = excluded.${sql.id(name)}`);
-  const onConflict = replacements ? sql`on conflict (id) do update set ${sql.join(replacements)}` : sql``;
-  await sql`insert into ${sql.id(table)} (${columns}) ${source} ${onConflict}`.execute(db.sql);
+  const names = Object.keys(rows[0]) as (keyof Tables[Table] & string)[];
+  const columns = names.map(quoted).join();
+  const replacements = orReplace?.map(quoted).map(column => `${column} = excluded.${column}`).join();
+  const onConflict = replacements ? `on conflict (id) do update set ${replacements}` : '';
+  const insert = (source: string, values: unknown[]) =>
+    db.sql.executeQuery(CompiledQuery.raw(`insert into "${table}" (${columns}) ${source} ${onConflict}`, values));
+
+  if (db.shared) {
+    await insert(`select ${columns} from json_populate_recordset(null::"${table}", $1)`, [JSON.stringify(rows)]);
+    return;
+  }
+  for (let from = 0; from < rows.length; from += ROWS_PER_STATEMENT) {
+    const some = rows.slice(from, from + ROWS_PER_STATEMENT);
+    const values: unknown[] = [];
+    some.forEach(row => names.forEach(name => values.push(row[name])));
+    await insert(`values ${times(some.length, `(${times(names.length, '?')})`)}`, values);
+  }
 }

@@ -24,8 +24,9 @@ function latestFor({ latest }: MachineRecord, { userId, grant }: Access): Machin
   const seen: Machine['latest'] = {};
   for (const { setting, order, otherOrder, state, reason, from, marked } of Object.values(latest)) {
     const own = from?.userId === userId ? { id: from.id, clientId: from.clientId, before: from.before } : undefined;
+    // Node.js takes many times longer over fields that follow a spread, and this runs for each machine of a list.
     if (order >= since || marked)
-      seen[setting.type] = { ...setting, order, otherOrder: otherOrder >= since ? otherOrder : 0, state, reason, own };
+      seen[setting.type] = { order, otherOrder: otherOrder >= since ? otherOrder : 0, state, reason, own, ...setting };
   }
   return seen;
 }

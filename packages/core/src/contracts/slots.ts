@@ -5,7 +5,7 @@ import { wholeNumber } from './text';
 const TIME_MESSAGE = 'Enter a time such as 09:00';
 const TIME_OF_DAY = /^(?:(?:[01]\d|2[0-3]):[0-5]\d|24:00)$/;
 const timeOfDaySchema = z.string(TIME_MESSAGE)
-  .overwrite(normaliseTimeOfDay)
+  .overwrite(typed => (TIME_OF_DAY.test(typed) ? typed : normaliseTimeOfDay(typed)))
   .regex(TIME_OF_DAY, { error: TIME_MESSAGE, abort: true });
 
 /** A slot's shape alone, which is all that a machine's report is held to. */

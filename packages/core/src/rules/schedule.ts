@@ -49,9 +49,18 @@ export function findOverlaps(slots: Slot[]): Overlap[] {
   return overlaps;
 }
 
+function sameItems<Item>(left: Item[], right: Item[], same: (left: Item, right: Item) => boolean): boolean {
+  return left.length === right.length && left.every((item, index) => same(item, right[index]!));
+}
+
+function sameSlot(left: Slot, right: Slot): boolean {
+  const sameTimes = left.start === right.start && left.end === right.end && sameItems(left.days, right.days, Object.is);
+  const sameRhythm = left.workSec === right.workSec && left.pauseSec === right.pauseSec;
+  return sameTimes && sameRhythm && left.enabled === right.enabled;
+}
+
 export function sameSlots(left: Slot[], right: Slot[]): boolean {
-  const describe = (slot: Slot) => [slot.start, slot.end, slot.workSec, slot.pauseSec, slot.enabled, slot.days].join();
-  return left.length === right.length && left.map(describe).join(';') === right.map(describe).join(';');
+  return sameItems(left, right, sameSlot);
 }
 
 // Below, a "wall" time is Unix ms plus the zone's offset, so plain arithmetic reads the wall clock.
