@@ -39,7 +39,8 @@ it('lets a guest control the machine without the owner\'s controls, and says so 
   await expect(guestPhone.button(/Reset|capacity/)).toHaveCount(0);
 
   await stand.clock.skip(2 * MINUTE);
-  const ended = guestPhone.text('Your guest access to Hall has ended');
+  // On the page itself, as the screen reader's log keeps the same words for a while.
+  const ended = guestPhone.page.getByRole('main').getByText('Your guest access to Hall has ended');
   await expect(guestPhone.text('No machines yet')).toBeVisible();
   await expect(ended).toBeVisible();
   expect(await guestPhone.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(machine.id);
