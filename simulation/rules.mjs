@@ -22,9 +22,9 @@ export const RULES = {
   'link-is-blamed': rule(11, `${PHONE}/open-taps.ts`, ['return \'network\'', 'return \'timeout\'']),
   'unheard-is-unknown': rule(11, `${PHONE}/open-taps.ts`, ['sender.sent', 'false']),
   'same-value-speaks-for-it': rule(11, VERDICT, ['!sameSetting(latest, setting))', 'true)']),
+  'doubt-is-not-done': rule(11, `${MACHINE}/latest.ts`, [' && !inDoubt', '']),
 
   'server-marks': rule(12, `${MACHINE}/latest.ts`, ['{ state, reason, marked: true }', '{ state, reason }']),
-  'doubt-keeps-marks': rule(12, `${MACHINE}/latest.ts`, [' && !inDoubt', '']),
   'button-leaves-marks': rule(12, `${MACHINE}/button.ts`, ['if (!leavesOwed)', 'if (true)']),
   'phone-marks': rule(12, `${PHONE}/machine-entry.ts`, ['unresolved &&', 'false &&']),
   'phone-saves-marks': rule(12, `${PHONE}/machines-state.ts`, [' || marked', '']),

@@ -108,13 +108,16 @@ export function putBackPlan(group: Group, entries: Entries): PutBackPlan | undef
   let action: string | undefined;
   for (const entry of group.machineIds.flatMap(id => entries.get(id) ?? [])) {
     const part = partOf(entry, group);
-    const local = part && isLocal(part.attempt);
     // It could still reach the server, and would then come after the Put back.
-    if (local && part.attempt.state !== 'not_sent')
+    if (part && isLocal(part.attempt) && part.attempt.state !== 'not_sent')
       return;
-    if (part && !local && part.attempt.order !== undefined)
+    const before = part?.attempt.before;
+    if (part && before !== undefined)
       action ??= part.attempt.tap.id;
-    const putBack = part ? putBackOf(part.verdict, part.setting, part.attempt.before ?? null) : 'changed_since';
+    // Where the server never took the tap up, there is nothing to put back.
+    const putBack = part
+      ? putBackOf(part.verdict, part.setting, before === undefined ? part.setting : before)
+      : 'changed_since';
     machines.push({ machineId: entry.confirmed.id, putBack });
   }
   const plan = action === undefined ? undefined : planOf({ action, type: group.type }, machines);

@@ -1,25 +1,21 @@
-import type { ActivityDetail, Clock, Machine, MachineList, Setting, SettingType } from '@scent/core';
+import type { ActivityDetail, Clock, Machine, Setting, SettingType } from '@scent/core';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Group, PutBackPlan, Target } from './group';
 import type { MachinesState, Saved } from './machines-state';
 import type { Notice } from './notices';
 import type { Tap } from './own-attempt';
 import type { TapRequest } from './tap-sender';
-import type { Answer, Transport } from './transport';
-import { addTo, asSetting, COMMAND_LIFETIME_MS, MINUTE, sameSetting, SECOND } from '@scent/core';
+import type { Transport } from './transport';
+import { addTo, asSetting, COMMAND_LIFETIME_MS, sameSetting, SECOND } from '@scent/core';
 import { createStore } from 'zustand/vanilla';
 import { isInGroup, planOf, putBackPlan, verdictsOf } from './group';
-import { initialState } from './machines-state';
+import { LiveList } from './live-list';
+import { initialState, minuteOf } from './machines-state';
 import { noticesOf } from './notices';
 import { OpenTaps } from './open-taps';
-import { isNeedless, placeInTime } from './own-attempt';
-import { Poller } from './poller';
 import { ServerTime } from './server-time';
 import { StateChange } from './state-change';
-import { UnheardTaps } from './unheard-taps';
 
-/** One failed poll is a blip. The offline banner needs two. */
-const FAILURES_UNTIL_UNREACHABLE = 2;
 const NONE_SKIPPED = { changed: 0, unknown: 0 };
 
 export type ControlParts = {
@@ -47,67 +43,55 @@ export class MachineControl {
   readonly store: StoreApi<MachinesState>;
 
   private readonly serverTime: ServerTime;
-  private readonly poller: Poller;
+  private readonly list: LiveList;
   private readonly openTaps: OpenTaps;
-  private readonly unheardTaps: UnheardTaps;
-  private active = false;
-  private pollFailed = false;
   private ticking = false;
-  /** When the poll was sent whose answer the store has. */
-  private listAskedAt = -Infinity;
 
   constructor(private readonly parts: ControlParts) {
-    const { transport, clock, wallNow, random } = parts;
-    const update = (edit: (change: StateChange) => void) => this.update(edit);
-    const serverTime = this.serverTime = new ServerTime(clock);
-    this.store = createStore(() => initialState(parts.saved ?? {}, { minute: this.currentMinute(), now: clock.now() }));
-    const poller = this.poller = new Poller({
-      transport,
-      clock,
-      random,
-      onAnswer: (answer, askedAt) => this.takePoll(answer, askedAt),
-      onProgress: () => this.openTaps.noteSignOfLife(),
-      onFailure: inARow => this.takePollFailure(inARow),
-    });
-    this.unheardTaps = new UnheardTaps({
-      transport,
-      clock,
-      update: edit => this.update((change) => {
-        edit(change);
-        this.reviewUnsent(change);
-      }),
-    });
-    this.openTaps = new OpenTaps({
+    const { transport, clock, wallNow, random, saved = {} } = parts;
+    this.serverTime = new ServerTime(clock);
+    this.store = createStore(() => initialState(saved, { minute: minuteOf(wallNow()), now: clock.now() }));
+    const shared = {
       transport,
       clock,
       wallNow,
-      serverTime,
-      update,
-      listTag: () => poller.tag,
-      onListOutdated: () => this.reloadList(),
-      onOverdue: ({ linkIsDown }) => (linkIsDown ? this.refresh() : this.unheardTaps.ask(this.store.getState())),
+      serverTime: this.serverTime,
+      update: (edit: (change: StateChange) => void) => this.update(edit),
       onSignedOut: () => this.signOut(),
+    };
+    const list = this.list = new LiveList({
+      ...shared,
+      random,
+      now: () => this.now(),
+      state: this.store.getState,
+      onSignOfLife: () => this.openTaps.noteSignOfLife(),
+      onAnswer: how => this.openTaps.notePollAnswer(how),
     });
-    this.update(change => this.dropEndedGrants(change));
+    this.openTaps = new OpenTaps({
+      ...shared,
+      listTag: () => list.tag,
+      onListOutdated: () => list.reload(),
+      onOverdue: ({ linkIsDown }) => (linkIsDown ? list.refresh() : list.askAboutUnheardTaps()),
+    });
+    this.update(change => list.dropEndedGrants(change));
   }
 
   /** Call it at the start, and on each return from the background. */
   resume(): void {
-    if (this.active)
+    if (this.list.running)
       return;
-    this.active = true;
     this.serverTime.forget();
     this.update((change) => {
       change.state.server = 'unknown';
       change.editEveryAttempt(attempt => (attempt.left ? { ...attempt, left: false } : attempt));
     });
     this.openTaps.returnFromBackground();
-    this.poller.start();
+    this.list.start();
+    this.keepJudging();
   }
 
   pause(): void {
-    this.active = false;
-    this.poller.stop();
+    this.list.stop();
     this.update(change => change.editEveryAttempt((attempt, { verdicts }) => (
       verdicts[attempt.setting.type]?.kind === 'waiting' ? { ...attempt, left: true } : attempt
     )));
@@ -116,8 +100,7 @@ export class MachineControl {
 
   /** Ends everything: overlays drop, and nothing is sent again. */
   stop(): void {
-    this.active = false;
-    this.poller.stop();
+    this.list.stop();
     this.openTaps.stop();
     this.update((change) => {
       change.state.entries.forEach((_entry, machineId) => change.edit(machineId, () => ({ attempts: {} })));
@@ -214,8 +197,7 @@ export class MachineControl {
   }
 
   refresh(): void {
-    if (this.active)
-      this.poller.start();
+    this.list.refresh();
   }
 
   /** Unix ms, by the server's clock where that is known. */
@@ -270,78 +252,9 @@ export class MachineControl {
     this.openTaps.send({ ...numbers, ...request }, machineIds);
   }
 
-  private takePoll(answer: Answer<MachineList>, askedAt: number): void {
-    const { status, body } = answer;
-    if (status === 401)
-      return this.signOut();
-    this.serverTime.note(answer);
-    const listIsFresh = status !== 429;
-    if (listIsFresh)
-      this.listAskedAt = askedAt;
-    const { entries } = this.store.getState();
-    this.update((change) => {
-      change.state.server = listIsFresh ? 'reachable' : 'unknown';
-      change.state.minute = this.currentMinute();
-      if (body)
-        change.takeList(body);
-      this.reviewUnsent(change);
-    });
-    if (body?.patches?.some(({ id }) => !entries.has(id)))
-      this.reloadList();
-    this.unheardTaps.ask(this.store.getState());
-    this.openTaps.notePollAnswer({ reconnected: this.pollFailed });
-    this.pollFailed = false;
-  }
-
-  private reviewUnsent(change: StateChange): void {
-    const serverNow = this.serverTime.now();
-    if (serverNow === undefined)
-      return;
-    const clocks = { wallNow: this.parts.wallNow(), serverNow };
-    change.editEveryAttempt((attempt, { confirmed }) => {
-      if (attempt.state !== 'not_sent')
-        return attempt;
-      const placed = attempt.order === undefined ? placeInTime(attempt, clocks) : attempt;
-      return isNeedless(placed, confirmed, this.listAskedAt) ? { ...placed, state: 'confirmed' } : placed;
-    });
-  }
-
-  private takePollFailure(inARow: number): void {
-    this.pollFailed = true;
-    if (inARow < FAILURES_UNTIL_UNREACHABLE)
-      return;
-    this.update((change) => {
-      change.state.server = 'unreachable';
-      change.state.minute = this.currentMinute();
-      this.dropEndedGrants(change);
-      change.editEveryAttempt(attempt => (
-        attempt.state === 'unheard' && !attempt.reason ? { ...attempt, reason: 'network' } : attempt
-      ));
-    });
-  }
-
-  /** The server takes these off the list. Without it, the phone must. */
-  private dropEndedGrants(change: StateChange): void {
-    for (const { confirmed: { id, grant } } of [...change.state.entries.values()]) {
-      if (grant && Date.parse(grant.endsAt) <= this.now()) {
-        change.remove(id);
-        this.poller.forgetTag();
-      }
-    }
-  }
-
-  private reloadList(): void {
-    this.poller.forgetTag();
-    this.refresh();
-  }
-
   private signOut(): void {
     this.stop();
     this.parts.onSignedOut();
-  }
-
-  private currentMinute(): number {
-    return Math.floor(this.now() / MINUTE) * MINUTE;
   }
 
   private update(edit: (change: StateChange) => void): void {
@@ -354,18 +267,18 @@ export class MachineControl {
     this.store.setState(after, true);
     this.openTaps.dropSettled(after);
     noticesOf(before, after, change.touched).forEach(this.parts.onNotice);
-    if (after.unconfirmed && this.active && !this.ticking)
-      this.tick();
+    this.keepJudging();
   }
 
   /** A machine may wait on someone else's command, whose time runs out without any message if the link is down. */
-  private tick(): void {
+  private keepJudging(): void {
+    if (this.ticking || !this.list.running || !this.store.getState().unconfirmed)
+      return;
     this.ticking = true;
     this.parts.clock.after(SECOND, () => {
       this.ticking = false;
       this.update(change => change.judgeAgain());
-      if (this.store.getState().unconfirmed && this.active && !this.ticking)
-        this.tick();
+      this.keepJudging();
     });
   }
 }

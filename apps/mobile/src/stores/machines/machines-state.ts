@@ -2,7 +2,7 @@ import type { Machine, MachineList } from '@scent/core';
 import type { Group } from './group';
 import type { ByType, MachineEntry } from './machine-entry';
 import type { OwnAttempt, Tap } from './own-attempt';
-import { COMMAND_LIFETIME_MS } from '@scent/core';
+import { COMMAND_LIFETIME_MS, MINUTE } from '@scent/core';
 import { makeEntry } from './machine-entry';
 
 export type ListExtras = Omit<MachineList, 'machines' | 'patches' | 'partial' | 'removed' | 'commands'>;
@@ -29,6 +29,8 @@ type SavedAttempt = Omit<OwnAttempt, 'tap'> & { tap: Omit<Tap, 'deadline'> };
 
 /** What outlasts the app: the machines, and the taps and the result that only this phone knows of. */
 export type Saved = { machines?: Machine[]; attempts?: Record<string, ByType<SavedAttempt>>; group?: Group | null };
+
+export const minuteOf = (time: number): number => Math.floor(time / MINUTE) * MINUTE;
 
 export function inListOrder(entries: Iterable<MachineEntry>): Map<string, MachineEntry> {
   const keyOf = ({ confirmed }: MachineEntry) => confirmed.createdAt + confirmed.id;

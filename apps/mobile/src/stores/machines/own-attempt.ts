@@ -20,7 +20,7 @@ export type OwnAttempt = Attempt & {
   tap: Tap;
   /** The `order` of the machine's latest command that the phone knew of at the tap. */
   after: number;
-  /** As the server has it: null if the machine was not connected. */
+  /** As the server has it: null if the machine was not connected, and absent unless it took the tap up. */
   before?: Setting | null;
   dismissed?: boolean;
   /** The user left the app while it was waiting. */
@@ -77,6 +77,8 @@ export type Clocks = { wallNow: number; serverNow: number };
 
 /** A tap that the server never took has no order of the server's, so it is placed by its time. */
 export function placeInTime(attempt: OwnAttempt, { wallNow, serverNow }: Clocks): OwnAttempt {
+  if (attempt.state !== 'not_sent' || attempt.order !== undefined)
+    return attempt;
   const { serverAt, wallAt } = attempt.tap;
   const madeAt = serverAt ?? serverNow - Math.max(0, wallNow - wallAt);
   return { ...attempt, order: Math.max(Math.floor(madeAt), attempt.after) + JUST_AFTER };
