@@ -1,6 +1,7 @@
 import type { AlertPage, AlertRange } from '@scent/core';
 import type { Database } from '../db/database';
 import { isoTime } from '@scent/core';
+import { sql } from 'kysely';
 
 /** Counting stops here, so that a year of unread alerts doesn't slow every poll. */
 const MAX_UNREAD_COUNTED = 999;
@@ -21,8 +22,9 @@ export async function listAlerts(db: Database, userId: string, { before, limit }
 }
 
 export function summariseAlerts(db: Database, userId: string) {
-  const unread = alertsOf(db, userId).select('read').where('read', '=', 0).limit(MAX_UNREAD_COUNTED);
-  const newest = alertsOf(db, userId).select('id').orderBy('id', 'desc').limit(1);
+  // Every poll does this, and SQLite plans a statement anew whenever its limit is a parameter.
+  const unread = alertsOf(db, userId).select('read').where('read', '=', 0).limit(sql.lit(MAX_UNREAD_COUNTED));
+  const newest = alertsOf(db, userId).select('id').orderBy('id', 'desc').limit(sql.lit(1));
   return db.sql.selectFrom(unread.as('unread'))
     .select(({ fn }) => [fn.countAll<number>().as('unreadAlerts'), newest.as('newestAlertId')])
     .executeTakeFirstOrThrow();

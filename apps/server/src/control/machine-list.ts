@@ -66,7 +66,8 @@ export class MachineLists {
       while (index.etag === etag && clock.now() < until) {
         await watch.next(Math.min(until, index.sharing.changesAt));
         await this.stayBack(caller);
-        if (watch.ended())
+        // At the end of a hold nothing is read again, since the next poll starts with that.
+        if (watch.ended() || clock.now() >= until)
           break;
         index = await this.index(await recheckCaller?.() ?? caller, watch);
       }

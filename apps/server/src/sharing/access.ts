@@ -5,6 +5,7 @@ import type { GrantRow } from '../db/tables';
 import type { MachineRecord } from '../machine/record';
 import type { Access } from '../machine/view';
 import { grantState, SETTINGS } from '@scent/core';
+import { sql } from 'kysely';
 import { keyList } from '../db/many';
 
 // Who may do what with a machine is decided here and nowhere else. Without a reason to say yes, the answer is no.
@@ -76,7 +77,7 @@ export async function loadAccess(
 export async function loadSharing(db: Database, caller: Caller, now: number): Promise<Sharing> {
   const unrevoked = grantsTo(db, caller).where('revoked', '=', 0);
   const current = await unrevoked.where('startsAt', '<=', now).where('endsAt', '>', now).execute();
-  const next = await unrevoked.where('startsAt', '>', now).orderBy('startsAt').limit(1).executeTakeFirst();
+  const next = await unrevoked.where('startsAt', '>', now).orderBy('startsAt').limit(sql.lit(1)).executeTakeFirst();
   const active = current.filter(grant => isActive(grant, caller, now));
   return {
     accessTo: lookupFrom(current, caller, now),
