@@ -10,9 +10,11 @@ function layoutFaults() {
     .filter(node => node.checkVisibility({ visibilityProperty: true }));
   const roles = ['button', 'switch', 'tab', 'checkbox', 'slider'];
   const controls = shown(`input, ${roles.map(role => `[role=${role}]:not([aria-hidden])`)}`);
+  const scrollsSideways = node => Boolean(node)
+    && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
   const misfits = controls.flatMap((node) => {
     const { width, height, left, right } = node.getBoundingClientRect();
-    const sticksOut = node.role !== 'tab' && (left < -1 || right > window.innerWidth + 1);
+    const sticksOut = !scrollsSideways(node) && (left < -1 || right > window.innerWidth + 1);
     return width < 43.5 || height < 43.5 || sticksOut ? [`${node.ariaLabel}: ${width}×${height} at ${left}`] : [];
   });
 

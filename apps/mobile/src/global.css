@@ -60,7 +60,7 @@
       --color-frost-edge: #ffffff1f;
       --color-raised: #1f1f23;
       --color-fill: #ffffff1a;
-      --color-line: #2c2c31;
+      --color-line: #ffffff1f;
       --color-edge: #7a7a85;
       --color-ink: #fafafa;
       --color-muted: #b0b0ba;

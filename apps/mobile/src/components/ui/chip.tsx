@@ -22,7 +22,7 @@ export function Chip({ label, selected = false, warn = false, icon, role = 'butt
     <Touchable
       role={role}
       aria-label={label}
-      className="min-h-11 min-w-11 justify-center rounded-full"
+      className="min-h-11 max-w-full min-w-11 justify-center rounded-full"
       {...state}
       {...props}
     >
