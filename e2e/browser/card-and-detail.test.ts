@@ -71,6 +71,10 @@ it('shows on Detail every fault, also while offline, and since when that is', as
 it('says on Detail what to do about a machine whose boot counter fell', async () => {
   const { machine, phone } = await ownerWithMachine();
   await phone.open('Hall');
+  // Its counter can only fall once it has started twice.
+  await machine.do('reboot');
+  await machine.do('press-button');
+  await expect(phone.text('Diffusing')).toBeVisible();
   await machine.do('erase-boot-counter');
   await expect(phone.text(/lost its memory.* add it again/)).toBeVisible();
   await expect(phone.text(/Changes are tried/)).toBeHidden();

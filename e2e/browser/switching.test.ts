@@ -105,7 +105,8 @@ it('checks another server\'s address before using it, and keeps nothing of an ac
   await phone.tap('Account');
   await phone.tap('Sign out');
   await phone.tap(/^Server/);
-  expect(await phone.page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  // The token is kept until the server has heard of the sign-out.
+  await expect.poll(() => phone.page.evaluate(() => ({ ...localStorage }))).toEqual({ 'sign-outs\\untold': '[]' });
 
   await phone.fill({ 'Server address': `${other.url}/sim` });
   await phone.tap('Check and use');

@@ -35,6 +35,9 @@ function useAlertChecks(): void {
       pushChannel.check().catch(() => checked = undefined);
     }
     const unsubscribe = store.subscribe((state) => {
+      // Signing out clears the storage first, and the store changes once more after that.
+      if (!useSession.getState().session)
+        return;
       const { newestAlertId, server } = state;
       if (server === 'reachable' && newestAlertId === null && !seenAlerts.read())
         seenAlerts.write([]);
