@@ -54,18 +54,22 @@ const isIn = ({ after, before }: Period) => sql<boolean>`(at > ${after} and at <
 
 /** Deletes some of the actions that are too old or over their account's cap. Resolves false once there are none. */
 export async function pruneSomeActions(db: Database, userId: string, tooOld: Period): Promise<boolean> {
-  const newerOnes = sql<number>`sum(size) over (order by at desc, id)`;
-  const counted = db.sql.selectFrom('actions')
-    .select(['id', 'at', 'size', newerOnes.as('kept')])
-    .where('userId', '=', userId);
-  const excess = await db.sql.selectFrom(counted.as('counted'))
+  const theirs = db.sql.selectFrom('actions').where('userId', '=', userId);
+  const { total } = await theirs.select(({ fn }) => fn.sum<number>('size').as('total')).executeTakeFirstOrThrow();
+  const excess = total - MAX_COMMANDS_KEPT;
+  const oldest = await (excess > 0 ? theirs : theirs.where(isIn(tooOld)))
     .select(['id', 'size'])
-    .where(({ eb, or }) => or([isIn(tooOld), eb('kept', '>', MAX_COMMANDS_KEPT)]))
     .orderBy('at')
     .limit(COMMANDS_PER_DELETE)
     .execute();
-  let room = COMMANDS_PER_DELETE;
-  const ids = excess.filter(({ size }, index) => (room -= size) >= 0 || index === 0).map(({ id }) => id);
+  const ids: string[] = [];
+  let room = excess > 0 ? Math.min(excess, COMMANDS_PER_DELETE) : COMMANDS_PER_DELETE;
+  for (const { id, size } of oldest) {
+    if (room <= 0)
+      break;
+    ids.push(id);
+    room -= size;
+  }
   if (ids.length === 0)
     return false;
   await db.sql.deleteFrom('commands').where('actionId', 'in', keyList(db, ids)).execute();
