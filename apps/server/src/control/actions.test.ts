@@ -79,17 +79,20 @@ describe('on the wire', () => {
     const rig = await testServer();
     const { owner, machine } = await rig.ownerWithMachine();
     await pairedMachine(owner);
+    await owner.put(`${machine.path}/schedule`, { slots: [] }, WAIT);
     const list = await owner.get('/machines?only=fields');
     const { body } = await act(owner, 'on', { machineIds: [machine.id], since: list.headers.get('ETag') });
-    expect(Object.keys(body.results[0].machine).sort()).toEqual(['latest', 'power', 'version']);
+    expect(Object.keys(body.results[0].machine).sort()).toEqual(['newLatest', 'power', 'version']);
 
     await owner.patch(machine.path, { place: 'Hall' });
     const changes = (await owner.get('/machines?only=fields', heldAfter(list, 1))).body;
     expect(changes).toMatchObject({ partial: true, machines: [], patches: [{ id: machine.id }] });
     const had = list.body.machines.find(({ id }) => id === machine.id);
     const whole = (await owner.get('/machines')).body.machines.find(({ id }) => id === machine.id);
-    expect(Object.keys(changes.patches[0]).sort()).toEqual(['id', 'latest', 'place', 'power', 'version']);
-    expect({ ...had, ...changes.patches[0], lastSeen: whole.lastSeen }).toEqual(whole);
+    expect(Object.keys(changes.patches[0]).sort()).toEqual(['id', 'newLatest', 'place', 'power', 'version']);
+    const { newLatest, ...fields } = changes.patches[0];
+    expect([Object.keys(had.latest), Object.keys(newLatest)]).toEqual([['schedule'], ['power']]);
+    expect({ ...had, ...fields, latest: { ...had.latest, ...newLatest }, lastSeen: whole.lastSeen }).toEqual(whole);
   });
 
   it('long answers are compressed, and a compressed body is limited by its unpacked size', async () => {

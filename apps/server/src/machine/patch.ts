@@ -1,8 +1,15 @@
 import type { Machine, MachinePatch } from '@scent/core';
 import type { MachineRecord } from './record';
 import type { Access } from './view';
-import { fieldsChangedSince } from './version';
+import { asksChangedSince, fieldsChangedSince } from './version';
 import { machineView } from './view';
+
+function pick<Whole>(whole: Whole, keys: (keyof Whole)[]): Partial<Whole> {
+  const part: Partial<Whole> = {};
+  for (const key of keys)
+    part[key] = whole[key];
+  return part;
+}
 
 /** What brings a view of this version, or of any later one, up to date. */
 export function patchSince(machine: MachineRecord, access: Access, version: number): MachinePatch {
@@ -11,5 +18,11 @@ export function patchSince(machine: MachineRecord, access: Access, version: numb
   // It moves without a new version, and matters once the machine has gone.
   if (fields.includes('connected') || fields.includes('online'))
     fields.push('lastSeen');
-  return Object.assign(Object.fromEntries(fields.map(field => [field, view[field]])), { version: view.version });
+  const patch: MachinePatch = { version: view.version };
+  const types = asksChangedSince(machine, version);
+  // Only the whole of `latest` can say that an ask has left the user's view.
+  const byType = types.length > 0 && types.every(type => view.latest[type]);
+  if (byType)
+    patch.newLatest = pick(view.latest, types);
+  return Object.assign(patch, pick(view, byType ? fields.filter(field => field !== 'latest') : fields));
 }

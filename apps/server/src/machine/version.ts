@@ -1,9 +1,13 @@
+import type { SettingType } from '@scent/core';
 import type { Change } from './change';
 import type { MachineRecord } from './record';
-import { isSettled } from '@scent/core';
+import { isSettled, SETTING_TYPES } from '@scent/core';
 import { versionedView } from './view';
 
 type Field = keyof ReturnType<typeof versionedView>;
+
+/** Beside the fields, `changedAt` notes the ask of each type, under these keys. */
+const ASK_KEYS = new Map(SETTING_TYPES.map(type => [`latest.${type}`, type]));
 
 /** An ask is replaced whenever it changes, and is too long to compare by its text for nothing. */
 function sameValue(field: Field, left: unknown, right: unknown): boolean {
@@ -36,11 +40,24 @@ export function raiseVersion({ machine, now }: Change, before: MachineRecord): v
   const changedAt = { ...machine.changedAt };
   for (const field of fields)
     changedAt[field] = machine.version;
+  for (const [key, type] of ASK_KEYS) {
+    if (machine.latest[type] !== before.latest[type])
+      changedAt[key] = machine.version;
+  }
   machine.changedAt = changedAt;
 }
 
 export function fieldsChangedSince({ changedAt }: MachineRecord, version: number): string[] {
-  return Object.keys(changedAt).filter(field => changedAt[field]! > version);
+  return Object.keys(changedAt).filter(field => changedAt[field]! > version && !ASK_KEYS.has(field));
+}
+
+export function asksChangedSince({ changedAt }: MachineRecord, version: number): SettingType[] {
+  const types: SettingType[] = [];
+  for (const [key, type] of ASK_KEYS) {
+    if ((changedAt[key] ?? 0) > version)
+      types.push(type);
+  }
+  return types;
 }
 
 /** A command that has only been opened is not worth waking a poll for: its ending is about to. */

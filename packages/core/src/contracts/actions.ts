@@ -1,7 +1,7 @@
 import type { MachinePatch } from './machine';
 import { z } from 'zod';
 import { commandStateSchema, tapFields } from './commands';
-import { machineSchema } from './machine';
+import { machinePatchSchema } from './machine';
 import { machineIdsSchema } from './many';
 import { beforeSchema, settingSchema } from './setting';
 import { idSchema, uuidSchema } from './text';
@@ -32,7 +32,7 @@ const resultSchema = z.object({
 
 export const actionAnswerSchema = z.object({
   results: z.array(resultSchema.extend({
-    machine: machineSchema.partial().required({ version: true }).nullable().describe('Null without access'),
+    machine: machinePatchSchema.nullable().describe('Null without access'),
   })).describe('In the order of `machineIds`'),
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { accountExtrasSchema } from './account-extras';
-import { machineSchema } from './machine';
+import { machinePatchSchema, machineSchema } from './machine';
 import { firstRepeat, sizedList } from './many';
 import { payloadSchema, settingSchema, settingTypeSchema } from './setting';
 import { slotsSchema } from './slots';
@@ -54,7 +54,7 @@ export const batchAnswerSchema = z.object({ commands: z.array(commandSchema), ma
 
 export const machineListSchema = z.object({
   machines: z.array(machineSchema),
-  patches: z.array(machineSchema.partial().required({ id: true, version: true }))
+  patches: z.array(machinePatchSchema.required({ id: true }))
     .optional()
     .describe('With `only=fields`, the changed fields of machines that the caller has'),
   partial: z.boolean().describe('True when `machines` holds only what changed since the If-None-Match tag'),

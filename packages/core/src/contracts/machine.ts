@@ -44,6 +44,10 @@ export const machineSchema = z.object({
   grant: z.object({ endsAt: z.string(), canEditSchedule: z.boolean() }).nullable(),
 });
 
+export const machinePatchSchema = machineSchema.partial().required({ version: true }).extend({
+  newLatest: machineSchema.shape.latest.optional().describe('Replaces these types of `latest`, and leaves the others'),
+});
+
 export const machineLabelSchema = z.object({
   name: typedLine('Name', { min: 1, max: 24 }),
   place: typedLine('Place', { min: 0, max: 60 }),
@@ -70,7 +74,7 @@ export const machineRegistrationSchema = z.object({
 
 export type Machine = z.output<typeof machineSchema>;
 /** The fields that changed, and the version that they bring the machine to. */
-export type MachinePatch = Partial<Machine> & Pick<Machine, 'version'>;
+export type MachinePatch = Partial<Machine> & Pick<Machine, 'version'> & { newLatest?: Machine['latest'] };
 export type MachineChanges = z.output<typeof machineChangesSchema>;
 export type MachineRegistration = z.output<typeof machineRegistrationSchema>;
 export type Claim = z.output<typeof claimSchema>;

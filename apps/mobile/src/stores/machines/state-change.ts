@@ -52,8 +52,13 @@ export class StateChange {
     const known = this.state.entries.get(machineId)?.confirmed;
     if (!known || !(patch.version > known.version))
       return;
-    this.edit(machineId, () => ({ confirmed: { ...known, ...patch } }));
-    if (patch.latest && this.state.activityStamp === this.before.activityStamp && !sameJson(patch.latest, known.latest))
+    const { newLatest, ...fields } = patch;
+    const confirmed = { ...known, ...fields };
+    if (newLatest)
+      confirmed.latest = { ...known.latest, ...newLatest };
+    this.edit(machineId, () => ({ confirmed }));
+    const mayBeNews = confirmed.latest !== known.latest && this.state.activityStamp === this.before.activityStamp;
+    if (mayBeNews && !sameJson(confirmed.latest, known.latest))
       this.state.activityStamp++;
   }
 
