@@ -16,6 +16,7 @@ export default antfu(
   {
     files: ['**/*.{js,mjs,cjs,ts,tsx}'],
     rules: {
+      'style/max-len': ['error', { code: 120 }],
       'max-params': ['error', 3],
       'node/prefer-global/buffer': 'off',
       'node/prefer-global/process': 'off',

@@ -99,7 +99,7 @@ export function checkWords(findings: Findings): Record<string, number> {
   }
 
   for (const machine of world.machines) {
-    const noted = asksOf(findings, machine, 'power').filter(({ source }) => source === 'machine');
+    const noted = findings.commands.filter(row => row.machineId === machine.id && row.source === 'machine');
     const real = (index: number) => machine.pressedAt[index] ?? Infinity;
     expect(11, noted.every(({ createdAt }, index) => real(index) <= createdAt), 'the button was blamed unpressed');
 

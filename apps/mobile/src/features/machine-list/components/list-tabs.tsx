@@ -14,28 +14,28 @@ const LEAD_IN = 64;
 
 /** Scrolls the row to the chosen tab, also when others come or go before it. */
 function useTabInSight(tabKeys: string[], chosenKey: string) {
-  const row = useRef<ScrollView>(null);
-  const widths = useRef(new Map<string, number>());
+  const rowRef = useRef<ScrollView>(null);
+  const widthsRef = useRef(new Map<string, number>());
   const before = tabKeys.slice(0, tabKeys.indexOf(chosenKey));
 
   function reveal() {
-    const start = before.reduce((sum, key) => sum + (widths.current.get(key) ?? 0), 0);
-    row.current?.scrollTo({ x: Math.max(0, start - LEAD_IN) });
+    const start = before.reduce((sum, key) => sum + (widthsRef.current.get(key) ?? 0), 0);
+    rowRef.current?.scrollTo({ x: Math.max(0, start - LEAD_IN) });
   }
   const measure = (key: string) => ({ nativeEvent }: LayoutChangeEvent) => {
-    widths.current.set(key, nativeEvent.layout.width);
+    widthsRef.current.set(key, nativeEvent.layout.width);
     reveal();
   };
   // eslint-disable-next-line react-hooks/exhaustive-deps -- a row that the user has scrolled stays until these change
   useEffect(reveal, [chosenKey, before.length]);
-  return { row, measure };
+  return { rowRef, measure };
 }
 
 function TabRow({ tabs, attention, view }: { tabs: Tab[]; attention: number; view: ListView }) {
   const chosenKey = tabKey(view.tab);
-  const { row, measure } = useTabInSight(tabs.map(tabKey), chosenKey);
+  const { rowRef, measure } = useTabInSight(tabs.map(tabKey), chosenKey);
   return (
-    <ScrollView ref={row} horizontal showsHorizontalScrollIndicator={false} className="flex-1">
+    <ScrollView ref={rowRef} horizontal showsHorizontalScrollIndicator={false} className="flex-1">
       <View role="tablist" className="flex-row px-3">
         {tabs.map((tab) => {
           const key = tabKey(tab);

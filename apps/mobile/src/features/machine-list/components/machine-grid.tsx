@@ -35,8 +35,8 @@ export const MachineGrid = memo(({ sections, tally, chosen, toggle, scopeKey, do
   const columns = useWindowDimensions().width / useTextScale() >= TWO_COLUMNS_FROM ? 2 : 1;
   const items = useMemo(() => sections.flatMap(itemsOf), [sections]);
   const open = useCallback((machineId: string) => navigation.navigate('MachineDetail', { machineId }), [navigation]);
-  const list = useRef<FlashListRef<Item>>(null);
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [scopeKey]);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useLayoutEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scopeKey]);
 
   const renderItem = useCallback(({ item }: ListRenderItemInfo<Item>) => (isCard(item)
     ? <MachineCard id={item} selected={chosen?.has(item)} onOpen={open} onSelect={toggle} />
@@ -47,7 +47,7 @@ export const MachineGrid = memo(({ sections, tally, chosen, toggle, scopeKey, do
     <View className="flex-1 px-2.5">
       <FlashList
         key={columns}
-        ref={list}
+        ref={listRef}
         data={items}
         numColumns={columns}
         drawDistance={DRAW_DISTANCE}
