@@ -2,7 +2,10 @@
 
 jest.mock('../../global.css', () => ({}));
 jest.mock('../../app/browser.css', () => ({}));
-jest.mock('uniwind', () => ({ useCSSVariable: names => names.map(() => '#808080'), withUniwind: view => view }));
+jest.mock('uniwind', () => {
+  const allGrey = names => names.map(() => '#808080');
+  return { useCSSVariable: allGrey, withUniwind: view => view };
+});
 
 jest.mock('expo-notifications', () => require('./system').notifications);
 jest.mock('expo-location', () => require('./system').location);
