@@ -19,6 +19,7 @@ const SERVER_LAYERS = [
   'network.ts',
   'base/',
 ];
+const CORE_LAYERS = ['provisioning/', 'control/', 'contracts/', 'rules/'];
 const APP_LAYERS = ['app/', 'features/', 'components/', 'stores/', 'lib/'];
 
 function pointingDown(root, layers) {
@@ -51,6 +52,7 @@ module.exports = {
     forbid('machine/ has no I/O', '^apps/server/src/machine/', { dependencyTypes: ['core'] }),
 
     ...pointingDown('apps/mobile/src', APP_LAYERS),
+    ...pointingDown('packages/core/src', CORE_LAYERS),
 
     forbid('no circle between files', '^', { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
     forbid('our imports resolve', '^', { couldNotResolve: true, path: '^(@/|@scent/|\\.)' }),
