@@ -21,7 +21,8 @@ function caseOf(findings: Findings, showing: Showing): Case {
   const { machine, setting, tap, latestOrder } = showing;
   const asks = asksOf(findings, machine, setting.type);
   const own = asks.find(({ id }) => id === tap?.id);
-  const latest = asks.find(({ order }) => order === latestOrder);
+  // After a step back of the clock, a press that replaced nothing can share its order with the next command.
+  const latest = asks.findLast(({ order }) => order === latestOrder);
   const followed = latest && sameSetting(latest.setting, setting) && latest.order > (own?.order ?? tap?.knewOrder ?? 0);
   const speaking = followed ? [latest] : own ? [own] : [];
   return { ...showing, findings, asks, speaking, since: tap?.at ?? latest?.createdAt ?? 0 };
