@@ -41,7 +41,9 @@ function phoneOn(page) {
     },
     async signIn({ email, password = PASSWORD }) {
       await this.fill({ 'E-mail': email, 'Password': password });
-      await this.tap('Sign in');
+      // Alerts from before the first list raise no notice, so a test must not make any sooner.
+      const firstList = page.waitForResponse(/\/machines\?/);
+      await Promise.all([firstList, this.tap('Sign in')]);
       await expect(page.getByRole('heading', { name: 'Machines', exact: true })).toBeVisible();
     },
   };
