@@ -95,6 +95,27 @@ describe('put back', () => {
     expect(powersOf(machines)).toEqual(['on', 'off']);
   });
 
+  it('tells of no failure, then or later, on a machine that the server found nothing to put back on', async () => {
+    const { world, phone, machines } = await createWorld({ machines: 2 });
+    machines[1].hop.down.lose();
+    phone.control.setGroup(idsOf(machines), ON);
+    await world.advance(11 * SECOND);
+    phone.hop.down.hold();
+    machines[1].reconnect();
+    await world.advance(100);
+    phone.control.putBackGroup();
+    await world.advance(100);
+    phone.hop.down.release();
+    await world.advance(3 * SECOND);
+    expect(phone.result).toMatchObject({ done: 2, failures: [] });
+
+    const told = phone.toasts.length;
+    phone.control.dismissGroup();
+    machines[1].pressButton();
+    await world.advance(SECOND);
+    expect(phone.toasts).toHaveLength(told);
+  });
+
   it('is not offered while the action may still be on its way to the server', async () => {
     const { world, phone, machines } = await createWorld({ machines: 2 });
     phone.hop.up.hold();

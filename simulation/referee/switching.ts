@@ -1,6 +1,6 @@
 import type { SimMachine } from '../sim-machine';
 import type { Findings, Tap } from './evidence';
-import { COMMAND_LIFETIME_MS, isSettled, PUT_BACK_SKIPS, SECOND } from '@scent/core';
+import { COMMAND_LIFETIME_MS, isPutBackSkip, isSettled, SECOND } from '@scent/core';
 import { LINK_LAPSES_MS } from '../../apps/server/src/machine/presence';
 import { CLEAR_DELAY_MS } from '../hop';
 import { carriedOutAt, rowOf, tapOf, wasPressed } from './evidence';
@@ -9,7 +9,6 @@ import { carriedOutAt, rowOf, tapOf, wasPressed } from './evidence';
 
 /** Links that are back this soon after a tap leave time for a repeat on each hop. */
 const IN_TIME_MS = 4 * SECOND;
-const RIGHTFUL_REFUSALS: string[] = [...PUT_BACK_SKIPS, 'offline'];
 
 function checkMachine({ world, tapByWireId, orders, expect }: Findings, machine: SimMachine): void {
   const latest = new Map<string, number>();
@@ -79,7 +78,7 @@ export function checkSwitching(findings: Findings): { 'carried out': number; 'bo
   const dueToSucceed = taps.filter(tap => hadAFairChance(findings, tap));
   for (const tap of dueToSucceed) {
     const row = rowOf(findings, tap);
-    const refusedRightly = RIGHTFUL_REFUSALS.includes(row?.reason ?? '');
+    const refusedRightly = isPutBackSkip(row?.reason) || row?.reason === 'offline';
     expect(5, row?.reason !== 'superseded', 'the last tap gave way to an earlier one');
     expect('3 and 8', row?.state === 'acked' || refusedRightly, 'a tap failed although its links were back in time');
   }

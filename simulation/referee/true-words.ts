@@ -1,6 +1,6 @@
 import type { Verdict } from '@scent/core';
 import type { Ask, Findings, Showing } from './evidence';
-import { COMMAND_LIFETIME_MS, sameSetting, SECOND } from '@scent/core';
+import { COMMAND_LIFETIME_MS, isPutBackSkip, sameSetting, SECOND } from '@scent/core';
 import { asksOf, carriedOutAt, has, rowOf, statesDuring, tapOf, wasPressed } from './evidence';
 
 // Promise 11. Each verdict that a phone showed is held against what the machine really did.
@@ -21,8 +21,9 @@ function caseOf(findings: Findings, showing: Showing): Case {
   const { machine, setting, tap, latestOrder } = showing;
   const asks = asksOf(findings, machine, setting.type);
   const own = asks.find(({ id }) => id === tap?.id);
-  // After a step back of the clock, a press that replaced nothing can share its order with the next command.
-  const latest = asks.findLast(({ order }) => order === latestOrder);
+  // A press that replaced nothing can share its order with the next command.
+  const atOrder = asks.filter(({ order }) => order === latestOrder);
+  const latest = atOrder.find(({ source }) => source !== 'machine') ?? atOrder[0];
   const followed = latest && sameSetting(latest.setting, setting) && latest.order > (own?.order ?? tap?.knewOrder ?? 0);
   const speaking = followed ? [latest] : own ? [own] : [];
   return { ...showing, findings, asks, speaking, since: tap?.at ?? latest?.createdAt ?? 0 };
@@ -54,7 +55,7 @@ function wasChangedSince({ findings, machine, setting, asks, tap, from }: Case):
   const askedAnew = asks.some(ask => ask.order > after && ask.createdAt <= from
     && (ask.source === 'machine' || !sameSetting(ask.setting, setting))
     && (tapOf(findings, ask)?.phone !== tap.phone || tapOf(findings, ask)!.number > tap.number));
-  const skipped = rowOf(findings, tap)?.reason === 'changed_since';
+  const skipped = isPutBackSkip(rowOf(findings, tap)?.reason);
   return askedAnew || skipped || wasPressed(machine, setting, { from: tap.at, until: from });
 }
 

@@ -84,8 +84,12 @@ export function isMissed({ kind }: Verdict): boolean {
   return kind === 'not_sent' || kind === 'unconfirmed' || kind === 'failed';
 }
 
-export const PUT_BACK_SKIPS = ['changed_since', 'before_unknown', 'no_change'] as const;
+const PUT_BACK_SKIPS = ['changed_since', 'before_unknown', 'no_change'] as const;
 export type PutBackSkip = typeof PUT_BACK_SKIPS[number];
+
+export function isPutBackSkip(reason: string | null | undefined): reason is PutBackSkip {
+  return PUT_BACK_SKIPS.includes(reason as PutBackSkip);
+}
 
 /** What Put back asks of a machine, or why it leaves it alone. `before` is null if it was not known. */
 export function putBackOf(verdict: Verdict, asked: Setting, before: Setting | null): Setting | PutBackSkip {

@@ -1,6 +1,7 @@
 import type { PutBackSkip, Setting, SettingType, Verdict } from '@scent/core';
 import type { MachineEntry } from './machine-entry';
-import { putBackOf, SETTINGS } from '@scent/core';
+import type { OwnAttempt } from './own-attempt';
+import { hasSetting, putBackOf, SETTINGS } from '@scent/core';
 import { isLocal } from './own-attempt';
 
 export type Skipped = { changed: number; unknown: number };
@@ -31,9 +32,10 @@ export type GroupVerdicts = Skipped & {
 };
 
 type Entries = Map<string, MachineEntry>;
+type Part = { attempt: OwnAttempt; setting: Setting; verdict: Verdict };
 
 /** Undefined once the user has asked the machine for something else. */
-function partOf(entry: MachineEntry, { type, actionId }: Group) {
+function partOf(entry: MachineEntry, { type, actionId }: Group): Part | undefined {
   const [attempt, verdict] = [entry.attempts[type], entry.verdicts[type]];
   return attempt?.tap.actionId === actionId && verdict ? { attempt, setting: attempt.setting, verdict } : undefined;
 }
@@ -52,14 +54,14 @@ export function withoutGone(group: Group, entries: Entries): Group | null {
 }
 
 /** A refusal that no Retry could cure is not a failure. */
-function countFor({ kind, reason }: Verdict): keyof GroupVerdicts {
+function countFor({ attempt, verdict: { kind, reason } }: Part, { confirmed }: MachineEntry): keyof GroupVerdicts {
+  if (attempt.reason === 'before_unknown')
+    return 'unknown';
+  if (attempt.reason === 'no_change' && confirmed.connected && hasSetting(confirmed, attempt.setting))
+    return 'done';
   if (kind === 'done' || kind === 'waiting' || kind === 'changed')
     return kind;
-  if (reason === 'forbidden')
-    return 'notAllowed';
-  if (reason === 'before_unknown')
-    return 'unknown';
-  return reason === 'no_change' ? 'changed' : 'failures';
+  return reason === 'forbidden' ? 'notAllowed' : 'failures';
 }
 
 export function verdictsOf(group: Group, entries: Entries): GroupVerdicts {
@@ -68,7 +70,7 @@ export function verdictsOf(group: Group, entries: Entries): GroupVerdicts {
   for (const machineId of group.machineIds) {
     const entry = entries.get(machineId);
     const part = entry && partOf(entry, group);
-    const count = part ? countFor(part.verdict) : 'changed';
+    const count = entry && part ? countFor(part, entry) : 'changed';
     if (count !== 'failures')
       verdicts[count]++;
     else if (entry && part)

@@ -1,5 +1,5 @@
 import type { Attempt, CommandResult, Machine, Setting } from '@scent/core';
-import { asSetting, restsAtValue } from '@scent/core';
+import { asSetting, isPutBackSkip, restsAtValue } from '@scent/core';
 
 /** One gesture, on one machine or many. */
 export type Tap = {
@@ -70,7 +70,8 @@ export function takeResult(attempt: OwnAttempt, { reason, order, before }: Comma
   // A tap that came too late is tried again, while it has time.
   if (reason === 'expired')
     return attempt;
-  return { ...attempt, state: reason === 'changed_since' ? 'changed' : 'failed', reason };
+  // A machine that Put back left alone was asked nothing, so it has nothing to fail.
+  return { ...attempt, state: isPutBackSkip(reason) ? 'changed' : 'failed', reason };
 }
 
 export type Clocks = { wallNow: number; serverNow: number };
