@@ -27,6 +27,18 @@ function layoutFaults() {
   return [...misfits, ...covered.map(node => `the toast covers ${node.ariaLabel ?? node.textContent}`)];
 }
 
+/** An alert's toast can come at any time, and has no contrast to measure while it fades in or out. */
+async function violationsAtRest(page) {
+  if (!await page.evaluate(() => 'axe' in window))
+    await page.evaluate(axe.source);
+  const check = async () => (await page.evaluate(runOnly => window.axe.run({ runOnly }), STANDARDS)).violations;
+  const violations = await check();
+  if (violations.length === 0)
+    return violations;
+  await page.waitForTimeout(600);
+  return check();
+}
+
 /** Checks each screen it is asked to, and collects the faults. With SCREENSHOTS set to a folder, it saves pictures. */
 export function inspector(phone, look) {
   const { page, tap } = phone;
@@ -37,9 +49,7 @@ export function inspector(phone, look) {
     if (process.env.SCREENSHOTS)
       await page.screenshot({ path: join(process.env.SCREENSHOTS, `${look}-${name}.png`) });
     faults.push(...(await page.evaluate(layoutFaults)).map(fault => `${name}: ${fault}`));
-    if (!await page.evaluate(() => 'axe' in window))
-      await page.evaluate(axe.source);
-    const { violations } = await page.evaluate(runOnly => window.axe.run({ runOnly }), STANDARDS);
+    const violations = await violationsAtRest(page);
     faults.push(...violations.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0].html.slice(0, 200)}`));
   }
 
