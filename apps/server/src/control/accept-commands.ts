@@ -7,6 +7,8 @@ import type { MachineRecord } from '../machine/record';
 import type { Access } from '../machine/view';
 import type { AccessLookup } from '../sharing/access';
 import { addTo } from '@scent/core';
+import { sql } from 'kysely';
+import { PairMap } from '../base/pair-map';
 import { saveActions } from '../db/action-queries';
 import { commandsById, partsOfAction, retireParts } from '../db/command-queries';
 import { insertMany, keyList } from '../db/many';
@@ -31,27 +33,36 @@ export type Action = {
 export type Item = { id: string; machineId: string; action: Action };
 export type Accepted = CommandResult & { createdAt: number };
 
-export const keyOf = ({ id, machineId }: Pick<Item, 'id' | 'machineId'>): string => `${id} ${machineId}`;
-
 export function acceptedAs({ state, reason, order, before, createdAt }: CommandRow): Accepted {
   const known = before === null ? null : JSON.parse(before) as Record<string, unknown>;
   return { state, reason: reason ?? undefined, createdAt, ...(order !== null && { order, before: known }) };
 }
 
-type Earlier = { repeats: Map<string, CommandRow>; takenIds: Set<string> };
+type Earlier = { repeats: PairMap<string, string, CommandRow>; takenIds: Set<string> };
 
-/** The commands that are repeated here, and the ids that other actions have used. */
-async function findEarlier({ tx, now }: Workspace, userId: string, items: Item[]): Promise<Earlier> {
-  const actionIds = new Set(items.map(({ action }) => action.id));
+async function commandsWithIdsOf({ tx, now }: Workspace, userId: string, items: Item[]): Promise<CommandRow[]> {
   const ids = [...new Set(items.map(({ id }) => id))];
   const withIds = commandsById(tx, { userId, ids, now });
-  const ofThisSlice = withIds.where('machineId', 'in', keyList(tx, items.map(({ machineId }) => machineId)));
+  if (ids.length > 1)
+    return withIds.execute();
   // An action's one id has a row for each machine of its earlier slices, and any of them tells whose id it is.
-  const rows = ids.length === 1
-    ? [...await withIds.limit(1).execute(), ...await ofThisSlice.execute()]
-    : await withIds.execute();
-  const takenIds = new Set(rows.filter(({ actionId }) => !actionIds.has(actionId)).map(({ id }) => id));
-  return { repeats: new Map(rows.map(row => [keyOf(row), row])), takenIds };
+  const any = await withIds.limit(sql.lit(1)).executeTakeFirst();
+  if (!any)
+    return [];
+  const machineIds = keyList(tx, items.map(({ machineId }) => machineId));
+  return [any, ...await withIds.where('machineId', 'in', machineIds).execute()];
+}
+
+/** The commands that are repeated here, and the ids that other actions have used. */
+async function findEarlier(workspace: Workspace, userId: string, items: Item[]): Promise<Earlier> {
+  const actionIds = new Set(items.map(({ action }) => action.id));
+  const earlier: Earlier = { repeats: new PairMap(), takenIds: new Set() };
+  for (const row of await commandsWithIdsOf(workspace, userId, items)) {
+    earlier.repeats.set(row.id, row.machineId, row);
+    if (!actionIds.has(row.actionId))
+      earlier.takenIds.add(row.id);
+  }
+  return earlier;
 }
 
 type Decided = { machine: MachineRecord; decision: Decision; setting?: Setting };
@@ -59,7 +70,7 @@ type Decided = { machine: MachineRecord; decision: Decision; setting?: Setting }
 /** Decides on the commands of one request, and gathers what is to be stored of them. */
 class Acceptance {
   readonly commands: CommandRow[] = [];
-  readonly actions = new Map<string, ActionRow>();
+  readonly actions = new PairMap<string, string, ActionRow>();
 
   constructor(
     private readonly workspace: Workspace,
@@ -134,9 +145,9 @@ class Acceptance {
     const ownerId = result === null ? '' : machine.ownerId ?? '';
     const { place } = machine;
     const identity = { id: action.id, ownerId, userId, source: 'user' } as const;
-    const row = this.actions.get(action.id + ownerId)
+    const row = this.actions.get(action.id, ownerId)
       ?? { ...identity, cause, type, payload, place, size: 0, startedAt: now, at: now };
-    this.actions.set(action.id + ownerId, row);
+    this.actions.set(action.id, ownerId, row);
     row.size++;
     row.place = row.place === place ? place : null;
     row.payload = row.payload === payload ? payload : '{}';
@@ -155,7 +166,7 @@ export async function acceptCommands(
 ): Promise<Accepted[]> {
   const { tx, now } = workspace;
   const { repeats, takenIds } = await findEarlier(workspace, caller.id, items);
-  const records = items.flatMap(item => workspace.find(item.machineId) ?? []);
+  const records = workspace.findAll(items.map(({ machineId }) => machineId));
   const acceptance = new Acceptance(workspace, origin, await loadAccess(tx, caller, { records, now }));
 
   const machinesOf = new Map<Action, string[]>();
@@ -169,7 +180,7 @@ export async function acceptCommands(
   }
 
   const accepted = items.map((item): Accepted => {
-    const first = repeats.get(keyOf(item));
+    const first = repeats.get(item.id, item.machineId);
     if (first && isRepeatOf(item, first))
       return acceptedAs(first);
     if (takenIds.has(item.id))
@@ -183,7 +194,7 @@ export async function acceptCommands(
 
   for (const [action, { retried }] of prepared)
     await retireParts(tx, action.id, retried);
-  await saveActions(tx, [...acceptance.actions.values()]);
+  await saveActions(tx, acceptance.actions.groups().flat());
   await insertMany(tx, 'commands', { rows: acceptance.commands });
   return accepted;
 }

@@ -3,8 +3,9 @@ import type { Caller } from '../accounts/caller';
 import type { Context } from '../fleet/context';
 import type { Accepted, Action, Item } from './accept-commands';
 import { isSettled, SECOND } from '@scent/core';
+import { PairMap } from '../base/pair-map';
 import { commandsById } from '../db/command-queries';
-import { acceptCommands, keyOf } from './accept-commands';
+import { acceptCommands } from './accept-commands';
 import { deadlineOf } from './deadline';
 
 /** What every request for commands may say, whichever shape it has. */
@@ -36,16 +37,17 @@ export async function submitCommands(context: Context, caller: Caller, submissio
   const { items, terms: { waitMs = 0, signal } } = submission;
   const until = clock.now() + waitMs;
 
-  const ended = new Map<string, Pick<Outcome, 'state' | 'reason'>>();
+  const ended = new PairMap<string, string, Outcome>();
   function note(outcome: Outcome & { userId: string }): void {
     if (outcome.userId === caller.id && isSettled(outcome))
-      ended.set(keyOf(outcome), { state: outcome.state, reason: outcome.reason });
+      ended.set(outcome.id, outcome.machineId, outcome);
   }
   const watch = feed.watch({ signal, onOutcome: note });
   watch.follow(caller.id);
   try {
     const accepted = await accept(context, caller, submission);
-    const stillOpen = (item: Item) => !ended.has(keyOf(item));
+    const endingOf = ({ id, machineId }: Item) => ended.get(id, machineId);
+    const stillOpen = (item: Item) => !endingOf(item);
     let open = items.filter((item, index) => !isSettled(accepted[index]!) && stillOpen(item));
     // A notice from another server can be lost.
     let recheckAt = db.shared ? clock.now() + SECOND : Infinity;
@@ -59,9 +61,10 @@ export async function submitCommands(context: Context, caller: Caller, submissio
       }
       open = open.filter(stillOpen);
     }
-    return accepted.map((result, index) => (
-      isSettled(result) ? result : { ...result, ...ended.get(keyOf(items[index]!)) }
-    ));
+    return accepted.map((result, index) => {
+      const ending = !isSettled(result) && endingOf(items[index]!);
+      return ending ? { ...result, state: ending.state, reason: ending.reason } : result;
+    });
   }
   finally {
     watch.close();

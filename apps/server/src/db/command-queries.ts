@@ -1,6 +1,7 @@
 import type { Database } from './database';
 import type { CommandRow } from './tables';
 import { DAY } from '@scent/core';
+import { PairMap } from '../base/pair-map';
 import { keyList } from './many';
 
 /** For this long, the same id means the same command. */
@@ -39,21 +40,45 @@ export async function retireParts(tx: Database, actionId: string, machineIds: st
     .execute();
 }
 
+type Kind = { progress: Progress; machineIds: string[] };
+
+function isAlike(left: Progress, right: Progress): boolean {
+  return left.actionId === right.actionId
+    && left.state === right.state
+    && left.reason === right.reason
+    && left.result === right.result;
+}
+
+/** What the news comes to for each command, and then the machines for which that is the same. */
+function kindsOf(news: Progress[]): Kind[] {
+  const byCommand = new PairMap<number, string, Progress>();
+  for (const { actionId, order, machineId, state, reason, result } of news) {
+    const known = byCommand.get(order, machineId);
+    byCommand.set(order, machineId, {
+      actionId,
+      order,
+      machineId,
+      state: state ?? known?.state,
+      reason: reason ?? known?.reason,
+      result: result ?? known?.result,
+    });
+  }
+  return byCommand.groups().flatMap((ofOneOrder) => {
+    const kinds: Kind[] = [];
+    for (const progress of ofOneOrder) {
+      const kind = kinds.find(other => isAlike(other.progress, progress));
+      if (kind)
+        kind.machineIds.push(progress.machineId);
+      else
+        kinds.push({ progress, machineIds: [progress.machineId] });
+    }
+    return kinds;
+  });
+}
+
 /** One statement for each kind of news, which for a group is usually one. */
 export async function saveProgress(tx: Database, news: Progress[]): Promise<void> {
-  const byCommand = new Map<string, Progress>();
-  for (const progress of news) {
-    const key = `${progress.actionId} ${progress.order} ${progress.machineId}`;
-    byCommand.set(key, Object.assign(byCommand.get(key) ?? {}, progress));
-  }
-  const kinds = new Map<string, { progress: Progress; machineIds: string[] }>();
-  for (const progress of byCommand.values()) {
-    const key = `${progress.actionId} ${progress.order} ${progress.state} ${progress.reason} ${progress.result}`;
-    const kind = kinds.get(key) ?? { progress, machineIds: [] };
-    kinds.set(key, kind);
-    kind.machineIds.push(progress.machineId);
-  }
-  for (const { progress: { actionId, order, state, reason, result }, machineIds } of kinds.values()) {
+  for (const { progress: { actionId, order, state, reason, result }, machineIds } of kindsOf(news)) {
     await tx.sql.updateTable('commands')
       .set(row => ({
         state,

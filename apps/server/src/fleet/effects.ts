@@ -75,8 +75,3 @@ export async function storeEffects(tx: Database, effects: SortedEffects, now: nu
       await tx.sql.deleteFrom(table).where('machineId', 'in', keyList(tx, machineIds)).execute();
   }
 }
-
-/** The users whose held requests should look again. */
-export function usersTold({ outcomes, alerts }: SortedEffects): string[] {
-  return [...outcomes, ...alerts].map(({ userId }) => userId);
-}

@@ -19,9 +19,13 @@ export async function findBySerial(db: Database, serial: string): Promise<Machin
 }
 
 /** Records are never edited, so a field that holds the same object as before has not changed. */
-function differs(halfOf: (record: MachineRecord) => object, record: MachineRecord, before?: MachineRecord): boolean {
-  const old = before && Object.values(halfOf(before));
-  return !old || Object.values(halfOf(record)).some((value, index) => value !== old[index]);
+function differs(half: Partial<MachineRecord>, before: MachineRecord | undefined): boolean {
+  let field: keyof MachineRecord;
+  for (field in half) {
+    if (half[field] !== before?.[field])
+      return true;
+  }
+  return false;
 }
 
 function profileRow(record: MachineRecord): Tables['machines'] {
@@ -78,11 +82,11 @@ export class MachineStore {
       if (!record) {
         deletedIds.push(id);
       }
-      else if (differs(profileOf, record, before)) {
+      else if (differs(profileOf(record), before)) {
         profiles.push(profileRow(record));
         saved.push(record);
       }
-      else if (differs(stateOf, record, before)) {
+      else if (differs(stateOf(record), before)) {
         saved.push(record);
       }
     }

@@ -12,7 +12,7 @@ import { withSavepoint } from '../db/database';
 import { onClock } from '../machine/clock-steps';
 import { nextDue } from '../machine/step';
 import { isWorthTelling } from '../machine/version';
-import { sortEffects, storeEffects, usersTold } from './effects';
+import { sortEffects, storeEffects } from './effects';
 import { Workspace } from './workspace';
 
 export type Work = {
@@ -40,11 +40,16 @@ export type Committed = {
 
 type Parts = { tx: Database; clock: ProcessClock; clockWatch: ClockWatch; store: MachineStore };
 
-/** Before a machine is registered, it is its claimant who waits for it. */
-function ownersTold(saved: MachineRecord[], loaded: Map<string, MachineRecord>): string[] {
-  return saved
-    .filter(record => isWorthTelling(loaded.get(record.id), record))
-    .map(record => record.ownerId ?? record.claim.userId);
+/** The users whose held requests should look again. */
+function usersTold({ outcomes, alerts }: SortedEffects, saved: MachineRecord[], loaded: Map<string, MachineRecord>) {
+  const told = new Set([...outcomes, ...alerts].map(({ userId }) => userId));
+  for (const record of saved) {
+    // Before a machine is registered, it is its claimant who waits for it.
+    const userId = record.ownerId ?? record.claim.userId;
+    if (!told.has(userId) && isWorthTelling(loaded.get(record.id), record))
+      told.add(userId);
+  }
+  return [...told];
 }
 
 /** The inside of one transaction: load the jobs' machines, run the jobs in order, and store what came of them. */
@@ -59,8 +64,8 @@ export async function loadStepStore({ tx, clock, clockWatch, store }: Parts, job
     records.set(id, lockedElsewhere.has(id) ? record : onClock(record, { now, startedAt, setting, stepMs }));
   }
 
-  const scope = { tx, reading, records, lockedElsewhere };
-  const effects: Effect[][] = [];
+  const effects: Effect[] = [];
+  const scope = { tx, reading, records, effects, lockedElsewhere };
   const answers: Answer[] = [];
   for (const { ids, run, queries, waitsUntil } of jobs) {
     if (ids.some(id => lockedElsewhere.has(id)) && clock.monotonic() < waitsUntil) {
@@ -70,21 +75,20 @@ export async function loadStepStore({ tx, clock, clockWatch, store }: Parts, job
     const workspace = new Workspace(scope);
     try {
       answers.push({ result: queries ? await withSavepoint(tx, async () => run(workspace)) : run(workspace) });
-      workspace.changed.forEach((record, id) => records.set(id, record));
-      effects.push(workspace.effects);
     }
     catch (error) {
       if (!(error instanceof ApiError))
         throw error;
+      workspace.undo();
       answers.push({ refusal: error });
     }
   }
 
-  const sorted = sortEffects(effects.flat(), records);
+  const sorted = sortEffects(effects, records);
   await storeEffects(tx, sorted, now);
   const saved = await store.save(tx, records, loaded);
 
-  const userIds = [...new Set([...ownersTold(saved, loaded), ...usersTold(sorted)])];
+  const userIds = usersTold(sorted, saved, loaded);
   const dueAt = saved.reduce((first, record) => Math.min(first, nextDue(record)), Infinity);
   const { outgoing, warnings, outcomes } = sorted;
   return { saved, outgoing, warnings, notice: { userIds, outcomes }, dueAt, answers };

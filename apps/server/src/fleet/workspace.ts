@@ -15,25 +15,31 @@ export type TransactionScope = {
   tx: Database;
   reading: ClockReading;
   records: Records;
+  effects: Effect[];
   lockedElsewhere: ReadonlySet<string>;
 };
 
-/** Where one job works. What it does here is laid over the transaction's records only if the job succeeds. */
+/** Where one job works. It steps the transaction's records, and can take back all that it did. */
 export class Workspace {
-  readonly changed: Records = new Map();
-  readonly effects: Effect[] = [];
   /** Every query of a job goes through this. */
   readonly tx: Database;
   readonly now: number;
+  private readonly replaced: { id: string; record: MachineRecord | undefined }[] = [];
+  private readonly effectsBefore: number;
 
   constructor(private readonly scope: TransactionScope) {
     this.tx = scope.tx;
     this.now = scope.reading.now;
+    this.effectsBefore = scope.effects.length;
   }
 
   /** One of the machines that the job asked for, as it stands now. */
   find(id: string): MachineRecord | undefined {
-    return (this.changed.has(id) ? this.changed.get(id) : this.scope.records.get(id)) ?? undefined;
+    return this.scope.records.get(id) ?? undefined;
+  }
+
+  findAll(ids: string[]): MachineRecord[] {
+    return ids.map(id => this.find(id)).filter(record => record !== undefined);
   }
 
   get(id: string): MachineRecord {
@@ -57,15 +63,24 @@ export class Workspace {
   apply<Event extends MachineEvent>(id: string, event: Event): ResultOf<Event> {
     if (this.isLocked(id))
       throw new ApiError('unavailable');
-    const stepped = step(this.get(id), event, this.now);
+    const record = this.get(id);
+    const stepped = step(record, event, this.now);
     if (stepped instanceof Refusal)
       throw new ApiError(stepped.code, stepped.details);
-    this.changed.set(id, stepped.record);
-    this.effects.push(...stepped.effects);
+    this.replaced.push({ id, record });
+    this.scope.records.set(id, stepped.record);
+    this.scope.effects.push(...stepped.effects);
     return stepped.result;
   }
 
   add(record: MachineRecord): void {
-    this.changed.set(record.id, record);
+    this.replaced.push({ id: record.id, record: this.find(record.id) });
+    this.scope.records.set(record.id, record);
+  }
+
+  undo(): void {
+    for (const { id, record = null } of this.replaced.splice(0).reverse())
+      this.scope.records.set(id, record);
+    this.scope.effects.length = this.effectsBefore;
   }
 }

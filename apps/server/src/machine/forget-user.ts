@@ -1,5 +1,5 @@
 import type { Change } from './change';
-import { setLatest } from './latest';
+import { latestAsks, setLatest } from './latest';
 import { remove } from './ownership';
 import { revokeAccess } from './servers-off';
 
@@ -13,7 +13,7 @@ export function forgetUser(change: Change, { userId }: { userId: string }): void
   }
   revokeAccess(change, { userId });
   machine.taps = machine.taps.filter(tap => tap.userId !== userId);
-  for (const ask of Object.values(machine.latest)) {
+  for (const ask of latestAsks(machine)) {
     if (ask.from?.userId === userId)
       setLatest(change, { ...ask, from: undefined });
   }

@@ -1,7 +1,7 @@
 import type { ActivityResult, Setting } from '@scent/core';
 import type { Change } from './change';
 import type { Ask, CommandKey, MachineRecord } from './record';
-import { currentSetting, hasSetting, sameSetting } from '@scent/core';
+import { currentSetting, hasSetting, sameSetting, SETTING_TYPES } from '@scent/core';
 
 // The last thing that was asked of a machine, by type, and whether it took effect.
 
@@ -17,6 +17,10 @@ const RESULT_OF: Record<Ask['state'], ActivityResult> = {
 
 export function resultOf({ state }: Pick<Ask, 'state'>): ActivityResult {
   return RESULT_OF[state];
+}
+
+export function latestAsks({ latest }: MachineRecord): Ask[] {
+  return SETTING_TYPES.map(type => latest[type]).filter(ask => ask !== undefined);
 }
 
 export function setLatest({ machine }: Change, ask: Ask): void {
@@ -35,7 +39,7 @@ export function valueBefore(machine: MachineRecord, type: Setting['type']): Sett
 
 /** From the clock, so that it doesn't fall even when the database is restored. */
 export function nextOrder({ machine, now }: Change): number {
-  return Math.max(now, ...Object.values(machine.latest).map(({ order }) => order + 1));
+  return latestAsks(machine).reduce((next, { order }) => Math.max(next, order + 1), now);
 }
 
 type NewAsk = Pick<Ask, 'setting' | 'source' | 'actionId' | 'from'>;
@@ -95,7 +99,7 @@ export function miss(change: Change, ask: Ask, { state, reason }: Pick<Ask, 'sta
 /** A new report may show that a change came about after all, or that it can't any more. */
 export function reviewLatest(change: Change): void {
   const { machine } = change;
-  for (const ask of Object.values(machine.latest)) {
+  for (const ask of latestAsks(machine)) {
     if (ask.state === 'open' || ask.state === 'confirmed')
       continue;
     const mayStillHappen = machine.unanswered.some(sent => sent.setting.type === ask.setting.type);

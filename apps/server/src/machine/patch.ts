@@ -1,8 +1,9 @@
-import type { Machine, MachinePatch } from '@scent/core';
+import type { MachinePatch } from '@scent/core';
 import type { MachineRecord } from './record';
 import type { Access } from './view';
+import { isoTime } from '@scent/core';
 import { asksChangedSince, fieldsChangedSince } from './version';
-import { machineView } from './view';
+import { changingView } from './view';
 
 function pick<Whole>(whole: Whole, keys: (keyof Whole)[]): Partial<Whole> {
   const part: Partial<Whole> = {};
@@ -13,12 +14,12 @@ function pick<Whole>(whole: Whole, keys: (keyof Whole)[]): Partial<Whole> {
 
 /** What brings a view of this version, or of any later one, up to date. */
 export function patchSince(machine: MachineRecord, access: Access, version: number): MachinePatch {
-  const view = machineView(machine, access);
-  const fields = fieldsChangedSince(machine, version) as (keyof Machine)[];
+  const view = changingView(machine, access);
+  const fields = fieldsChangedSince(machine, version);
+  const patch: MachinePatch = { version: machine.version };
   // It moves without a new version, and matters once the machine has gone.
   if (fields.includes('connected') || fields.includes('online'))
-    fields.push('lastSeen');
-  const patch: MachinePatch = { version: view.version };
+    patch.lastSeen = isoTime(machine.lastSeen);
   const types = asksChangedSince(machine, version);
   // Only the whole of `latest` can say that an ask has left the user's view.
   const byType = types.length > 0 && types.every(type => view.latest[type]);

@@ -2,6 +2,7 @@ import type { Change, Effect } from './change';
 import type { MachineEvent, ResultOf } from './events';
 import type { MachineRecord } from './record';
 import { Refusal } from './change';
+import { draftOf } from './draft';
 import { RULES } from './events';
 import { raiseAlerts } from './incidents';
 import { expireCommands } from './open-commands';
@@ -37,7 +38,7 @@ export function step<Event extends MachineEvent>(
   event: Event,
   now: number,
 ): Step<ResultOf<Event>> | Refusal {
-  const change: Change = { machine: { ...record }, now, effects: [], deleted: false };
+  const change: Change = { machine: draftOf(record), now, effects: [], deleted: false };
   const rule = RULES[event.type] as (change: Change, event: MachineEvent) => ResultOf<Event> | Refusal;
 
   catchUp(change);
@@ -53,6 +54,6 @@ export function step<Event extends MachineEvent>(
 
 /** When the machine next needs a `due` event if nothing else happens. */
 export function nextDue(record: MachineRecord): number {
-  const dueTimes = [nextCommandDue(record), nextOrderDue(record), nextPresenceDue(record), nextOffsetDue(record)];
-  return Math.min(...dueTimes, Number.MAX_SAFE_INTEGER);
+  const dueAt = Math.min(nextCommandDue(record), nextOrderDue(record), nextPresenceDue(record), nextOffsetDue(record));
+  return Math.min(dueAt, Number.MAX_SAFE_INTEGER);
 }

@@ -2,6 +2,8 @@ import type { SettingType } from '@scent/core';
 import type { Change } from './change';
 import type { MachineRecord } from './record';
 import { isSettled, SETTING_TYPES } from '@scent/core';
+import { dequal } from 'dequal/lite';
+import { latestAsks } from './latest';
 import { versionedView } from './view';
 
 type Field = keyof ReturnType<typeof versionedView>;
@@ -9,15 +11,20 @@ type Field = keyof ReturnType<typeof versionedView>;
 /** Beside the fields, `changedAt` notes the ask of each type, under these keys. */
 const ASK_KEYS = new Map(SETTING_TYPES.map(type => [`latest.${type}`, type]));
 
-/** An ask is replaced whenever it changes, and is too long to compare by its text for nothing. */
+/** An ask is replaced whenever it changes, so there is no need to look inside one. */
 function sameValue(field: Field, left: unknown, right: unknown): boolean {
-  const comparedByText = typeof left === 'object' && field !== 'latest';
-  return left === right || (comparedByText && JSON.stringify(left) === JSON.stringify(right));
+  return left === right || (field !== 'latest' && dequal(left, right));
 }
 
 function changedFields(before: MachineRecord, after: MachineRecord): Field[] {
   const [old, current] = [versionedView(before), versionedView(after)];
-  return (Object.keys(current) as Field[]).filter(field => !sameValue(field, current[field], old[field]));
+  const changed: Field[] = [];
+  let field: Field;
+  for (field in current) {
+    if (!sameValue(field, current[field], old[field]))
+      changed.push(field);
+  }
+  return changed;
 }
 
 /** A phone reads the oil's own view again when the version rises. */
@@ -47,8 +54,8 @@ export function raiseVersion({ machine, now }: Change, before: MachineRecord): v
   machine.changedAt = changedAt;
 }
 
-export function fieldsChangedSince({ changedAt }: MachineRecord, version: number): string[] {
-  return Object.keys(changedAt).filter(field => changedAt[field]! > version && !ASK_KEYS.has(field));
+export function fieldsChangedSince({ changedAt }: MachineRecord, version: number): Field[] {
+  return Object.keys(changedAt).filter(field => changedAt[field]! > version && !ASK_KEYS.has(field)) as Field[];
 }
 
 export function asksChangedSince({ changedAt }: MachineRecord, version: number): SettingType[] {
@@ -65,6 +72,6 @@ export function isWorthTelling(before: MachineRecord | undefined, after: Machine
   if (!before || after.version === before.version)
     return !before;
   const fields = fieldsChangedSince(after, before.version);
-  const asks = Object.values(after.latest).filter(ask => ask !== before.latest[ask.setting.type]);
+  const asks = latestAsks(after).filter(ask => ask !== before.latest[ask.setting.type]);
   return fields.length !== 1 || fields[0] !== 'latest' || asks.some(({ state }) => state !== 'open');
 }

@@ -2,6 +2,7 @@ import type { Machine, Miss } from '@scent/core';
 import type { MachineRecord } from './record';
 import { isoTime, oilPercent } from '@scent/core';
 import { faultsOf } from './incidents';
+import { latestAsks } from './latest';
 import { isMiss } from './misses';
 import { mayCancelOrder } from './servers-off';
 
@@ -13,16 +14,16 @@ export type Access = { userId: string; grant: GuestTerms | null };
 const KNOWN_FAULTS = ['none', 'pump', 'fan', 'oil_empty'];
 
 function missesOf(machine: MachineRecord): Miss[] {
-  return Object.values(machine.latest)
+  return latestAsks(machine)
     .filter(ask => isMiss(machine, ask))
     .map(({ setting, reason = 'timeout', order }) => ({ ...setting, reason, at: isoTime(order) }));
 }
 
 /** A guest learns nothing of what was asked before their access began, but for a miss that still stands. */
-function latestFor({ latest }: MachineRecord, { userId, grant }: Access): Machine['latest'] {
+function latestFor(machine: MachineRecord, { userId, grant }: Access): Machine['latest'] {
   const since = grant?.startsAt ?? 0;
   const seen: Machine['latest'] = {};
-  for (const { setting, order, otherOrder, state, reason, from, marked } of Object.values(latest)) {
+  for (const { setting, order, otherOrder, state, reason, from, marked } of latestAsks(machine)) {
     const own = from?.userId === userId ? { id: from.id, clientId: from.clientId, before: from.before } : undefined;
     // Node.js takes many times longer over fields that follow a spread, and this runs for each machine of a list.
     if (order >= since || marked)
@@ -62,18 +63,25 @@ export function versionedView(machine: MachineRecord) {
   };
 }
 
-export function machineView(machine: MachineRecord, access: Access): Machine {
+/** The fields of a user's view whose changes are noted. */
+export function changingView(machine: MachineRecord, access: Access) {
   const { grant, userId } = access;
   const { offOrder } = machine;
   const view: Omit<ReturnType<typeof versionedView>, 'latest' | 'offWhenBack'> = versionedView(machine);
   return Object.assign(view, {
-    version: machine.version,
-    lastSeen: isoTime(machine.lastSeen),
-    createdAt: isoTime(machine.createdAt),
     lat: grant ? null : machine.lat,
     lng: grant ? null : machine.lng,
     latest: latestFor(machine, access),
     offWhenBack: offOrder && { until: isoTime(offOrder.until), canCancel: mayCancelOrder(machine, userId) },
+  });
+}
+
+export function machineView(machine: MachineRecord, access: Access): Machine {
+  const { grant } = access;
+  return Object.assign(changingView(machine, access), {
+    version: machine.version,
+    lastSeen: isoTime(machine.lastSeen),
+    createdAt: isoTime(machine.createdAt),
     role: grant ? 'guest' as const : 'owner' as const,
     grant: grant && { endsAt: isoTime(grant.endsAt), canEditSchedule: grant.canEditSchedule },
   });
