@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@scent/core';
 import { describe, expect, it } from 'vitest';
 import { power } from '../testing/http-client';
+import { pairedMachine } from '../testing/machines';
 import { testServer } from '../testing/test-server';
 
 async function withMissedOff() {
@@ -80,5 +81,31 @@ describe('a miss', () => {
 
     await rig.context().fleet.apply(machine.id, { type: 'restoreFromBackup' });
     expect(await view()).toMatchObject({ missed: [], offWhenBack: null });
+  });
+});
+
+describe('an order for many machines', () => {
+  const unknownIds = length => Array.from({ length }, () => randomUUID());
+
+  it('is taken or refused by each alone, in whichever slice it is', async () => {
+    const { rig, owner, machine, view } = await withMissedOff();
+    const healthy = await pairedMachine(owner, { clock: rig.clock });
+    const machineIds = [...unknownIds(300), healthy.id, machine.id];
+    const { results } = (await owner.put('/off-when-back', { machineIds })).body;
+    expect(results.slice(-3)).toEqual([
+      { machineId: machineIds[299], ok: false, reason: 'not_found' },
+      { machineId: healthy.id, ok: false, reason: 'no_missed_off' },
+      { machineId: machine.id, ok: true },
+    ]);
+    expect((await view()).offWhenBack).not.toBeNull();
+  });
+
+  it('counts towards the account\'s budget, and leaves it able to switch', async () => {
+    const { owner, machine } = await (await testServer()).ownerWithMachine();
+    const order = () => owner.put('/off-when-back', { machineIds: unknownIds(5000) });
+    for (let requests = 0; requests < 10; requests++)
+      expect((await order()).status).toBe(200);
+    expect((await order()).status).toBe(429);
+    expect((await owner.post(`${machine.path}/commands`, power('on'))).status).toBeLessThan(300);
   });
 });

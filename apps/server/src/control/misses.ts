@@ -1,13 +1,15 @@
 import type { Machine, ManyResults, SettingType } from '@scent/core';
 import type { Caller } from '../accounts/caller';
 import type { Context } from '../fleet/context';
-import type { Workspace } from '../fleet/workspace';
 import type { Access } from '../machine/view';
 import type { OwnedMachine } from '../sharing/guarded-machines';
+import type { Refusals } from '../sharing/many-machines';
 import { ApiError } from '../base/api-error';
+import { Refusal } from '../machine/change';
 import { machineView } from '../machine/view';
-import { loadAccess, maySend } from '../sharing/access';
+import { maySend } from '../sharing/access';
 import { withAccess } from '../sharing/guarded-machines';
+import { changeAllowed, resultsOf } from '../sharing/many-machines';
 
 export function dismissMiss(context: Context, machine: OwnedMachine, { type, at }: { type: SettingType; at?: string }) {
   return withAccess(context, machine, (workspace, access) => {
@@ -17,35 +19,31 @@ export function dismissMiss(context: Context, machine: OwnedMachine, { type, at 
   });
 }
 
-function applyOrder(workspace: Workspace, id: string, { userId, grant }: Access): void {
-  workspace.apply(id, { type: 'giveOrder', userId, accessEndsAt: grant?.endsAt ?? Infinity });
+function orderFrom({ userId, grant }: Access) {
+  return { type: 'giveOrder', userId, accessEndsAt: grant?.endsAt ?? Infinity } as const;
 }
 
 export function giveOrder(context: Context, machine: OwnedMachine): Promise<Machine> {
   return withAccess(context, machine, (workspace, access) => {
-    applyOrder(workspace, machine.id, access);
+    workspace.apply(machine.id, orderFrom(access));
     return machineView(workspace.get(machine.id), access);
   });
 }
 
-export async function giveOrders({ fleet }: Context, caller: Caller, machineIds: string[]): Promise<ManyResults> {
-  const results = await fleet.change(machineIds, async (workspace) => {
-    const records = machineIds.flatMap(id => workspace.find(id) ?? []);
-    const accessTo = await loadAccess(workspace.tx, caller, { records, now: workspace.now });
-    return machineIds.map((machineId) => {
-      const access = accessTo(workspace.find(machineId));
-      if (typeof access === 'string')
-        return { machineId, ok: false, reason: access };
-      try {
-        applyOrder(workspace, machineId, access);
-        return { machineId, ok: true };
+export async function giveOrders(context: Context, caller: Caller, machineIds: string[]): Promise<ManyResults> {
+  const refusals = await changeAllowed(context, { caller, machineIds }, {
+    allows: access => maySend(access, 'power'),
+    run(workspace, machines) {
+      const refused: Refusals = new Map();
+      for (const [id, access] of machines) {
+        const answer = workspace.attempt(id, orderFrom(access));
+        if (answer instanceof Refusal)
+          refused.set(id, answer.code);
       }
-      catch (error) {
-        return { machineId, ok: false, reason: (error as ApiError).body.code };
-      }
-    });
+      return refused;
+    },
   });
-  return { results };
+  return resultsOf(machineIds, refusals);
 }
 
 export function cancelOrder(context: Context, machine: OwnedMachine): Promise<void> {

@@ -61,12 +61,20 @@ export class Workspace {
 
   /** Steps a machine. A refusal is thrown, and so ends the job. */
   apply<Event extends MachineEvent>(id: string, event: Event): ResultOf<Event> {
+    const answer = this.attempt(id, event);
+    if (answer instanceof Refusal)
+      throw new ApiError(answer.code, answer.details);
+    return answer;
+  }
+
+  /** For a job that goes on with its other machines when one refuses. */
+  attempt<Event extends MachineEvent>(id: string, event: Event): ResultOf<Event> | Refusal {
     if (this.isLocked(id))
       throw new ApiError('unavailable');
     const record = this.get(id);
     const stepped = step(record, event, this.now);
     if (stepped instanceof Refusal)
-      throw new ApiError(stepped.code, stepped.details);
+      return stepped;
     this.replaced.push({ id, record });
     this.scope.records.set(id, stepped.record);
     this.scope.effects.push(...stepped.effects);

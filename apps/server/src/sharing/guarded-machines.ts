@@ -39,7 +39,7 @@ export async function viewMachine(context: Context, caller: Caller, id: string):
 }
 
 /** Leaves out the machines to which there is no access. */
-export function viewsOf(records: MachineRecord[], accessTo: AccessLookup): Machine[] {
+function viewsOf(records: MachineRecord[], accessTo: AccessLookup): Machine[] {
   const views: Machine[] = [];
   for (const record of records) {
     const access = accessTo(record);

@@ -4,31 +4,41 @@ import type { RefusalCode } from '../base/api-error';
 import type { Context } from '../fleet/context';
 import type { Workspace } from '../fleet/workspace';
 import type { MachineEvent } from '../machine/events';
+import type { Access } from '../machine/view';
 import { loadAccess, mayManage } from './access';
 
 export type Selection = { caller: Caller; machineIds: string[] };
 /** By machine id. */
 export type Refusals = Map<string, RefusalCode>;
-type OwnersJob = (workspace: Workspace, ownedIds: string[]) => Refusals | Promise<Refusals>;
+type Job<Machines> = (workspace: Workspace, machines: Machines) => Refusals | Promise<Refusals>;
+/** The job gets the machines on which the caller's access `allows` it, with that access. */
+type GuardedWork = { allows: (access: Access) => boolean; run: Job<Map<string, Access>> };
 
-/** Runs a job on those of the machines that the caller owns, a slice at a time. The others are skipped, with why. */
-export async function changeOwned({ fleet }: Context, selection: Selection, run: OwnersJob): Promise<Refusals> {
+/** Runs a job on a selection, a slice at a time. The machines that it may not touch are skipped, with why. */
+export async function changeAllowed({ fleet }: Context, selection: Selection, guarded: GuardedWork): Promise<Refusals> {
   const { caller, machineIds } = selection;
   const work = { account: caller.id, items: machineIds, machineIdOf: (id: string) => id };
   const slices = await fleet.changeInSlices(work, async (workspace, ids) => {
-    const records = ids.flatMap(id => workspace.find(id) ?? []);
-    const accessTo = await loadAccess(workspace.tx, caller, { records, now: workspace.now });
+    const accessTo = await loadAccess(workspace.tx, caller, { records: workspace.findAll(ids), now: workspace.now });
+    const allowed = new Map<string, Access>();
     const skipped: Refusals = new Map();
     for (const id of ids) {
       const access = accessTo(workspace.find(id));
-      if (typeof access === 'string' || !mayManage(access))
+      if (typeof access === 'string' || !guarded.allows(access))
         skipped.set(id, typeof access === 'string' ? access : 'forbidden');
       else if (workspace.isLocked(id))
         skipped.set(id, 'unavailable');
+      else
+        allowed.set(id, access);
     }
-    return [...skipped, ...await run(workspace, ids.filter(id => !skipped.has(id)))];
+    return [...skipped, ...await guarded.run(workspace, allowed)];
   });
   return new Map(slices.flat());
+}
+
+export function changeOwned(context: Context, selection: Selection, job: Job<string[]>): Promise<Refusals> {
+  const run: GuardedWork['run'] = (workspace, owned) => job(workspace, [...owned.keys()]);
+  return changeAllowed(context, selection, { allows: mayManage, run });
 }
 
 export function resultsOf(machineIds: string[], refusals: Refusals): ManyResults {

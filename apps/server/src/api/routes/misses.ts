@@ -33,7 +33,10 @@ export function missRoutes(api: Api, context: ApiContext): void {
       body: z.object({ machineIds: machineIdsSchema }),
       response: { 200: manyResultsSchema },
     },
-  }, ({ caller, body }) => giveOrders(context, caller, body.machineIds));
+  }, async ({ caller, body: { machineIds } }, reply) => {
+    await context.limits.charge('managed', machineIds.length, reply);
+    return giveOrders(context, caller, machineIds);
+  });
 
   api.delete('/machines/:id/off-when-back', {
     schema: { summary: 'Cancel that order, as its giver or the owner', params: idParams, response: noContent },
