@@ -131,3 +131,21 @@ it('shows what a machine really does on the stand-in\'s page, names as text', as
   await card.getByRole('button', { name: 'Unplug' }).click();
   await expect(card).toContainText('Unplugged');
 });
+
+it('sends a tap before it draws it, so that drawing adds nothing to the wait', async () => {
+  const stand = await standIn();
+  const phone = await stand.phone(DEMO_ACCOUNT);
+  await expect(phone.power('Reception')).toBeChecked();
+  await phone.power('Reception').evaluate((power) => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (body)
+        window.checkedAtSending ??= power.ariaChecked;
+      send.call(this, body);
+    };
+  });
+
+  await phone.power('Reception').click();
+  await expect(phone.card('Reception').getByText('Off', { exact: true })).toBeVisible();
+  expect(await phone.page.evaluate(() => window.checkedAtSending)).toBe('true');
+});

@@ -36,6 +36,8 @@ export async function request<Body>(config: AxiosRequestConfig, account: Account
     baseURL: server,
     timeout: 15 * SECOND,
     validateStatus: null,
+    // In a browser, axios would wait for a cookie that we never set, and so send a tap only after drawing it.
+    withXSRFToken: false,
     ...config,
     headers: { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) },
   }).catch(() => undefined);
