@@ -6,14 +6,25 @@ const DAY = { day: 'numeric', month: 'short' } as const;
 
 const locale = (): string => getLocales()[0].languageTag;
 
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+/** Kept, as making one takes far longer than drawing the card that needs it. */
+function formatFor(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  const key = JSON.stringify([locale(), options]);
+  const known = formats.get(key) ?? new Intl.DateTimeFormat(locale(), options);
+  formats.set(key, known);
+  return known;
+}
+
 /** The phone's own switch for a 24-hour clock comes before its region's habit. A browser has no such switch. */
 function clock(): Intl.DateTimeFormatOptions {
-  const byRegion = () => !new Intl.DateTimeFormat(locale(), { hour: 'numeric' }).resolvedOptions().hour12;
+  const byRegion = () => !formatFor({ hour: 'numeric' }).resolvedOptions().hour12;
   return (getCalendars()[0].uses24hourClock ?? byRegion())
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 }
 
+/** Made anew each time, since a kept format would stay in the zone that the phone has left. */
 function format(time: Time, options: Intl.DateTimeFormatOptions): string {
   return new Date(time).toLocaleString(locale(), options);
 }
@@ -30,5 +41,5 @@ export function formatDateTime(time: Time): string {
 
 /** A machine's wall time already has the server's offset in it, so the phone's zone rules play no part. */
 export function formatWallTime(wallMs: number): string {
-  return format(wallMs, { weekday: 'short', ...clock(), timeZone: 'UTC' });
+  return formatFor({ weekday: 'short', ...clock(), timeZone: 'UTC' }).format(wallMs);
 }
