@@ -1,4 +1,5 @@
 import type { FastifyReply } from 'fastify';
+import type { Holding } from '../control/submit-commands';
 import { SECOND } from '@scent/core';
 import { z } from 'zod';
 
@@ -8,12 +9,12 @@ export const preferHeader = z.looseObject({
   prefer: z.string().optional().describe(`\`wait=N\` holds the request for up to N seconds, at most ${MAX_WAIT_SEC}`),
 });
 
-/** How long the caller lets us hold the request, and a signal for when they hang up. */
-export function holdingOf(reply: FastifyReply): { waitMs: number; signal?: AbortSignal } {
+export function holdingOf(reply: FastifyReply): Holding {
   const seconds = Number(/(?:^|[\s,;])wait\s*=\s*"?(\d+)/i.exec(String(reply.request.headers.prefer))?.[1] ?? 0);
   if (seconds === 0)
     return { waitMs: 0 };
   const hungUp = new AbortController();
   reply.raw.once('close', () => reply.raw.writableEnded || hungUp.abort());
-  return { waitMs: Math.min(seconds, MAX_WAIT_SEC) * SECOND, signal: hungUp.signal };
+  const answered = new Promise<void>(resolve => reply.raw.once('close', resolve));
+  return { waitMs: Math.min(seconds, MAX_WAIT_SEC) * SECOND, signal: hungUp.signal, answered };
 }

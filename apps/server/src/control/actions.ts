@@ -28,10 +28,10 @@ async function carryOut(
   caller: Caller,
   { request, action }: { request: (ActionRequest | PutBackRequest) & Terms; action: Action },
 ): Promise<ActionAnswer> {
-  const { id, machineIds, since } = request;
+  const { id, machineIds, since, answered } = request;
   const items = machineIds.map(machineId => ({ id, machineId, action }));
   if (request.waitMs)
-    context.lists.giveHeadStart(caller, machineIds.length);
+    context.lists.headStarts.give(caller.id, { machines: machineIds.length, answered });
   const accepted = await submitCommands(context, caller, { items, terms: request });
   const patches = await context.lists.patchesSince(caller, { machineIds, etag: listTagIn(since) });
   return {

@@ -4,16 +4,15 @@ import type { Watch } from '../fleet/change-feed';
 import type { Context } from '../fleet/context';
 import type { MachineRecord } from '../machine/record';
 import type { ListEntries, ListIndex } from './list-index';
-import { isSettled, SECOND, sleep } from '@scent/core';
+import { isSettled } from '@scent/core';
 import { LRUCache } from 'lru-cache';
 import { patchSince } from '../machine/patch';
 import { machineView } from '../machine/view';
 import { loadAccess } from '../sharing/access';
+import { HeadStarts } from './head-starts';
 import { compareEntries, readListIndex } from './list-index';
 
 const MAX_ENTRIES_REMEMBERED = 200_000;
-/** About what a group action takes when all its machines answer. */
-const HEAD_START = { msPerMachine: 0.3, longestMs: SECOND };
 
 export type ListRequest = {
   caller: Caller;
@@ -42,18 +41,10 @@ export class MachineLists {
     sizeCalculation: entries => entries.size + 4,
   });
 
-  /** By account, until when its held polls stay back, on the monotonic clock. */
-  private readonly headStarts = new LRUCache<string, number>({ max: 10_000 });
+  readonly headStarts: HeadStarts;
 
-  constructor(private readonly context: Context) {}
-
-  /**
-   * For a held request whose answer will tell of these machines. A poll would say the same, in several
-   * parts, and take the server's time and the phone's link from that answer.
-   */
-  giveHeadStart(caller: Caller, machines: number): void {
-    const leadMs = Math.min(Math.floor(machines * HEAD_START.msPerMachine), HEAD_START.longestMs);
-    this.headStarts.set(caller.id, this.context.clock.monotonic() + leadMs);
+  constructor(private readonly context: Context) {
+    this.headStarts = new HeadStarts(context.clock);
   }
 
   async poll({ caller, recheckCaller, etag, waitMs = 0, only, signal, charge }: ListRequest): Promise<ListAnswer> {
@@ -65,7 +56,7 @@ export class MachineLists {
       let index = await this.index(caller, watch);
       while (index.etag === etag && clock.now() < until) {
         await watch.next(Math.min(until, index.sharing.changesAt));
-        await this.stayBack(caller);
+        await this.headStarts.waitOut(caller.id);
         // At the end of a hold nothing is read again, since the next poll starts with that.
         if (watch.ended() || clock.now() >= until)
           break;
@@ -102,13 +93,6 @@ export class MachineLists {
         patches.set(record.id, had ? patchSince(record, access, had.version) : machineView(record, access));
     }
     return patches;
-  }
-
-  private async stayBack(caller: Caller): Promise<void> {
-    const { clock } = this.context;
-    const leadMs = (this.headStarts.get(caller.id) ?? -Infinity) - clock.monotonic();
-    if (leadMs > 0)
-      await sleep(clock, leadMs);
   }
 
   private async index(caller: Caller, watch: Watch): Promise<ListIndex> {

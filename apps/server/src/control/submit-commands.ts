@@ -8,8 +8,11 @@ import { commandsById } from '../db/command-queries';
 import { acceptCommands } from './accept-commands';
 import { deadlineOf } from './deadline';
 
+/** How long a request may be held. `signal` tells that its caller has hung up, and `answered` that it is over. */
+export type Holding = { waitMs?: number; signal?: AbortSignal; answered?: Promise<void> };
+
 /** What every request for commands may say, whichever shape it has. */
-export type Terms = Omit<BatchRequest, 'commands'> & { waitMs?: number; signal?: AbortSignal };
+export type Terms = Omit<BatchRequest, 'commands'> & Holding;
 
 type Submission = { items: Item[]; terms: Terms };
 
