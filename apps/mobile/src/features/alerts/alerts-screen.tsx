@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
 import { t } from '@/lib/i18n';
+import { unreadAlertsIn } from '@/stores/machines/machines-state';
 import { useMachines } from '@/stores/machines/use-machines';
 import { rowTitle } from './alert-rows';
 import { AlertLine } from './components/alert-line';
@@ -18,7 +19,7 @@ import { useAlerts } from './hooks/use-alerts';
 export function AlertsScreen() {
   const navigation = useNavigation();
   const { query, rows, markRead, markAllRead } = useAlerts();
-  const unread = useMachines(state => state.unreadAlerts);
+  const unread = useMachines(unreadAlertsIn);
   const [outageId, setOutageId] = useState<string>();
   const outage = outageId && rows.find(row => row.some(({ id }) => id === outageId));
 

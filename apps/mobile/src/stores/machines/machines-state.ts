@@ -7,7 +7,7 @@ import { makeEntry } from './machine-entry';
 
 export type ListExtras = Omit<MachineList, 'machines' | 'patches' | 'partial' | 'removed' | 'commands'>;
 
-export type MachinesState = Pick<MachineList, 'unreadAlerts' | 'newestAlertId'> & {
+export type MachinesState = {
   /** Oldest first. */
   entries: Map<string, MachineEntry>;
   group: Group | null;
@@ -62,8 +62,6 @@ export function initialState(saved: Saved, { minute, now }: { minute: number; no
     unconfirmed: null,
     activityStamp: 0,
     minute,
-    unreadAlerts: 0,
-    newestAlertId: null,
   };
 }
 
@@ -81,7 +79,9 @@ export function tapsToSave({ entries, group }: MachinesState): Pick<Saved, 'atte
   return { attempts, group };
 }
 
+export const unreadAlertsIn = ({ extras }: MachinesState): number => extras?.unreadAlerts ?? 0;
+
 /** Changes whenever an alert comes or is read, on any phone. */
-export function alertStanding({ newestAlertId, unreadAlerts }: MachinesState): string {
-  return `${newestAlertId} ${unreadAlerts}`;
+export function alertStanding(state: MachinesState): string {
+  return `${state.extras?.newestAlertId ?? ''} ${unreadAlertsIn(state)}`;
 }

@@ -73,8 +73,7 @@ export class StateChange {
       .map(confirmed => makeEntry({ confirmed, attempts: {}, dismissed: [] }, this.now));
     if (added.length > 0)
       this.state.entries = inListOrder([...this.state.entries.values(), ...added]);
-    const { unreadAlerts, newestAlertId } = extras;
-    Object.assign(this.state, { loaded: true, unreadAlerts, newestAlertId });
+    this.state.loaded = true;
     if (!sameJson(extras, this.state.extras))
       this.state.extras = extras;
   }

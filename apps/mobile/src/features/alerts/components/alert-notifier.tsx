@@ -38,10 +38,10 @@ function useAlertChecks(): void {
       // Signing out clears the storage first, and the store changes once more after that.
       if (!useSession.getState().session)
         return;
-      const { newestAlertId, server } = state;
-      if (server === 'reachable' && newestAlertId === null && !seenAlerts.read())
+      const hasAlerts = Boolean(state.extras?.newestAlertId);
+      if (state.server === 'reachable' && !hasAlerts && !seenAlerts.read())
         seenAlerts.write([]);
-      if (newestAlertId !== null && alertStanding(state) !== checked)
+      if (hasAlerts && alertStanding(state) !== checked)
         timer ??= setTimeout(check, GATHER_MS);
     });
     return () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { RoundButton } from '@/components/ui/round-button';
 import { t } from '@/lib/i18n';
+import { unreadAlertsIn } from '@/stores/machines/machines-state';
 import { useMachines } from '@/stores/machines/use-machines';
 
 export function LeftButtons() {
@@ -15,7 +16,7 @@ export function LeftButtons() {
 
 export function RightButtons() {
   const navigation = useNavigation();
-  const count = useMachines(state => state.unreadAlerts);
+  const count = useMachines(unreadAlertsIn);
   return (
     <>
       <RoundButton
