@@ -2,12 +2,12 @@ import type { Change, Effect } from './change';
 import type { MachineEvent, ResultOf } from './events';
 import type { MachineRecord } from './record';
 import { Refusal } from './change';
-import { draftOf } from './draft';
 import { RULES } from './events';
 import { raiseAlerts } from './incidents';
 import { expireCommands } from './open-commands';
 import { openOwedCommands } from './own-commands';
 import { nextPresenceDue, updatePresence } from './presence';
+import { newMachineRecord } from './record';
 import { nextCommandDue, sendDueCommands } from './sending';
 import { keepOrder, nextOrderDue } from './servers-off';
 import { nextOffsetDue, refreshOffset } from './time';
@@ -38,7 +38,9 @@ export function step<Event extends MachineEvent>(
   event: Event,
   now: number,
 ): Step<ResultOf<Event>> | Refusal {
-  const change: Change = { machine: draftOf(record), now, effects: [], deleted: false };
+  // Laid over a new record, all copies have one shape. A spread's differ, which slows every rule that reads them.
+  const machine = Object.assign(newMachineRecord(record, now), record);
+  const change: Change = { machine, now, effects: [], deleted: false };
   const rule = RULES[event.type] as (change: Change, event: MachineEvent) => ResultOf<Event> | Refusal;
 
   catchUp(change);
