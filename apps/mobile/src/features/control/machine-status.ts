@@ -7,6 +7,8 @@ import { reachOf } from '@/stores/machines/machine-entry';
 
 export type Status = {
   text: string;
+  /** For a narrow card, where the end of the text would be cut off. */
+  brief?: string;
   tone: 'good' | 'muted' | 'warn' | 'danger';
   /** Only a machine that is connected and has no fault is `online`. */
   condition: Reach | 'faulty';
@@ -14,7 +16,7 @@ export type Status = {
   diffusing: boolean;
 };
 
-type Words = Pick<Status, 'text' | 'tone'>;
+type Words = Pick<Status, 'text' | 'brief' | 'tone'>;
 
 function faultOf({ fault, unknownFault }: Machine) {
   if (fault === 'none' || fault === 'offline')
@@ -25,6 +27,11 @@ function faultOf({ fault, unknownFault }: Machine) {
 function waitingWords({ open }: MachineEntry): Words | undefined {
   const setting = (open.power ?? open.intensity ?? open.schedule)?.setting;
   return setting && { text: t(`control.waiting.${setting.type}`, { ...setting.payload }), tone: 'muted' };
+}
+
+function nextRunWords(wallMs: number): Words {
+  const when = formatWallTime(wallMs);
+  return { text: t('machine.nextRun', { when }), brief: t('machine.nextRunBrief', { when }), tone: 'muted' };
 }
 
 /** It may have switched, and only its answer be lost. */
@@ -49,8 +56,9 @@ export function statusOf(entry: MachineEntry, now: number): Status {
       return { text: t(`machine.fault.${fault}`), tone: 'danger' };
     if (inDoubt)
       return { text: t('control.lastKnownPower', { power: confirmed.power }), tone: 'muted' };
-    const when = run.kind === 'next_run' && formatWallTime(run.wallMs);
-    return { text: t(`machine.status.${run.kind}`, { when }), tone: diffusing ? 'good' : 'muted' };
+    if (run.kind === 'next_run')
+      return nextRunWords(run.wallMs);
+    return { text: t(`machine.status.${run.kind}`), tone: diffusing ? 'good' : 'muted' };
   }
 
   return { ...waitingWords(entry) ?? settledWords(), condition, diffusing };

@@ -68,12 +68,13 @@ type MachineCardProps = {
   id: string;
   /** Undefined while the list is not selecting. */
   selected: boolean | undefined;
+  narrow: boolean;
   onOpen: (id: string) => void;
   onSelect: (id: string) => void;
 };
 
 /** A mark takes the room of the place and the status, and the status that of the picture: the height stays. */
-function CardFace({ entry, id, selected, onOpen, onSelect }: MachineCardProps & { entry: MachineEntry }) {
+function CardFace({ entry, id, selected, narrow, onOpen, onSelect }: MachineCardProps & { entry: MachineEntry }) {
   const { name, intensity, oilPercent, grant, power, connected } = entry.shown;
   const status = useStatus(entry);
   const selecting = selected !== undefined;
@@ -106,14 +107,14 @@ function CardFace({ entry, id, selected, onOpen, onSelect }: MachineCardProps & 
           <MachineName name={name} />
           <View className="h-14 justify-center pr-9">
             {marked
-              ? <StatusLine status={status} lines={2} />
+              ? <StatusLine status={status} lines={2} narrow={narrow} />
               : <DiffuserPicture size={48} on={status.diffusing} faded={offline} className="-ml-2" />}
           </View>
         </View>
         {!marked && (
           <View className={`-mt-1 mb-1 justify-center gap-0.5 ${STRIP_HEIGHT}`}>
             <Note text={place} />
-            <StatusLine status={status} lines={1} />
+            <StatusLine status={status} lines={1} narrow={narrow} />
           </View>
         )}
         {until && <Note text={until} />}

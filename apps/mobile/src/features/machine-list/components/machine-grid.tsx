@@ -12,6 +12,8 @@ import { SectionHeader } from './section-header';
 
 /** Below this width, counted at the user's text size, two cards side by side would cut their words. */
 const TWO_COLUMNS_FROM = 310;
+/** A column of this width, counted likewise, holds "Next run Wed 10:00 AM". */
+const FULL_STATUS_FROM = 195;
 /** What phones have by default. A browser would keep twice as many cards out of sight, for a group action to draw. */
 const DRAW_DISTANCE = 250;
 const KEEP_POSITION = { disabled: true };
@@ -32,16 +34,18 @@ type MachineGridProps = Pick<ListView, 'sections' | 'tally'> & Pick<Selection, '
 
 export const MachineGrid = memo(({ sections, tally, chosen, toggle, scopeKey, dockHeight }: MachineGridProps) => {
   const navigation = useNavigation();
-  const columns = useWindowDimensions().width / useTextScale() >= TWO_COLUMNS_FROM ? 2 : 1;
+  const width = useWindowDimensions().width / useTextScale();
+  const columns = width >= TWO_COLUMNS_FROM ? 2 : 1;
+  const narrow = width / columns < FULL_STATUS_FROM;
   const items = useMemo(() => sections.flatMap(itemsOf), [sections]);
   const open = useCallback((machineId: string) => navigation.navigate('MachineDetail', { machineId }), [navigation]);
   const listRef = useRef<FlashListRef<Item>>(null);
   useLayoutEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scopeKey]);
 
   const renderItem = useCallback(({ item }: ListRenderItemInfo<Item>) => (isCard(item)
-    ? <MachineCard id={item} selected={chosen?.has(item)} onOpen={open} onSelect={toggle} />
+    ? <MachineCard id={item} selected={chosen?.has(item)} narrow={narrow} onOpen={open} onSelect={toggle} />
     : <SectionHeader section={item} tally={tally} chosen={chosen} toggle={toggle} />
-  ), [chosen, open, tally, toggle]);
+  ), [chosen, narrow, open, tally, toggle]);
 
   return (
     <View className="flex-1 px-2.5">
