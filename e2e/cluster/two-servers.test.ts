@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@scent/core';
 import { expect, it, onTestFinished } from 'vitest';
+import { MAX_COMMANDS_KEPT, pruneSomeActions } from '../../apps/server/src/db/action-queries';
+import { prune } from '../../apps/server/src/fleet/prune';
 import { heldAfter, httpClient, power, signUp, WAIT } from '../../apps/server/src/testing/http-client';
 import { pairedMachine } from '../../apps/server/src/testing/machines';
 import { freePort } from '../../apps/server/src/testing/scratch';
@@ -117,4 +119,23 @@ it('sends no alert twice when both servers see machines go offline at the same m
   await Promise.all(servers.map(({ clock }) => clock.skip(MINUTE)));
   const alerted = (await servers[0].rows('alerts')).map(({ machineId }) => machineId);
   expect(alerted.sort()).toEqual(machines.map(({ id }) => id).sort());
+});
+
+it('drops no more than an account\'s excess activity when two prunings overlap', async () => {
+  const rig = await testServer();
+  const { owner, machine } = await rig.ownerWithMachine();
+  const entries = async () => (await owner.get('/activity')).body.entries;
+  for (const value of ['on', 'off'])
+    await owner.post('/actions', power(value, { machineIds: [machine.id] }), WAIT);
+  const [{ id }] = await entries();
+  const [user] = await rig.rows('users');
+  const { db } = rig.context();
+  await db.sql.updateTable('actions').set({ size: MAX_COMMANDS_KEPT }).where('id', '=', id).execute();
+
+  const overtakenAfterEachStatement = db.sql.withPlugin({
+    transformQuery: ({ node }) => node,
+    transformResult: ({ result }) => prune(rig.context()).then(() => result),
+  });
+  await pruneSomeActions({ ...db, sql: overtakenAfterEachStatement }, user.id, { after: 0, before: 0 });
+  expect(await entries()).toMatchObject([{ id }]);
 });

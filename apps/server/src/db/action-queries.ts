@@ -55,13 +55,16 @@ const isIn = ({ after, before }: Period) => sql<boolean>`(at > ${after} and at <
 /** Deletes some of the actions that are too old or over their account's cap. Resolves false once there are none. */
 export async function pruneSomeActions(db: Database, userId: string, tooOld: Period): Promise<boolean> {
   const theirs = db.sql.selectFrom('actions').where('userId', '=', userId);
-  const { total } = await theirs.select(({ fn }) => fn.sum<number>('size').as('total')).executeTakeFirstOrThrow();
-  const excess = total - MAX_COMMANDS_KEPT;
-  const oldest = await (excess > 0 ? theirs : theirs.where(isIn(tooOld)))
-    .select(['id', 'size'])
+  const total = theirs.select(({ fn }) => fn.sum<number>('size').as('total'));
+  // One statement, or a pruning that runs beside this one could have the same excess deleted twice.
+  const oldest = await theirs
+    .select(['id', 'size', total.as('total')])
+    .where(({ eb, or }) => or([eb(total, '>', MAX_COMMANDS_KEPT), isIn(tooOld)]))
     .orderBy('at')
+    .orderBy('id')
     .limit(COMMANDS_PER_DELETE)
     .execute();
+  const excess = (oldest[0]?.total ?? 0) - MAX_COMMANDS_KEPT;
   const ids: string[] = [];
   let room = excess > 0 ? Math.min(excess, COMMANDS_PER_DELETE) : COMMANDS_PER_DELETE;
   for (const { id, size } of oldest) {
