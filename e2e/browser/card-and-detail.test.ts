@@ -67,7 +67,7 @@ it('shows the whole time of the next run on a narrow card, on a 12-hour clock to
     await expect.poll(async () => (await phone.card('Hall').boundingBox()).width).toBeCloseTo(width / 2 - 22, 0);
     await expect.poll(cutOff, `cut off at ${width}`).toBe(0);
   }
-  await expect(phone.button(/^Hall, .*Next run Wed 10:00\sAM/)).toBeVisible();
+  await expect(phone.button(/^Hall, .*At Wed 10:00\sAM/)).toBeVisible();
 });
 
 it('shows on Detail every fault, also while offline, and since when that is', async () => {

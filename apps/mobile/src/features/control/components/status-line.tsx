@@ -4,11 +4,9 @@ import { Text } from '@/components/ui/text';
 
 const DOTS = { online: 'bg-good', faulty: 'bg-danger', not_responding: 'bg-warn-dot', offline: 'bg-edge' };
 
-type StatusLineProps = { status: Status; large?: boolean; narrow?: boolean; lines?: number };
+type StatusLineProps = { status: Status; large?: boolean; lines?: number };
 
-export function StatusLine({ status, large = false, narrow = false, lines }: StatusLineProps) {
-  const { tone, condition } = status;
-  const text = (narrow && status.brief) || status.text;
+export function StatusLine({ status: { text, tone, condition }, large = false, lines }: StatusLineProps) {
   return (
     <View className="flex-row items-center gap-1">
       <View testID="dot" className={`rounded-full ${large ? 'mr-1 size-2' : 'size-1.5'} ${DOTS[condition]}`} />

@@ -76,7 +76,8 @@ type MachineCardProps = {
 /** A mark takes the room of the place and the status, and the status that of the picture: the height stays. */
 function CardFace({ entry, id, selected, narrow, onOpen, onSelect }: MachineCardProps & { entry: MachineEntry }) {
   const { name, intensity, oilPercent, grant, power, connected } = entry.shown;
-  const status = useStatus(entry);
+  const fullStatus = useStatus(entry);
+  const status = narrow && fullStatus.brief ? { ...fullStatus, text: fullStatus.brief } : fullStatus;
   const selecting = selected !== undefined;
   const marked = !selecting && hasMark(entry);
   const offline = status.condition === 'offline';
@@ -107,14 +108,14 @@ function CardFace({ entry, id, selected, narrow, onOpen, onSelect }: MachineCard
           <MachineName name={name} />
           <View className="h-14 justify-center pr-9">
             {marked
-              ? <StatusLine status={status} lines={2} narrow={narrow} />
+              ? <StatusLine status={status} lines={2} />
               : <DiffuserPicture size={48} on={status.diffusing} faded={offline} className="-ml-2" />}
           </View>
         </View>
         {!marked && (
           <View className={`-mt-1 mb-1 justify-center gap-0.5 ${STRIP_HEIGHT}`}>
             <Note text={place} />
-            <StatusLine status={status} lines={1} narrow={narrow} />
+            <StatusLine status={status} lines={1} />
           </View>
         )}
         {until && <Note text={until} />}
