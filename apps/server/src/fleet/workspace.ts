@@ -71,24 +71,26 @@ export class Workspace {
   attempt<Event extends MachineEvent>(id: string, event: Event): ResultOf<Event> | Refusal {
     if (this.isLocked(id))
       throw new ApiError('unavailable');
-    const record = this.get(id);
-    const stepped = step(record, event, this.now);
+    const stepped = step(this.get(id), event, this.now);
     if (stepped instanceof Refusal)
       return stepped;
-    this.replaced.push({ id, record });
-    this.scope.records.set(id, stepped.record);
+    this.replace(id, stepped.record);
     this.scope.effects.push(...stepped.effects);
     return stepped.result;
   }
 
   add(record: MachineRecord): void {
-    this.replaced.push({ id: record.id, record: this.find(record.id) });
-    this.scope.records.set(record.id, record);
+    this.replace(record.id, record);
   }
 
   undo(): void {
     for (const { id, record = null } of this.replaced.splice(0).reverse())
       this.scope.records.set(id, record);
     this.scope.effects.length = this.effectsBefore;
+  }
+
+  private replace(id: string, record: MachineRecord | null): void {
+    this.replaced.push({ id, record: this.find(id) });
+    this.scope.records.set(id, record);
   }
 }
