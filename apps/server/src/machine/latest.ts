@@ -65,6 +65,9 @@ export function openAsk(change: Change, { setting, source, actionId, from }: New
     state: 'open',
     followers: followers.length > 0 ? followers.map(key => ({ actionId: key.actionId, order: key.order })) : undefined,
     inherited: (continues && (previous.state === 'open' || previous.marked)) || undefined,
+    // Its ending sets these. On Node.js 20, a spread that adds a field slows all code that reads the copy.
+    reason: undefined,
+    marked: undefined,
   };
   setLatest(change, ask);
   return ask;

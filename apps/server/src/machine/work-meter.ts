@@ -49,11 +49,11 @@ export function readMeter({ machine, now, effects }: Change, report: Report): nu
   const { boot, uptimeMs, workSec: totals } = report;
   if (!totals)
     return;
-  const moment = { boot, uptimeMs, at: now };
-  const added = possibleWork(machine, { ...moment, totals });
+  const reading = { boot, uptimeMs, at: now, totals };
+  const added = possibleWork(machine, reading);
   const { oil, meter } = machine;
   if (!added) {
-    machine.meter = { since: meter.since ?? lastReport(machine), doubted: { ...moment, totals } };
+    machine.meter = { since: meter.since ?? lastReport(machine), doubted: reading };
     // Once for a run of them.
     if (!meter.doubted) {
       const fields = { serial: machine.serial, before: oil.totals, reported: totals };
@@ -61,7 +61,7 @@ export function readMeter({ machine, now, effects }: Change, report: Report): nu
     }
   }
   else if (meter.doubted || !sameTotals(oil.totals, totals)) {
-    machine.meter = { since: moment, doubted: null };
+    machine.meter = { since: { boot, uptimeMs, at: now }, doubted: null };
   }
   return added;
 }
