@@ -62,13 +62,23 @@ export function clearNotifications(): void {
   void Notifications.dismissAllNotificationsAsync();
 }
 
+function subjectOf({ request }: Notifications.Notification): NotificationSubject {
+  return subjectSchema.catch({}).parse(request.content.data);
+}
+
+/** Takes some of those that were shown out of the tray. */
+export async function dismissNotifications(isOutdated: (subject: NotificationSubject) => boolean): Promise<void> {
+  const outdated = (await Notifications.getPresentedNotificationsAsync()).filter(shown => isOutdated(subjectOf(shown)));
+  await Promise.all(outdated.map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)));
+}
+
 /** Also tells of the tap that started the app. Returns what stops listening. */
 export function onNotificationTap(handler: (subject: NotificationSubject) => void): () => void {
   const take = (response: Notifications.NotificationResponse | null) => {
     if (!response)
       return;
     Notifications.clearLastNotificationResponse();
-    handler(subjectSchema.catch({}).parse(response.notification.request.content.data));
+    handler(subjectOf(response.notification));
   };
   take(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(take);

@@ -8,4 +8,5 @@ export const showNotification: typeof Native.showNotification = async () => {};
 export const scheduleNotification: typeof Native.scheduleNotification = async () => {};
 export const withdrawNotification: typeof Native.withdrawNotification = async () => {};
 export const clearNotifications: typeof Native.clearNotifications = () => {};
+export const dismissNotifications: typeof Native.dismissNotifications = async () => {};
 export const onNotificationTap: typeof Native.onNotificationTap = () => () => {};

@@ -60,3 +60,22 @@ it('finds an alert while the app is closed, tells of it once, and starts on its 
   render(<App />);
   await heading('Room 2');
 });
+
+it('takes the notifications of a removed machine out of the tray, also if the app was closed then', async () => {
+  const { rooms, removeElsewhere } = await signedInOwner();
+  for (const [index, room] of rooms.entries()) {
+    await room.set({ fault: 'pump' });
+    await waitFor(() => expect(system.shown).toHaveLength(index + 1));
+  }
+  const summary = { identifier: 'summary', title: '3 new alerts', data: {} };
+  system.shown.push(summary);
+
+  await removeElsewhere(rooms[0]);
+  await waitFor(() => expect(system.shown).toMatchObject([{ title: 'Room 2 has a pump fault' }, summary]));
+
+  const { unmount } = screen;
+  unmount();
+  await removeElsewhere(rooms[1]);
+  render(<App />);
+  await waitFor(() => expect(system.shown).toEqual([summary]));
+});

@@ -56,8 +56,10 @@ export async function signedInOwner(allowed) {
   await fill({ 'E-mail': email, 'Password': PASSWORD });
   await tap('Sign in');
   await find('switch', 'Room 1 power');
-  const read = async path => (await server.get(path, { headers: { Authorization: `Bearer ${token}` } })).data;
-  return { rooms: machines.map(handleOf), read };
+  const asOwner = { headers: { Authorization: `Bearer ${token}` } };
+  const read = async path => (await server.get(path, asOwner)).data;
+  const removeElsewhere = ({ id }) => server.delete(`/machines/${id}`, asOwner);
+  return { rooms: machines.map(handleOf), read, removeElsewhere };
 }
 
 export async function openRoom(name = 'Room 1') {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 /** What the phone's system holds and allows. The stand-ins for native modules read and write it. */
 export const system = {
   tasks: new Map(),
@@ -30,13 +32,17 @@ export const notifications = {
   setNotificationChannelAsync: async () => {},
   getPermissionsAsync: permission('notifications'),
   requestPermissionsAsync: permission('notifications'),
-  async scheduleNotificationAsync({ identifier, content, trigger }) {
+  async scheduleNotificationAsync({ identifier = randomUUID(), content, trigger }) {
     if (trigger?.seconds)
       system.scheduled.set(identifier, content);
     else
-      system.shown.push(content);
+      system.shown.push({ identifier, ...content });
   },
   cancelScheduledNotificationAsync: async id => void system.scheduled.delete(id),
+  getPresentedNotificationsAsync: async () => system.shown.map(({ identifier, ...content }) => (
+    { request: { identifier, content } }
+  )),
+  dismissNotificationAsync: async id => system.shown = system.shown.filter(({ identifier }) => identifier !== id),
   dismissAllNotificationsAsync: async () => system.shown = [],
   getLastNotificationResponse: () => system.lastTap,
   clearLastNotificationResponse: () => system.lastTap = null,

@@ -11,6 +11,7 @@ import { alertStanding } from '@/stores/machines/machines-state';
 import { useControl, useMachines } from '@/stores/machines/use-machines';
 import { useSession } from '@/stores/session/session-store';
 import { pushChannel, seenAlerts, setBackgroundChecks } from '../alert-delivery';
+import { tidyTrayAfterRemovals } from '../notification-tray';
 import { noticeLeavingEarly } from '../pocket-notice';
 
 /** Alerts that come within this time are looked at together. After a look there is a longer rest. */
@@ -59,6 +60,7 @@ export function AlertNotifier() {
   // The permission is asked for once there is a machine to be told about.
   const hasMachines = useMachines(({ entries }) => entries.size > 0);
   useAlertChecks();
+  useEffect(() => tidyTrayAfterRemovals(store), [store]);
   useEffect(() => (wanted ? noticeLeavingEarly(store) : undefined), [wanted, store]);
 
   useEffect(() => {
