@@ -71,7 +71,7 @@ export type Evidence = {
 export type Findings = Evidence & { commands: StoredCommand[]; steppedBackMs: number };
 
 export function has(state: State, setting: Setting): boolean {
-  return hasSetting({ ...state, slots: [] }, setting);
+  return hasSetting({ ...state, slots: [], timer: null }, setting);
 }
 
 /** The states that held at any moment of this time. */

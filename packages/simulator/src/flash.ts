@@ -1,4 +1,4 @@
-import type { Claim, Power, Slot } from '@scent/core';
+import type { Claim, Power, Slot, Timer } from '@scent/core';
 import { FACTORY_SETTINGS } from '@scent/core';
 
 /** All that a diffuser keeps through a power cut. */
@@ -11,6 +11,7 @@ export type Flash = {
   power: Power;
   intensity: number;
   slots: Slot[];
+  timer: Timer | null;
   name: string;
   mlPerWorkSecAtLevel1: number;
   /** Lifetime totals for levels 1 to 10. */

@@ -4,8 +4,6 @@ import type { Tls } from '../network';
 import type { ApiContext } from './api';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
-import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import { SECOND } from '@scent/core';
 import Fastify, { LogController } from 'fastify';
@@ -29,6 +27,7 @@ import { missRoutes } from './routes/misses';
 import { oilRoutes } from './routes/oil';
 import { pairingRoutes } from './routes/pairing';
 import { scheduleRoutes } from './routes/schedule';
+import { addWebApp } from './web-app';
 
 export type AppOptions = { tls?: Tls; trustedProxies?: string[]; webRoot?: string };
 type AppContext = Omit<ApiContext, 'limits' | 'lists'>;
@@ -68,15 +67,6 @@ function addApi(scope: FastifyInstance, context: ApiContext): void {
     schema: { summary: 'This description', security: [] },
   }, () => scope.swagger());
   FEATURES.forEach(addRoutes => addRoutes(api, context));
-}
-
-async function addWebApp(scope: FastifyInstance, root: string): Promise<void> {
-  await scope.register(helmet, {
-    // The app may be pointed at another server, and on loopback there is no HTTPS to upgrade to.
-    contentSecurityPolicy: { directives: { connectSrc: ['*'], upgradeInsecureRequests: null } },
-    strictTransportSecurity: false,
-  });
-  await scope.register(staticFiles, { root, wildcard: false, preCompressed: true });
 }
 
 export async function createApp(context: AppContext, options: AppOptions): Promise<FastifyInstance> {

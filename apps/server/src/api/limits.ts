@@ -18,6 +18,8 @@ const RATES = {
   commanded: { points: 100_000, duration: 60 },
   managed: { points: 50_000, duration: 60 },
   listed: { points: 500_000, duration: 60 },
+  // Each is stored for a day.
+  ids: { points: 200_000, duration: 24 * 3600 },
   signedOut: { points: 600, duration: 600 },
   signInFromAddress: { points: 10, duration: 300 },
   signInFromAnywhere: { points: 200, duration: 3600 },
@@ -25,6 +27,7 @@ const RATES = {
 };
 
 export type LimitName = keyof typeof RATES;
+type Budget = 'commanded' | 'managed' | 'listed' | 'ids';
 
 function refuse(reply: FastifyReply, waitSec: number): never {
   reply.header('Retry-After', waitSec);
@@ -53,7 +56,7 @@ export class Limits {
   }
 
   /** Takes work from the caller's budget, or refuses it. */
-  async charge(name: 'commanded' | 'managed' | 'listed', machines: number, reply: FastifyReply): Promise<void> {
+  async charge(name: Budget, machines: number, reply: FastifyReply): Promise<void> {
     await this.rates[name].consume(reply.request.caller.id, machines).catch(refuseIfSpent(reply));
   }
 

@@ -35,7 +35,9 @@ export class ReportReader {
       return void note('malformed', issues.join('; '));
     }
 
-    const dropped = Object.keys(sent).filter(field => report[field as keyof Report] === undefined);
+    const dropped = Object.keys(sent).filter(field => (
+      field === 'timer' ? report.timer === 'unknown' : report[field as keyof Report] === undefined
+    ));
     if (dropped.length > 0)
       note('dropped_field', `Unknown, out of range or of the wrong type: ${dropped.join(', ')}`);
     if (report.seq > MAX_REPORTED_SEQ)

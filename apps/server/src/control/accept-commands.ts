@@ -107,7 +107,7 @@ class Acceptance {
     { id, machineId, action }: Item,
     { setting, access, earlier }: { setting: Setting; access: Access; earlier: CommandRow | undefined },
   ): Decision {
-    if (!maySend(access, setting.type))
+    if (!maySend(access, setting))
       return failed('forbidden');
     return this.workspace.apply(machineId, {
       type: 'command',

@@ -151,6 +151,9 @@ export async function activityDetail(context: Context, caller: Caller, id: strin
       machineId: machine.id,
       payload: JSON.parse(part.payload) as ActivityEntry['payload'],
       result: part.result,
+      at: isoTime(part.createdAt),
+      madeChange: part.result === 'done' && part.before !== part.payload,
+      before: null,
       reason: part.reason ?? undefined,
       putBack: typeof putBack === 'string' ? putBack : putBack.payload,
     }];

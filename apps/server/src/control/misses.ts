@@ -4,6 +4,7 @@ import type { Context } from '../fleet/context';
 import type { Access } from '../machine/view';
 import type { OwnedMachine } from '../sharing/guarded-machines';
 import type { Refusals } from '../sharing/many-machines';
+import { currentSetting } from '@scent/core';
 import { ApiError } from '../base/api-error';
 import { Refusal } from '../machine/change';
 import { machineView } from '../machine/view';
@@ -13,7 +14,8 @@ import { changeAllowed, resultsOf } from '../sharing/many-machines';
 
 export function dismissMiss(context: Context, machine: OwnedMachine, { type, at }: { type: SettingType; at?: string }) {
   return withAccess(context, machine, (workspace, access) => {
-    if (!maySend(access, type))
+    const machineNow = workspace.get(machine.id);
+    if (!maySend(access, machineNow.latest[type]?.setting ?? currentSetting(machineNow, type)))
       throw new ApiError('forbidden');
     workspace.apply(machine.id, { type: 'dismissMiss', setting: type, order: at ? Date.parse(at) : undefined });
   });
@@ -32,7 +34,7 @@ export function giveOrder(context: Context, machine: OwnedMachine): Promise<Mach
 
 export async function giveOrders(context: Context, caller: Caller, machineIds: string[]): Promise<ManyResults> {
   const refusals = await changeAllowed(context, { caller, machineIds }, {
-    allows: access => maySend(access, 'power'),
+    allows: access => maySend(access, { type: 'power', payload: { power: 'off' } }),
     run(workspace, machines) {
       const refused: Refusals = new Map();
       for (const [id, access] of machines) {

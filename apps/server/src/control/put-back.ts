@@ -1,11 +1,11 @@
-import type { ActivityResult, Attempt, PutBackSkip, Setting } from '@scent/core';
+import type { Attempt, PutBackSkip, Result, Setting } from '@scent/core';
 import type { ActionRow, CommandRow } from '../db/tables';
 import type { MachineRecord } from '../machine/record';
 import type { Access } from '../machine/view';
 import { asSetting, putBackOf, verdictOf } from '@scent/core';
 import { machineView } from '../machine/view';
 
-const STATE_OF: Record<ActivityResult, Attempt['state']> = {
+const STATE_OF: Record<Result, Attempt['state']> = {
   waiting: 'open',
   done: 'confirmed',
   failed: 'failed',

@@ -1,6 +1,8 @@
 import type { Database } from './database';
 import type { Tables } from './tables';
 import { sql } from 'kysely';
+import { ALERT_MAIL_KEPT } from './migrations/alert-mail';
+import { LEAVING_KEPT } from './migrations/leaving';
 
 const ROWS_PER_PAGE = 500;
 
@@ -13,6 +15,8 @@ const KEPT: Partial<Record<keyof Tables, string[]>> = {
   alerts: ['id'],
   actions: ['id', 'ownerId'],
   commands: ['id', 'userId', 'machineId', 'createdAt'],
+  ...LEAVING_KEPT,
+  ...ALERT_MAIL_KEPT,
 };
 
 /** Copies page by page, between either kind of database. Both must have the current format. */

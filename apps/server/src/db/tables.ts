@@ -1,4 +1,6 @@
-import type { ActivityEntry, ActivityResult, AlertKind, Outcome, SettingType } from '@scent/core';
+import type { ActivityEntry, AlertKind, Outcome, Result, SettingType } from '@scent/core';
+import type { AlertMailTables } from './migrations/alert-mail';
+import type { LeavingTables } from './migrations/leaving';
 
 // The same queries run on SQLite and PostgreSQL: ids are text, times are Unix ms, flags are 0 or 1.
 export type Flag = 0 | 1;
@@ -50,7 +52,7 @@ export type CommandRow = {
   state: Outcome['state'];
   reason: string | null;
   /** Unlike `state`, it follows what is learned later. Null if it was turned away, or tried again. */
-  result: ActivityResult | null;
+  result: Result | null;
   createdAt: number;
 };
 
@@ -87,7 +89,7 @@ export type MailedCodeRow = {
   attempts: number;
 };
 
-export type Tables = {
+export type Tables = LeavingTables & AlertMailTables & {
   format: { version: number };
   users: UserRow;
   sessions: { tokenHash: string; userId: string; expiresAt: number };

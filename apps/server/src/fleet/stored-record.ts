@@ -35,6 +35,8 @@ export function stateOf(record: MachineRecord): MachineState {
     uptimeMs: record.uptimeMs,
     power: record.power,
     intensity: record.intensity,
+    timer: record.timer,
+    hasTimers: record.hasTimers,
     fault: record.fault,
     alerted: record.alerted,
     clearedAt: record.clearedAt,

@@ -1,4 +1,4 @@
-import type { ActivityResult, AlertKind, MachineCommand, Outcome, Setting } from '@scent/core';
+import type { AlertKind, MachineCommand, Outcome, Result, Setting } from '@scent/core';
 import type { CommandKey, MachineRecord } from './record';
 
 export type UserOutcome = Outcome & { userId: string };
@@ -10,7 +10,7 @@ export type Progress = CommandKey & {
   machineId: string;
   state?: Outcome['state'];
   reason?: string;
-  result?: ActivityResult;
+  result?: Result;
 };
 
 /** A change that no user asked for, for the owner's activity. */
@@ -21,7 +21,7 @@ export type Deed = CommandKey & {
   setting: Setting;
   source: 'machine' | 'server';
   cause: 'oil_empty' | 'order' | null;
-  result: ActivityResult;
+  result: Result;
 };
 
 /** What a step wants done beyond its record. The fleet stores it with the record, or sends it after the commit. */

@@ -1,10 +1,10 @@
-import type { ActivityResult, CommandResult, Setting } from '@scent/core';
+import type { CommandResult, Result, Setting } from '@scent/core';
 import type { Change } from './change';
 import type { Ask, LatestTap, MachineRecord } from './record';
 import { ACK_MARGIN_MS, DAY, needsOil } from '@scent/core';
 import { miss, openAsk, resultOf, valueBefore } from './latest';
 import { isOutOfOil } from './oil';
-import { failCommands, openCommand, supersedes } from './open-commands';
+import { failCommands, openCommand } from './open-commands';
 
 const MAX_TAPS_KEPT = 48;
 
@@ -22,7 +22,7 @@ export type CommandAsked = {
   firstBefore?: CommandResult['before'];
 };
 
-export type Decision = CommandResult & { result?: ActivityResult };
+export type Decision = CommandResult & { result?: Result };
 
 export const failed = (reason: string): Decision => ({ state: 'failed', reason });
 
@@ -59,7 +59,7 @@ function open(change: Change, { id, setting, origin, accessEndsAt }: CommandAske
 function refuse(change: Change, ask: Ask, reason: 'offline' | 'oil_empty'): Decision {
   // They could otherwise be carried out if the machine came back, after the user was told that it is offline.
   if (reason === 'offline')
-    failCommands(change, older => older.from !== null && supersedes(ask.setting.type, older.what.type) && 'superseded');
+    failCommands(change, older => older.from !== null && older.what.type === ask.setting.type && 'superseded');
   miss(change, ask, { state: 'failed', reason });
   return failed(reason);
 }

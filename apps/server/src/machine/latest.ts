@@ -1,4 +1,4 @@
-import type { ActivityResult, Setting } from '@scent/core';
+import type { Result, Setting } from '@scent/core';
 import type { Change } from './change';
 import type { Ask, CommandKey, MachineRecord } from './record';
 import { currentSetting, hasSetting, sameSetting, SETTING_TYPES } from '@scent/core';
@@ -8,14 +8,14 @@ import { currentSetting, hasSetting, sameSetting, SETTING_TYPES } from '@scent/c
 /** Past this, the oldest of the commands that wait on one answer is given up as unconfirmed. */
 const MAX_FOLLOWERS = 8;
 
-const RESULT_OF: Record<Ask['state'], ActivityResult> = {
+const RESULT_OF: Record<Ask['state'], Result> = {
   open: 'waiting',
   confirmed: 'done',
   failed: 'failed',
   unanswered: 'unconfirmed',
 };
 
-export function resultOf({ state }: Pick<Ask, 'state'>): ActivityResult {
+export function resultOf({ state }: Pick<Ask, 'state'>): Result {
   return RESULT_OF[state];
 }
 
@@ -27,7 +27,7 @@ export function setLatest({ machine }: Change, ask: Ask): void {
   machine.latest = { ...machine.latest, [ask.setting.type]: ask };
 }
 
-function noteResult({ machine, effects }: Change, commands: readonly CommandKey[], result: ActivityResult): void {
+function noteResult({ machine, effects }: Change, commands: readonly CommandKey[], result: Result): void {
   for (const { actionId, order } of commands)
     effects.push({ type: 'progress', progress: { actionId, order, machineId: machine.id, result } });
 }

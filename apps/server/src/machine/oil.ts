@@ -54,6 +54,7 @@ export function oilView({ id, oil }: MachineRecord, now: number): OilState {
     remainingMl: remainingMl(oil),
     mlPerWorkSecAtLevel1: oil.rate,
     lastResetAt: isoTime(oil.lastResetAt),
+    levelAsOf: null,
     percent: oilPercent(oil),
     daysLeft: daysLeft(oil, now),
   };

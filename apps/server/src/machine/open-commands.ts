@@ -1,13 +1,12 @@
-import type { Ack, FailureReason, Outcome } from '@scent/core';
+import type { Ack, Outcome, Reason } from '@scent/core';
 import type { Change } from './change';
 import type { LatestTap, OpenCommand } from './record';
-import { isSettingType, REPEAT_EVERY_MS, RETRY_EXPIRED_MS, SETTINGS } from '@scent/core';
+import { REPEAT_EVERY_MS, RETRY_EXPIRED_MS } from '@scent/core';
 import { confirm, miss } from './latest';
 import { isSetting } from './record';
 
 type Ending = Pick<Outcome, 'state' | 'reason'>;
 type NewCommand = Pick<OpenCommand, 'what' | 'from' | 'key' | 'expiresAt' | 'failsAs'>;
-type CommandType = OpenCommand['what']['type'];
 
 /** Has a command's new state stored, and told to whoever waits for it. */
 export function tell({ machine, effects }: Change, { from, key }: OpenCommand, { state, reason }: Ending): void {
@@ -48,17 +47,12 @@ function settle(change: Change, command: OpenCommand, { state, reason }: Ending)
   }
 }
 
-export function failCommands(change: Change, reasonFor: (command: OpenCommand) => FailureReason | false): void {
+export function failCommands(change: Change, reasonFor: (command: OpenCommand) => Reason | false): void {
   for (const command of change.machine.open) {
     const reason = reasonFor(command);
     if (reason)
       settle(change, command, { state: 'failed', reason });
   }
-}
-
-export function supersedes(newer: CommandType, older: CommandType): boolean {
-  const replaced: CommandType[] = isSettingType(newer) ? SETTINGS[newer].supersedes : [newer];
-  return replaced.includes(older);
 }
 
 /** The next number, and an id for it. A restored database may give a number out again, but at another time. */
@@ -70,7 +64,7 @@ export function nextNumber({ machine, now }: Change): Pick<OpenCommand, 'seq' | 
 /** A machine has at most one open command of a type: the newest. */
 export function openCommand(change: Change, { what, from, key, expiresAt, failsAs }: NewCommand): OpenCommand {
   const { machine, now } = change;
-  failCommands(change, older => supersedes(what.type, older.what.type) && 'superseded');
+  failCommands(change, older => older.what.type === what.type && 'superseded');
   // Numbered only once the machine has reported on this link, as it may be ahead of a restored database.
   const { seq, wireId } = machine.link === null ? { seq: 0, wireId: '' } : nextNumber(change);
   const command = { what, wireId, from, key, seq, sendings: 0, expiresAt, failsAs, sendAt: now };

@@ -1,7 +1,7 @@
 import type { Ack } from '@scent/core';
 import type { Change, Draft } from './change';
 import type { OpenCommand, OwnCommandType } from './record';
-import { COMMAND_LIFETIME_MS, currentSetting, FACTORY_SETTINGS, SECOND } from '@scent/core';
+import { COMMAND_LIFETIME_MS, currentSetting, FACTORY_SETTINGS, SECOND, supports } from '@scent/core';
 import { openCommand } from './open-commands';
 
 /** A refused command is tried again at the first step after this, which is the next heartbeat at the latest. */
@@ -55,6 +55,8 @@ export function openOwedCommands(change: Change): void {
     return;
   for (const type of change.machine.owed)
     openOwnCommand(change, { type });
+  if (change.machine.leftovers.length > 0)
+    change.machine.leftovers = change.machine.leftovers.filter(type => supports(change.machine, type));
   for (const type of change.machine.leftovers)
     openOwnCommand(change, currentSetting(FACTORY_SETTINGS, type));
 }

@@ -1,4 +1,15 @@
-import type { AlertKind, DailyUse, Latest, Outcome, Power, Setting, SettingType, Slot, ZoneOffset } from '@scent/core';
+import type {
+  AlertKind,
+  DailyUse,
+  Latest,
+  Outcome,
+  Power,
+  Setting,
+  SettingType,
+  Slot,
+  Timer,
+  ZoneOffset,
+} from '@scent/core';
 import { DEFAULT_CAPACITY_ML, isSettingType, serialEnding } from '@scent/core';
 
 /** What the server tells a machine on its own account. The payload is made at each sending. */
@@ -119,6 +130,8 @@ export type MachineState = {
   uptimeMs: number;
   power: Power;
   intensity: number;
+  timer: Timer | null;
+  hasTimers: boolean;
   fault: string;
 
   /** Incidents that the owner has been told of. */
@@ -179,6 +192,8 @@ export function newMachineRecord({ id, serial, claim }: MachineIdentity, now: nu
     power: 'off',
     intensity: 1,
     slots: [],
+    timer: null,
+    hasTimers: false,
     fault: 'none',
     oil: fullBottle(now),
     meter: { since: null, doubted: null },

@@ -35,6 +35,8 @@ function takeState(change: Change, report: Report): void {
   machine.firmware = report.firmware ?? machine.firmware;
   machine.power = report.power ?? machine.power;
   machine.intensity = report.intensity ?? machine.intensity;
+  machine.hasTimers = report.timer !== undefined;
+  machine.timer = report.timer === 'unknown' ? machine.timer : report.timer ?? null;
   machine.fault = report.fault ?? machine.fault;
   if (report.slots && !sameSlots(report.slots, machine.slots))
     machine.slots = report.slots;
@@ -56,7 +58,7 @@ function beliesItsOk(machine: MachineRecord, report: Report, { what, sendings }:
     return false;
   const asked = withSetting(machine, what);
   const { power = asked.power, intensity = asked.intensity, slots = asked.slots } = report;
-  return !hasSetting({ power, intensity, slots }, what);
+  return !hasSetting({ power, intensity, slots, timer: asked.timer }, what);
 }
 
 function drawConclusions(change: Change): void {

@@ -1,10 +1,10 @@
-import type { SettingType } from '@scent/core';
+import type { Setting } from '@scent/core';
 import type { Caller } from '../accounts/caller';
 import type { Database } from '../db/database';
 import type { GrantRow } from '../db/tables';
 import type { MachineRecord } from '../machine/record';
 import type { Access } from '../machine/view';
-import { grantState, SETTINGS } from '@scent/core';
+import { grantState, guestMayAsk } from '@scent/core';
 import { sql } from 'kysely';
 import { keyList } from '../db/many';
 
@@ -90,9 +90,8 @@ export async function loadSharing(db: Database, caller: Caller, now: number): Pr
   };
 }
 
-export function maySend({ grant }: Access, type: SettingType): boolean {
-  const needed = SETTINGS[type].guestNeeds;
-  return grant === null || needed === null || grant[needed];
+export function maySend({ grant }: Access, setting: Setting): boolean {
+  return grant === null || guestMayAsk(grant, setting);
 }
 
 export function mayManage({ grant }: Access): boolean {

@@ -10,17 +10,17 @@ const requestFields = {
   id: uuidSchema.describe('The id of the command to each of the machines'),
   machineIds: machineIdsSchema,
   ...tapFields,
+  joins: idSchema.optional()
+    .describe('The action that this tries again: the id of its first request, of its activity entry or of a miss'),
   since: z.string().max(100).optional().describe('The ETag of the caller\'s list. Only what differs from it is sent'),
 };
 
-export const actionRequestSchema = settingSchema({
-  ...requestFields,
-  joins: uuidSchema.optional().describe('The id of the first request of the action that this one tries again'),
-});
+export const actionRequestSchema = settingSchema(requestFields);
 
 export const putBackRequestSchema = z.object({
   ...requestFields,
   action: idSchema.describe('The id of an activity entry, or of a request that the caller made'),
+  includeChanged: z.boolean('Must be true or false').optional().describe('Asks every machine for its "before"'),
 });
 
 const resultSchema = z.object({

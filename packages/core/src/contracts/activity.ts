@@ -1,22 +1,34 @@
 import { z } from 'zod';
-import { payloadSchema, settingTypeSchema } from './setting';
+import { PUT_BACK_SKIPS, RESULTS } from '../control/outcome';
+import { beforeSchema, payloadSchema, settingTypeSchema } from './setting';
 
-/** How a change ended on one machine. `changed` means that something else was asked before it could. */
-export const RESULTS = ['waiting', 'done', 'failed', 'unconfirmed', 'changed'] as const;
+const nameSchema = z.string().nullable().describe('A display name. A guest is not told that of another guest');
+const whoAndWhenSchema = z.object({ by: nameSchema, at: z.string() });
+
+/** What became of an action on one machine. */
+const onMachineSchema = z.object({
+  at: z.string().describe('When it was last tried, or carried out by an order'),
+  result: z.enum(RESULTS),
+  reason: z.string().optional(),
+  madeChange: z.boolean().describe('False if it did not take effect, or the machine had that value already'),
+  retried: whoAndWhenSchema.optional().describe('The last Retry'),
+  ordered: whoAndWhenSchema.optional().describe('Who had it tried again when the machine was back'),
+});
 
 const activityEntrySchema = z.object({
   id: z.string(),
-  at: z.string(),
+  at: z.string().describe('When it was first asked. It never changes'),
   type: settingTypeSchema,
   payload: payloadSchema.describe('Empty for a Put back that gave its machines different values'),
   source: z.enum(['user', 'machine', 'server']).describe('`machine` is its button'),
-  cause: z.enum(['put_back', 'oil_empty', 'order']).nullable(),
-  by: z.string().nullable().describe('A display name. A guest is not told that of another guest'),
+  cause: z.enum(['put_back', 'oil_empty', 'timer', 'order']).nullable(),
+  by: nameSchema,
   count: z.number().describe('How many of the caller\'s machines it addressed'),
   names: z.array(z.string()).describe('The first three of them'),
   place: z.string().nullable().describe('The place that they were all in, if there was one'),
   results: z.record(z.enum(RESULTS), z.number()),
-  canPutBack: z.boolean().describe('It is a user\'s change of power or level on several machines'),
+  canPutBack: z.boolean().describe('It is a Put back, or a change of power, level or timer on several machines'),
+  onMachine: onMachineSchema.optional().describe('In the activity of one machine'),
 });
 
 export const activityPageSchema = z.object({
@@ -26,17 +38,16 @@ export const activityPageSchema = z.object({
 
 export const activityDetailSchema = z.object({
   entry: activityEntrySchema,
-  machines: z.array(z.object({
+  machines: z.array(onMachineSchema.extend({
     machineId: z.string(),
     payload: payloadSchema,
-    result: z.enum(RESULTS),
-    reason: z.string().optional(),
-    putBack: z.union([payloadSchema, z.enum(['changed_since', 'before_unknown', 'no_change'])])
+    before: beforeSchema,
+    putBack: z.union([payloadSchema, z.enum(PUT_BACK_SKIPS)])
       .describe('The payload that Put back would send now, or why it would skip this machine'),
   })),
 });
 
-export type ActivityResult = typeof RESULTS[number];
+export type OnMachine = z.output<typeof onMachineSchema>;
 export type ActivityEntry = z.output<typeof activityEntrySchema>;
 export type ActivityPage = z.output<typeof activityPageSchema>;
 export type ActivityDetail = z.output<typeof activityDetailSchema>;

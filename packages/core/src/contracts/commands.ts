@@ -13,6 +13,9 @@ export const tapFields = {
   seq: z.int('Must be a whole number').min(0).optional(),
   expiresAt: instantSchema.optional(),
   clock: z.string().max(64).optional().describe('The `Server-Clock` of the reading on which `expiresAt` is stated'),
+  basedOn: z.int('Must be a whole number').min(0).optional().describe(
+    'The `order` of the latest ask of this type that the caller knew of, or 0. A newer one refuses this as `outdated`',
+  ),
 };
 
 export const commandRequestSchema = settingSchema({ id: uuidSchema, ...tapFields });

@@ -1,16 +1,3 @@
-/** Why a command failed. A machine with newer firmware may give a reason of its own. */
-export type FailureReason
-  = | 'timeout'
-    | 'superseded'
-    | 'offline'
-    | 'oil_empty'
-    | 'expired'
-    | 'id_reused'
-    | 'access_expired'
-    | 'forbidden'
-    | 'not_found'
-    | (string & {});
-
 export type ErrorBody = {
   code: string;
   message: string;

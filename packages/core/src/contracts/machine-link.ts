@@ -2,8 +2,9 @@ import type { ZoneOffset } from '../rules/run-status';
 import type { Setting } from './setting';
 import { z } from 'zod';
 import { MAX_SLOTS } from '../rules/schedule';
-import { intensitySchema, powerSchema } from './setting';
+import { powerSchema } from './setting';
 import { slotShapeSchema } from './slots';
+import { intensitySchema, timerSchema } from './timer';
 
 export const MAX_MQTT_MESSAGE_BYTES = 16 * 1024;
 
@@ -11,7 +12,7 @@ export const reportsTopic = (serial: string): string => `machines/${serial}/repo
 export const commandsTopic = (serial: string): string => `machines/${serial}/commands`;
 
 /** What a new machine has, and what a `reset` leaves. */
-export const FACTORY_SETTINGS = { power: 'off' as const, intensity: 5, slots: [] };
+export const FACTORY_SETTINGS = { power: 'off' as const, intensity: 5, slots: [], timer: null };
 
 const counterSchema = z.int().min(0);
 const wordSchema = z.string().regex(/^[\x20-\x7E]{1,64}$/);
@@ -31,6 +32,8 @@ export const reportSchema = z.object({
   power: z.string().transform(word => powerSchema.options.find(known => known === word)),
   intensity: ifKnown(intensitySchema),
   slots: ifKnown(z.array(slotShapeSchema).max(MAX_SLOTS)),
+  // Firmware without timers leaves it out, which is not the same as a timer that this server can't read.
+  timer: z.union([timerSchema, z.null(), z.literal('unknown')]).optional().catch('unknown'),
   fault: ifKnown(wordSchema),
   mlPerWorkSecAtLevel1: ifKnown(z.number().min(0).max(1000)),
   workSec: ifKnown(z.array(z.number().min(0).max(Number.MAX_SAFE_INTEGER)).length(10)),

@@ -3,6 +3,7 @@ import { latestSchema, missSchema, powerSchema, settingTypeSchema } from './sett
 import { slotShapeSchema } from './slots';
 import { typedLine } from './text';
 import { timeZoneSchema } from './time-zone';
+import { timerSchema } from './timer';
 
 const SERIAL_MESSAGE = 'Must be 20 hex digits';
 
@@ -12,6 +13,8 @@ export const zoneOffsetSchema = z.object({
   offsetMinutes: z.number(),
   next: z.object({ atUtcMs: z.number(), offsetMinutes: z.number() }).nullable(),
 });
+
+const orderSchema = z.object({ until: z.string(), canCancel: z.boolean() }).nullable();
 
 export const machineSchema = z.object({
   id: z.string(),
@@ -33,13 +36,16 @@ export const machineSchema = z.object({
   power: powerSchema,
   intensity: z.number(),
   slots: z.array(slotShapeSchema),
+  timer: timerSchema.nullable().default(null).describe('As last reported, so it may have ended since'),
+  hasTimers: z.boolean().default(false).describe('Its firmware keeps timers'),
   fault: z.enum(['none', 'pump', 'fan', 'oil_empty', 'offline']),
   faults: z.array(z.enum(['pump', 'fan', 'oil_empty'])).default([]).describe('All of them, also while offline'),
   unknownFault: z.string().nullable().describe('A fault from newer firmware that this server has no name for'),
   oilPercent: z.number(),
   latest: z.partialRecord(settingTypeSchema, latestSchema),
   missed: z.array(missSchema).describe('Changes that did not take effect, at most one of each type'),
-  offWhenBack: z.object({ until: z.string(), canCancel: z.boolean() }).nullable(),
+  offWhenBack: orderSchema,
+  onWhenBack: orderSchema.default(null),
   role: z.enum(['owner', 'guest']),
   grant: z.object({ endsAt: z.string(), canEditSchedule: z.boolean() }).nullable(),
 });

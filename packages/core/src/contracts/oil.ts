@@ -20,6 +20,7 @@ export const oilStateSchema = z.object({
   remainingMl: z.number(),
   mlPerWorkSecAtLevel1: z.number(),
   lastResetAt: z.string(),
+  levelAsOf: z.string().nullable().describe('After a restore, and until the next refill: the date of the backup'),
   percent: z.number(),
   daysLeft: z.number().nullable(),
 });

@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { currentSetting, hasSetting, needsOil, sameSetting, SETTING_TYPES, withSetting } from './settings';
 
 const slot = { start: '09:00', end: '10:00', workSec: 15, pauseSec: 60, days: [1], enabled: true };
-const idle = { power: 'off', intensity: 1, slots: [] };
-const busy = { power: 'on', intensity: 9, slots: [slot] };
+const idle = { power: 'off', intensity: 1, slots: [], timer: null };
+const busy = { power: 'on', intensity: 9, slots: [slot], timer: { kind: 'off', atUtcMs: 9000 } };
 
 describe('a setting', () => {
   it.each(SETTING_TYPES)('of type %s changes its own value and no other', (type) => {

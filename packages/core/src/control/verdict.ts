@@ -1,5 +1,6 @@
 import type { Machine } from '../contracts/machine';
 import type { Latest, Setting } from '../contracts/setting';
+import type { PutBackSkip } from './outcome';
 import { COMMAND_LIFETIME_MS } from '../rules/deadlines';
 import { hasSetting, sameSetting, SETTINGS } from './settings';
 
@@ -22,7 +23,7 @@ export type Verdict = {
   reason?: string;
 };
 
-type KnownMachine = Pick<Machine, 'power' | 'intensity' | 'slots' | 'connected' | 'latest' | 'missed'>;
+type KnownMachine = Pick<Machine, 'power' | 'intensity' | 'slots' | 'timer' | 'connected' | 'latest' | 'missed'>;
 
 const CHANGED: Verdict = { kind: 'changed' };
 const DONE: Verdict = { kind: 'done' };
@@ -84,13 +85,6 @@ export function isMissed({ kind }: Verdict): boolean {
   return kind === 'not_sent' || kind === 'unconfirmed' || kind === 'failed';
 }
 
-const PUT_BACK_SKIPS = ['changed_since', 'before_unknown', 'no_change'] as const;
-export type PutBackSkip = typeof PUT_BACK_SKIPS[number];
-
-export function isPutBackSkip(reason: string | null | undefined): reason is PutBackSkip {
-  return PUT_BACK_SKIPS.includes(reason as PutBackSkip);
-}
-
 /** What Put back asks of a machine, or why it leaves it alone. `before` is null if it was not known. */
 export function putBackOf(verdict: Verdict, asked: Setting, before: Setting | null): Setting | PutBackSkip {
   if (verdict.kind === 'changed')
@@ -100,9 +94,4 @@ export function putBackOf(verdict: Verdict, asked: Setting, before: Setting | nu
   if (!before)
     return 'before_unknown';
   return sameSetting(before, asked) ? 'no_change' : before;
-}
-
-/** For a payload that was checked against its type before it was stored or sent. */
-export function asSetting(type: Setting['type'], payload: object): Setting {
-  return { type, payload } as Setting;
 }

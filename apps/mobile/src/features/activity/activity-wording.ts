@@ -1,4 +1,4 @@
-import type { ActivityEntry, ActivityResult } from '@scent/core';
+import type { ActivityEntry, Result } from '@scent/core';
 import { RESULTS } from '@scent/core';
 import { joinCounts } from '@/lib/counts';
 import { t } from '@/lib/i18n';
@@ -19,7 +19,7 @@ export function askedText(change: Change): string {
 }
 
 /** "Switched off" only if it is done, and otherwise "Off: not confirmed". */
-export function resultText(change: Change, result: ActivityResult): string {
+export function resultText(change: Change, result: Result): string {
   if (result === 'done')
     return t(`activity.done.${kindOf(change)}`, { intensity: change.payload.intensity });
   return `${askedText(change)}: ${t(`activity.result.${result}`)}`;
@@ -35,7 +35,7 @@ export function outcomeText(entry: ActivityEntry): string {
   return `${askedText(entry)}: ${joinCounts(counts)}`;
 }
 
-export function isTrouble(result: ActivityResult): boolean {
+export function isTrouble(result: Result): boolean {
   return result === 'failed' || result === 'unconfirmed';
 }
 

@@ -1,6 +1,6 @@
 import type { Machine, Setting, SettingType, Verdict } from '@scent/core';
 import type { OwnAttempt } from './own-attempt';
-import { asSetting, isMissed, OIL_LOW_FRACTION, SETTING_TYPES, SETTINGS, verdictOf, withSetting } from '@scent/core';
+import { asSetting, isMissed, OIL_LOW_FRACTION, SETTING_TYPES, verdictOf, withSetting } from '@scent/core';
 import { followMachine, isLocal } from './own-attempt';
 
 export type ByType<Value> = Partial<Record<SettingType, Value>>;
@@ -107,6 +107,5 @@ export function needsAttention(entry: MachineEntry): boolean {
 
 /** A guest sees every mark, but retries or dismisses only what they may ask for. */
 export function canActOn(machine: Machine | undefined, type: SettingType): boolean {
-  const needed = SETTINGS[type].guestNeeds;
-  return !machine?.grant || needed === null || machine.grant[needed];
+  return !machine?.grant || type !== 'schedule' || machine.grant.canEditSchedule;
 }

@@ -5,11 +5,13 @@ import { StartupError } from '../../base/startup-error';
 import { inTransaction } from '../database';
 import { FORMAT_1 } from './format-1';
 import { FORMAT_2 } from './format-2';
+import { FORMAT_3 } from './format-3';
 
 /** Each entry takes the format one version further. A released entry never changes. */
 const FORMATS: MigrationStep[][] = [
   FORMAT_1,
   FORMAT_2,
+  FORMAT_3,
 ];
 
 export const FORMAT_VERSION = FORMATS.length;
