@@ -56,6 +56,7 @@ export class SimMachine {
 
   unplug(): void {
     this.dropLink();
+    this.diffuser?.unplugged();
     this.diffuser = undefined;
   }
 

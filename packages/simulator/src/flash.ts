@@ -4,6 +4,8 @@ import { FACTORY_SETTINGS } from '@scent/core';
 /** All that a diffuser keeps through a power cut. */
 export type Flash = {
   secret: string;
+  /** Whether its firmware keeps timers, which is optional. */
+  hasTimers: boolean;
   boot: number;
   /** Where it connects to, and its password there. */
   binding: Claim | null;
@@ -27,5 +29,5 @@ export function factorySettings() {
 
 export function newFlash(secret: string): Flash {
   const workSec = Array.from<number>({ length: 10 }).fill(0);
-  return { secret, boot: 0, mlPerWorkSecAtLevel1: 0.001, workSec, done: {}, ...factorySettings() };
+  return { secret, hasTimers: true, boot: 0, mlPerWorkSecAtLevel1: 0.001, workSec, done: {}, ...factorySettings() };
 }

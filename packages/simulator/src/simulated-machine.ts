@@ -82,6 +82,7 @@ export class SimulatedMachine {
   unplug(): void {
     this.disconnect();
     this.endPairingSession();
+    this.diffuser?.unplugged();
     this.diffuser = undefined;
   }
 
