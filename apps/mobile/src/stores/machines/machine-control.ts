@@ -33,7 +33,8 @@ export type ControlParts = {
 
 type NewTap = {
   targets: Target[];
-  request: (Setting & { joins?: string }) | { type: SettingType; action: string };
+  request: (Setting & { joins?: string; basedOn?: number })
+    | { type: SettingType; action: string; includeChanged?: boolean };
   /** Makes it the result that the bar shows. */
   shownAs?: Pick<Group, 'setting' | 'skipped'>;
 };
@@ -108,18 +109,18 @@ export class MachineControl {
     });
   }
 
-  set(machineIds: string | string[], setting: Setting): void {
+  set(machineIds: string | string[], setting: Setting, { basedOn }: { basedOn?: number } = {}): void {
     const targets = this.listed([machineIds].flat(), setting);
     const { entries, group } = this.store.getState();
     const triesAgain = targets.every(({ machineId }) => {
       const entry = entries.get(machineId);
       return isInGroup(entry, group) && sameSetting(entry!.attempts[group!.type]!.setting, setting);
     });
-    this.tap({ targets, request: { ...setting, joins: triesAgain ? group?.actionId : undefined } });
+    this.tap({ targets, request: { ...setting, basedOn, joins: triesAgain ? group?.actionId : undefined } });
   }
 
   /** The same tap again, while its result shows, joins that action. */
-  setGroup(machineIds: string[], setting: Setting): void {
+  setGroup(machineIds: string[], setting: Setting, also?: { machineIds: string[]; setting: Setting }): void {
     const targets = this.listed(machineIds, setting);
     const { group } = this.store.getState();
     const addressed = new Set(group?.setting && sameSetting(group.setting, setting) ? group.machineIds : []);
@@ -127,6 +128,8 @@ export class MachineControl {
       this.tap({ targets, request: { ...setting, joins: group?.actionId } });
     else
       this.tap({ targets, request: setting, shownAs: { setting, skipped: NONE_SKIPPED } });
+    if (also)
+      this.set(also.machineIds, also.setting);
   }
 
   /** Addresses only the machines of the group that failed. */
@@ -152,10 +155,11 @@ export class MachineControl {
       this.putBack(plan);
   }
 
-  putBackActivity({ entry: { id, type }, machines }: ActivityDetail): void {
-    this.putBack(planOf({ action: id, type }, machines.map(({ machineId, putBack }) => (
-      { machineId, putBack: typeof putBack === 'string' ? putBack : asSetting(type, putBack) }
-    ))));
+  putBackActivity({ entry: { id, type }, machines }: ActivityDetail, { includeChanged = false } = {}): void {
+    this.putBack(planOf({ action: id, type }, machines.map(({ machineId, before, putBack: unlessChanged }) => {
+      const putBack = includeChanged ? before ?? 'before_unknown' : unlessChanged;
+      return { machineId, putBack: typeof putBack === 'string' ? putBack : asSetting(type, putBack) };
+    })), includeChanged);
   }
 
   /** The mark goes at once, and comes back if the server can't be told. */
@@ -221,10 +225,10 @@ export class MachineControl {
     taps.forEach(alike => this.set(alike.map(({ machineId }) => machineId), alike[0]!.setting));
   }
 
-  private putBack({ action, type, targets, skipped }: PutBackPlan): void {
+  private putBack({ action, type, targets, skipped }: PutBackPlan, includeChanged?: boolean): void {
     const { entries } = this.store.getState();
     const listed = targets.filter(({ machineId }) => entries.has(machineId));
-    this.tap({ targets: listed, request: { type, action }, shownAs: { setting: null, skipped } });
+    this.tap({ targets: listed, request: { type, action, includeChanged }, shownAs: { setting: null, skipped } });
   }
 
   private tap({ targets, request, shownAs }: NewTap): void {

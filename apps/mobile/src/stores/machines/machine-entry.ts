@@ -1,6 +1,6 @@
 import type { Machine, Setting, SettingType, Verdict } from '@scent/core';
 import type { OwnAttempt } from './own-attempt';
-import { asSetting, isMissed, OIL_LOW_FRACTION, SETTING_TYPES, verdictOf, withSetting } from '@scent/core';
+import { asSetting, guestMayAsk, isMissed, OIL_LOW_FRACTION, SETTING_TYPES, verdictOf, withSetting } from '@scent/core';
 import { followMachine, isLocal } from './own-attempt';
 
 export type ByType<Value> = Partial<Record<SettingType, Value>>;
@@ -23,6 +23,8 @@ export type MachineEntry = MachineFacts & {
   /** The attempts that still lie over the confirmed state. */
   open: ByType<OwnAttempt>;
   missed: ByType<Mark>;
+  /** This phone's latest taps that the server turned away. They leave no mark. */
+  refused: ByType<{ setting: Setting; reason: string }>;
   shown: Machine;
 };
 
@@ -55,6 +57,7 @@ export function makeEntry(facts: MachineFacts, now: number): MachineEntry {
     verdicts: {},
     open: {},
     missed: {},
+    refused: {},
     shown: confirmed,
   };
   for (const type of SETTING_TYPES) {
@@ -67,6 +70,8 @@ export function makeEntry(facts: MachineFacts, now: number): MachineEntry {
         entry.shown = withSetting(entry.shown, attempt.setting);
         continue;
       }
+      if (attempt.state === 'failed' && attempt.order === undefined && attempt.reason && !attempt.dismissed)
+        entry.refused[type] = { setting: attempt.setting, reason: attempt.reason };
       mark = ownMark(facts, attempt, verdict);
     }
     mark ??= serversMark(facts, type, now);
@@ -103,6 +108,10 @@ export function needsAttention(entry: MachineEntry): boolean {
   const { connected, fault, unknownFault, oilPercent } = entry.confirmed;
   const hasFault = fault !== 'none' || unknownFault !== null;
   return !connected || hasFault || oilPercent <= OIL_LOW_FRACTION * 100 || firstMiss(entry) !== undefined;
+}
+
+export function mayAsk({ grant }: Machine, setting: Setting): boolean {
+  return !grant || guestMayAsk({ ...grant, endsAt: Date.parse(grant.endsAt) }, setting);
 }
 
 /** A guest sees every mark, but retries or dismisses only what they may ask for. */
