@@ -17,9 +17,12 @@ function formatFor(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
 }
 
 /** The phone's own switch for a 24-hour clock comes before its region's habit. A browser has no such switch. */
+export function uses24Hours(): boolean {
+  return getCalendars()[0].uses24hourClock ?? !formatFor({ hour: 'numeric' }).resolvedOptions().hour12;
+}
+
 function clock(): Intl.DateTimeFormatOptions {
-  const byRegion = () => !formatFor({ hour: 'numeric' }).resolvedOptions().hour12;
-  return (getCalendars()[0].uses24hourClock ?? byRegion())
+  return uses24Hours()
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 }
@@ -39,7 +42,21 @@ export function formatDateTime(time: Time): string {
   return `${thisYear ? format(time, DAY) : formatDate(time)} ${formatTime(time)}`;
 }
 
-/** A machine's wall time already has the server's offset in it, so the phone's zone rules play no part. */
-export function formatWallTime(wallMs: number): string {
-  return formatFor({ weekday: 'short', ...clock(), timeZone: 'UTC' }).format(wallMs);
+// A wall time already has its zone's offset in it, so the phone's zone rules play no part below.
+
+function formatWall(wallMs: number, options: Intl.DateTimeFormatOptions): string {
+  return formatFor({ ...options, timeZone: 'UTC' }).format(wallMs);
+}
+
+export const formatWallTime = (wallMs: number): string => formatWall(wallMs, clock());
+
+export const formatWallWeekday = (wallMs: number): string => formatWall(wallMs, { weekday: 'short' });
+
+export const formatWallDate = (wallMs: number): string => formatWall(wallMs, DAY);
+
+/** A slot's `HH:mm` in the phone's form. On a 24-hour clock, midnight as an end stays 24:00. */
+export function formatTimeOfDay(time: string): string {
+  const wallMs = Date.UTC(2000, 0, 1, Number(time.slice(0, 2)), Number(time.slice(3)));
+  const staysAsItIs = !/^\d\d:\d\d$/.test(time) || (time === '24:00' && uses24Hours());
+  return staysAsItIs ? time : formatWallTime(wallMs);
 }

@@ -1,22 +1,31 @@
-import type { Machine } from '@scent/core';
+import type { Machine, RunStatus } from '@scent/core';
 import type { MachineEntry, Reach } from '@/stores/machines/machine-entry';
-import { runStatus } from '@scent/core';
+import { isPausedAt, levelAt, powerAt, runStatus, timerAt } from '@scent/core';
 import { formatWallTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
-import { reachOf } from '@/stores/machines/machine-entry';
+import { timerText } from '@/lib/timer-wording';
+import { clockOf, dayText, whenText, withZone } from '@/lib/wall-clock';
+import { firstOf, reachOf } from '@/stores/machines/machine-entry';
 
 export type Status = {
+  /** For a card. */
   text: string;
   /** For a narrow card, where the end of the text would be cut off. */
   brief?: string;
+  /** Where there is room for all of it. */
+  full: string;
   tone: 'good' | 'muted' | 'warn' | 'danger';
   /** Only a machine that is connected and has no fault is `online`. */
   condition: Reach | 'faulty';
-  /** It is known to give scent now, and this phone is not switching it. */
+  /** It is switched on, and no pause holds it back. */
+  active: boolean;
+  /** It is known to give scent now, and this phone is not stopping it. */
   diffusing: boolean;
+  /** The level to show, which is a boost's while that lasts. */
+  level: number;
 };
 
-type Words = Pick<Status, 'text' | 'brief' | 'tone'>;
+type Words = Pick<Status, 'text' | 'brief' | 'tone'> & { full?: string };
 
 function faultOf({ fault, unknownFault }: Machine) {
   if (fault === 'none' || fault === 'offline')
@@ -25,13 +34,32 @@ function faultOf({ fault, unknownFault }: Machine) {
 }
 
 function waitingWords({ open }: MachineEntry): Words | undefined {
-  const setting = (open.power ?? open.intensity ?? open.schedule)?.setting;
-  return setting && { text: t(`control.waiting.${setting.type}`, { ...setting.payload }), tone: 'muted' };
+  const setting = firstOf(open)?.setting;
+  return setting && { text: t(`machine.waiting.${setting.type}`, { ...setting.payload }), tone: 'muted' };
 }
 
-function nextRunWords(wallMs: number): Words {
-  const when = formatWallTime(wallMs);
-  return { text: t('machine.nextRun', { when }), brief: t('machine.nextRunBrief', { when }), tone: 'muted' };
+/** "Starts today 18:00", "Starts next Sun 18:00". */
+export function startText(machine: Machine, startUtcMs: number, now: number): string {
+  const clock = clockOf([machine]);
+  const when = { day: dayText(clock, startUtcMs, now), time: formatWallTime(clock.read(startUtcMs)) };
+  return withZone(t('machine.nextRun', when), clock, startUtcMs);
+}
+
+/** What a machine with no trouble does. A card has one line, and its timer is the news. */
+function runWords(machine: Machine, run: RunStatus, now: number): Omit<Words, 'tone'> {
+  const clock = clockOf([machine]);
+  const timer = timerAt(machine.timer, now);
+  const timed = timer ? timerText(timer, clock, now) : '';
+  if (run.kind === 'paused' || run.kind === 'boosting')
+    return { text: timed };
+  const text = run.kind === 'next_run' ? startText(machine, run.atUtcMs, now) : t(`machine.status.${run.kind}`);
+  const full = `${text} · ${timed}`;
+  if (run.kind === 'off')
+    return timer && timer.kind !== 'off' ? { text: full } : { text };
+  if (timer)
+    return { text: timed, full };
+  const start = run.kind === 'next_run' && withZone(whenText(clock, run.atUtcMs, now), clock, run.atUtcMs);
+  return { text, brief: start ? t('machine.nextRunBrief', { when: start }) : undefined };
 }
 
 /** It may have switched, and only its answer be lost. */
@@ -39,15 +67,22 @@ export function isPowerInDoubt({ missed }: MachineEntry): boolean {
   return missed.power?.verdict.kind === 'unconfirmed';
 }
 
+/** It is switched on, and gives no scent because of a pause. */
+export function isPaused({ power, timer }: Machine, now: number): boolean {
+  return power === 'on' && isPausedAt(timer, now);
+}
+
 /** The one line that says most about a machine right now. */
 export function statusOf(entry: MachineEntry, now: number): Status {
-  const { confirmed, open } = entry;
+  const { confirmed, shown, open } = entry;
   const reach = reachOf(confirmed);
   const fault = faultOf(confirmed);
   const run = runStatus(confirmed, now);
   const condition = reach === 'online' && fault ? 'faulty' : reach;
   const inDoubt = isPowerInDoubt(entry);
-  const diffusing = condition === 'online' && !inDoubt && run.kind === 'diffusing' && !open.power;
+  const active = powerAt(shown, now) === 'on' && !isPaused(shown, now);
+  const runs = run.kind === 'diffusing' || run.kind === 'boosting';
+  const diffusing = condition === 'online' && !inDoubt && runs && active && !open.power;
 
   function settledWords(): Words {
     if (reach !== 'online')
@@ -55,11 +90,10 @@ export function statusOf(entry: MachineEntry, now: number): Status {
     if (fault)
       return { text: t(`machine.fault.${fault}`), tone: 'danger' };
     if (inDoubt)
-      return { text: t('control.lastKnownPower', { power: confirmed.power }), tone: 'muted' };
-    if (run.kind === 'next_run')
-      return nextRunWords(run.wallMs);
-    return { text: t(`machine.status.${run.kind}`), tone: diffusing ? 'good' : 'muted' };
+      return { text: t('machine.lastKnownPower', { power: confirmed.power }), tone: 'muted' };
+    return { ...runWords(confirmed, run, now), tone: diffusing ? 'good' : 'muted' };
   }
 
-  return { ...waitingWords(entry) ?? settledWords(), condition, diffusing };
+  const words = waitingWords(entry) ?? settledWords();
+  return { ...words, full: words.full ?? words.text, condition, active, diffusing, level: levelAt(shown, now) };
 }

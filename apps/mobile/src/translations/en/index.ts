@@ -14,6 +14,7 @@ import schedule from './schedule.json';
 import server from './server.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
+import timer from './timer.json';
 
 export const en = {
   account,
@@ -32,4 +33,5 @@ export const en = {
   server,
   settings,
   sharing,
+  timer,
 };

@@ -11,6 +11,7 @@ const LOOKS = {
   off: { icon: 'power', disc: 'bg-fill' },
   intensity: { icon: 'sliders', disc: 'bg-violet-soft' },
   schedule: { icon: 'clock', disc: 'bg-sky-soft' },
+  timer: { icon: 'watch', disc: 'bg-sky-soft' },
   put_back: { icon: 'rotate-ccw', disc: 'bg-fill' },
 } as const;
 

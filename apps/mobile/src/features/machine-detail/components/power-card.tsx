@@ -1,5 +1,5 @@
 import type { MachineProps } from '@/features/control/machine-screen';
-import { followingRun, wallTime } from '@scent/core';
+import { followingRun } from '@scent/core';
 import { View } from 'react-native';
 import { DiffuserPicture } from '@/components/base/diffuser-picture';
 import { Card } from '@/components/ui/rows';
@@ -8,8 +8,10 @@ import { Text } from '@/components/ui/text';
 import { PowerButton } from '@/features/control/components/power-button';
 import { StatusLine } from '@/features/control/components/status-line';
 import { useStatus } from '@/features/control/hooks/use-status';
+import { startText } from '@/features/control/machine-status';
 import { formatDateTime, formatWallTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
+import { clockOf, zoneText } from '@/lib/wall-clock';
 import { useControl, useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
 
 export function PowerCard({ entry }: MachineProps) {
@@ -19,8 +21,9 @@ export function PowerCard({ entry }: MachineProps) {
   const minute = useMachines(state => state.minute);
   const nextRun = status.tone === 'good' ? followingRun(confirmed, minute) : undefined;
   // On the status's own line, so that the slider stays where it is.
-  const text = nextRun ? t('detail.withNextRun', { status: status.text, when: formatWallTime(nextRun) }) : status.text;
-  const machineTime = t('detail.machineTime', { time: formatWallTime(wallTime(shown.offset, minute)) });
+  const text = nextRun ? `${status.full} · ${startText(confirmed, nextRun.atUtcMs, minute)}` : status.full;
+  const clock = clockOf([shown]);
+  const machineTime = zoneText(clock, minute) && t('detail.machineTime', { time: formatWallTime(clock.read(minute)) });
   const until = shown.grant && t('machine.until', { when: formatDateTime(shown.grant.endsAt) });
   return (
     <Card className="gap-4 p-4">
