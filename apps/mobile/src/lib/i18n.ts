@@ -10,6 +10,17 @@ declare module 'i18next' {
   }
 }
 
+/** The blocks of Hebrew, Arabic and the other scripts that run from right to left. */
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+/**
+ * Keeps a name in such a script from reordering the English around it. The left-to-right mark is for a line that
+ * starts with the name, as a line takes the direction of its first letter.
+ */
+export function isolate(text: string): string {
+  return RIGHT_TO_LEFT.test(text) ? `\u200E\u2068${text}\u2069` : text;
+}
+
 const resources = { en: { translation: en } };
 const i18n = createInstance();
 
@@ -18,8 +29,8 @@ void i18n.use(initReactI18next).init({
   lng: getLocales().find(({ languageCode }) => languageCode && languageCode in resources)?.languageCode ?? 'en',
   fallbackLng: 'en',
   initAsync: false,
-  // Nothing is escaped, as text is never shown as markup.
-  interpolation: { escapeValue: false },
+  // Text is never shown as markup, so inserted values need no other escaping.
+  interpolation: { escape: isolate },
   showSupportNotice: false,
 });
 

@@ -1,6 +1,8 @@
 // The second tap of a double tap must not press whatever has come to lie under the finger since the first.
 
 export const SECOND_TAP_MS = 500;
+/** A control that switches many machines waits longer, as a stray tap on it costs most. */
+export const SECOND_TAP_ON_MANY_MS = 1000;
 /** How far apart the two taps of a double tap may land. */
 export const SECOND_TAP_REACH = 48;
 
@@ -12,6 +14,8 @@ export type Control = {
   name?: string;
   /** Whether its own quick taps all count, as a switch's do. A double tap on a button is one tap. */
   repeats: boolean;
+  /** For how long after a tap the next one may be its second. */
+  guardMs: number;
   /** The last tap before it appeared. */
   appearedAfter?: Tap;
 };
@@ -28,7 +32,8 @@ function sideBySide(first: Tap, next: Tap): boolean {
 }
 
 export function isSecondTap(first: Tap, next: Tap): boolean {
-  if (next.at - first.at > SECOND_TAP_MS || Math.hypot(next.x - first.x, next.y - first.y) > SECOND_TAP_REACH)
+  const distance = Math.hypot(next.x - first.x, next.y - first.y);
+  if (next.at - first.at > next.control.guardMs || distance > SECOND_TAP_REACH)
     return false;
   if (next.control === first.control)
     return !next.control.repeats;

@@ -1,12 +1,15 @@
 import type { GestureResponderEvent, Role, View } from 'react-native';
 import type { Control, Tap } from './second-tap';
-import { useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { create } from 'zustand';
-import { isSecondTap, SECOND_TAP_MS } from './second-tap';
+import { isSecondTap, SECOND_TAP_MS, SECOND_TAP_ON_MANY_MS } from './second-tap';
 
 /** The last tap that counted, and whether a second one may still follow. */
 const useLastTap = create<{ tap?: Tap; recent: boolean }>(() => ({ recent: false }));
 let fading: ReturnType<typeof setTimeout> | undefined;
+
+/** Around controls that switch many machines. They count a double tap once, a switch too, and a slow one as well. */
+export const SwitchesManyContext = createContext(false);
 
 export const useJustTapped = (): boolean => useLastTap(state => state.recent);
 
@@ -18,21 +21,27 @@ function counts(control: Control, event?: GestureResponderEvent, view?: View | n
   const { pageX: x, pageY: y, timestamp: at = event.timeStamp } = event.nativeEvent;
   const tap = { x, y, at, control, frame: (view ?? event.currentTarget).getBoundingClientRect() };
   const first = useLastTap.getState().tap;
-  if (first && isSecondTap(first, tap))
-    return false;
-  useLastTap.setState({ tap, recent: true });
+  const ignored = first !== undefined && isSecondTap(first, tap);
+  // An ignored tap renews the guard, or the third of three quick taps would count.
+  useLastTap.setState({ tap: ignored ? Object.assign(first, { at }) : tap, recent: true });
   clearTimeout(fading);
   fading = setTimeout(() => useLastTap.setState({ recent: false }), SECOND_TAP_MS);
-  return true;
+  return !ignored;
 }
 
-function newControl(role: Role, name: string | undefined): Control {
-  return { name, repeats: role !== 'button', appearedAfter: useLastTap.getState().tap };
+function newControl(role: Role, name: string | undefined, switchesMany = false): Control {
+  return {
+    name,
+    repeats: role !== 'button' && !switchesMany,
+    guardMs: switchesMany ? SECOND_TAP_ON_MANY_MS : SECOND_TAP_MS,
+    appearedAfter: useLastTap.getState().tap,
+  };
 }
 
 /** Every control asks this whether a touch counts. */
 export function useTapGuard(role: Role, name: string | undefined): (event?: GestureResponderEvent) => boolean {
-  const control = useMemo(() => newControl(role, name), [role, name]);
+  const switchesMany = use(SwitchesManyContext);
+  const control = useMemo(() => newControl(role, name, switchesMany), [role, name, switchesMany]);
   return event => counts(control, event);
 }
 
