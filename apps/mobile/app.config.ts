@@ -51,8 +51,13 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     './plugins/trim-permissions',
-    // Built with Xcode 27, an app without scenes stops at launch.
-    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/ping-connections',
+    ['expo-build-properties', {
+      // Built with Xcode 27, an app without scenes stops at launch.
+      ios: { enableSceneSupport: true },
+      // Android 8. Version 7.0 doesn't trust Let's Encrypt's root.
+      android: { minSdkVersion: 26 },
+    }],
     ['expo-splash-screen', {
       image: './assets/splash.png',
       imageWidth: 160,

@@ -46,7 +46,12 @@ it('asks for just the permissions that the app uses', async () => {
   ]);
   const scan = asked.find(entry => entry['android:name'].endsWith('SCAN'));
   expect(scan['android:usesPermissionFlags']).toBe('neverForLocation');
-  expect(manifest['uses-permission-sdk-23']).toBeUndefined();
+  // Only this keeps the Bluetooth library's own manifest from adding them a second time.
+  expect(manifest['uses-permission-sdk-23'].map(({ $ }) => $)).toEqual([
+    { 'android:name': 'android.permission.ACCESS_COARSE_LOCATION', 'tools:node': 'remove' },
+    { 'android:name': 'android.permission.ACCESS_FINE_LOCATION', 'tools:node': 'remove' },
+  ]);
+  expect(manifest.$).toHaveProperty('xmlns:tools');
 
   expect(Object.keys(ios.infoPlist).filter(key => key.endsWith('UsageDescription')).sort()).toEqual([
     'NSBluetoothAlwaysUsageDescription',
@@ -59,6 +64,18 @@ it('asks for just the permissions that the app uses', async () => {
   expect(ios.entitlements).not.toHaveProperty('aps-environment');
 });
 
+// No Kotlin is compiled here, so this is what notices an upgrade that moves what the plugin relies on.
+it('sets the ping where React Native takes its HTTP client from', () => {
+  const folder = 'node_modules/react-native/ReactAndroid/src/main/java/com/facebook/react/modules/network';
+  const source = name => readFileSync(join(root, folder, `${name}.kt`), 'utf8');
+  expect(source('NetworkingModule')).toContain('OkHttpClientProvider.createClient(context.applicationContext)');
+  expect(source('OkHttpClientFactory')).toContain('public fun interface OkHttpClientFactory');
+  const provider = source('OkHttpClientProvider');
+  expect(provider).toContain('public fun setOkHttpClientFactory(factory: OkHttpClientFactory?)');
+  expect(provider).toContain('public fun createClientBuilder(): OkHttpClient.Builder');
+  expect(provider).toContain('factory?.createNewNetworkModuleClient() ?: createClientBuilder(context).build()');
+});
+
 it.each([
   ['APP_ID', 'com.my-hotel.scent'],
   ['APP_BUILD', '1.5'],
@@ -68,7 +85,7 @@ it.each([
   await expect(expo(['config'], { [name]: value })).rejects.toThrow(`${name} must`);
 });
 
-it('writes native projects with the given id, scenes, a splash screen and a notification icon', async () => {
+it('writes native projects with the given id, scenes, pings, a splash screen and a notification icon', async () => {
   const copy = scratchFolder();
   for (const name of ['app.config.ts', 'package.json', 'index.ts', 'assets', 'plugins'])
     cpSync(join(APP, name), join(copy, name), { recursive: true });
@@ -86,6 +103,9 @@ it('writes native projects with the given id, scenes, a splash screen and a noti
   expect(written('ios/ScentControl/ScentControl.entitlements')).not.toContain('aps-environment');
 
   expect(written('android/app/build.gradle')).toMatch(/applicationId 'com\.hotel\.scent'[\s\S]+versionCode 7\b/);
+  expect(written('android/gradle.properties')).toContain('android.minSdkVersion=26');
+  const application = written('android/app/src/main/java/com/hotel/scent/MainApplication.kt');
+  expect(application).toMatch(/super\.onCreate[\s\S]+ClientFactory \{[^}]+pingInterval\(10L[\s\S]+loadReactNative\(/);
   const manifest = written('android/app/src/main/AndroidManifest.xml');
   expect(manifest).toMatch(/default_notification_icon" android:resource="@drawable\/notification_icon"/);
   expect(manifest).toContain('android:allowBackup="false"');

@@ -71,6 +71,8 @@ export function Sheet({ title, onClose, edited = false, fixed = false, children 
       <View
         role="dialog"
         aria-label={shownTitle}
+        // React Native drops a view that only lays out, and its escape handler with it.
+        collapsable={false}
         onAccessibilityEscape={askToClose}
         className="w-full max-w-140 gap-4 self-center px-4"
         style={{ paddingBottom: bottom + 20 }}

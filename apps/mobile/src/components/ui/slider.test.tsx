@@ -30,3 +30,17 @@ it('ignores the second half of a double tap on a button, and takes a later tap',
   tapSlider(1600);
   expect(onRelease).toHaveBeenCalledWith(10);
 });
+
+it('takes VoiceOver\'s double tap itself, so that no touch lands on whatever is at its centre', () => {
+  const [onRelease, onPress, onDisabledPress] = [jest.fn(), jest.fn(), jest.fn()];
+  render(
+    <>
+      <Slider label="Level" value={2} onRelease={onRelease} />
+      <Button label="Open" onPress={onPress} />
+      <Button label="Save" disabled onPress={onDisabledPress} />
+    </>,
+  );
+  for (const control of [screen.getByRole('adjustable'), ...screen.getAllByRole('button')])
+    control.props.onAccessibilityTap();
+  expect([onRelease, onPress, onDisabledPress].map(handler => handler.mock.calls.length)).toEqual([0, 1, 0]);
+});

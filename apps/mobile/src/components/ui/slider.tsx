@@ -80,6 +80,8 @@ export function Slider({ label, value, onRelease, disabled = false }: SliderProp
           aria-valuetext={String(shown)}
           accessibilityActions={ACTIONS}
           onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'increment' ? up() : down())}
+          // Without a handler VoiceOver touches the centre, which would set level 5 or 6.
+          onAccessibilityTap={() => {}}
           {...onKeys({ ArrowRight: up, ArrowUp: up, ArrowLeft: down, ArrowDown: down })}
           {...touch.props}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

@@ -19,6 +19,8 @@ export function Touchable({ role = 'button', className = '', onPress, undimmed =
       role={role}
       className={undimmed ? className : `active:opacity-60 ${className}`}
       onPress={event => counts(event) && onPress()}
+      // Without it VoiceOver touches the centre, where the dock may lie over a card.
+      onAccessibilityTap={() => props.disabled || onPress()}
       {...keys}
       {...props}
     />
