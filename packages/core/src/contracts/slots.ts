@@ -1,9 +1,10 @@
+import type { Slot } from '../rules/schedule';
 import { z } from 'zod';
 import { findOverlaps, MAX_SLOTS, MAX_WORK_SEC, normaliseTimeOfDay, WEEKDAY_NAMES } from '../rules/schedule';
 import { wholeNumber } from './text';
 
 const TIME_MESSAGE = 'Enter a time such as 09:00';
-const TIME_OF_DAY = /^(?:(?:[01]\d|2[0-3]):[0-5]\d|24:00)$/;
+export const TIME_OF_DAY = /^(?:(?:[01]\d|2[0-3]):[0-5]\d|24:00)$/;
 const timeOfDaySchema = z.string(TIME_MESSAGE)
   .overwrite(typed => (TIME_OF_DAY.test(typed) ? typed : normaliseTimeOfDay(typed)))
   .regex(TIME_OF_DAY, { error: TIME_MESSAGE, abort: true });
@@ -20,20 +21,24 @@ export const slotShapeSchema = z.object({
   enabled: z.boolean('Must be true or false'),
 });
 
-function backwardsMessage(start: string, end: string): string {
+const BACKWARDS = 'End must be after start';
+
+function backwardsMessage({ start, end, days }: Slot): string {
   if (start === end || start === '24:00')
-    return 'End must be after start';
-  return end === '00:00'
-    ? 'End must be after start. For midnight, use 24:00'
-    : `End must be after start. To run overnight, use two slots: ${start}–24:00 and 00:00–${end}`;
+    return BACKWARDS;
+  const [day] = days;
+  const nextDay = day && days.length === 1 ? WEEKDAY_NAMES[day % 7] : 'the next day';
+  return `${BACKWARDS}. To run overnight, end this slot at midnight, and add one from midnight on ${nextDay}`;
 }
 
-export const slotSchema = slotShapeSchema.superRefine(({ start, end, days, enabled }, context) => {
-  if (end <= start)
-    context.addIssue({ code: 'custom', path: ['end'], message: backwardsMessage(start, end) });
-  if (enabled && days.length === 0)
-    context.addIssue({ code: 'custom', path: ['days'], message: 'Choose at least one day' });
-});
+export const slotSchema = slotShapeSchema
+  .extend({ end: timeOfDaySchema.overwrite(end => (end === '00:00' ? '24:00' : end)) })
+  .superRefine((slot, context) => {
+    if (slot.end <= slot.start)
+      context.addIssue({ code: 'custom', path: ['end'], message: backwardsMessage(slot) });
+    if (slot.enabled && slot.days.length === 0)
+      context.addIssue({ code: 'custom', path: ['days'], message: 'Choose at least one day' });
+  });
 
 export const slotsSchema = z.array(slotSchema, 'Must be a list of slots')
   .max(MAX_SLOTS, { error: `A machine has at most ${MAX_SLOTS} slots`, abort: true })

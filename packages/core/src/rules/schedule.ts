@@ -18,9 +18,27 @@ export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Fri
 /** The rhythm of a machine that has no slots. */
 export const ALL_DAY_RHYTHM = { workSec: 15, pauseSec: 120 };
 
-/** Turns `9:00`, `9.00`, `0900`, `9h` and `9 pm` into `HH:mm`. Other text comes back as it is. */
+const DIGIT = /\p{Nd}/u;
+
+/** Turns any script's digits into 0 to 9, and full-width signs into plain ones. */
+export function plainDigits(typed: string): string {
+  return typed.normalize('NFKC').replace(/\p{Nd}/gu, (digit) => {
+    // Unicode keeps each script's ten digits together and in order.
+    let before = 0;
+    while (DIGIT.test(String.fromCodePoint(digit.codePointAt(0)! - before - 1)))
+      before++;
+    return String(before % 10);
+  });
+}
+
+/** Turns `9:00`, `9.00`, `0900`, `9h`, `9 pm`, `오후 9:00` and `٢١:٠٠` into `HH:mm`. Other text comes back as it is. */
 export function normaliseTimeOfDay(typed: string): string {
-  const match = /^(\d{1,2}?)[:.,h]?(\d{2})?(?:([ap])\.?m\.?)?$/.exec(typed.replace(/\s/g, '').toLowerCase());
+  const bare = plainDigits(typed)
+    .replace(/[\s\p{Cf}]/gu, '')
+    .replace(/^(?:오전|午前|上午)(.+)/, '$1am')
+    .replace(/^(?:오후|午後|下午)(.+)/, '$1pm')
+    .toLowerCase();
+  const match = /^(\d{1,2}?)[:.,h\u066B]?(\d{2})?(?:([ap])\.?m\.?)?$/.exec(bare);
   if (!match)
     return typed;
   const [, hourText, minutes = '00', half] = match;
@@ -65,7 +83,8 @@ export function sameSlots(left: Slot[], right: Slot[]): boolean {
 
 // Below, a "wall" time is Unix ms plus the zone's offset, so plain arithmetic reads the wall clock.
 
-function sinceMidnight(time: string): number {
+/** Of `HH:mm`, in ms. */
+export function sinceMidnight(time: string): number {
   return (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) * MINUTE;
 }
 

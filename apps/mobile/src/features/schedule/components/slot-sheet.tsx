@@ -8,11 +8,11 @@ import { ErrorText, Field } from '@/components/ui/field';
 import { FormInput, FormSubmit } from '@/components/ui/form';
 import { Input } from '@/components/ui/input';
 import { Sheet } from '@/components/ui/sheet';
+import { TimeWheels } from '@/components/ui/time-wheels';
 import { useFormField, useSchemaForm } from '@/components/ui/use-schema-form';
 import { t } from '@/lib/i18n';
 import { withoutSlot, withSlot } from '../slot-list';
 import { DayPicker } from './day-picker';
-import { TimeWheels } from './time-wheels';
 
 const NEW_SLOT: Slot = { start: '09:00', end: '17:00', ...ALL_DAY_RHYTHM, days: [1, 2, 3, 4, 5], enabled: true };
 

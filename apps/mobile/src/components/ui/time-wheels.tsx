@@ -1,7 +1,7 @@
 import WheelPicker from '@quidone/react-native-wheel-picker';
-import { normaliseTimeOfDay } from '@scent/core';
 import { View } from 'react-native';
-import { useColors } from '@/components/ui/colors';
+import { readTime } from '@/lib/typed-time';
+import { useColors } from './colors';
 
 function numbersBelow(limit: number) {
   return Array.from({ length: limit }, (_, value) => ({ value: String(value).padStart(2, '0') }));
@@ -12,7 +12,7 @@ const MINUTES = numbersBelow(60);
 
 function Wheels({ value, onChange }: { value: string; onChange: (time: string) => void }) {
   const { ink, edge } = useColors();
-  const [, hour = '00', minute = '00'] = /^([01]\d|2[0-4]):([0-5]\d)$/.exec(normaliseTimeOfDay(value)) ?? [];
+  const [hour = '00', minute = '00'] = readTime(value)?.split(':') ?? [];
   const look = {
     width: 88,
     itemHeight: 44,
@@ -21,7 +21,7 @@ function Wheels({ value, onChange }: { value: string; onChange: (time: string) =
     overlayItemStyle: { backgroundColor: edge, opacity: 0.18 },
   };
   const pickHour = (picked: string) => onChange(picked === '24' ? '24:00' : `${picked}:${minute}`);
-  const pickMinute = (picked: string) => onChange(`${hour}:${picked}`);
+  const pickMinute = (picked: string) => onChange(`${hour === '24' ? '00' : hour}:${picked}`);
   return (
     <View aria-hidden className="flex-row justify-center gap-2">
       <WheelPicker {...look} data={HOURS} value={hour} onValueChanged={({ item }) => pickHour(item.value)} />
