@@ -1,8 +1,18 @@
 import type { MigrationStep } from './step';
 
-export type AlertMailTables = Record<never, never>;
+/** They start empty and no backup holds them, so nothing from before an upgrade or a restore is mailed. */
+export type AlertMailTables = {
+  /** Alerts that may still have to be mailed. */
+  alertsToMail: { id: string; userId: string; at: number };
+  /** When a server last set out to mail each owner. */
+  alertMails: { userId: string; at: number };
+};
 
-/** The tables that a backup holds, with their keys. */
 export const ALERT_MAIL_KEPT = {};
 
-export const ALERT_MAIL: MigrationStep[] = [];
+export const ALERT_MAIL: MigrationStep[] = [
+  `create table "alertsToMail" (
+    id text primary key references alerts (id) on delete cascade, "userId" text not null, at bigint not null)`,
+  `create index alerts_to_mail_by_user on "alertsToMail" ("userId")`,
+  `create table "alertMails" ("userId" text primary key references users (id) on delete cascade, at bigint not null)`,
+];
