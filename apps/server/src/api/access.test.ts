@@ -126,6 +126,16 @@ const TABLE = {
   'GET /alerts': { may: SIGNED_IN },
   'POST /alerts/{id}/read': { may: onlyOwnerOr('not_found'), id: ({ alertId }) => alertId },
   'POST /alerts/read': { may: SIGNED_IN, body: ({ alertId }) => ({ upTo: alertId }) },
+  'POST /guests/leave': {
+    // Neither of these two has confirmed their address.
+    may: { ...SIGNED_IN, unconfirmed: 'not_found', owner: 'not_found' },
+    async body({ rig, lender }, user) {
+      await lender.owner.post(`${lender.machine.path}/grants`, rig.window(user));
+      return { ownerId: lender.owner.id };
+    },
+  },
+  'GET /guests/left': { may: SIGNED_IN },
+  'DELETE /guests/left/{id}': { may: SIGNED_IN, id: ({ lender }) => lender.owner.id },
   'DELETE /machines/{id}': { may: OWNER },
   'POST /auth/confirm': { may: SIGNED_IN },
   'POST /auth/confirm/complete': {
@@ -169,7 +179,8 @@ async function cast(rig) {
   const commandId = (await owner.post(`${machine.path}/commands`, power('on'), WAIT)).body.command.id;
   const [{ id: alertId }] = (await owner.get('/alerts')).body.alerts;
   const [{ id: entryId }] = (await owner.get('/activity')).body.entries;
-  return { rig, users, owner, machine, commandId, alertId, entryId, grantId: grants.pending.id };
+  const lender = await rig.ownerWithMachine();
+  return { rig, users, owner, machine, lender, commandId, alertId, entryId, grantId: grants.pending.id };
 }
 
 it('lets each kind of user do on each route just what the table says, and answers as described', async () => {

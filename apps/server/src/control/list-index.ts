@@ -6,7 +6,7 @@ import type { Context } from '../fleet/context';
 import type { Access } from '../machine/view';
 import type { Sharing } from '../sharing/access';
 import { keyList } from '../db/many';
-import { loadSharing } from '../sharing/access';
+import { loadSharing, MAX_MACHINES_LISTED } from '../sharing/access';
 import { accountExtras } from '../sharing/account-extras';
 import { summariseAlerts } from './alerts';
 import { listTag } from './list-tag';
@@ -24,14 +24,16 @@ export type ListIndex = {
 
 const termsOf = ({ grant }: Access) => (grant ? JSON.stringify(grant) : undefined);
 
-async function readEntries(db: Database, caller: Caller, { machineIds, accessTo }: Sharing): Promise<ListEntries> {
+/** Shared machines get the room that the caller's own leave. */
+async function readEntries(db: Database, caller: Caller, { machineIds, accessTo }: Sharing) {
   const versions = db.sql.selectFrom('machines')
     .innerJoin('machineStates', 'machineStates.id', 'machines.id')
     .select(['machines.id', 'ownerId', 'version'])
     .orderBy('machines.id');
   const own = await versions.where('ownerId', '=', caller.id).execute();
-  const sharedOnes = versions.where('machines.id', 'in', keyList(db, machineIds));
-  const shared = machineIds.length > 0 ? await sharedOnes.execute() : [];
+  const sharedIds = machineIds.slice(0, Math.max(0, MAX_MACHINES_LISTED - own.length));
+  const sharedOnes = versions.where('machines.id', 'in', keyList(db, sharedIds));
+  const shared = sharedIds.length > 0 ? await sharedOnes.execute() : [];
 
   const entries: ListEntries = new Map();
   for (const machine of [...own, ...shared]) {
@@ -39,7 +41,7 @@ async function readEntries(db: Database, caller: Caller, { machineIds, accessTo 
     if (typeof access !== 'string')
       entries.set(machine.id, { version: machine.version, grant: termsOf(access) });
   }
-  return entries;
+  return { entries, listIsCut: sharedIds.length < machineIds.length };
 }
 
 export async function readListIndex(context: Context, caller: Caller, watch: Watch): Promise<ListIndex> {
@@ -48,8 +50,9 @@ export async function readListIndex(context: Context, caller: Caller, watch: Wat
   // A shared machine's changes go out under its owner. Following comes before reading, so none is missed.
   sharing.ownerIds.forEach(watch.follow);
 
-  const entries = await readEntries(db, caller, sharing);
-  const extras = { ...await summariseAlerts(db, caller.id), ...await accountExtras(context, caller, sharing) };
+  const { entries, listIsCut } = await readEntries(db, caller, sharing);
+  const alerts = await summariseAlerts(db, caller.id);
+  const extras = { ...alerts, ...await accountExtras(context, caller, sharing), listIsCut };
   // Weak, because `lastSeen` moves without a new version.
   const etag = listTag([[...entries], extras]);
   return { etag, entries, sharing, extras };

@@ -4,7 +4,7 @@ import type { Database } from '../db/database';
 import type { GrantRow } from '../db/tables';
 import type { MachineRecord } from '../machine/record';
 import type { Access } from '../machine/view';
-import { grantState, guestMayAsk } from '@scent/core';
+import { grantState, guestMayAsk, MAX_MACHINES_PER_REQUEST } from '@scent/core';
 import { sql } from 'kysely';
 import { keyList } from '../db/many';
 
@@ -14,10 +14,13 @@ export type NoAccess = 'not_found' | 'access_expired';
 type Owned = Pick<MachineRecord, 'id' | 'ownerId'>;
 export type AccessLookup = (machine: Owned | undefined) => Access | NoAccess;
 
+/** Own and shared machines together, so that one request reaches them all. */
+export const MAX_MACHINES_LISTED = MAX_MACHINES_PER_REQUEST;
+
 /** What others share with a user, now and later. */
 export type Sharing = {
   accessTo: AccessLookup;
-  /** The machines that are shared now, and the grants by which they are. */
+  /** The machines that are shared now, those shared first in front, and the grants by which they are. */
   machineIds: string[];
   grantIds: string[];
   ownerIds: string[];
@@ -73,10 +76,16 @@ export async function loadAccess(
   return lookupFrom(grants, caller, now);
 }
 
-/** Every poll does this, so of the grants still to come it reads only the first start. */
+/** Every poll does this, so it reads one current grant more than a list holds, and of later ones the first start. */
 export async function loadSharing(db: Database, caller: Caller, now: number): Promise<Sharing> {
   const unrevoked = grantsTo(db, caller).where('revoked', '=', 0);
-  const current = await unrevoked.where('startsAt', '<=', now).where('endsAt', '>', now).execute();
+  const current = await unrevoked.where('startsAt', '<=', now)
+    .where('endsAt', '>', now)
+    .orderBy('startsAt')
+    .orderBy('endsAt')
+    .orderBy('machineId')
+    .limit(sql.lit(MAX_MACHINES_LISTED + 1))
+    .execute();
   const next = await unrevoked.where('startsAt', '>', now).orderBy('startsAt').limit(sql.lit(1)).executeTakeFirst();
   const active = current.filter(grant => isActive(grant, caller, now));
   return {

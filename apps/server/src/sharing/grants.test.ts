@@ -1,6 +1,6 @@
 import { DAY, HOUR, isoTime, SECOND } from '@scent/core';
 import { expect, it } from 'vitest';
-import { heldAfter, power } from '../testing/http-client';
+import { heldAfter, power, WAIT } from '../testing/http-client';
 import { codeIn, testServer } from '../testing/test-server';
 
 async function scene() {
@@ -42,11 +42,34 @@ it('refuses overlapping windows for one guest, and takes ones that touch or repl
   const { rig, owner, machine } = await scene();
   const first = rig.window({ email: 'guest@example.com' });
   const post = changes => owner.post(`${machine.path}/grants`, { ...first, ...changes });
-  const answers = await Promise.all([post(), post()]);
+  const answers = await Promise.all([post(), post({ canEditSchedule: true })]);
   expect(answers.map(({ body }) => body.code ?? 'ok').sort()).toEqual(['grant_overlaps', 'ok']);
   expect((await post({ startsAt: first.endsAt, endsAt: isoTime(Date.parse(first.endsAt) + DAY) })).status).toBe(200);
   await owner.delete(`${machine.path}/grants/${answers.find(({ body }) => body.id).body.id}`);
   expect((await post()).status).toBe(200);
+});
+
+it.each([0, HOUR])('answers a repeat with the grant that it gave, which starts in %i ms', async (from) => {
+  const { rig, owner, machine } = await scene();
+  const request = rig.window({ email: 'guest@example.com' }, { from });
+  const first = await owner.post(`${machine.path}/grants`, request);
+  rig.clock.jump(20 * SECOND);
+  expect((await owner.post(`${machine.path}/grants`, request)).body).toEqual(first.body);
+  expect((await owner.post('/grants', { ...request, machineIds: [machine.id] })).body.results[0].ok).toBe(true);
+  expect(await rig.rows('grants')).toHaveLength(1);
+});
+
+it('shows a guest nothing from before the grant was given, whatever its start', async () => {
+  const { rig, owner, machine, share } = await scene();
+  const guest = await rig.confirmedUser();
+  await owner.post(`${machine.path}/commands`, power('on'), WAIT);
+  const [entry] = (await owner.get('/activity')).body.entries;
+  rig.clock.jump(SECOND);
+
+  expect((await share(guest, { from: -30 * DAY })).body.state).toBe('active');
+  expect((await guest.get('/activity')).body.entries).toEqual([]);
+  expect((await guest.get(`/activity/${entry.id}`)).status).toBe(404);
+  expect((await listOf(guest)).machines[0].latest).toEqual({});
 });
 
 it('wakes the guest\'s poll when a grant starts and when it ends', async () => {

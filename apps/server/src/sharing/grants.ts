@@ -13,6 +13,17 @@ import { asOwner, ownersOnly, readMachine } from './guarded-machines';
 
 const MAX_GRANTS_LISTED = 500;
 
+type Window = Pick<GrantRow, 'startsAt' | 'endsAt'>;
+
+export function windowOf({ startsAt, endsAt }: Record<keyof Window, string>): Window {
+  return { startsAt: Date.parse(startsAt), endsAt: Date.parse(endsAt) };
+}
+
+/** From now on, that is: two that have begun are the same if they end together. */
+export function isSameWindow(one: Window, other: Window, now: number): boolean {
+  return one.endsAt === other.endsAt && Math.max(one.startsAt, now) === Math.max(other.startsAt, now);
+}
+
 /** The grants that are current or still to come. */
 export function liveGrants(db: Database, now: number) {
   return db.sql.selectFrom('grants').where('revoked', '=', 0).where('endsAt', '>', now);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, isoTime, SECOND } from '@scent/core';
 import { describe, expect, it } from 'vitest';
 import { insertMany } from '../db/many';
-import { heldAfter, power, WAIT } from '../testing/http-client';
+import { heldAfter, PASSWORD, power, WAIT } from '../testing/http-client';
 import { pairedMachine } from '../testing/machines';
 import { codeIn, testServer } from '../testing/test-server';
 
@@ -16,7 +16,7 @@ async function scene() {
     owner.post('/grants', { ...rig.window(window.guest ?? guest, window), machineIds: machines.map(({ id }) => id) })
   );
   const guests = async () => (await owner.get('/guests')).body.guests;
-  const extend = endsAt => owner.post('/guests/extend', { guestEmail: guest.email, endsAt });
+  const extend = (endsAt, window) => owner.post('/guests/extend', { guestEmail: guest.email, endsAt, window });
   return { rig, owner, guest, hall, spa, share, guests, extend, after: ms => isoTime(rig.clock.now() + ms) };
 }
 
@@ -153,6 +153,38 @@ describe('an owner\'s guests', () => {
     expect(days.sort()).toEqual([1, 5, 9]);
   });
 
+  it('have each window listed with its machines, and the current one extended alone', async () => {
+    const { rig, hall, spa, share, guests, extend, after } = await scene();
+    const tomorrow = after(DAY);
+    for (const machine of [hall, spa]) {
+      await share([machine], { to: HOUR });
+      rig.clock.jump(SECOND);
+    }
+    await extend(tomorrow);
+    await share([hall], { from: 20 * DAY, to: 30 * DAY });
+    const [{ windows: [current, later] }] = await guests();
+    expect(current).toMatchObject({ state: 'active', machineCount: 2, endsAt: tomorrow });
+    expect(later).toMatchObject({ state: 'pending', machineCount: 1, machineName: 'Hall' });
+
+    const endsAt = after(2 * DAY);
+    for (const _try of ['first', 'repeated'])
+      expect((await extend(endsAt, current)).status).toBe(204);
+    expect((await guests())[0].windows).toEqual([{ ...current, endsAt }, later]);
+    expect((await extend(after(3 * DAY), current)).body.code).toBe('outdated');
+    expect((await extend(after(HOUR), later)).body.message).toContain('after the present one');
+  });
+
+  it('have access without a gap or an overlap when a window is extended over the next', async () => {
+    const { hall, share, guests, extend, after } = await scene();
+    await share([hall]);
+    await share([hall], { from: 2 * DAY, to: 3 * DAY });
+    const [{ windows: [current, later] }] = await guests();
+    const endsAt = after(5 * DAY);
+    for (const _try of ['first', 'repeated'])
+      expect((await extend(endsAt, current)).status).toBe(204);
+    expect((await guests())[0].windows).toEqual([{ ...current, endsAt: later.startsAt }, { ...later, endsAt }]);
+  });
+
   it('can\'t be extended to earlier, beyond a year, or after the end', async () => {
     const { rig, hall, share, extend, after } = await scene();
     await share([hall]);
@@ -160,6 +192,41 @@ describe('an owner\'s guests', () => {
     expect((await extend(after(366 * DAY))).body.message).toContain('within 365 days');
     rig.clock.jump(DAY);
     expect((await extend(after(DAY))).body.message).toContain('has ended');
+  });
+});
+
+describe('a guest who leaves an owner', () => {
+  it('loses that owner\'s current and future access, and takes no more until they allow it', async () => {
+    const { rig, owner, guest, hall, spa, share, guests } = await scene();
+    const other = await rig.ownerWithMachine();
+    await other.owner.post(`${other.machine.path}/grants`, rig.window(guest));
+    await owner.patch('/me', { displayName: 'Anna' });
+    expect((await guest.post('/guests/leave', { ownerId: owner.id })).status, 'nothing to leave yet').toBe(404);
+    await share([hall]);
+    await share([spa], { from: DAY, to: 2 * DAY });
+    const anna = { ownerId: owner.id, displayName: 'Anna' };
+    expect((await listOf(guest)).sharedBy).toContainEqual(anna);
+
+    for (const _try of ['first', 'repeated'])
+      expect((await guest.post('/guests/leave', { ownerId: owner.id })).status).toBe(204);
+    const others = { machines: [{ id: other.machine.id }], sharedBy: [{ ownerId: other.owner.id }] };
+    expect(await listOf(guest)).toMatchObject({ ...others, upcomingAccess: [] });
+    expect([await guests(), (await guest.get('/guests/left')).body.owners]).toEqual([[], [anna]]);
+    expect(reasonsIn(await share([hall, spa]))).toEqual(['declined', 'declined']);
+    expect(reasonsIn(await share([hall], { guest: { email: 'another@example.com' } }))).toEqual(['ok']);
+
+    await guest.delete(`/guests/left/${owner.id}`);
+    expect(await listOf(guest)).toMatchObject(others);
+    expect(reasonsIn(await share([hall]))).toEqual(['ok']);
+  });
+
+  it.each(['owner', 'guest'])('leaves no trace when the %s deletes their account', async (who) => {
+    const stage = await scene();
+    await stage.share([stage.hall]);
+    await stage.guest.post('/guests/leave', { ownerId: stage.owner.id });
+    expect(await stage.rig.rows('declines')).toHaveLength(1);
+    await stage[who].post('/me/delete', { password: PASSWORD });
+    expect(await stage.rig.rows('declines')).toEqual([]);
   });
 });
 

@@ -1,129 +1,126 @@
-import type { Guest, GuestExtension } from '@scent/core';
+import type { GuestExtension } from '@scent/core';
 import type { Caller } from '../accounts/caller';
 import type { GrantRow } from '../db/tables';
 import type { Context } from '../fleet/context';
 import type { Workspace } from '../fleet/workspace';
-import type { Selection } from './many-machines';
-import { grantEndProblem, isoTime, readableEmail } from '@scent/core';
+import { addTo, grantEndProblem } from '@scent/core';
 import { findUserByEmail } from '../accounts/accounts';
 import { ApiError, invalid } from '../base/api-error';
 import { keyList } from '../db/many';
-import { liveGrants, revokeIn, tellGuest } from './grants';
-import { loadMachineNames } from './machine-names';
-import { changeOwned } from './many-machines';
+import { isSameWindow, liveGrants, revokeIn, tellGuest, windowOf } from './grants';
 
-// An owner's grants, seen by person instead of by machine.
+// Changes to all that one owner shares with one guest.
 
-const MAX_GUESTS_LISTED = 1000;
-
-export async function listGuests(context: Context, caller: Caller): Promise<Guest[]> {
-  const { db, clock } = context;
-  const now = clock.now();
-  const byMachine = liveGrants(db, now)
-    .where('ownerId', '=', caller.id)
-    .groupBy(['guestEmail', 'machineId'])
-    .select(({ fn }) => ['guestEmail', 'machineId', fn.min('startsAt').as('startsAt'), fn.max('endsAt').as('endsAt')]);
-  const rows = await db.sql.selectFrom(byMachine.as('shared'))
-    .leftJoin('users', join => join.onRef('users.email', '=', 'guestEmail').on('users.emailConfirmed', '=', 1))
-    .groupBy(['guestEmail', 'users.id'])
-    .select(({ fn }) => [
-      'guestEmail',
-      'users.id as guestId',
-      fn.countAll<number>().as('machineCount'),
-      fn.min('machineId').as('machineId'),
-      fn.min('startsAt').as('startsAt'),
-      fn.min('endsAt').as('firstEndsAt'),
-      fn.max('endsAt').as('endsAt'),
-    ])
-    .orderBy('guestEmail')
-    .limit(MAX_GUESTS_LISTED)
-    .execute();
-  const nameOf = await loadMachineNames(context, rows);
-  return rows.map(row => ({
-    guestEmail: readableEmail(row.guestEmail),
-    guestId: row.guestId,
-    machineCount: row.machineCount,
-    machineName: nameOf(row),
-    startsAt: isoTime(row.startsAt),
-    firstEndsAt: isoTime(row.firstEndsAt),
-    endsAt: isoTime(row.endsAt),
-    state: row.guestId !== null && row.startsAt <= now ? 'active' : 'pending',
-  }));
-}
-
-type Parties = { caller: Caller; guestEmail: string };
+/** The caller is one of the two, and the work takes their turn. */
+type Parties = { caller: Caller; ownerId: string; guestEmail: string };
 type Pay = (machines: number) => Promise<void>;
+type Span = Pick<GrantRow, 'id' | 'machineId' | 'startsAt' | 'endsAt'>;
 
-/** By machine: the end of the guest's last window on it. */
-async function readLastEnds({ db, clock }: Context, parties: Parties): Promise<Map<string, number>> {
-  const rows = await liveGrants(db, clock.now())
-    .where('ownerId', '=', parties.caller.id)
-    .where('guestEmail', '=', parties.guestEmail)
-    .select(({ fn }) => ['machineId', fn.max('endsAt').as('endsAt')])
-    .groupBy('machineId')
-    .execute();
-  return new Map(rows.map(({ machineId, endsAt }) => [machineId, endsAt]));
+/** The guest's current and future windows on each machine, earliest first. */
+function byMachine<Grant extends Span>(grants: Grant[]): Map<string, Grant[]> {
+  const windows = new Map<string, Grant[]>();
+  for (const grant of grants.sort((left, right) => left.endsAt - right.endsAt))
+    addTo(windows, grant.machineId, grant);
+  return windows;
 }
 
-/** Runs a job on the guest's current and future grants, earliest first, for a slice of the machines at a time. */
+function grantsBetween({ tx, now }: Pick<Workspace, 'tx' | 'now'>, { ownerId, guestEmail }: Parties) {
+  return liveGrants(tx, now).where('ownerId', '=', ownerId).where('guestEmail', '=', guestEmail);
+}
+
+async function readWindows({ db, clock }: Context, parties: Parties): Promise<Map<string, Span[]>> {
+  const grants = grantsBetween({ tx: db, now: clock.now() }, parties);
+  return byMachine(await grants.select(['id', 'machineId', 'startsAt', 'endsAt']).execute());
+}
+
+/** Runs a job on the guest's current and future grants, for a slice of the machines at a time. */
 async function changeGrants(
   context: Context,
-  { machineIds, ...parties }: Parties & Selection,
+  { machineIds, ...parties }: Parties & { machineIds: string[] },
   run: (workspace: Workspace, grants: GrantRow[]) => Promise<void>,
 ): Promise<void> {
-  const refusals = await changeOwned(context, { caller: parties.caller, machineIds }, async (workspace, ownedIds) => {
-    const { tx, now } = workspace;
-    const grants = await liveGrants(tx, now)
-      .selectAll()
-      .where('machineId', 'in', keyList(tx, ownedIds))
-      .where('guestEmail', '=', parties.guestEmail)
-      .execute();
-    await run(workspace, grants.sort((left, right) => left.endsAt - right.endsAt));
-    return new Map();
+  const work = { account: parties.caller.id, items: machineIds, machineIdOf: (id: string) => id };
+  const finished = await context.fleet.changeInSlices(work, async (workspace, ids) => {
+    const freeIds = ids.filter(id => !workspace.isLocked(id));
+    const grants = grantsBetween(workspace, parties).where('machineId', 'in', keyList(workspace.tx, freeIds));
+    await run(workspace, await grants.selectAll().execute());
+    return freeIds.length === ids.length;
   });
   await tellGuest(context, parties.guestEmail);
   // The other machines are done, and asking again does no harm.
-  if ([...refusals.values()].includes('unavailable'))
+  if (finished.includes(false))
     throw new ApiError('unavailable');
 }
 
 /** Also what was still to come. It is never refused for the work that it takes, as each grant can end only once. */
 export async function revokeGuest(context: Context, parties: Parties): Promise<void> {
-  const machineIds = [...(await readLastEnds(context, parties)).keys()];
+  const machineIds = [...(await readWindows(context, parties)).keys()];
   await changeGrants(context, { ...parties, machineIds }, (workspace, grants) => (
     revokeIn(workspace, parties.guestEmail, grants)
   ));
 }
 
-async function extendIn(workspace: Workspace, grants: GrantRow[], endsAt: number): Promise<void> {
-  const { tx, now } = workspace;
-  const lastWindows = [...new Map(grants.map(grant => [grant.machineId, grant])).values()];
-  const extended = lastWindows.filter(grant => grant.endsAt < endsAt);
-  const ids = keyList(tx, extended.map(({ id }) => id));
-  await tx.sql.updateTable('grants').set({ endsAt }).where('id', 'in', ids).execute();
+/** A window's new end. It stops where the machine's next window starts, so that no two overlap. */
+const reach = (next: Span | undefined, endsAt: number) => Math.min(endsAt, next?.startsAt ?? Infinity);
 
-  const guest = extended[0] && await findUserByEmail(tx, extended[0].guestEmail);
-  for (const { machineId, startsAt } of extended) {
+/** Those of one machine's windows that must grow for the chosen one to last until the new end. */
+function lengthened(windows: Span[], extension: GuestExtension, now: number): Span[] {
+  const { window, endsAt } = extension;
+  const chosen = window ? windows.findIndex(grant => isSameWindow(grant, windowOf(window), now)) : windows.length - 1;
+  return windows.flatMap((grant, index) => {
+    const newEnd = reach(windows[index + 1], Date.parse(endsAt));
+    return chosen >= 0 && index >= chosen && newEnd > grant.endsAt ? [{ ...grant, endsAt: newEnd }] : [];
+  });
+}
+
+/** Whether one machine's windows are as this extension leaves them. */
+function isExtended(windows: Span[], { window, endsAt }: GuestExtension, now: number): boolean {
+  return windows.some((grant, index) => {
+    const startsAt = window ? Date.parse(window.startsAt) : grant.startsAt;
+    const next = windows[index + 1];
+    return (window ?? !next) && isSameWindow(grant, { startsAt, endsAt: reach(next, Date.parse(endsAt)) }, now);
+  });
+}
+
+async function extendIn(workspace: Workspace, grants: GrantRow[], extension: GuestExtension): Promise<void> {
+  const { tx, now } = workspace;
+  const extended = [...byMachine(grants).values()].flatMap(windows => lengthened(windows, extension, now));
+  const idsByEnd = new Map<number, string[]>();
+  extended.forEach(({ id, endsAt }) => addTo(idsByEnd, endsAt, id));
+  for (const [endsAt, ids] of idsByEnd)
+    await tx.sql.updateTable('grants').set({ endsAt }).where('id', 'in', keyList(tx, ids)).execute();
+
+  const guest = await findUserByEmail(tx, extension.guestEmail);
+  for (const { machineId, startsAt, endsAt } of extended) {
     if (guest && startsAt <= now)
       workspace.apply(machineId, { type: 'extendAccess', userId: guest.id, endsAt });
   }
 }
 
-/** Lengthens the guest's last window on each machine. It never shortens one, and leaves the gaps between windows. */
+/** Lengthens the chosen window, or else the last one on each machine. It never shortens one. */
 export async function extendGuest(context: Context, extension: Parties & GuestExtension, pay: Pay): Promise<void> {
-  const endsAt = Date.parse(extension.endsAt);
-  const lastEnds = await readLastEnds(context, extension);
-  if (lastEnds.size === 0)
+  const { window } = extension;
+  const machines = await readWindows(context, extension);
+  if (machines.size === 0)
     throw new ApiError('not_found', { message: 'This guest\'s access has ended. Share the machines again' });
-  await pay(lastEnds.size);
+  await pay(machines.size);
 
-  // The same end again is a request repeated, not a mistake.
-  const machineIds = [...lastEnds].filter(([, lastEnd]) => lastEnd <= endsAt).map(([machineId]) => machineId);
-  if (machineIds.length === 0)
-    throw invalid('endsAt', 'The new end must be after the present one');
   const now = context.clock.now();
+  const endsAt = Date.parse(extension.endsAt);
+  const tooEarly = invalid('endsAt', 'The new end must be after the present one');
+  if (window && endsAt < Date.parse(window.endsAt))
+    throw tooEarly;
+  const machineIds = [...machines].flatMap(([id, windows]) => (lengthened(windows, extension, now)[0] ? [id] : []));
+  if (machineIds.length === 0) {
+    // A request that is repeated finds its work done.
+    if ([...machines.values()].some(windows => isExtended(windows, extension, now)))
+      return;
+    throw window ? new ApiError('outdated', { message: 'This access has ended, or was changed meanwhile' }) : tooEarly;
+  }
   const problem = grantEndProblem({ startsAt: now, endsAt }, now);
   if (problem)
     throw invalid('endsAt', problem);
-  await changeGrants(context, { ...extension, machineIds }, (workspace, grants) => extendIn(workspace, grants, endsAt));
+  await changeGrants(context, { ...extension, machineIds }, (workspace, grants) => (
+    extendIn(workspace, grants, extension)
+  ));
 }

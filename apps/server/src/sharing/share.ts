@@ -11,7 +11,8 @@ import { findUserByEmail } from '../accounts/accounts';
 import { ApiError, invalid } from '../base/api-error';
 import { insertMany, keyList } from '../db/many';
 import { flag } from '../db/tables';
-import { grantView, liveGrants, tellGuest } from './grants';
+import { grantView, isSameWindow, liveGrants, tellGuest, windowOf } from './grants';
+import { hasDeclined } from './leaving';
 import { changeOwned, resultsOf } from './many-machines';
 
 const MAX_LIVE_PER_MACHINE = 200;
@@ -23,28 +24,37 @@ const LIMIT_MESSAGE
 type Terms = Omit<GrantRow, 'id' | 'machineId'>;
 
 function termsOf(caller: Caller, request: GrantRequest, now: number): Terms {
-  const window = { startsAt: Date.parse(request.startsAt), endsAt: Date.parse(request.endsAt) };
+  const window = windowOf(request);
   if (request.guestEmail === caller.email)
     throw invalid('guestEmail', 'This is your own address. Enter the guest\'s');
   const problem = grantEndProblem(window, now);
   if (problem)
     throw invalid('endsAt', problem);
   const canEditSchedule = flag(request.canEditSchedule);
-  return { ...window, ownerId: caller.id, guestEmail: request.guestEmail, canEditSchedule, revoked: 0 };
+  // A guest sees what happened since the start, so it can't lie before the grant was given.
+  const startsAt = Math.max(window.startsAt, now);
+  return { ...window, startsAt, ownerId: caller.id, guestEmail: request.guestEmail, canEditSchedule, revoked: 0 };
 }
 
-/** The machines whose grants so far leave no room for these terms. */
-async function findConflicts({ tx, now }: Workspace, machineIds: string[], terms: Terms) {
-  const live = liveGrants(tx, now).select('machineId').where('machineId', 'in', keyList(tx, machineIds));
-  const full = await live.groupBy('machineId').having(({ fn }) => fn.countAll(), '>=', MAX_LIVE_PER_MACHINE).execute();
-  const overlapping = await live.where('guestEmail', '=', terms.guestEmail)
+/** What the machines' grants so far say to these terms: which are given already, and which leave no room. */
+async function compareWithGiven({ tx, now }: Workspace, machineIds: string[], terms: Terms) {
+  const live = liveGrants(tx, now).where('machineId', 'in', keyList(tx, machineIds));
+  const full = await live.select('machineId')
+    .groupBy('machineId')
+    .having(({ fn }) => fn.countAll(), '>=', MAX_LIVE_PER_MACHINE)
+    .execute();
+  const overlapping = await live.selectAll()
+    .where('guestEmail', '=', terms.guestEmail)
     .where('startsAt', '<', terms.endsAt)
     .where('endsAt', '>', terms.startsAt)
     .execute();
   const conflicts: Refusals = new Map();
   full.forEach(({ machineId }) => conflicts.set(machineId, 'limit_reached'));
   overlapping.forEach(({ machineId }) => conflicts.set(machineId, 'grant_overlaps'));
-  return conflicts;
+  const given = overlapping
+    .filter(grant => grant.canEditSchedule === terms.canEditSchedule && isSameWindow(grant, terms, now));
+  given.forEach(({ machineId }) => conflicts.delete(machineId));
+  return { given, conflicts };
 }
 
 /** Forgets the owner's grants that ended first, if new ones need their room. Resolves with how many of those fit. */
@@ -61,17 +71,20 @@ async function makeRoom({ tx, now }: Workspace, ownerId: string, needed: number)
   return Math.max(0, needed - excess + Number(numDeletedRows));
 }
 
-/** Resolves with the grant that each machine was to get, and why some didn't. */
+/** Resolves with each machine's grant, or why it has none. A request that is repeated finds its grants given. */
 async function share(context: Context, caller: Caller, request: ManyGrantsRequest) {
-  const { machineIds } = request;
   const terms = termsOf(caller, request, context.clock.now());
-  const grants = new Map(machineIds.map(machineId => [machineId, { id: randomUUID(), machineId, ...terms }]));
-  const refusals = await changeOwned(context, { caller, machineIds }, async (workspace, ownedIds) => {
-    const conflicts = await findConflicts(workspace, ownedIds, terms);
-    const rows = ownedIds.filter(id => !conflicts.has(id)).flatMap(id => grants.get(id) ?? []);
+  const grants = new Map<string, GrantRow>();
+  const refusals = await changeOwned(context, { caller, machineIds: request.machineIds }, async (workspace, ids) => {
+    if (await hasDeclined(workspace.tx, terms.guestEmail, caller.id))
+      return new Map(ids.map(id => [id, 'declined']));
+    const { given, conflicts } = await compareWithGiven(workspace, ids, terms);
+    const settled = new Set([...conflicts.keys(), ...given.map(({ machineId }) => machineId)]);
+    const rows = ids.filter(id => !settled.has(id)).map(machineId => ({ id: randomUUID(), machineId, ...terms }));
     const room = await makeRoom(workspace, caller.id, rows.length);
     rows.splice(room).forEach(({ machineId }) => conflicts.set(machineId, 'limit_reached'));
     await insertMany(workspace.tx, 'grants', { rows });
+    [...given, ...rows].forEach(grant => grants.set(grant.machineId, grant));
     return conflicts;
   });
   await tellGuest(context, request.guestEmail);

@@ -1,7 +1,11 @@
 import { z } from 'zod';
+import { ownerSchema } from './grants';
+
+export const MAX_UPCOMING = 10;
 
 /** Machines that one owner has shared with the caller, for one window that has not begun. */
-const upcomingAccessSchema = z.object({
+export const upcomingAccessSchema = z.object({
+  ownerId: z.string(),
   from: z.string().describe('The owner\'s display name'),
   machineCount: z.number(),
   machineName: z.string().describe('Of one of these machines'),
@@ -13,8 +17,10 @@ const upcomingAccessSchema = z.object({
 export const accountExtrasSchema = z.object({
   awaitingConfirmation: z.boolean()
     .describe('A machine is shared with the caller, who has not confirmed their address'),
+  sharedBy: z.array(ownerSchema).describe('Who shares machines with the caller now'),
+  listIsCut: z.boolean().describe('The list is full, and leaves out the machines that were shared last'),
   upcomingAccess: z.array(upcomingAccessSchema)
-    .describe('Soonest first, at most 10. Empty until the address is confirmed'),
+    .describe(`Soonest first, at most ${MAX_UPCOMING}. Empty until the address is confirmed`),
   profileStamp: z.string().describe('Changes whenever `GET /me` would give another answer'),
 });
 

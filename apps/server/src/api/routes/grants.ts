@@ -8,10 +8,14 @@ import {
   idSchema,
   manyGrantsRequestSchema,
   manyResultsSchema,
+  ownerChoiceSchema,
+  ownerSchema,
 } from '@scent/core';
 import { z } from 'zod';
 import { listGrants, revokeGrant } from '../../sharing/grants';
-import { extendGuest, listGuests, revokeGuest } from '../../sharing/guests';
+import { listGuests } from '../../sharing/guest-list';
+import { extendGuest, revokeGuest } from '../../sharing/guests';
+import { allowOwner, leaveOwner, listLeftOwners } from '../../sharing/leaving';
 import { shareMachine, shareMachines } from '../../sharing/share';
 import { idParams, noContent, ownedMachine } from '../api';
 import { MAX_BATCH_BODY_BYTES } from '../limits';
@@ -62,16 +66,42 @@ export function grantRoutes(api: Api, context: ApiContext): void {
 
   // The address goes in the body, as paths end up in logs.
   api.post('/guests/extend', {
-    schema: { summary: 'Extend all of a guest\'s access', body: guestExtensionSchema, response: noContent },
+    schema: { summary: 'Extend a guest\'s access', body: guestExtensionSchema, response: noContent },
   }, async ({ caller, body }, reply) => {
-    await extendGuest(context, { caller, ...body }, machines => context.limits.charge('managed', machines, reply));
+    const extension = { caller, ownerId: caller.id, ...body };
+    await extendGuest(context, extension, machines => context.limits.charge('managed', machines, reply));
     return reply.code(204).send(null);
   });
 
   api.post('/guests/revoke', {
     schema: { summary: 'End a guest\'s current and future access', body: guestChoiceSchema, response: noContent },
   }, async ({ caller, body }, reply) => {
-    await revokeGuest(context, { caller, guestEmail: body.guestEmail });
+    await revokeGuest(context, { caller, ownerId: caller.id, guestEmail: body.guestEmail });
+    return reply.code(204).send(null);
+  });
+
+  api.post('/guests/leave', {
+    schema: {
+      summary: 'Give up current and future access to an owner\'s machines, and decline any more',
+      body: ownerChoiceSchema,
+      response: noContent,
+    },
+  }, async ({ caller, body }, reply) => {
+    await leaveOwner(context, caller, body.ownerId);
+    return reply.code(204).send(null);
+  });
+
+  api.get('/guests/left', {
+    schema: {
+      summary: 'The owners whom the caller has left',
+      response: { 200: z.object({ owners: z.array(ownerSchema) }) },
+    },
+  }, async ({ caller }) => ({ owners: await listLeftOwners(context, caller) }));
+
+  api.delete('/guests/left/:id', {
+    schema: { summary: 'Let this owner share with the caller again', params: idParams, response: noContent },
+  }, async ({ caller, params }, reply) => {
+    await allowOwner(context, caller, params.id);
     return reply.code(204).send(null);
   });
 }
