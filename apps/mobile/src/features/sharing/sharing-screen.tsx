@@ -15,6 +15,7 @@ import { windowText } from './wording';
 export const SharingScreen = machineScreen(({ entry: { confirmed: { id, name } } }) => {
   const query = useGrants(id);
   const grants = query.data?.grants;
+  const canEdit = t('sharing.canEdit');
   const [adding, setAdding] = useState(false);
   return (
     <Page title={t('sharing.title')}>
@@ -27,8 +28,7 @@ export const SharingScreen = machineScreen(({ entry: { confirmed: { id, name } }
             <GuestRow
               key={grant.id}
               guest={grant}
-              summary={grant.canEditSchedule && t('sharing.canEdit')}
-              period={windowText(grant)}
+              details={[t(`sharing.state.${grant.state}`), windowText(grant), grant.canEditSchedule && canEdit]}
               warning={t('sharing.revokeHelp', { email: grant.guestEmail })}
               revoke={() => sharingApi.revoke(grant)}
             />

@@ -1,8 +1,9 @@
-import type { Guest, ManyResults } from '@scent/core';
+import type { ManyResults } from '@scent/core';
 import { formatDateTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
+import { phoneTimeZone } from '@/lib/phone-zone';
 
-const SKIP_REASONS = ['forbidden', 'grant_overlaps', 'limit_reached', 'unavailable', 'not_found'] as const;
+const SKIP_REASONS = ['declined', 'grant_overlaps', 'limit_reached', 'unavailable', 'not_found'] as const;
 
 /** "Hall", or "Hall and 39 more". */
 export function machinesText({ machineName, machineCount }: { machineName: string; machineCount: number }): string {
@@ -13,19 +14,18 @@ export function windowText({ startsAt, endsAt }: Record<'startsAt' | 'endsAt', s
   return t('sharing.window', { start: formatDateTime(startsAt), end: formatDateTime(endsAt) });
 }
 
-/** A guest's machines may have different ends. */
-export function guestPeriodText(guest: Guest): string {
-  const facts = { window: windowText(guest), end: formatDateTime(guest.firstEndsAt) };
-  return guest.firstEndsAt === guest.endsAt ? facts.window : t('sharing.guests.someEarlier', facts);
+/** The zone that `windowText` is in, for a reader elsewhere: "America/New York", or "UTC+02:00" if it has no name. */
+export function zoneText(): string {
+  return phoneTimeZone().replace(/^[+-]/, 'UTC$&').replaceAll('_', ' ');
 }
 
-/** A line for each reason: "2 skipped: only their owner can share them". */
+/** A line for each reason: "2 skipped: this guest already has access for part of that time". */
 export function skippedLines({ results }: ManyResults): string[] {
   const reasons = results.filter(({ ok }) => !ok)
     .map(({ reason }) => SKIP_REASONS.find(known => known === reason) ?? 'not_found');
   return [...new Set(reasons)].map((reason) => {
     const count = reasons.filter(other => other === reason).length;
-    const why = t(`sharing.skip.${reason}`, { count });
-    return results.length === 1 ? t('sharing.notShared', { why }) : t('sharing.skipped', { count, why });
+    const why = t(`sharing.skip.${reason}`);
+    return count === results.length ? t('sharing.notShared', { why }) : t('sharing.skipped', { count, why });
   });
 }

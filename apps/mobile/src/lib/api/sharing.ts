@@ -1,4 +1,4 @@
-import type { Grant, Guest, GuestExtension, ManyGrantsRequest, ManyResults } from '@scent/core';
+import type { Grant, Guest, GuestExtension, ManyGrantsRequest, ManyResults, Owner } from '@scent/core';
 import { call } from './client';
 
 export const sharingApi = {
@@ -8,4 +8,7 @@ export const sharingApi = {
   guests: () => call<{ guests: Guest[] }>('GET', '/guests'),
   extendGuest: (data: GuestExtension) => call<void>('POST', '/guests/extend', { data }),
   revokeGuest: (guestEmail: string) => call<void>('POST', '/guests/revoke', { data: { guestEmail } }),
+  leave: (ownerId: string) => call<void>('POST', '/guests/leave', { data: { ownerId } }),
+  leftOwners: () => call<{ owners: Owner[] }>('GET', '/guests/left'),
+  allow: (ownerId: string) => call<void>('DELETE', `/guests/left/${ownerId}`),
 };

@@ -10,29 +10,21 @@ const TILES = { active: 'lime', pending: 'amber', expired: 'grey', revoked: 'gre
 
 type GuestRowProps = {
   guest: { guestEmail: string; guestId: string | null; state: GrantState };
-  /** Follows the state, on its line. */
-  summary: string | false;
-  period: string;
+  details?: (string | false)[];
   /** What revoking does, said before it is done. */
   warning: string;
   revoke: () => Promise<void>;
-  onExtend?: () => void;
 };
 
 /** One guest's access, to one machine or to several. */
-export function GuestRow({ guest, summary, period, warning, revoke, onExtend }: GuestRowProps) {
+export function GuestRow({ guest, details = [], warning, revoke }: GuestRowProps) {
   const { guestEmail: email, guestId, state } = guest;
   const refresh = useRefreshSharing();
   const [revoking, setRevoking] = useState(false);
-  const details = [
-    [t(`sharing.state.${state}`), summary].filter(Boolean).join(' · '),
-    period,
-    state === 'pending' && guestId === null && t('sharing.needsAccount'),
-  ];
-  const label = onExtend && t('sharing.extend');
+  const waitsForAccount = state === 'pending' && guestId === null && t('sharing.needsAccount');
   return (
     <>
-      <Row icon="user" tile={TILES[state]} title={email} details={details} label={label} onPress={onExtend}>
+      <Row icon="user" tile={TILES[state]} title={email} details={[...details, waitsForAccount]}>
         {(state === 'active' || state === 'pending') && (
           <IconButton icon="user-x" label={t('sharing.revokeFor', { email })} onPress={() => setRevoking(true)} />
         )}

@@ -11,7 +11,7 @@ import { announce } from '@/lib/announce';
 import { t } from '@/lib/i18n';
 import { sendText } from '@/lib/send-text';
 import { useSession } from '@/stores/session/session-store';
-import { skippedLines, windowText } from '../wording';
+import { skippedLines, windowText, zoneText } from '../wording';
 
 /** How sharing went, and what the guest needs to know: the server tells them nothing by itself. */
 export function ShareOutcome({ shared, onDone }: { shared: Shared; onDone: () => void }) {
@@ -19,7 +19,8 @@ export function ShareOutcome({ shared, onDone }: { shared: Shared; onDone: () =>
   const count = shared.results.filter(({ ok }) => ok).length;
   const email = shared.guestEmail;
   const headline = t('sharing.shared', { count, email });
-  const invitation = t('sharing.invitation', { count, email, server, window: windowText(shared) });
+  const when = { window: windowText(shared), zone: zoneText() };
+  const invitation = t('sharing.invitation', { count, email, server, ...when });
   const send = useMutation({ mutationFn: () => sendText(invitation) });
   useEffect(() => announce([headline, ...skippedLines(shared)].join('. ')), [headline, shared]);
   return (

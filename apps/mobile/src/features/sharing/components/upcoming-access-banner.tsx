@@ -8,6 +8,7 @@ import { formatDateTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 import { useUpcomingAccess } from '../hooks/use-upcoming-access';
 import { machinesText, windowText } from '../wording';
+import { LeaveButton } from './leave-button';
 
 type UpcomingSheetProps = { upcoming: UpcomingAccess[]; onHide: () => void; onClose: () => void };
 
@@ -22,7 +23,9 @@ function UpcomingSheet({ upcoming, onHide, onClose }: UpcomingSheetProps) {
             tile="sky"
             title={machinesText(access)}
             details={[t('sharing.upcoming.from', { from: access.from }), windowText(access)]}
-          />
+          >
+            <LeaveButton ownerId={access.ownerId} />
+          </Row>
         ))}
       </RowGroup>
       <Button variant="secondary" label={t('sharing.upcoming.hide')} onPress={onHide} />

@@ -1,4 +1,4 @@
-import type { Guest, ManyResults } from '@scent/core';
+import type { GuestWindow, ManyResults } from '@scent/core';
 import { DAY, emailSchema, grantEndProblem, isoTime, MINUTE, readableEmail } from '@scent/core';
 import { z } from 'zod';
 import { useSchemaForm } from '@/components/ui/use-schema-form';
@@ -38,21 +38,23 @@ export function useShareForm(machineIds: string[], onShared: (shared: Shared) =>
       if (!outcome.results.some(({ ok }) => ok))
         throw new Error(skippedLines(outcome).join('\n'));
       await refresh();
-      onShared({ ...fields, ...outcome, guestEmail: readableEmail(fields.guestEmail) });
+      const startsAt = Math.max(fields.startsAt, control.now());
+      onShared({ ...fields, ...outcome, startsAt, guestEmail: readableEmail(fields.guestEmail) });
     },
   });
 }
 
-export function useExtensionForm(guest: Guest, onDone: () => void) {
+export type Extendable = GuestWindow & { guestEmail: string };
+
+export function useExtensionForm({ guestEmail, ...window }: Extendable, onDone: () => void) {
   const control = useControl();
   const refresh = useRefreshSharing();
-  const startsAt = Date.parse(guest.startsAt);
+  const startsAt = Date.parse(window.startsAt);
   return useSchemaForm({
     schema: fieldsSchema.pick({ endsAt: true })
       .superRefine(({ endsAt }, context) => refuseEnd(context, grantEndProblem({ startsAt, endsAt }, control.now()))),
-    defaults: { endsAt: Date.parse(guest.endsAt) + DAY },
-    onSubmit: ({ endsAt }) => sharingApi.extendGuest({ guestEmail: guest.guestEmail, endsAt: isoTime(endsAt) })
-      .then(refresh),
+    defaults: { endsAt: Date.parse(window.endsAt) + DAY },
+    onSubmit: ({ endsAt }) => sharingApi.extendGuest({ guestEmail, window, endsAt: isoTime(endsAt) }).then(refresh),
     onDone,
   });
 }

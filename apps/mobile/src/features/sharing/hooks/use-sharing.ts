@@ -5,6 +5,7 @@ import { sharingApi } from '@/lib/api/sharing';
 const KEYS = {
   all: ['sharing'],
   guests: ['sharing', 'guests'],
+  leftOwners: ['sharing', 'left-owners'],
   grants: (machineId: string) => ['sharing', 'grants', machineId],
 };
 
@@ -17,6 +18,10 @@ export function useGrants(machineId: string) {
 
 export function useGuests() {
   return useQuery({ queryKey: KEYS.guests, queryFn: sharingApi.guests, refetchInterval });
+}
+
+export function useLeftOwners() {
+  return useQuery({ queryKey: KEYS.leftOwners, queryFn: sharingApi.leftOwners });
 }
 
 /** For after a change: resolves when the lists on show have it. */
