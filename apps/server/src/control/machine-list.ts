@@ -56,7 +56,6 @@ export class MachineLists {
       let index = await this.index(caller, watch);
       while (index.etag === etag && clock.now() < until) {
         await watch.next(Math.min(until, index.sharing.changesAt));
-        await this.headStarts.waitOut(caller.id);
         // At the end of a hold nothing is read again, since the next poll starts with that.
         if (watch.ended() || clock.now() >= until)
           break;
