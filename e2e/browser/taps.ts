@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND_TAP_MS, SECOND_TAP_REACH } from '../../apps/mobile/src/components/ui/second-tap';
+import { SECOND_TAP_MS, SECOND_TAP_ON_MANY_MS, SECOND_TAP_REACH } from '../../apps/mobile/src/components/ui/second-tap';
 
-const PAUSE_MS = SECOND_TAP_MS + 30;
+const LIMITS = { pauseMs: SECOND_TAP_MS + 30, pauseOnManyMs: SECOND_TAP_ON_MANY_MS + 30, reach: SECOND_TAP_REACH + 4 };
 
 /** Runs in the page. Notes each tap. */
 function noteTaps() {
@@ -12,12 +12,13 @@ function noteTaps() {
 }
 
 /** Runs in the page. How long a tap on this must wait, so as not to be the second half of a double tap. */
-function pauseBefore(target, { position, pauseMs, reach }) {
+function pauseBefore(target, { position, pauseMs, pauseOnManyMs, reach }) {
   const { x, y, at, toggle, name } = window.lastTap ?? {};
   const { left, top, width, height } = target.getBoundingClientRect();
   const near = Math.hypot(left + (position?.x ?? width / 2) - x, top + (position?.y ?? height / 2) - y) <= reach;
-  const sameToggle = toggle?.contains(target) && toggle.ariaLabel === name;
-  return near && !sameToggle ? at + pauseMs - performance.now() : 0;
+  const switchesMany = target.closest('[data-testid=switches-many]');
+  const repeats = !switchesMany && toggle?.contains(target) && toggle.ariaLabel === name;
+  return near && !repeats ? Math.max(0, at + (switchesMany ? pauseOnManyMs : pauseMs) - performance.now()) : 0;
 }
 
 const lastClickAt = new WeakMap();
@@ -32,11 +33,10 @@ export async function tapLikeAPerson(page) {
   const locators = Object.getPrototypeOf(page.locator('body'));
   const { click } = locators;
   locators.click = async function (options = {}) {
-    if (performance.now() - lastClickAt.get(this.page()) < PAUSE_MS) {
+    if (performance.now() - lastClickAt.get(this.page()) < LIMITS.pauseOnManyMs) {
       // A trial waits until the control has come to rest.
       await click.call(this, { ...options, trial: true });
-      const limits = { position: options.position, pauseMs: PAUSE_MS, reach: SECOND_TAP_REACH + 4 };
-      await sleep(Math.max(0, await this.evaluate(pauseBefore, limits)));
+      await sleep(await this.evaluate(pauseBefore, { position: options.position, ...LIMITS }));
     }
     await click.call(this, options);
     lastClickAt.set(this.page(), performance.now());
@@ -53,10 +53,11 @@ async function touch(session, { x, y }, atMs) {
 /** Two taps on one spot, `across` the control's width, whatever lies there by the second. `between` runs before it. */
 export async function doubleTap(control, { across = 0.5, gapMs = 200, between, ...spots } = {}) {
   const page = control.page();
-  await sleep(PAUSE_MS);
   await control.hover();
   const box = await control.boundingBox();
   const { spot = { x: box.x + box.width * across, y: box.y + box.height / 2 }, secondSpot = spot } = spots;
+  const position = { x: spot.x - box.x, y: spot.y - box.y };
+  await sleep(await control.evaluate(pauseBefore, { position, ...LIMITS }));
   const session = await page.context().newCDPSession(page);
   const start = Date.now();
   await touch(session, spot, start);
