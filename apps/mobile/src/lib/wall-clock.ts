@@ -35,9 +35,22 @@ export function withZone(text: string, clock: WallClock, utcMs: number): string 
   return zone ? `${text} (${zone})` : text;
 }
 
-/** Midnights on that clock from `from` to `to`. */
-export function daysBetween({ read }: WallClock, from: number, to: number): number {
-  return Math.floor(read(to) / DAY) - Math.floor(read(from) / DAY);
+/** The date on that clock, in days since 1970. */
+export const dayOn = ({ read }: WallClock, utcMs: number): number => Math.floor(read(utcMs) / DAY);
+
+export function daysBetween(clock: WallClock, from: number, to: number): number {
+  return dayOn(clock, to) - dayOn(clock, from);
+}
+
+/**
+ * When the clock shows a wall time: twice in the hour that summer time repeats. For one that it skips, this is when
+ * it would have, had it not been changed.
+ */
+export function instantsAt({ read }: WallClock, wallMs: number): number[] {
+  const byOffsetAt = (utcMs: number) => wallMs - (read(utcMs) - utcMs);
+  const candidates = [...new Set([byOffsetAt(wallMs - DAY), byOffsetAt(wallMs + DAY)])];
+  const instants = candidates.filter(utcMs => read(utcMs) === wallMs);
+  return instants.length > 0 ? instants : candidates.slice(0, 1);
 }
 
 /** "today", "tomorrow", "Wed", "next Sun" or "24 Jan". */
@@ -49,6 +62,13 @@ export function dayText(clock: WallClock, utcMs: number, now: number): string {
   if (days <= 1)
     return t(days === 0 ? 'machine.clock.today' : 'machine.clock.tomorrow');
   return days === 7 ? t('machine.clock.next', { weekday: formatWallWeekday(wallMs) }) : formatWallWeekday(wallMs);
+}
+
+/** "18:00 today", "07:00 next Sun" or "07:00 on Wed", for a sentence. */
+export function spokenTime(clock: WallClock, utcMs: number, now: number): string {
+  const words = { time: formatWallTime(clock.read(utcMs)), day: dayText(clock, utcMs, now) };
+  const takesOn = ![0, 1, 7].includes(daysBetween(clock, now, utcMs));
+  return t(takesOn ? 'machine.clock.timeOnDay' : 'machine.clock.timeOfDay', words);
 }
 
 /** "18:00", "Mon 07:00" or "24 Jan 07:00": short enough for a card. */

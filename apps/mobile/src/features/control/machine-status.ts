@@ -38,28 +38,36 @@ function waitingWords({ open }: MachineEntry): Words | undefined {
   return setting && { text: t(`machine.waiting.${setting.type}`, { ...setting.payload }), tone: 'muted' };
 }
 
-/** "Starts today 18:00", "Starts next Sun 18:00". */
+/** "today 18:00", "next Sun 18:00". */
 export function startText(machine: Machine, startUtcMs: number, now: number): string {
   const clock = clockOf([machine]);
-  const when = { day: dayText(clock, startUtcMs, now), time: formatWallTime(clock.read(startUtcMs)) };
-  return withZone(t('machine.nextRun', when), clock, startUtcMs);
+  return withZone(`${dayText(clock, startUtcMs, now)} ${formatWallTime(clock.read(startUtcMs))}`, clock, startUtcMs);
+}
+
+function timerWords(machine: Machine, now: number): string | undefined {
+  const timer = timerAt(machine.timer, now);
+  return timer ? timerText(timer, clockOf([machine]), now) : undefined;
 }
 
 /** What a machine with no trouble does. A card has one line, and its timer is the news. */
 function runWords(machine: Machine, run: RunStatus, now: number): Omit<Words, 'tone'> {
-  const clock = clockOf([machine]);
-  const timer = timerAt(machine.timer, now);
-  const timed = timer ? timerText(timer, clock, now) : '';
+  const timed = timerWords(machine, now);
   if (run.kind === 'paused' || run.kind === 'boosting')
-    return { text: timed };
-  const text = run.kind === 'next_run' ? startText(machine, run.atUtcMs, now) : t(`machine.status.${run.kind}`);
-  const full = `${text} · ${timed}`;
-  if (run.kind === 'off')
-    return timer && timer.kind !== 'off' ? { text: full } : { text };
-  if (timer)
-    return { text: timed, full };
-  const start = run.kind === 'next_run' && withZone(whenText(clock, run.atUtcMs, now), clock, run.atUtcMs);
-  return { text, brief: start ? t('machine.nextRunBrief', { when: start }) : undefined };
+    return { text: timed! };
+  const text = run.kind === 'next_run'
+    ? t('machine.nextRun', { when: startText(machine, run.atUtcMs, now) })
+    : t(`machine.status.${run.kind}`);
+  if (timed) {
+    const full = `${text} · ${timed}`;
+    // "Off" must stay on the card, where a switch-off would add nothing to it.
+    const whileOff = machine.timer?.kind === 'off' ? text : full;
+    return { text: run.kind === 'off' ? whileOff : timed, full };
+  }
+  if (run.kind !== 'next_run')
+    return { text };
+  const clock = clockOf([machine]);
+  const when = withZone(whenText(clock, run.atUtcMs, now), clock, run.atUtcMs);
+  return { text, brief: t('machine.nextRunBrief', { when }) };
 }
 
 /** It may have switched, and only its answer be lost. */
@@ -84,13 +92,18 @@ export function statusOf(entry: MachineEntry, now: number): Status {
   const runs = run.kind === 'diffusing' || run.kind === 'boosting';
   const diffusing = condition === 'online' && !inDoubt && runs && active && !open.power;
 
-  function settledWords(): Words {
+  function troubleWords(): Words | undefined {
     if (reach !== 'online')
       return { text: t(`machine.reach.${reach}`), tone: reach === 'offline' ? 'muted' : 'warn' };
     if (fault)
       return { text: t(`machine.fault.${fault}`), tone: 'danger' };
-    if (inDoubt)
-      return { text: t('machine.lastKnownPower', { power: confirmed.power }), tone: 'muted' };
+    return inDoubt ? { text: t('machine.lastKnownPower', { power: confirmed.power }), tone: 'muted' } : undefined;
+  }
+
+  function settledWords(): Words {
+    const trouble = troubleWords();
+    if (trouble)
+      return { ...trouble, full: [trouble.text, timerWords(confirmed, now)].filter(Boolean).join(' · ') };
     return { ...runWords(confirmed, run, now), tone: diffusing ? 'good' : 'muted' };
   }
 

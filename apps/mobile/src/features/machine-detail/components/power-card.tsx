@@ -1,5 +1,5 @@
 import type { MachineProps } from '@/features/control/machine-screen';
-import { followingRun } from '@scent/core';
+import { timerAt } from '@scent/core';
 import { View } from 'react-native';
 import { DiffuserPicture } from '@/components/base/diffuser-picture';
 import { Card } from '@/components/ui/rows';
@@ -8,20 +8,19 @@ import { Text } from '@/components/ui/text';
 import { PowerButton } from '@/features/control/components/power-button';
 import { StatusLine } from '@/features/control/components/status-line';
 import { useStatus } from '@/features/control/hooks/use-status';
-import { startText } from '@/features/control/machine-status';
+import { TimerButtons } from '@/features/timer/components/timer-buttons';
 import { formatDateTime, formatWallTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 import { clockOf, zoneText } from '@/lib/wall-clock';
 import { useControl, useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
+import { detailedText } from '../wording';
 
 export function PowerCard({ entry }: MachineProps) {
   const control = useControl();
-  const { shown, confirmed } = entry;
+  const { shown } = entry;
   const status = useStatus(entry);
   const minute = useMachines(state => state.minute);
-  const nextRun = status.tone === 'good' ? followingRun(confirmed, minute) : undefined;
-  // On the status's own line, so that the slider stays where it is.
-  const text = nextRun ? `${status.full} · ${startText(confirmed, nextRun.atUtcMs, minute)}` : status.full;
+  const boosted = timerAt(shown.timer, minute)?.kind === 'boost';
   const clock = clockOf([shown]);
   const machineTime = zoneText(clock, minute) && t('detail.machineTime', { time: formatWallTime(clock.read(minute)) });
   const until = shown.grant && t('machine.until', { when: formatDateTime(shown.grant.endsAt) });
@@ -34,18 +33,19 @@ export function PowerCard({ entry }: MachineProps) {
         <View className="-mb-0.5 flex-1 items-center"><PowerButton entry={entry} size="large" /></View>
       </View>
       <View accessible className="items-center gap-1">
-        <StatusLine large status={{ ...status, text }} />
+        <StatusLine large status={{ ...status, text: detailedText(entry, status, minute) }} />
         <Text variant="note" tone="muted" className="text-center">
           {[shown.place, machineTime].filter(Boolean).join(' · ')}
         </Text>
         {until && <Text variant="note" tone="muted">{until}</Text>}
       </View>
       <Slider
-        label={t('detail.intensity')}
+        label={t(boosted ? 'detail.levelAfterBoost' : 'detail.intensity')}
         value={shown.intensity}
         disabled={useServerUnreachable()}
         onRelease={intensity => control.set(shown.id, { type: 'intensity', payload: { intensity } })}
       />
+      <TimerButtons machine={shown} />
     </Card>
   );
 }
