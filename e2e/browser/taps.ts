@@ -6,7 +6,7 @@ const LIMITS = { pauseMs: SECOND_TAP_MS + 30, pauseOnManyMs: SECOND_TAP_ON_MANY_
 /** Runs in the page. Notes each tap. */
 function noteTaps() {
   document.addEventListener('pointerup', ({ clientX: x, clientY: y, timeStamp: at, target }) => {
-    const toggle = target.closest('[role=switch], [role=checkbox], [role=slider]');
+    const toggle = target.closest('[role=switch], [role=checkbox], [role=radio], [role=slider]');
     window.lastTap = { x, y, at, toggle, name: toggle?.ariaLabel };
   }, { capture: true });
 }
