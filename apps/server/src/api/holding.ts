@@ -15,6 +15,5 @@ export function holdingOf(reply: FastifyReply): Holding {
     return { waitMs: 0 };
   const hungUp = new AbortController();
   reply.raw.once('close', () => reply.raw.writableEnded || hungUp.abort());
-  const answered = new Promise<void>(resolve => reply.raw.once('close', resolve));
-  return { waitMs: Math.min(seconds, MAX_WAIT_SEC) * SECOND, signal: hungUp.signal, answered };
+  return { waitMs: Math.min(seconds, MAX_WAIT_SEC) * SECOND, signal: hungUp.signal };
 }

@@ -1,200 +1,176 @@
-import type { CommandResult, PutBackSkip, Setting, SettingType } from '@scent/core';
+import type { CommandResult, Reason, Setting, SettingType } from '@scent/core';
 import type { Caller } from '../accounts/caller';
-import type { ActionRow, CommandRow } from '../db/tables';
+import type { ActionRow, CommandRow, RequestRow } from '../db/tables';
 import type { Workspace } from '../fleet/workspace';
-import type { Decision, Origin } from '../machine/commands';
+import type { CommandAsked, Decision, Origin } from '../machine/commands';
 import type { MachineRecord } from '../machine/record';
 import type { Access } from '../machine/view';
 import type { AccessLookup } from '../sharing/access';
+import type { Joined, Joins } from './joins';
 import { addTo } from '@scent/core';
-import { sql } from 'kysely';
 import { PairMap } from '../base/pair-map';
+import { poolOf } from '../db/action-pools';
 import { saveActions } from '../db/action-queries';
-import { commandsById, partsOfAction, retireParts } from '../db/command-queries';
-import { insertMany, keyList } from '../db/many';
+import { insertMany } from '../db/many';
+import { NOTHING_LEARNED } from '../db/tables';
 import { failed } from '../machine/commands';
-import { loadAccess, maySend } from '../sharing/access';
+import { loadAccess } from '../sharing/access';
+import { loadJoins, parsePayload } from './joins';
+import { Requests } from './requests';
 
-/** Says, inside the transaction, what to ask of each machine. */
-export type Plan = (machine: MachineRecord, access: Access) => Setting | PutBackSkip;
+type Planned = Pick<CommandAsked, 'setting' | 'joins' | 'restores'>;
 
-/** One tap on any number of machines. */
+/** Says, inside the transaction, what to ask of a machine, or why nothing. `joined` is the ask that it may repeat. */
+export type Plan = (machine: MachineRecord, access: Access, joined: Joined | undefined) => Planned | Reason;
+
+/** One gesture on any number of machines. */
 export type Action = {
+  /** For the case that its request is new. */
   id: string;
   type: SettingType;
   cause: 'put_back' | null;
+  /** A repeat of its request must have the same. */
+  content: string;
+  /** What it asks, if that is the same for every machine. */
+  setting?: Setting;
+  joins?: string;
+  hasIdPerMachine?: boolean;
   plan: (workspace: Workspace, machineIds: string[]) => Plan | Promise<Plan>;
-  /** What it asks, as JSON, if that is the same for every machine. */
-  payload?: string;
-  /** Nothing of it can be stored yet. */
-  isNew?: boolean;
 };
 
 export type Item = { id: string; machineId: string; action: Action };
 export type Accepted = CommandResult & { createdAt: number };
+export type AskedTerms = { origin: Origin; basedOn?: number; idsOverLimit?: boolean };
 
 export function acceptedAs({ state, reason, order, before, createdAt }: CommandRow): Accepted {
-  const known = before === null ? null : JSON.parse(before) as Record<string, unknown>;
-  return { state, reason: reason ?? undefined, createdAt, ...(order !== null && { order, before: known }) };
+  const asked = order === null ? {} : { order, before: parsePayload(before) };
+  return { state, reason: reason ?? undefined, createdAt, ...asked };
 }
 
-type Earlier = { repeats: PairMap<string, string, CommandRow>; takenIds: Set<string> };
+type Prepared = { request: RequestRow; plan: Plan; joins: Joins };
+type Decided = { machine: MachineRecord; decision: Decision; planned?: Planned };
 
-async function commandsWithIdsOf({ tx, now }: Workspace, userId: string, items: Item[]): Promise<CommandRow[]> {
-  const ids = [...new Set(items.map(({ id }) => id))];
-  const withIds = commandsById(tx, { userId, ids, now });
-  if (ids.length > 1)
-    return withIds.execute();
-  // An action's one id has a row for each machine of its earlier slices, and any of them tells whose id it is.
-  const any = await withIds.limit(sql.lit(1)).executeTakeFirst();
-  if (!any)
-    return [];
-  const machineIds = keyList(tx, items.map(({ machineId }) => machineId));
-  return [any, ...await withIds.where('machineId', 'in', machineIds).execute()];
-}
-
-/** The commands that are repeated here, and the ids that other actions have used. */
-async function findEarlier(workspace: Workspace, userId: string, items: Item[]): Promise<Earlier> {
-  const actionIds = new Set(items.map(({ action }) => action.id));
-  const earlier: Earlier = { repeats: new PairMap(), takenIds: new Set() };
-  for (const row of await commandsWithIdsOf(workspace, userId, items)) {
-    earlier.repeats.set(row.id, row.machineId, row);
-    if (!actionIds.has(row.actionId))
-      earlier.takenIds.add(row.id);
-  }
-  return earlier;
-}
-
-type Decided = { machine: MachineRecord; decision: Decision; setting?: Setting };
-
-/** Decides on the commands of one request, and gathers what is to be stored of them. */
+/** Decides on the new commands of one request, and gathers what is to be stored of them. */
 class Acceptance {
   readonly commands: CommandRow[] = [];
   readonly actions = new PairMap<string, string, ActionRow>();
+  /** By request id, the action that it has tried again. */
+  readonly joined = new Map<string, string>();
 
   constructor(
     private readonly workspace: Workspace,
-    private readonly origin: Origin,
+    private readonly terms: AskedTerms,
     private readonly accessTo: AccessLookup,
   ) {}
 
-  /** `earlier` is the machine's part in the action so far. */
-  accept(item: Item, plan: Plan, earlier: CommandRow | undefined): Accepted {
+  accept(item: Item, prepared: Prepared): Accepted {
+    const createdAt = this.workspace.now;
     const machine = this.workspace.find(item.machineId);
     const access = this.accessTo(machine);
     if (!machine || access === 'not_found')
-      return { ...failed('not_found'), createdAt: this.workspace.now };
-    if (access === 'access_expired')
-      return this.conclude(item, { machine, decision: failed(access) });
-    // Nothing is stored, so the client's next repeat may find the machine free.
-    if (this.workspace.isLocked(machine.id))
-      return this.conclude(item, { machine, decision: failed('expired') });
-    const setting = plan(machine, access);
-    if (typeof setting === 'string')
-      return this.conclude(item, { machine, decision: failed(setting) });
-    return this.conclude(item, { machine, setting, decision: this.decide(item, { setting, access, earlier }) });
-  }
-
-  private conclude(item: Item, decided: Decided): Accepted {
-    const { state, reason, order, before } = decided.decision;
+      return { ...failed('not_found'), createdAt };
+    const decided = access === 'access_expired'
+      ? { machine, decision: failed(access) }
+      : this.decide(machine, access, prepared);
+    const { state, reason, ask } = decided.decision;
     // Other refusals are stored, so that a late repeat of a tap that was rolled back can't go ahead.
     if (reason !== 'expired')
-      this.store(item, decided);
-    return { state, reason, order, before, createdAt: this.workspace.now };
+      this.store(item, prepared.request, decided);
+    return { state, reason, order: ask?.order, before: ask?.before, createdAt };
   }
 
-  private decide(
-    { id, machineId, action }: Item,
-    { setting, access, earlier }: { setting: Setting; access: Access; earlier: CommandRow | undefined },
-  ): Decision {
-    if (!maySend(access, setting))
-      return failed('forbidden');
-    return this.workspace.apply(machineId, {
+  private decide(machine: MachineRecord, access: Access, { request, plan, joins }: Prepared): Decided {
+    // The client's next repeat may find the machine free.
+    if (this.workspace.isLocked(machine.id))
+      return { machine, decision: failed('expired') };
+    const planned = plan(machine, access, joins.on(machine, access));
+    if (typeof planned === 'string')
+      return { machine, decision: failed(planned) };
+    const { origin, basedOn = Infinity } = this.terms;
+    const decision = this.workspace.apply(machine.id, {
       type: 'command',
-      id,
-      actionId: action.id,
-      setting,
-      origin: this.origin,
+      ...planned,
+      id: request.id,
+      actionId: request.actionId,
+      origin,
       accessEndsAt: access.grant?.endsAt ?? Infinity,
-      firstBefore: earlier && acceptedAs(earlier).before,
+      // A guest is not told the order of what was asked before their window.
+      basedOn: Math.max(basedOn, (access.grant?.startsAt ?? 0) - 1),
     });
+    return { machine, decision, planned };
   }
 
-  private store({ id, machineId, action }: Item, { machine, decision, setting }: Decided): void {
-    const { userId } = this.origin;
-    const { now } = this.workspace;
-    const { state, reason = null, order = null, result = null, before } = decision;
-    const { type, cause } = action;
-    const payload = action.payload ?? JSON.stringify(setting?.payload ?? {});
+  private store({ action }: Item, request: RequestRow, { machine, decision, planned }: Decided): void {
+    const { id, userId, actionId, at } = request;
+    const { state, reason = null, ask } = decision;
+    if (ask && planned?.joins)
+      this.joined.set(id, planned.joins.actionId);
+    // What was turned away is in nobody's activity, and a new try shows as part of the first.
+    const part = planned?.joins ? undefined : ask;
+    const ownerId = part ? machine.ownerId ?? '' : '';
     this.commands.push({
+      ...NOTHING_LEARNED,
       userId,
       id,
-      machineId,
-      actionId: action.id,
-      type,
-      payload,
-      before: before ? JSON.stringify(before) : null,
-      order,
+      machineId: machine.id,
+      actionId,
+      ownerId,
+      type: action.type,
+      payload: JSON.stringify((planned?.setting ?? action.setting)?.payload ?? {}),
       state,
       reason,
-      result,
-      createdAt: now,
+      createdAt: this.workspace.now,
+      order: ask?.order ?? null,
+      before: ask?.before ? JSON.stringify(ask.before) : null,
+      beforeOrder: part?.beforeOrder ? JSON.stringify(part.beforeOrder) : null,
+      result: part?.result ?? null,
+      at: part?.order ?? null,
     });
 
-    // What was turned away is in no owner's activity.
-    const ownerId = result === null ? '' : machine.ownerId ?? '';
-    const { place } = machine;
-    const identity = { id: action.id, ownerId, userId, source: 'user' } as const;
-    const row = this.actions.get(action.id, ownerId)
-      ?? { ...identity, cause, type, payload, place, size: 0, startedAt: now, at: now };
-    this.actions.set(action.id, ownerId, row);
+    const { type, cause } = action;
+    const author = { ownerId, userId, source: 'user' } as const;
+    const row = this.actions.get(actionId, ownerId)
+      ?? { id: actionId, ...author, pool: poolOf(author), cause, type, place: machine.place, size: 0, at };
+    this.actions.set(actionId, ownerId, row);
     row.size++;
-    row.place = row.place === place ? place : null;
-    row.payload = row.payload === payload ? payload : '{}';
+    row.place = row.place === machine.place ? row.place : null;
   }
-}
-
-function isRepeatOf({ action }: Item, row: CommandRow): boolean {
-  return row.actionId === action.id || (row.type === action.type && row.payload === action.payload);
 }
 
 /** The inside of a request's transaction. Every command from a client is decided here. */
 export async function acceptCommands(
   workspace: Workspace,
   caller: Caller,
-  { items, origin }: { items: Item[]; origin: Origin },
-): Promise<Accepted[]> {
+  { items, ...terms }: AskedTerms & { items: Item[] },
+): Promise<{ accepted: Accepted[]; actions: ActionRow[] }> {
   const { tx, now } = workspace;
-  const { repeats, takenIds } = await findEarlier(workspace, caller.id, items);
+  const requests = await Requests.claim(workspace, { userId: caller.id, idsOverLimit: terms.idsOverLimit }, items);
   const records = workspace.findAll(items.map(({ machineId }) => machineId));
-  const acceptance = new Acceptance(workspace, origin, await loadAccess(tx, caller, { records, now }));
+  const acceptance = new Acceptance(workspace, terms, await loadAccess(tx, caller, { records, now }));
 
-  const machinesOf = new Map<Action, string[]>();
-  for (const { action, machineId } of items)
-    addTo(machinesOf, action, machineId);
-  const prepared = new Map<Action, { plan: Plan; parts: Map<string, CommandRow>; retried: string[] }>();
-  for (const [action, machineIds] of machinesOf) {
-    const rows = action.isNew ? [] : await partsOfAction(tx, action.id, machineIds);
-    const parts = new Map(rows.map(row => [row.machineId, row]));
-    prepared.set(action, { plan: await action.plan(workspace, machineIds), parts, retried: [] });
+  const itemsOf = new Map<Action, Item[]>();
+  items.forEach(item => addTo(itemsOf, item.action, item));
+  const prepared = new Map<Action, Omit<Prepared, 'request'>>();
+  for (const [action, its] of itemsOf) {
+    const machineIds = its.map(({ machineId }) => machineId);
+    const joins = await loadJoins(workspace, { ...action, request: requests.of(its[0]!), machineIds });
+    prepared.set(action, { plan: await action.plan(workspace, machineIds), joins });
   }
 
   const accepted = items.map((item): Accepted => {
-    const first = repeats.get(item.id, item.machineId);
-    if (first && isRepeatOf(item, first))
-      return acceptedAs(first);
-    if (takenIds.has(item.id))
-      return { ...failed('id_reused'), createdAt: now };
-    const { plan, parts, retried } = prepared.get(item.action)!;
-    const result = acceptance.accept(item, plan, parts.get(item.machineId));
-    if (result.order !== undefined && parts.has(item.machineId))
-      retried.push(item.machineId);
-    return result;
+    const earlier = requests.earlier(item);
+    if (earlier)
+      return typeof earlier === 'string' ? { ...failed(earlier), createdAt: now } : acceptedAs(earlier);
+    return acceptance.accept(item, { ...prepared.get(item.action)!, request: requests.of(item) });
   });
 
-  for (const [action, { retried }] of prepared)
-    await retireParts(tx, action.id, retried);
-  await saveActions(tx, acceptance.actions.groups().flat());
+  const actions = acceptance.actions.groups().flat();
+  await saveActions(tx, actions);
   await insertMany(tx, 'commands', { rows: acceptance.commands });
-  return accepted;
+  await requests.settle(acceptance.commands, acceptance.joined);
+  for (const [action, its] of itemsOf) {
+    if (action.joins !== undefined && !prepared.get(action)!.joins.isKnown && actions.length > 0)
+      await requests.standIn(its[0]!, action.joins);
+  }
+  return { accepted, actions };
 }

@@ -23,7 +23,7 @@ describe('an action', () => {
     expect(body.results).toMatchObject([
       { state: 'failed', reason: 'not_found', machine: null },
       { state: 'failed', reason: 'not_found', machine: null },
-      { state: 'failed', reason: 'offline', before: null, machine: { missed: [{ reason: 'offline' }] } },
+      { state: 'failed', reason: 'offline', before: { power: 'off' }, machine: { missed: [{ reason: 'offline' }] } },
       { state: 'acked', before: { power: 'off' }, machine: { power: 'on' } },
     ]);
     expect([machine.flash.power, foreign.flash.power]).toEqual(['on', 'off']);

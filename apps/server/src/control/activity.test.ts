@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE } from '@scent/core';
 import { describe, expect, it } from 'vitest';
-import { MAX_COMMANDS_KEPT } from '../db/action-queries';
+import { POOL_SIZES } from '../db/action-pools';
 import { prune } from '../fleet/prune';
 import { power, WAIT } from '../testing/http-client';
 import { pairedMachine } from '../testing/machines';
@@ -78,7 +78,8 @@ describe('the activity', () => {
     expect((await guest.get('/machines')).body.machines[0].latest).toEqual({});
     const machineIds = idsOf(machines);
     const putBack = action => guest.post('/actions/put-back', { id: randomUUID(), action, machineIds }, WAIT);
-    expect((await putBack(earlier.id)).body.results).toMatchObject([{ reason: 'no_change' }, { reason: 'not_found' }]);
+    const { results } = (await putBack(earlier.id)).body;
+    expect(results).toMatchObject([{ reason: 'before_unknown' }, { reason: 'not_found' }]);
 
     await act(owner, 'on', machines);
     await act(other, 'off', machines);
@@ -110,13 +111,13 @@ describe('the activity', () => {
     await act(owner, 'on', machines);
     await act(owner, 'off', machines);
     const [{ id }] = await entriesFor(owner);
-    await rig.context().db.sql.updateTable('actions').set({ size: MAX_COMMANDS_KEPT }).where('id', '=', id).execute();
+    await rig.context().db.sql.updateTable('actions').set({ size: POOL_SIZES.own }).where('id', '=', id).execute();
     rig.clock.jump(29 * DAY);
     await prune(rig.context());
     expect(await entriesFor(owner)).toMatchObject([{ id }, { by: 'Visitor' }]);
 
     rig.clock.jump(DAY + MINUTE);
     await prune(rig.context());
-    expect([await rig.rows('actions'), await rig.rows('commands')]).toEqual([[], []]);
+    expect(await Promise.all(['actions', 'commands', 'requests'].map(rig.rows))).toEqual([[], [], []]);
   });
 });

@@ -3,7 +3,6 @@ import type { Caller } from '../accounts/caller';
 import type { Context } from '../fleet/context';
 import type { Action, Item } from './accept-commands';
 import type { Terms } from './submit-commands';
-import { randomUUID } from 'node:crypto';
 import { isoTime } from '@scent/core';
 import { ApiError } from '../base/api-error';
 import { commandsById } from '../db/command-queries';
@@ -14,24 +13,24 @@ import { submitCommands, uniformAction } from './submit-commands';
 
 type Batch = BatchRequest & Terms;
 
-const newActionFor = (command: BatchItem): Action => ({ ...uniformAction(randomUUID(), command), isNew: true });
-
 /** The commands that ask for the same are one action, in which a machine has at most one part. */
-function itemsOf(commands: BatchItem[]): Item[] {
+function itemsOf(commands: BatchItem[], now: number): Item[] {
   const latest = new Map<string, { action: Action; machineIds: Set<string> }>();
+  const newAction = (command: BatchItem): Action => ({ ...uniformAction(command, now), hasIdPerMachine: true });
   return commands.map((command) => {
     const { id, machineId, type, payload } = command;
     const key = JSON.stringify([type, payload]);
     let group = latest.get(key);
     if (!group || group.machineIds.has(machineId))
-      latest.set(key, group = { action: newActionFor(command), machineIds: new Set() });
+      latest.set(key, group = { action: newAction(command), machineIds: new Set() });
     group.machineIds.add(machineId);
     return { id, machineId, action: group.action };
   });
 }
 
 export async function submitBatch(context: Context, caller: Caller, batch: Batch): Promise<BatchAnswer> {
-  const accepted = await submitCommands(context, caller, { items: itemsOf(batch.commands), terms: batch });
+  const items = itemsOf(batch.commands, context.clock.now());
+  const accepted = await submitCommands(context, caller, { items, terms: batch });
   const commands = batch.commands.map(({ id, machineId, type, payload }, index): Command => {
     const { state, reason, createdAt } = accepted[index]!;
     return { id, machineId, type, payload, state, reason, createdAt: isoTime(createdAt) };
@@ -45,6 +44,9 @@ const REFUSED_AT_ONCE = [
   'offline',
   'oil_empty',
   'expired',
+  'ended',
+  'unsupported',
+  'outdated',
   'id_reused',
   'access_expired',
   'forbidden',
@@ -62,7 +64,7 @@ export async function submitCommand(context: Context, caller: Caller, batch: Bat
 
 export async function getCommand(context: Context, caller: Caller, id: string) {
   const query = commandsById(context.db, { userId: caller.id, ids: [id], now: context.clock.now() });
-  const row = await query.limit(1).executeTakeFirst();
+  const row = await query.selectAll().limit(1).executeTakeFirst();
   if (!row)
     throw new ApiError('not_found');
   const { machineId, type, state, reason, createdAt } = row;

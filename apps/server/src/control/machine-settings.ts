@@ -2,8 +2,9 @@ import type { Machine, MachineChanges } from '@scent/core';
 import type { Context } from '../fleet/context';
 import type { OwnedMachine } from '../sharing/guarded-machines';
 import { knownTimeZone } from '../base/time-zones';
+import { deleteSomeCommandsTo } from '../db/action-pools';
 import { machineView } from '../machine/view';
-import { applyAsOwner, asOwner } from '../sharing/guarded-machines';
+import { applyAsOwner, asOwner, ownersOnly, readMachine } from '../sharing/guarded-machines';
 
 export function updateMachine(context: Context, machine: OwnedMachine, asked: MachineChanges): Promise<Machine> {
   return asOwner(context, machine, (workspace, access) => {
@@ -14,5 +15,8 @@ export function updateMachine(context: Context, machine: OwnedMachine, asked: Ma
 }
 
 export async function removeMachine(context: Context, machine: OwnedMachine): Promise<void> {
+  ownersOnly(await readMachine(context, machine.caller, machine.id));
+  // Removing it deletes its history too, but all at once.
+  await context.history.inRounds(() => deleteSomeCommandsTo(context.db, machine.id));
   await applyAsOwner(context, machine, { type: 'remove' });
 }

@@ -21,7 +21,9 @@ async function withMissedOff() {
 describe('a miss', () => {
   it('is dismissed by its time only if it is still that very one', async () => {
     const { owner, machine, view, miss, missOff } = await withMissedOff();
-    expect(miss).toEqual({ type: 'power', payload: { power: 'off' }, reason: 'timeout', at: expect.any(String) });
+    const off = { type: 'power', payload: { power: 'off' } };
+    const [{ id: action }] = (await owner.get('/activity')).body.entries;
+    expect(miss).toEqual({ ...off, reason: 'timeout', at: expect.any(String), action });
     const newer = await missOff();
     expect((await owner.delete(`${machine.path}/missed/power?at=${miss.at}`)).status).toBe(204);
     expect((await view()).missed).toEqual([newer]);

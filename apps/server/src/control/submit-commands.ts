@@ -1,37 +1,51 @@
 import type { BatchRequest, Outcome, Setting } from '@scent/core';
 import type { Caller } from '../accounts/caller';
 import type { Context } from '../fleet/context';
-import type { Accepted, Action, Item } from './accept-commands';
-import { isSettled, SECOND } from '@scent/core';
+import type { Accepted, Action, AskedTerms, Item, Plan } from './accept-commands';
+import { asSetting, isSettled, sameSetting, SECOND, timerTooLong } from '@scent/core';
+import { invalid } from '../base/api-error';
 import { PairMap } from '../base/pair-map';
+import { newActionId } from '../db/action-queries';
 import { commandsById } from '../db/command-queries';
+import { maySend } from '../sharing/access';
 import { acceptCommands } from './accept-commands';
 import { deadlineOf } from './deadline';
 
-/** How long a request may be held. `signal` tells that its caller has hung up, and `answered` that it is over. */
-export type Holding = { waitMs?: number; signal?: AbortSignal; answered?: Promise<void> };
+/** How long a request may be held. `signal` tells that its caller has hung up. */
+export type Holding = { waitMs?: number; signal?: AbortSignal };
 
 /** What every request for commands may say, whichever shape it has. */
-export type Terms = Omit<BatchRequest, 'commands'> & Holding;
+export type Terms = Omit<BatchRequest, 'commands'> & Holding & Pick<AskedTerms, 'idsOverLimit'>;
 
 type Submission = { items: Item[]; terms: Terms };
 
 /** An action that asks the same of all its machines. */
-export function uniformAction(id: string, { type, payload }: Setting): Action {
-  const setting = { type, payload } as Setting;
-  return { id, type, cause: null, payload: JSON.stringify(payload), plan: () => () => setting };
+export function uniformAction({ type, payload }: Setting, now: number): Action {
+  const setting = asSetting(type, payload);
+  const tooLong = setting.type === 'timer' && setting.payload.timer && timerTooLong(setting.payload.timer, now);
+  if (tooLong)
+    throw invalid('payload.timer', tooLong);
+  const plan: Plan = (_machine, access, joined) => {
+    if (!maySend(access, setting))
+      return 'forbidden';
+    return { setting, joins: joined && sameSetting(joined.setting, setting) ? joined : undefined };
+  };
+  const content = type + JSON.stringify(payload);
+  return { id: newActionId(now), type, cause: null, content, setting, plan: () => plan };
 }
 
 /** Slices of a large request are stored in order, with other accounts' work in between. */
 async function accept(context: Context, caller: Caller, { items, terms }: Submission): Promise<Accepted[]> {
   const deadline = deadlineOf(context, terms);
+  const { basedOn, idsOverLimit } = terms;
   const asker = { userId: caller.id, clientId: terms.clientId ?? null, clientSeq: terms.seq ?? null };
   const work = { account: caller.id, items, machineIdOf: (item: Item) => item.machineId };
-  const slices = await context.fleet.changeInSlices(work, (workspace, slice) => (
-    acceptCommands(workspace, caller, { items: slice, origin: { ...asker, expiresAt: workspace.timeOf(deadline) } })
-  ));
-  context.commandCap.count(caller.id, items.length);
-  return slices.flat();
+  const slices = await context.fleet.changeInSlices(work, (workspace, slice) => {
+    const origin = { ...asker, expiresAt: workspace.timeOf(deadline) };
+    return acceptCommands(workspace, caller, { items: slice, origin, basedOn, idsOverLimit });
+  });
+  context.history.count(slices.flatMap(({ actions }) => actions));
+  return slices.flatMap(({ accepted }) => accepted);
 }
 
 /** Every command from a client comes through here. Resolves with how each stands once the caller's wait is over. */
@@ -59,7 +73,7 @@ export async function submitCommands(context: Context, caller: Caller, submissio
       if (clock.now() >= recheckAt) {
         recheckAt = clock.now() + SECOND;
         const ids = [...new Set(open.map(({ id }) => id))];
-        const rows = await commandsById(db, { userId: caller.id, ids, now: clock.now() }).execute();
+        const rows = await commandsById(db, { userId: caller.id, ids, now: clock.now() }).selectAll().execute();
         rows.forEach(row => note({ ...row, reason: row.reason ?? undefined }));
       }
       open = open.filter(stillOpen);

@@ -1,7 +1,6 @@
 import type { Database } from './database';
 import type { Tables } from './tables';
 import { sql } from 'kysely';
-import { ALERT_MAIL_KEPT } from './migrations/alert-mail';
 import { LEAVING_KEPT } from './migrations/leaving';
 
 const ROWS_PER_PAGE = 500;
@@ -15,8 +14,8 @@ const KEPT: Partial<Record<keyof Tables, string[]>> = {
   alerts: ['id'],
   actions: ['id', 'ownerId'],
   commands: ['id', 'userId', 'machineId', 'createdAt'],
+  requests: ['userId', 'id'],
   ...LEAVING_KEPT,
-  ...ALERT_MAIL_KEPT,
 };
 
 /** Copies page by page, between either kind of database. Both must have the current format. */

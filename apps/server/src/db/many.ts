@@ -14,6 +14,8 @@ type Insertion<Row> = {
   rows: readonly Row[];
   /** A row whose `id` exists has these columns replaced instead. */
   orReplace?: (keyof Row & string)[];
+  /** A row whose key exists is left out. */
+  orIgnore?: boolean;
 };
 
 /** SQLite keeps each statement that it has prepared, so they come in few sizes. */
@@ -26,14 +28,15 @@ const times = (count: number, text: string) => Array.from({ length: count }).fil
 export async function insertMany<Table extends keyof Tables>(
   db: Database,
   table: Table,
-  { rows, orReplace }: Insertion<Tables[Table]>,
+  { rows, orReplace, orIgnore }: Insertion<Tables[Table]>,
 ): Promise<void> {
   if (!rows[0])
     return;
   const names = Object.keys(rows[0]) as (keyof Tables[Table] & string)[];
   const columns = names.map(quoted).join();
   const replacements = orReplace?.map(quoted).map(column => `${column} = excluded.${column}`).join();
-  const onConflict = replacements ? `on conflict (id) do update set ${replacements}` : '';
+  const ignoring = orIgnore ? 'on conflict do nothing' : '';
+  const onConflict = replacements ? `on conflict (id) do update set ${replacements}` : ignoring;
   const insert = (source: string, values: unknown[]) =>
     db.sql.executeQuery(CompiledQuery.raw(`insert into "${table}" (${columns}) ${source} ${onConflict}`, values));
 

@@ -17,44 +17,82 @@ export type UserRow = {
   createdAt: number;
 };
 
-/** One tap, press of a button or Off of the server's. It has a row for each owner of the machines that it addressed. */
+/** One gesture, or a change that no user asked for. It has a row for each owner of the machines that it addressed. */
 export type ActionRow = {
   id: string;
-  /** Empty for the commands that were turned away. */
+  /** Empty for its commands that are in nobody's activity. */
   ownerId: string;
-  /** Who asked, or else the owner. It counts towards this account's cap. */
+  /** Who asked or set the timer, or else the owner. */
   userId: string;
+  /** Whose cap it counts towards. */
+  pool: string;
   source: ActivityEntry['source'];
   cause: ActivityEntry['cause'];
   type: SettingType;
-  payload: string;
   /** The place that all its machines were in, if there was one. */
   place: string | null;
   /** How many commands it has. */
   size: number;
-  startedAt: number;
-  /** When it was last tried. */
   at: number;
 };
 
-/** One try of an action on one machine. */
+/** The id that a client gave a request. */
+export type RequestRow = {
+  userId: string;
+  id: string;
+  content: string;
+  /** The action under which its commands are stored. */
+  actionId: string;
+  /** The earlier action that it tried again, if any. */
+  joined: string | null;
+  /** How many commands have been stored for it. If fewer are there, the cap has taken some. */
+  stored: number;
+  at: number;
+  keptUntil: number;
+};
+
+/** One request's command to one machine. */
 export type CommandRow = {
   userId: string;
   id: string;
   machineId: string;
   actionId: string;
+  ownerId: string;
   type: SettingType;
   payload: string;
-  /** The payload that the machine had before the action, if it was connected. */
-  before: string | null;
-  /** Null for a command that was turned away. */
-  order: number | null;
   state: Outcome['state'];
   reason: string | null;
-  /** Unlike `state`, it follows what is learned later. Null if it was turned away, or tried again. */
-  result: Result | null;
   createdAt: number;
+  /** Null for a command that was turned away. */
+  order: number | null;
+  /** The payload that was wanted of the machine just before the action. */
+  before: string | null;
+
+  // The rest is the machine's part in the action, which later tries and reports bring up to date.
+  // It is null for a command that was turned away, or that was itself a later try.
+
+  /** The order that stood before the action, as JSON. */
+  beforeOrder: string | null;
+  result: Result | null;
+  missReason: string | null;
+  madeChange: Flag;
+  /** Its place in the machine's history: its `order`, or when it was retried or carried out by an order. */
+  at: number | null;
+  retriedBy: string | null;
+  retriedAt: number | null;
+  orderedBy: string | null;
+  orderedAt: number | null;
 };
+
+/** For a new command. */
+export const NOTHING_LEARNED = {
+  missReason: null,
+  madeChange: 0,
+  retriedBy: null,
+  retriedAt: null,
+  orderedBy: null,
+  orderedAt: null,
+} satisfies Partial<CommandRow>;
 
 export type GrantRow = {
   id: string;
@@ -101,6 +139,7 @@ export type Tables = LeavingTables & AlertMailTables & {
   machineStates: { id: string; version: number; dueAt: number; state: string };
   actions: ActionRow;
   commands: CommandRow;
+  requests: RequestRow;
   grants: GrantRow;
   alerts: AlertRow;
 };

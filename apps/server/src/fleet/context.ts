@@ -4,8 +4,8 @@ import type { ClockWatch } from '../base/clock-watch';
 import type { Pacer } from '../base/pacer';
 import type { Database } from '../db/database';
 import type { ChangeFeed } from './change-feed';
-import type { CommandCap } from './command-cap';
 import type { Fleet } from './fleet';
+import type { HistoryKeeper } from './history-keeper';
 import type { ReportIntake } from './report-intake';
 
 /** What the services work with. */
@@ -18,5 +18,5 @@ export type Context = {
   fleet: Fleet;
   intake: ReportIntake;
   pacer: Pacer;
-  commandCap: CommandCap;
+  history: HistoryKeeper;
 };

@@ -1,8 +1,7 @@
 import type { Database } from '../db/database';
+import type { ActionRow } from '../db/tables';
 import type { Deed, Effect, NewAlert, Outgoing, Progress, UserOutcome } from '../machine/change';
 import type { Records } from './workspace';
-import { addTo } from '@scent/core';
-import { deleteActivityOf } from '../db/action-queries';
 import { newAlertId } from '../db/alert-ids';
 import { saveProgress } from '../db/command-queries';
 import { insertMany, keyList } from '../db/many';
@@ -15,8 +14,8 @@ export type SortedEffects = {
   progress: Progress[];
   deeds: Deed[];
   alerts: NewAlert[];
-  /** Machine ids, by their former owner. */
-  disowned: Map<string, string[]>;
+  /** The ids of machines that were removed. */
+  disowned: string[];
   warnings: Extract<Effect, { type: 'warning' }>[];
 };
 
@@ -27,7 +26,7 @@ export function sortEffects(effects: Effect[], records: Records): SortedEffects 
     progress: [],
     deeds: [],
     alerts: [],
-    disowned: new Map(),
+    disowned: [],
     warnings: [],
   };
   for (const effect of effects) {
@@ -50,7 +49,7 @@ export function sortEffects(effects: Effect[], records: Records): SortedEffects 
         sorted.alerts.push(effect.alert);
         break;
       case 'disowned':
-        addTo(sorted.disowned, effect.ownerId, effect.machineId);
+        sorted.disowned.push(effect.machineId);
         break;
       case 'warning':
         sorted.warnings.push(effect);
@@ -62,16 +61,18 @@ export function sortEffects(effects: Effect[], records: Records): SortedEffects 
   return sorted;
 }
 
-export async function storeEffects(tx: Database, effects: SortedEffects, now: number): Promise<void> {
-  await saveDeeds(tx, effects.deeds, now);
+/** Resolves with the actions that it stored. */
+export async function storeEffects(tx: Database, effects: SortedEffects, now: number): Promise<ActionRow[]> {
+  const actions = await saveDeeds(tx, effects.deeds);
   await saveProgress(tx, effects.progress);
   const alerts = effects.alerts.map(alert => ({ id: newAlertId(now), at: now, read: 0 as const, ...alert }));
   await insertMany(tx, 'alerts', { rows: alerts });
+  await insertMany(tx, 'alertsToMail', { rows: alerts.map(({ id, userId, at }) => ({ id, userId, at })) });
 
   // Last, so that it also takes what this transaction has added.
-  for (const [ownerId, machineIds] of effects.disowned) {
-    await deleteActivityOf(tx, ownerId, machineIds);
-    for (const table of ['grants', 'alerts'] as const)
-      await tx.sql.deleteFrom(table).where('machineId', 'in', keyList(tx, machineIds)).execute();
+  if (effects.disowned.length > 0) {
+    for (const table of ['commands', 'grants', 'alerts'] as const)
+      await tx.sql.deleteFrom(table).where('machineId', 'in', keyList(tx, effects.disowned)).execute();
   }
+  return actions;
 }

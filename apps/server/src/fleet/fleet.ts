@@ -7,6 +7,7 @@ import type { Outgoing } from '../machine/change';
 import type { MachineEvent, ResultOf } from '../machine/events';
 import type { MachineRecord } from '../machine/record';
 import type { ChangeFeed } from './change-feed';
+import type { HistoryKeeper } from './history-keeper';
 import type { Lane } from './job-queue';
 import type { Committed, Work } from './transaction';
 import type { Workspace } from './workspace';
@@ -25,6 +26,7 @@ type FleetParts = {
   clock: ProcessClock;
   clockWatch: ClockWatch;
   feed: ChangeFeed;
+  history: HistoryKeeper;
   log: Logger;
   pacer: Pacer;
   send: SendToMachines;
@@ -138,7 +140,7 @@ export class Fleet {
   }
 
   private async run(jobs: Job[], { alone } = { alone: false }): Promise<void> {
-    const { db, clock, clockWatch, feed, send, log } = this.parts;
+    const { db, clock, clockWatch, feed, history, send, log } = this.parts;
     let committed: Committed;
     try {
       committed = await inTransaction(db, tx => loadStepStore({ tx, clock, clockWatch, store: this.store }, jobs));
@@ -147,13 +149,14 @@ export class Fleet {
       return this.recover(jobs, error, alone);
     }
 
-    const { saved, outgoing, warnings, notice, dueAt, answers } = committed;
+    const { saved, deeds, outgoing, warnings, notice, dueAt, answers } = committed;
     this.store.remember(db, saved);
     if (outgoing.length > 0)
       send(outgoing);
     if (notice.userIds.length > 0)
       feed.publish(notice);
     warnings.forEach(({ fields, message }) => log.warn(fields, message));
+    history.count(deeds);
     this.onDue?.(dueAt);
     answers.forEach((answer, index) => {
       const job = jobs[index]!;

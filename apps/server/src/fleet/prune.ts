@@ -1,18 +1,22 @@
 import type { Cancel } from '@scent/core';
-import type { Period } from '../db/action-queries';
+import type { Period } from '../db/action-pools';
 import type { Context } from './context';
 import { DAY, HOUR, MINUTE } from '@scent/core';
-import { usersWithExcessActions } from '../db/action-queries';
+import { deleteSomeActions, deleteSomeExcess, poolsToPrune } from '../db/action-pools';
 import { alertIdFloor } from '../db/alert-ids';
+import { deleteSomeIds } from '../db/request-queries';
 
 const PRUNE_EVERY_MS = 10 * MINUTE;
 const ACTIONS_KEPT_MS = 30 * DAY;
 const ALERTS_KEPT_MS = 400 * DAY;
 const ENDED_GRANTS_KEPT_MS = 90 * DAY;
 
-async function pruneActions({ db, commandCap }: Context, tooOld: Period): Promise<void> {
-  for (const userId of await usersWithExcessActions(db, tooOld))
-    await commandCap.prune(userId, tooOld);
+async function pruneActions({ db, history, clock }: Context, tooOld: Period): Promise<void> {
+  for (const pool of await poolsToPrune(db, tooOld)) {
+    await history.inRounds(() => deleteSomeActions(db, pool, tooOld));
+    await history.inRounds(() => deleteSomeExcess(db, pool));
+  }
+  await history.inRounds(() => deleteSomeIds(db, { now: clock.now() }));
 }
 
 /** Machines that joined and were never registered. */

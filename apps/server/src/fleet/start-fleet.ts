@@ -5,9 +5,9 @@ import { Pacer } from '../base/pacer';
 import { asStartupError } from '../db/storage';
 import { ChangeFeed } from './change-feed';
 import { followClockSteps } from './clock-steps';
-import { CommandCap } from './command-cap';
 import { startDueTimer } from './due-timer';
 import { Fleet } from './fleet';
+import { HistoryKeeper } from './history-keeper';
 import { ReportIntake } from './report-intake';
 
 type Parts = Pick<Context, 'db' | 'clock' | 'log'> & { send: SendToMachines };
@@ -16,10 +16,10 @@ export function createContext({ db, clock, log, send }: Parts): Context {
   const clockWatch = new ClockWatch(clock, db.shared);
   const feed = new ChangeFeed(clock, clockWatch);
   const pacer = new Pacer(clock);
-  const fleet = new Fleet({ db, clock, clockWatch, feed, log, pacer, send });
+  const history = new HistoryKeeper(db, clock, log);
+  const fleet = new Fleet({ db, clock, clockWatch, feed, history, log, pacer, send });
   const intake = new ReportIntake(fleet, clock);
-  const commandCap = new CommandCap(db, clock, log);
-  return { db, clock, clockWatch, log, feed, fleet, intake, commandCap, pacer };
+  return { db, clock, clockWatch, log, feed, fleet, intake, history, pacer };
 }
 
 /** Picks up where the last run left off. Returns what stops it again. */

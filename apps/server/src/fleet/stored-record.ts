@@ -37,6 +37,8 @@ export function stateOf(record: MachineRecord): MachineState {
     intensity: record.intensity,
     timer: record.timer,
     hasTimers: record.hasTimers,
+    timerSetBy: record.timerSetBy,
+    bookedSwitchOff: record.bookedSwitchOff,
     fault: record.fault,
     alerted: record.alerted,
     clearedAt: record.clearedAt,
@@ -50,8 +52,7 @@ export function stateOf(record: MachineRecord): MachineState {
     latest: record.latest,
     unanswered: record.unanswered,
     reportedSeq: record.reportedSeq,
-    offOrder: record.offOrder,
-    nextOffAt: record.nextOffAt,
+    nextTryAt: record.nextTryAt,
   };
 }
 

@@ -1,6 +1,7 @@
 import type { ProcessClock } from '../base/clock';
 import type { ClockWatch } from '../base/clock-watch';
 import type { Database } from '../db/database';
+import type { ActionRow } from '../db/tables';
 import type { Effect, Outgoing } from '../machine/change';
 import type { MachineRecord } from '../machine/record';
 import type { ChangeNotice } from './change-feed';
@@ -30,6 +31,7 @@ type Answer = { result: unknown } | { refusal: ApiError } | 'blocked';
 /** What is left to do once the transaction has committed. */
 export type Committed = {
   saved: MachineRecord[];
+  deeds: ActionRow[];
   outgoing: Outgoing[];
   warnings: SortedEffects['warnings'];
   notice: ChangeNotice;
@@ -85,11 +87,11 @@ export async function loadStepStore({ tx, clock, clockWatch, store }: Parts, job
   }
 
   const sorted = sortEffects(effects, records);
-  await storeEffects(tx, sorted, now);
+  const deeds = await storeEffects(tx, sorted, now);
   const saved = await store.save(tx, records, loaded);
 
   const userIds = usersTold(sorted, saved, loaded);
   const dueAt = saved.reduce((first, record) => Math.min(first, nextDue(record)), Infinity);
   const { outgoing, warnings, outcomes } = sorted;
-  return { saved, outgoing, warnings, notice: { userIds, outcomes }, dueAt, answers };
+  return { saved, deeds, outgoing, warnings, notice: { userIds, outcomes }, dueAt, answers };
 }

@@ -1,5 +1,5 @@
 import type { Draft } from './change';
-import type { MachineRecord, OffOrder, OpenCommand } from './record';
+import type { MachineRecord, OpenCommand } from './record';
 import { COMMAND_LIFETIME_MS, SECOND } from '@scent/core';
 import { owe } from './own-commands';
 
@@ -18,9 +18,14 @@ function shiftCommand(command: OpenCommand, stepMs: number): OpenCommand {
 }
 
 /** A guest's order never comes to outlast their access, which is a date. */
-function shiftOrder(order: OffOrder, { ownerId }: MachineRecord, stepMs: number): OffOrder {
-  const byMs = order.userId === ownerId ? stepMs : Math.min(0, stepMs);
-  return { ...order, givenAt: order.givenAt + byMs, until: order.until + byMs };
+function shiftOrder(machine: Draft, stepMs: number): void {
+  const ask = machine.latest.power;
+  if (!ask?.whenBack)
+    return;
+  const { userId, givenAt, until } = ask.whenBack;
+  const byMs = userId === machine.ownerId ? stepMs : Math.min(0, stepMs);
+  const whenBack = { userId, givenAt: givenAt + byMs, until: until + byMs };
+  machine.latest = { ...machine.latest, power: { ...ask, whenBack } };
 }
 
 /** Times that measure a wait move with the clock. Dates, such as that of a refill, stay as they were noted. */
@@ -30,8 +35,8 @@ function shift(machine: Draft, stepMs: number, { now, startedAt }: ClockNow): vo
   machine.lastSeen = moved(machine.lastSeen);
   machine.taps = machine.taps.map(tap => ({ ...tap, at: moved(tap.at) }));
   machine.quietUntil &&= machine.quietUntil + stepMs;
-  machine.nextOffAt &&= machine.nextOffAt + stepMs;
-  machine.offOrder &&= shiftOrder(machine.offOrder, machine, stepMs);
+  machine.nextTryAt &&= machine.nextTryAt + stepMs;
+  shiftOrder(machine, stepMs);
   machine.open = machine.open.map(command => shiftCommand(command, stepMs));
   if (machine.ownerId !== null)
     owe(machine, 'time');

@@ -1,5 +1,6 @@
 import type { Report } from '@scent/core';
 import type { Change, Draft } from './change';
+import type { MachineRecord } from './record';
 
 // A machine's counters (`boot`, `rev` and `seq`), for when its firmware or its flash gets them wrong.
 
@@ -10,6 +11,11 @@ const MESSAGES = {
   boot: 'A machine\'s boot counter went back or stood still, so its reports are ignored. Pair it again',
   rev: 'Ignored a report whose rev did not rise',
 };
+
+/** It has carried out a command that the server never numbered, as far as a restored database knows. */
+export function hasForgottenCommands(machine: MachineRecord, { seq }: Report): boolean {
+  return seq > machine.seq && seq <= MAX_REPORTED_SEQ;
+}
 
 /** For a report that is taken. */
 export function takeCounters(machine: Draft, { seq }: Report): void {

@@ -2,13 +2,14 @@ import type { Change, Refusal } from './change';
 import { takeCommand } from './commands';
 import { editDetails } from './details';
 import { forgetUser } from './forget-user';
+import { extendAccess, revokeAccess } from './guests';
 import { dismissMiss } from './misses';
 import { refill, setCapacity } from './oil';
+import { cancelOrder, giveOrder } from './orders';
 import { discard, discardIfAbandoned, pairAgain, register, remove } from './ownership';
 import { closeLink, loseLinkUnseen } from './presence';
 import { takeReport } from './reports';
 import { restoreFromBackup } from './restore';
-import { cancelOrder, extendAccess, giveOrder, revokeAccess } from './servers-off';
 
 /** All that can happen to a machine, and the rule for each. A rule's second parameter is its event's fields. */
 export const RULES = {

@@ -5,7 +5,7 @@ import { MINUTE, OIL_LOW_FRACTION, remainingMl } from '@scent/core';
 import { isOutOfOil } from './oil';
 
 /** A fault that the machine reports again within this time is still the same incident. */
-const QUIET_MS = 10 * MINUTE;
+export const QUIET_MS = 10 * MINUTE;
 
 type Incident = { kind: AlertKind; says: string; holds: (machine: MachineRecord, now: number) => boolean };
 

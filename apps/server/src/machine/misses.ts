@@ -1,18 +1,18 @@
 import type { SettingType } from '@scent/core';
 import type { Change } from './change';
 import type { Ask, MachineRecord } from './record';
-import { remainingMl } from '@scent/core';
-import { restsAt, setLatest } from './latest';
+import { remainingMl, supports } from '@scent/core';
+import { restsAt, setLatest } from './asks';
 
 /**
  * A silent machine that last reported the asked value has missed nothing, as far as is known. The mark
  * stays on the ask all the same, until a report has shown that.
  */
 export function isMiss(machine: MachineRecord, ask: Ask): boolean {
-  return ask.marked === true && !restsAt(machine, ask.setting);
+  return ask.marked === true && !restsAt(machine, ask.setting) && supports(machine, ask.setting.type);
 }
 
-export function missedOff(machine: MachineRecord): Ask | undefined {
+function missedOff(machine: MachineRecord): Ask | undefined {
   const ask = machine.latest.power;
   const isOff = ask?.setting.type === 'power' && ask.setting.payload.power === 'off';
   return isOff && isMiss(machine, ask) ? ask : undefined;
@@ -29,9 +29,9 @@ export function dismissMiss(change: Change, { setting, order }: { setting: Setti
 export function alertMissedOff(change: Change): void {
   const { machine, effects } = change;
   const ask = missedOff(machine);
-  const stillOn = ask?.state === 'failed' && machine.power === 'on';
+  const stillOn = ask?.result === 'failed' && machine.power === 'on';
   // An empty bottle has an alert of its own.
-  const serverKeepsTrying = machine.offOrder !== null || remainingMl(machine.oil) === 0;
+  const serverKeepsTrying = ask?.whenBack !== undefined || remainingMl(machine.oil) === 0;
   if (!stillOn || ask.alerted || serverKeepsTrying || machine.ownerId === null)
     return;
   setLatest(change, { ...ask, alerted: true });

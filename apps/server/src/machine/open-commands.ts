@@ -1,37 +1,33 @@
 import type { Ack, Outcome, Reason } from '@scent/core';
 import type { Change } from './change';
-import type { LatestTap, OpenCommand } from './record';
+import type { Failure, LatestTap, MachinesReason, OpenCommand } from './record';
 import { REPEAT_EVERY_MS, RETRY_EXPIRED_MS } from '@scent/core';
-import { confirm, miss } from './latest';
+import { confirm, miss, noteProgress } from './asks';
 import { isSetting } from './record';
 
-type Ending = Pick<Outcome, 'state' | 'reason'>;
-type NewCommand = Pick<OpenCommand, 'what' | 'from' | 'key' | 'expiresAt' | 'failsAs'>;
+type Ending = { state: Outcome['state']; reason?: Failure };
+type NewCommand = Pick<OpenCommand, 'what' | 'from' | 'ask' | 'expiresAt' | 'failsAs'>;
 
 /** Has a command's new state stored, and told to whoever waits for it. */
-export function tell({ machine, effects }: Change, { from, key }: OpenCommand, { state, reason }: Ending): void {
-  const machineId = machine.id;
-  if (from)
-    effects.push({ type: 'outcome', outcome: { userId: from.userId, id: from.id, machineId, state, reason } });
-  if (key) {
-    effects.push({
-      type: 'progress',
-      progress: { actionId: key.actionId, order: key.order, machineId, state, reason },
-    });
-  }
+export function tell(change: Change, { from }: OpenCommand, { state, reason }: Ending): void {
+  if (!from)
+    return;
+  const outcome = { userId: from.userId, id: from.id, machineId: change.machine.id, state, reason };
+  change.effects.push({ type: 'outcome', outcome });
+  noteProgress(change, [from.actionId], { state, reason });
 }
 
 /** Does nothing for a command that a newer ask has replaced. */
-function endAsk(change: Change, { what, key, sendings }: OpenCommand, { state, reason = 'refused' }: Ending): void {
-  const ask = isSetting(what) ? change.machine.latest[what.type] : undefined;
-  if (!ask || ask.order !== key?.order)
+function endAsk(change: Change, command: OpenCommand, { state, reason = 'refused' }: Ending): void {
+  const ask = isSetting(command.what) ? change.machine.latest[command.what.type] : undefined;
+  if (!ask || ask.order !== command.ask?.order)
     return;
-  const heardNothing = reason === 'timeout' || (reason === 'access_expired' && sendings > 0);
+  const heardNothing = reason === 'timeout' || (reason === 'access_expired' && command.sendings > 0);
   if (state === 'acked')
     confirm(change, ask);
-  // The server's further tries of an Off tell nothing new by failing.
-  else if (ask.state === 'open')
-    miss(change, ask, { state: heardNothing ? 'unanswered' : 'failed', reason });
+  // The server's own further tries tell nothing new by failing.
+  else if (ask.result === 'waiting')
+    miss(change, ask, { result: heardNothing ? 'unconfirmed' : 'failed', reason });
 }
 
 /** Every command that ends, ends here. */
@@ -62,12 +58,12 @@ export function nextNumber({ machine, now }: Change): Pick<OpenCommand, 'seq' | 
 }
 
 /** A machine has at most one open command of a type: the newest. */
-export function openCommand(change: Change, { what, from, key, expiresAt, failsAs }: NewCommand): OpenCommand {
+export function openCommand(change: Change, { what, from, ask, expiresAt, failsAs }: NewCommand): OpenCommand {
   const { machine, now } = change;
   failCommands(change, older => older.what.type === what.type && 'superseded');
   // Numbered only once the machine has reported on this link, as it may be ahead of a restored database.
   const { seq, wireId } = machine.link === null ? { seq: 0, wireId: '' } : nextNumber(change);
-  const command = { what, wireId, from, key, seq, sendings: 0, expiresAt, failsAs, sendAt: now };
+  const command = { what, wireId, from, ask, seq, sendings: 0, expiresAt, failsAs, sendAt: now };
   machine.open = [...machine.open, command];
   return command;
 }
@@ -89,6 +85,7 @@ export function takeAck(change: Change, ack: Ack): OpenCommand | undefined {
     machine.open = machine.open.map(open => (open === command ? { ...open, sendAt } : open));
     return;
   }
-  settle(change, command, ack.ok ? { state: 'acked' } : { state: 'failed', reason: ack.reason ?? 'refused' });
+  const reason = ack.reason as MachinesReason | undefined ?? 'refused';
+  settle(change, command, ack.ok ? { state: 'acked' } : { state: 'failed', reason });
   return command;
 }

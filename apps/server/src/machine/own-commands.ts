@@ -51,12 +51,14 @@ export function openOwnCommand(change: Change, what: OpenCommand['what']): void 
 }
 
 export function openOwedCommands(change: Change): void {
-  if (change.machine.link === null)
+  const { machine } = change;
+  if (machine.link === null)
     return;
-  for (const type of change.machine.owed)
+  for (const type of machine.owed)
     openOwnCommand(change, { type });
-  if (change.machine.leftovers.length > 0)
-    change.machine.leftovers = change.machine.leftovers.filter(type => supports(change.machine, type));
-  for (const type of change.machine.leftovers)
+  // Firmware that lacks a setting can't have an earlier owner's.
+  if (machine.leftovers.some(type => !supports(machine, type)))
+    machine.leftovers = machine.leftovers.filter(type => supports(machine, type));
+  for (const type of machine.leftovers)
     openOwnCommand(change, currentSetting(FACTORY_SETTINGS, type));
 }

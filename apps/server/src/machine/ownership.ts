@@ -62,7 +62,7 @@ export function pairAgain({ machine }: Change, { claim }: Pick<MachineRecord, 'c
 export function remove(change: Change): void {
   const { machine, now, effects } = change;
   failCommands(change, () => 'not_found');
-  effects.push({ type: 'disowned', machineId: machine.id, ownerId: machine.ownerId ?? '' });
+  effects.push({ type: 'disowned', machineId: machine.id });
   const { version, link, lastSeen, boot, rev, uptimeMs, seq } = machine;
   Object.assign(machine, newMachineRecord(machine, now), { version, link, lastSeen, boot, rev, uptimeMs, seq });
   owe(machine, 'reset');

@@ -1,9 +1,11 @@
 import type {
   AlertKind,
+  AskResult,
   DailyUse,
   Latest,
   Outcome,
   Power,
+  Reason,
   Setting,
   SettingType,
   Slot,
@@ -15,37 +17,51 @@ import { DEFAULT_CAPACITY_ML, isSettingType, serialEnding } from '@scent/core';
 /** What the server tells a machine on its own account. The payload is made at each sending. */
 export type OwnCommandType = 'time' | 'name' | 'reset';
 
-/** Names a stored command, together with its machine. */
-export type CommandKey = Readonly<{ actionId: string; order: number }>;
+/** A reason that a machine gave for refusing. Newer firmware may have words of its own. */
+export type MachinesReason = string & { readonly saidBy: 'machine' };
+export type Failure = Reason | MachinesReason;
+
+/** Names an ask: the action that it is part of, and its place among the machine's asks. */
+export type AskKey = Readonly<{ actionId: string; order: number }>;
+
+/** "Switch off when it's back", or on. */
+export type Order = Readonly<{ userId: string; givenAt: number; until: number }>;
 
 /** The last thing of one type that was asked of the machine, and how that stands. */
-export type Ask = CommandKey & Readonly<Pick<Latest, 'otherOrder' | 'state' | 'reason'> & {
+export type Ask = AskKey & Readonly<Pick<Latest, 'otherOrder' | 'cause'> & {
   setting: Setting;
-  /** `machine` is its button. */
-  source: 'user' | 'machine' | 'server';
+  result: AskResult;
+  reason?: Failure;
   from?: NonNullable<Latest['own']> & { userId: string };
-  /** Earlier commands for the same value that it replaced while they were open. */
-  followers?: readonly CommandKey[];
+  /** Earlier actions that were still trying for the same value. They end as this does. */
+  followers?: readonly string[];
   /** It took the place of an open command or a miss for the same value. */
   inherited?: true;
   /** It is not known to have taken effect, and nobody has dismissed that. */
   marked?: true;
   alerted?: true;
+  /** The server keeps trying it. */
+  whenBack?: Order;
 }>;
 
-export type SentCommand = Readonly<{ setting: Setting; order?: number; seq: number; boot: number; applyBy: number }>;
-
-/** "Switch off when it's back". */
-export type OffOrder = Readonly<{ userId: string; givenAt: number; until: number }>;
+/** `userId` is absent for the server's own. */
+export type SentCommand = Readonly<{
+  setting: Setting;
+  ask?: AskKey;
+  userId?: string;
+  seq: number;
+  boot: number;
+  applyBy: number;
+}>;
 
 export type OpenCommand = Readonly<{
   what: Setting | { type: OwnCommandType };
   /** Clients' ids are only unique per user, so the machine is given an id of the server's, with `seq`. */
   wireId: string;
-  /** Null for the server's own commands. */
-  from: { userId: string; id: string } | null;
-  /** For a command that is part of an action. */
-  key?: CommandKey;
+  /** Names the stored command. Null for the server's own. */
+  from: { userId: string; id: string; actionId: string } | null;
+  /** The ask that it delivers, if any. */
+  ask?: AskKey;
   /** 0 until it is first sent. */
   seq: number;
   sendings: number;
@@ -73,6 +89,8 @@ export type OilLedger = Readonly<{
   /** The machine was cut off at the last reset, so its next totals span that reset. */
   resetWhileAway: boolean;
   totals: readonly number[] | null;
+  /** From a restore until the next refill: when the level was last known. */
+  levelAsOf?: number;
   history: Readonly<DailyUse>;
   trackedSince: number;
 }>;
@@ -132,6 +150,10 @@ export type MachineState = {
   intensity: number;
   timer: Timer | null;
   hasTimers: boolean;
+  /** The user whose command set it, if that is known. */
+  timerSetBy: string;
+  /** The time of the last switch-off that was put in the activity. */
+  bookedSwitchOff: number;
   fault: string;
 
   /** Incidents that the owner has been told of. */
@@ -155,9 +177,8 @@ export type MachineState = {
   unanswered: readonly SentCommand[];
   /** The `seq` of its newest report. */
   reportedSeq: number;
-  offOrder: OffOrder | null;
-  /** The server sends no Off of its own before this. */
-  nextOffAt: number;
+  /** The server doesn't try the latest power ask again before this. */
+  nextTryAt: number;
 };
 
 /** Everything about one machine. Both halves are stored as JSON, so a change to their shape needs a migration. */
@@ -194,6 +215,8 @@ export function newMachineRecord({ id, serial, claim }: MachineIdentity, now: nu
     slots: [],
     timer: null,
     hasTimers: false,
+    timerSetBy: '',
+    bookedSwitchOff: 0,
     fault: 'none',
     oil: fullBottle(now),
     meter: { since: null, doubted: null },
@@ -209,8 +232,7 @@ export function newMachineRecord({ id, serial, claim }: MachineIdentity, now: nu
     latest: {},
     unanswered: [],
     reportedSeq: 0,
-    offOrder: null,
-    nextOffAt: 0,
+    nextTryAt: 0,
   };
 }
 

@@ -1,16 +1,18 @@
-import type { Report } from '@scent/core';
+import type { Report, SettingValues } from '@scent/core';
 import type { Change } from './change';
 import type { MachineRecord, OpenCommand } from './record';
-import { hasSetting, sameSlots, withSetting } from '@scent/core';
+import { ACK_MARGIN_MS, endOf, hasSetting, sameSlots, sameTimer, withSetting } from '@scent/core';
+import { reviewLatest } from './asks';
 import { findPress, takePress } from './button';
 import { noteWentBack, takeCounters } from './counters';
-import { reviewLatest } from './latest';
+import { creditChanges } from './credit';
 import { alertMissedOff } from './misses';
 import { countWork, switchOffIfEmpty } from './oil';
 import { takeAck } from './open-commands';
 import { owe, takeOwnAnswer } from './own-commands';
 import { isSetting } from './record';
-import { fulfilOrder } from './servers-off';
+import { sendOpenCommandsNow } from './sending';
+import { isOverdue, takeSwitchOff } from './switch-offs';
 import { refreshOffset } from './time';
 import { dropAnswered } from './unanswered';
 
@@ -19,6 +21,17 @@ export type ReportArrived = { report: Report; link: string; claimHash: string };
 
 function isNewer(report: Report, machine: MachineRecord): boolean {
   return report.boot > machine.boot || (report.boot === machine.boot && report.rev > machine.rev);
+}
+
+/** What the report doesn't say, or says again, stays as it is known. */
+function valuesIn(report: Report, known: SettingValues): SettingValues {
+  const { power = known.power, intensity = known.intensity, slots = known.slots, timer = null } = report;
+  return {
+    power,
+    intensity,
+    slots: sameSlots(slots, known.slots) ? known.slots : slots,
+    timer: timer === 'unknown' || sameTimer(timer, known.timer) ? known.timer : timer,
+  };
 }
 
 function takeState(change: Change, report: Report): void {
@@ -33,19 +46,17 @@ function takeState(change: Change, report: Report): void {
   machine.reportedSeq = report.seq;
   takeCounters(machine, report);
   machine.firmware = report.firmware ?? machine.firmware;
-  machine.power = report.power ?? machine.power;
-  machine.intensity = report.intensity ?? machine.intensity;
-  machine.hasTimers = report.timer !== undefined;
-  machine.timer = report.timer === 'unknown' ? machine.timer : report.timer ?? null;
   machine.fault = report.fault ?? machine.fault;
-  if (report.slots && !sameSlots(report.slots, machine.slots))
-    machine.slots = report.slots;
+  machine.hasTimers = report.timer !== undefined;
+  const { power, intensity, slots, timer } = machine;
+  Object.assign(machine, valuesIn(report, machine));
+  creditChanges(change, { power, intensity, slots, timer }, report);
 }
 
 function takeLink(change: Change, link: string): void {
-  const { machine, now } = change;
+  const { machine } = change;
   machine.link = link;
-  machine.open = machine.open.map(command => ({ ...command, sendAt: now }));
+  sendOpenCommandsNow(change);
   if (machine.ownerId !== null) {
     refreshOffset(change);
     owe(machine, 'time');
@@ -53,17 +64,15 @@ function takeLink(change: Change, link: string): void {
 }
 
 /** After a repeat, an `ok` with another value may only mean that the button was pressed in between. */
-function beliesItsOk(machine: MachineRecord, report: Report, { what, sendings }: OpenCommand): boolean {
-  if (!report.ack?.ok || sendings !== 1 || !isSetting(what))
+function beliesItsOk({ machine, now }: Change, report: Report, { what, sendings }: OpenCommand): boolean {
+  // A timer that ends as it arrives is never reported.
+  if (!report.ack?.ok || sendings !== 1 || !isSetting(what) || endOf(what) <= now + ACK_MARGIN_MS)
     return false;
-  const asked = withSetting(machine, what);
-  const { power = asked.power, intensity = asked.intensity, slots = asked.slots } = report;
-  return !hasSetting({ power, intensity, slots, timer: asked.timer }, what);
+  return !hasSetting(valuesIn(report, withSetting(machine, what)), what);
 }
 
 function drawConclusions(change: Change): void {
   reviewLatest(change);
-  fulfilOrder(change);
   alertMissedOff(change);
   switchOffIfEmpty(change);
 }
@@ -76,13 +85,18 @@ export function takeReport(change: Change, { report, link, claimHash }: ReportAr
 
   const newer = isNewer(report, machine);
   const answered = report.ack ? machine.open.find(({ wireId }) => wireId === report.ack?.id) : undefined;
-  const belied = answered !== undefined && beliesItsOk(machine, report, answered);
-  const press = newer && !belied ? findPress(machine, report, report.ack?.ok ? answered?.seq : undefined) : undefined;
+  const belied = answered !== undefined && beliesItsOk(change, report, answered);
+  const okSeq = report.ack?.ok ? answered?.seq : undefined;
+  const wasOverdue = isOverdue(machine, change.now);
+  const offByTimer = newer && takeSwitchOff(change, report);
+  const press = newer && !belied && !offByTimer ? findPress(machine, report, okSeq) : undefined;
   if (newer) {
     takeState(change, report);
     dropAnswered(machine, report, report.ack?.reason === 'expired' ? undefined : answered?.seq);
     if (machine.link !== link)
       takeLink(change, link);
+    else if (wasOverdue && !isOverdue(machine, change.now))
+      sendOpenCommandsNow(change);
   }
   else {
     noteWentBack(change, report, link);

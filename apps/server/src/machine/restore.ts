@@ -2,6 +2,7 @@ import type { Change } from './change';
 import { SETTING_TYPES } from '@scent/core';
 import { dismissMiss } from './misses';
 import { failCommands } from './open-commands';
+import { endOrder } from './orders';
 import { loseLinkUnseen } from './presence';
 import { isRemoved } from './record';
 
@@ -9,9 +10,11 @@ import { isRemoved } from './record';
 export function restoreFromBackup(change: Change): void {
   const { machine, now } = change;
   failCommands(change, () => 'timeout');
-  machine.offOrder = null;
+  endOrder(change);
   SETTING_TYPES.forEach(setting => dismissMiss(change, { setting }));
   loseLinkUnseen(change);
+  // The bottle may have been changed since, so the machine's next totals are a new starting point.
+  machine.oil = { ...machine.oil, totals: null, levelAsOf: machine.oil.levelAsOf ?? machine.lastSeen };
   machine.version = Math.max(machine.version, now);
   change.deleted = isRemoved(machine);
 }

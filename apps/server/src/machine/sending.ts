@@ -4,6 +4,7 @@ import type { MachineRecord, OpenCommand } from './record';
 import { ACK_MARGIN_MS, onReceiverClock, REPEAT_EVERY_MS } from '@scent/core';
 import { nextNumber, tell } from './open-commands';
 import { isSetting } from './record';
+import { isOverdue } from './switch-offs';
 import { noteSent } from './unanswered';
 
 function instructionFor({ machine, now }: Change, { what }: OpenCommand): Instruction {
@@ -15,6 +16,11 @@ function instructionFor({ machine, now }: Change, { what }: OpenCommand): Instru
   }
 }
 
+/** An overdue switch-off would undo an On as soon as the machine learns the time, and a new timer would drop it. */
+function waitsForTime(machine: MachineRecord, { what }: OpenCommand, at: number): boolean {
+  return isOverdue(machine, at) && (what.type === 'timer' || (what.type === 'power' && what.payload.power === 'on'));
+}
+
 function canStillBeSent(machine: MachineRecord, command: OpenCommand, at: number): boolean {
   return machine.link !== null && !command.silenced && at < command.expiresAt - ACK_MARGIN_MS;
 }
@@ -23,7 +29,7 @@ function canStillBeSent(machine: MachineRecord, command: OpenCommand, at: number
 function send(change: Change, due: OpenCommand): OpenCommand {
   const { machine, now, effects } = change;
   const sendAt = now + REPEAT_EVERY_MS;
-  if (!canStillBeSent(machine, due, now))
+  if (!canStillBeSent(machine, due, now) || waitsForTime(machine, due, now))
     return { ...due, sendAt };
 
   const wasQueued = due.seq === 0;
@@ -36,8 +42,13 @@ function send(change: Change, due: OpenCommand): OpenCommand {
   const command = { id: wireId, seq, boot: machine.boot, applyBy, ...instructionFor(change, due) };
   effects.push({ type: 'send', machineId: machine.id, outgoing: { serial: machine.serial, command } });
   if (isSetting(due.what))
-    noteSent(machine, { setting: due.what, order: due.key?.order, seq, boot: machine.boot, applyBy });
+    noteSent(machine, { setting: due.what, ask: due.ask, userId: due.from?.userId, seq, boot: machine.boot, applyBy });
   return { ...due, seq, wireId, sendAt, sendings: due.sendings + 1 };
+}
+
+/** For when what kept them from the machine has gone. */
+export function sendOpenCommandsNow({ machine, now }: Change): void {
+  machine.open = machine.open.map(command => ({ ...command, sendAt: now }));
 }
 
 export function sendDueCommands(change: Change): void {

@@ -44,8 +44,8 @@ it('sends a command, repeats it under the same id, and settles it on the acknowl
   const acked = frozenStep(repeated.record, report({ power: 'on', ack: { id: command.id, ok: true } }), NOW + 3000);
   expect(acked.effects).toMatchObject([
     { type: 'outcome', outcome: { id: 'tap', state: 'acked' } },
-    { type: 'progress', progress: { actionId: 'action', state: 'acked' } },
-    { type: 'progress', progress: { actionId: 'action', result: 'done' } },
+    { type: 'progress', progress: { actionId: 'action', news: { state: 'acked' } } },
+    { type: 'progress', progress: { actionId: 'action', news: { result: 'done' } } },
   ]);
   expect(acked.record).toMatchObject({ power: 'on', open: [] });
 });

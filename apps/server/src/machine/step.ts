@@ -5,11 +5,11 @@ import { Refusal } from './change';
 import { RULES } from './events';
 import { raiseAlerts } from './incidents';
 import { expireCommands } from './open-commands';
+import { keepOrder, nextOrderDue } from './orders';
 import { openOwedCommands } from './own-commands';
 import { nextPresenceDue, updatePresence } from './presence';
-import { newMachineRecord } from './record';
+import { nextRunOutDue, takeRunOut } from './run-out';
 import { nextCommandDue, sendDueCommands } from './sending';
-import { keepOrder, nextOrderDue } from './servers-off';
 import { nextOffsetDue, refreshOffset } from './time';
 import { raiseVersion } from './version';
 
@@ -20,6 +20,7 @@ export type Step<Result> = { record: MachineRecord | null; effects: Effect[]; re
 function catchUp(change: Change): void {
   expireCommands(change);
   updatePresence(change);
+  takeRunOut(change);
   if (change.now >= nextOffsetDue(change.machine) || change.machine.owed.includes('time'))
     refreshOffset(change);
 }
@@ -38,9 +39,7 @@ export function step<Event extends MachineEvent>(
   event: Event,
   now: number,
 ): Step<ResultOf<Event>> | Refusal {
-  // Laid over a new record, all copies have one shape. A spread's differ, which slows every rule that reads them.
-  const machine = Object.assign(newMachineRecord(record, now), record);
-  const change: Change = { machine, now, effects: [], deleted: false };
+  const change: Change = { machine: { ...record }, now, effects: [], deleted: false };
   const rule = RULES[event.type] as (change: Change, event: MachineEvent) => ResultOf<Event> | Refusal;
 
   catchUp(change);
@@ -54,8 +53,9 @@ export function step<Event extends MachineEvent>(
   return { record: change.machine, effects: change.effects, result };
 }
 
+const DUE_TIMES = [nextCommandDue, nextOrderDue, nextRunOutDue, nextPresenceDue, nextOffsetDue];
+
 /** When the machine next needs a `due` event if nothing else happens. */
 export function nextDue(record: MachineRecord): number {
-  const dueAt = Math.min(nextCommandDue(record), nextOrderDue(record), nextPresenceDue(record), nextOffsetDue(record));
-  return Math.min(dueAt, Number.MAX_SAFE_INTEGER);
+  return DUE_TIMES.reduce((first, dueAt) => Math.min(first, dueAt(record)), Number.MAX_SAFE_INTEGER);
 }

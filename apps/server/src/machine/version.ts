@@ -3,13 +3,13 @@ import type { Change } from './change';
 import type { MachineRecord } from './record';
 import { isSettled, SETTING_TYPES } from '@scent/core';
 import { dequal } from 'dequal/lite';
-import { latestAsks } from './latest';
+import { latestAsks } from './asks';
 import { versionedView } from './view';
 
 type Field = keyof ReturnType<typeof versionedView>;
 
 /** Beside the fields, `changedAt` notes the ask of each type, under these keys. */
-const ASK_KEYS = new Map(SETTING_TYPES.map(type => [`latest.${type}`, type]));
+const askKeyOf = (type: SettingType) => `latest.${type}`;
 
 /** An ask is replaced whenever it changes, so there is no need to look inside one. */
 function sameValue(field: Field, left: unknown, right: unknown): boolean {
@@ -37,34 +37,29 @@ function tapHasEnded(before: MachineRecord, after: MachineRecord): boolean {
   return after.taps.some(tap => isSettled(tap) && !before.taps.includes(tap));
 }
 
-/** Raises `version` if the step changed anything that a user can see, and notes which fields. */
-export function raiseVersion({ machine, now }: Change, before: MachineRecord): void {
+/** Raises `version`, and notes that these fields changed with it. */
+export function noteChanged({ machine, now }: Change, keys: string[]): void {
+  // From the clock, so that it doesn't fall even when the database is restored.
+  const version = machine.version = Math.max(machine.version + 1, now);
+  machine.changedAt = { ...machine.changedAt, ...Object.fromEntries(keys.map(key => [key, version])) };
+}
+
+/** Raises `version` if the step changed anything that a user can see. */
+export function raiseVersion(change: Change, before: MachineRecord): void {
+  const { machine } = change;
   const fields = changedFields(before, machine);
   if (fields.length === 0 && !tapHasEnded(before, machine) && !bottleDiffers(before, machine))
     return;
-  // From the clock, so that it doesn't fall even when the database is restored.
-  machine.version = Math.max(machine.version + 1, now);
-  const changedAt = { ...machine.changedAt };
-  for (const field of fields)
-    changedAt[field] = machine.version;
-  for (const [key, type] of ASK_KEYS) {
-    if (machine.latest[type] !== before.latest[type])
-      changedAt[key] = machine.version;
-  }
-  machine.changedAt = changedAt;
+  const askKeys = SETTING_TYPES.filter(type => machine.latest[type] !== before.latest[type]).map(askKeyOf);
+  noteChanged(change, [...fields, ...askKeys]);
 }
 
-export function fieldsChangedSince({ changedAt }: MachineRecord, version: number): Field[] {
-  return Object.keys(changedAt).filter(field => changedAt[field]! > version && !ASK_KEYS.has(field)) as Field[];
+export function fieldsChangedSince({ changedAt }: MachineRecord, version: number): (Field | 'grant')[] {
+  return Object.keys(changedAt).filter(key => changedAt[key]! > version && !key.includes('.')) as Field[];
 }
 
 export function asksChangedSince({ changedAt }: MachineRecord, version: number): SettingType[] {
-  const types: SettingType[] = [];
-  for (const [key, type] of ASK_KEYS) {
-    if ((changedAt[key] ?? 0) > version)
-      types.push(type);
-  }
-  return types;
+  return SETTING_TYPES.filter(type => (changedAt[askKeyOf(type)] ?? 0) > version);
 }
 
 /** A command that has only been opened is not worth waking a poll for: its ending is about to. */
@@ -73,5 +68,5 @@ export function isWorthTelling(before: MachineRecord | undefined, after: Machine
     return !before;
   const fields = fieldsChangedSince(after, before.version);
   const asks = latestAsks(after).filter(ask => ask !== before.latest[ask.setting.type]);
-  return fields.length !== 1 || fields[0] !== 'latest' || asks.some(({ state }) => state !== 'open');
+  return fields.length !== 1 || fields[0] !== 'latest' || asks.some(({ result }) => result !== 'waiting');
 }

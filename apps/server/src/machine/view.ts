@@ -1,10 +1,10 @@
 import type { Machine, Miss } from '@scent/core';
-import type { MachineRecord } from './record';
-import { isoTime, oilPercent } from '@scent/core';
+import type { MachineRecord, Order } from './record';
+import { isoTime, LATEST_STATES, oilPercent } from '@scent/core';
+import { latestAsks } from './asks';
 import { faultsOf } from './incidents';
-import { latestAsks } from './latest';
 import { isMiss } from './misses';
-import { mayCancelOrder } from './servers-off';
+import { mayCancelOrder, orderFor } from './orders';
 
 export type GuestTerms = { id: string; startsAt: number; endsAt: number; canEditSchedule: boolean };
 
@@ -16,18 +16,20 @@ const KNOWN_FAULTS = ['none', 'pump', 'fan', 'oil_empty'];
 function missesOf(machine: MachineRecord): Miss[] {
   return latestAsks(machine)
     .filter(ask => isMiss(machine, ask))
-    .map(({ setting, reason = 'timeout', order }) => ({ ...setting, reason, at: isoTime(order) }));
+    .map(({ setting, reason = 'timeout', order, actionId }) => (
+      { ...setting, reason, at: isoTime(order), action: actionId }
+    ));
 }
 
 /** A guest learns nothing of what was asked before their access began, but for a miss that still stands. */
 function latestFor(machine: MachineRecord, { userId, grant }: Access): Machine['latest'] {
   const since = grant?.startsAt ?? 0;
   const seen: Machine['latest'] = {};
-  for (const { setting, order, otherOrder, state, reason, from, marked } of latestAsks(machine)) {
+  for (const ask of latestAsks(machine).filter(({ order, marked }) => order >= since || marked)) {
+    const { setting, order, result, reason, cause, from } = ask;
+    const otherOrder = ask.otherOrder >= since ? ask.otherOrder : 0;
     const own = from?.userId === userId ? { id: from.id, clientId: from.clientId, before: from.before } : undefined;
-    // Node.js takes many times longer over fields that follow a spread, and this runs for each machine of a list.
-    if (order >= since || marked)
-      seen[setting.type] = { order, otherOrder: otherOrder >= since ? otherOrder : 0, state, reason, own, ...setting };
+    seen[setting.type] = { ...setting, order, otherOrder, state: LATEST_STATES[result], reason, cause, own };
   }
   return seen;
 }
@@ -55,37 +57,39 @@ export function versionedView(machine: MachineRecord) {
     slots: machine.slots,
     timer: machine.timer,
     hasTimers: machine.hasTimers,
-    onWhenBack: null,
     fault,
     faults,
     unknownFault: KNOWN_FAULTS.includes(machine.fault) ? null : machine.fault,
     oilPercent: oilPercent(machine.oil),
     latest: machine.latest,
     missed: missesOf(machine),
-    offWhenBack: machine.offOrder,
+    offWhenBack: orderFor(machine, 'off'),
+    onWhenBack: orderFor(machine, 'on'),
   };
 }
 
-/** The fields of a user's view whose changes are noted. */
-export function changingView(machine: MachineRecord, access: Access) {
-  const { grant, userId } = access;
-  const { offOrder } = machine;
-  const view: Omit<ReturnType<typeof versionedView>, 'latest' | 'offWhenBack'> = versionedView(machine);
-  return Object.assign(view, {
-    lat: grant ? null : machine.lat,
-    lng: grant ? null : machine.lng,
-    latest: latestFor(machine, access),
-    offWhenBack: offOrder && { until: isoTime(offOrder.until), canCancel: mayCancelOrder(machine, userId) },
-  });
+/** A guest's view also changes when one grant follows another, of which the machine's record knows nothing. */
+function versionFor({ version }: MachineRecord, { grant }: Access): number {
+  return grant ? Math.max(version, grant.startsAt - 1) : version;
 }
 
 export function machineView(machine: MachineRecord, access: Access): Machine {
-  const { grant } = access;
-  return Object.assign(changingView(machine, access), {
-    version: machine.version,
+  const { grant, userId } = access;
+  const view = versionedView(machine);
+  const orderView = (order: Order | undefined) => (
+    order ? { until: isoTime(order.until), canCancel: mayCancelOrder(machine, userId) } : null
+  );
+  return {
+    ...view,
+    lat: grant ? null : machine.lat,
+    lng: grant ? null : machine.lng,
+    latest: latestFor(machine, access),
+    offWhenBack: orderView(view.offWhenBack),
+    onWhenBack: orderView(view.onWhenBack),
+    version: versionFor(machine, access),
     lastSeen: isoTime(machine.lastSeen),
     createdAt: isoTime(machine.createdAt),
-    role: grant ? 'guest' as const : 'owner' as const,
+    role: grant ? 'guest' : 'owner',
     grant: grant && { endsAt: isoTime(grant.endsAt), canEditSchedule: grant.canEditSchedule },
-  });
+  };
 }

@@ -12,8 +12,10 @@ import {
 import { z } from 'zod';
 import { actionStanding, submitAction, submitPutBack } from '../../control/actions';
 import { activityDetail, listActivity } from '../../control/activity';
+import { machineHistory } from '../../control/machine-history';
 import { idParams } from '../api';
-import { holdingOf, preferHeader } from '../holding';
+import { commandTerms } from '../command-terms';
+import { preferHeader } from '../holding';
 import { MAX_BATCH_BODY_BYTES } from '../limits';
 
 const switching = { config: { limit: 'commands' }, bodyLimit: MAX_BATCH_BODY_BYTES } as const;
@@ -25,19 +27,20 @@ function emptyAsAbsent<Schema extends z.ZodType>(schema: Schema) {
 
 const pageQuery = z.object({
   machineId: emptyAsAbsent(idSchema),
+  changesOnly: emptyAsAbsent(z.stringbool()).describe('With `machineId`: only what changed that machine'),
   before: emptyAsAbsent(z.string().max(100)),
   limit: z.coerce.number().pipe(wholeNumber('The limit', { min: 1, max: 100 })).default(50),
 });
 
 export function actionRoutes(api: Api, context: ApiContext): void {
-  const { limits, pacer } = context;
+  const { pacer } = context;
 
   api.post('/actions', {
     ...switching,
     schema: { ...answered, summary: 'Ask the same of many machines; each ends by itself', body: actionRequestSchema },
   }, async ({ caller, body }, reply) => {
-    await limits.charge('commanded', body.machineIds.length, reply);
-    return submitAction(context, caller, { ...body, ...holdingOf(reply) });
+    const terms = await commandTerms(context, reply, { machines: body.machineIds.length, settings: [body] });
+    return submitAction(context, caller, { ...body, ...terms });
   });
 
   api.post('/actions/put-back', {
@@ -48,8 +51,8 @@ export function actionRoutes(api: Api, context: ApiContext): void {
       body: putBackRequestSchema,
     },
   }, async ({ caller, body }, reply) => {
-    await limits.charge('commanded', body.machineIds.length, reply);
-    return submitPutBack(context, caller, { ...body, ...holdingOf(reply) });
+    const terms = await commandTerms(context, reply, { machines: body.machineIds.length, settings: [undefined] });
+    return submitPutBack(context, caller, { ...body, ...terms });
   });
 
   api.get('/actions/:id', {
@@ -66,7 +69,9 @@ export function actionRoutes(api: Api, context: ApiContext): void {
       querystring: pageQuery,
       response: { 200: activityPageSchema },
     },
-  }, ({ caller, query }) => pacer.run(caller.id, () => listActivity(context, caller, query)));
+  }, ({ caller, query: { machineId, ...page } }) => pacer.run(caller.id, () => (
+    machineId ? machineHistory(context, caller, { ...page, machineId }) : listActivity(context, caller, page)
+  )));
 
   api.get('/activity/:id', {
     schema: {

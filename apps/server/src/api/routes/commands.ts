@@ -3,7 +3,8 @@ import { batchAnswerSchema, batchRequestSchema, commandAnswerSchema, commandRequ
 import { z } from 'zod';
 import { getCommand, submitBatch, submitCommand } from '../../control/batches';
 import { idParams } from '../api';
-import { holdingOf, preferHeader } from '../holding';
+import { commandTerms } from '../command-terms';
+import { preferHeader } from '../holding';
 import { MAX_BATCH_BODY_BYTES } from '../limits';
 
 export function commandRoutes(api: Api, context: ApiContext): void {
@@ -17,8 +18,8 @@ export function commandRoutes(api: Api, context: ApiContext): void {
       response: { 200: batchAnswerSchema },
     },
   }, async ({ caller, body }, reply) => {
-    await context.limits.charge('commanded', body.commands.length, reply);
-    return submitBatch(context, caller, { ...body, ...holdingOf(reply) });
+    const terms = await commandTerms(context, reply, { machines: body.commands.length, settings: body.commands });
+    return submitBatch(context, caller, { ...body, ...terms });
   });
 
   api.post('/machines/:id/commands', {
@@ -30,9 +31,10 @@ export function commandRoutes(api: Api, context: ApiContext): void {
       body: commandRequestSchema,
       response: { 200: commandAnswerSchema },
     },
-  }, ({ caller, params, body }, reply) => {
+  }, async ({ caller, params, body }, reply) => {
+    const terms = await commandTerms(context, reply, { machines: 1, settings: [body] });
     const commands = [{ ...body, machineId: params.id }];
-    return submitCommand(context, caller, { ...body, commands, ...holdingOf(reply) });
+    return submitCommand(context, caller, { ...body, commands, ...terms });
   });
 
   api.get('/commands/:id', {

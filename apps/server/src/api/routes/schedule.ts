@@ -5,7 +5,8 @@ import { z } from 'zod';
 import { submitCommand } from '../../control/batches';
 import { readMachine } from '../../sharing/guarded-machines';
 import { idParams } from '../api';
-import { holdingOf, preferHeader } from '../holding';
+import { commandTerms } from '../command-terms';
+import { preferHeader } from '../holding';
 
 export function scheduleRoutes(api: Api, context: ApiContext): void {
   api.get('/machines/:id/schedule', {
@@ -28,9 +29,9 @@ export function scheduleRoutes(api: Api, context: ApiContext): void {
       body: scheduleRequestSchema,
       response: { 200: commandAnswerSchema },
     },
-  }, ({ caller, params, body: { id = randomUUID(), slots, ...tap } }, reply) => submitCommand(context, caller, {
-    ...tap,
-    ...holdingOf(reply),
-    commands: [{ id, machineId: params.id, type: 'schedule', payload: { slots } }],
-  }));
+  }, async ({ caller, params, body: { id = randomUUID(), slots, ...tap } }, reply) => {
+    const commands = [{ id, machineId: params.id, type: 'schedule' as const, payload: { slots } }];
+    const terms = await commandTerms(context, reply, { machines: 1, settings: commands });
+    return submitCommand(context, caller, { ...tap, ...terms, commands });
+  });
 }

@@ -1,0 +1,118 @@
+import type { Report, Setting } from '@scent/core';
+import type { Change } from './change';
+import type { Ask, MachineRecord } from './record';
+import { ACK_MARGIN_MS, currentSetting, sameSetting } from '@scent/core';
+import { confirm, isOwed, nextOrder, noteProgress, OFF, openAsk, setLatest, updateAsk } from './asks';
+import { hasForgottenCommands } from './counters';
+import { noteDeed } from './deeds';
+import { failCommands } from './open-commands';
+
+// At its time, a switch-off becomes an ask for Off, as if whoever set it had tapped then. So it ends an On order,
+// counts for Put back, and can be missed like any Off. Nothing is sent for it: the machine keeps the timer itself.
+
+type SwitchOff = { at: number; userId: string };
+
+function switchOffIn(setting: Setting, userId = ''): SwitchOff | undefined {
+  const timer = setting.type === 'timer' ? setting.payload.timer : null;
+  return timer?.kind === 'off' ? { at: timer.atUtcMs, userId } : undefined;
+}
+
+function heldSwitchOff(machine: MachineRecord): SwitchOff | undefined {
+  return switchOffIn(currentSetting(machine, 'timer'), machine.timerSetBy);
+}
+
+/** It still reports a switch-off whose time has passed, so it doesn't know the time yet. */
+export function isOverdue({ timer }: MachineRecord, now: number): boolean {
+  return timer?.kind === 'off' && timer.atUtcMs <= now;
+}
+
+const isOff = ({ setting }: Ask) => sameSetting<Setting['type']>(setting, OFF);
+
+/** A switch-off replaces neither an Off that is still owed, nor an On that was asked after its time. */
+function staysOwed(ask: Ask, { at }: SwitchOff): boolean {
+  return isOwed(ask) && (isOff(ask) || ask.order >= at);
+}
+
+/** Puts it in the activity, once. Returns the id of its action. */
+function book(change: Change, { at, userId }: SwitchOff): string {
+  const { machine, now } = change;
+  const actionId = `${machine.id}-${at.toString(36)}-timer`;
+  if (machine.bookedSwitchOff !== at) {
+    machine.bookedSwitchOff = at;
+    const deed = { actionId, userId, at: Math.min(at, now), order: nextOrder(change) };
+    noteDeed(change, { ...deed, setting: OFF, cause: 'timer', result: 'waiting' });
+  }
+  return actionId;
+}
+
+function askOff(change: Change, actionId: string): Ask {
+  failCommands(change, ({ what }) => what.type === 'power' && what.payload.power === 'on' && 'superseded');
+  return openAsk(change, { setting: OFF, actionId, cause: 'timer' });
+}
+
+type Standing = Pick<Ask, 'result' | 'reason' | 'marked'>;
+
+function fallDue(change: Change, switchOff: SwitchOff, { result, reason, marked }: Standing): void {
+  const actionId = book(change, switchOff);
+  const ask = change.machine.latest.power;
+  if (!ask || !staysOwed(ask, switchOff))
+    return updateAsk(change, askOff(change, actionId), { result, reason, marked });
+  if (!isOff(ask))
+    return noteProgress(change, [actionId], { result });
+  // It ends as the Off that is owed already does.
+  setLatest(change, { ...ask, followers: [...ask.followers ?? [], actionId], inherited: ask.inherited ?? marked });
+  noteProgress(change, [actionId], { result: ask.result });
+}
+
+export function nextSwitchOffDue(machine: MachineRecord): number {
+  const { timer, bookedSwitchOff } = machine;
+  return timer?.kind === 'off' && timer.atUtcMs !== bookedSwitchOff ? timer.atUtcMs : Infinity;
+}
+
+export function takeDueSwitchOff(change: Change): void {
+  if (change.now >= nextSwitchOffDue(change.machine))
+    fallDue(change, heldSwitchOff(change.machine)!, { result: 'unconfirmed' });
+}
+
+/** For a missed ask whose time has run out. */
+export function takeMissedSwitchOff(change: Change, missed: Ask): void {
+  const { latest, bookedSwitchOff } = change.machine;
+  const switchOff = switchOffIn(missed.setting, missed.from?.userId);
+  if (switchOff && switchOff.at !== bookedSwitchOff && (latest.power?.order ?? 0) < switchOff.at)
+    fallDue(change, switchOff, missed);
+}
+
+/** Reports don't name the timer either: a switch-off has been carried out when the machine no longer has it. */
+function findCarriedOut({ machine, now }: Change, report: Report): SwitchOff | undefined {
+  if (report.timer === undefined || report.timer === 'unknown')
+    return;
+  const stillHeld = switchOffIn({ type: 'timer', payload: { timer: report.timer } });
+  const isGone = (switchOff?: SwitchOff) => switchOff !== undefined && switchOff.at !== stillHeld?.at;
+  const isDue = (switchOff?: SwitchOff) => isGone(switchOff) && switchOff!.at <= now + ACK_MARGIN_MS;
+  const held = heldSwitchOff(machine);
+  const taken = machine.unanswered.filter(({ setting, seq }) => setting.type === 'timer' && seq <= report.seq);
+
+  // No command can have replaced it. If the machine's clock is ahead, only its power tells.
+  if (taken.length === 0 && !hasForgottenCommands(machine, report))
+    return isDue(held) || (isGone(held) && machine.power === 'on' && report.power === 'off') ? held : undefined;
+  const candidates = [held, ...taken.map(({ setting, userId }) => switchOffIn(setting, userId))];
+  return report.power === 'off' ? candidates.findLast(isDue) : undefined;
+}
+
+/** Call it before a newer report's state is taken. Returns true if a switch-off explains why the machine is off. */
+export function takeSwitchOff(change: Change, report: Report): boolean {
+  const { machine } = change;
+  const switchOff = findCarriedOut(change, report);
+  if (!switchOff)
+    return false;
+  const actionId = book(change, switchOff);
+  const ask = machine.latest.power;
+  if (ask?.actionId === actionId)
+    confirm(change, ask);
+  else if (report.power === 'off' && !(ask && staysOwed(ask, switchOff)))
+    confirm(change, askOff(change, actionId));
+  noteProgress(change, [actionId], { result: 'done', missReason: null, madeChange: machine.power === 'on' ? 1 : 0 });
+  // If it reports on, something has started it since.
+  machine.power = 'off';
+  return report.power === 'off';
+}
