@@ -1,8 +1,10 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { tellUser } from '@/features/control/tell-user';
+import { ApiProblem, linkPace } from '@/lib/api/client';
 import { monotonicClock } from '@/lib/clock';
 import { httpTransport } from '@/stores/machines/http-transport';
 import { keepCached, readSaved } from '@/stores/machines/machine-cache';
@@ -11,7 +13,15 @@ import { numberTap } from '@/stores/machines/tap-numbers';
 import { ControlContext } from '@/stores/machines/use-machines';
 import { expireToken, useSession } from '@/stores/session/session-store';
 
-function createControl(token: string): MachineControl {
+/** The list has just been answered, so the link works again for every screen that it had failed. */
+function refetchUnanswered(queries: QueryClient): void {
+  void queries.refetchQueries(
+    { type: 'active', predicate: ({ state: { error } }) => error instanceof ApiProblem && error.code === 'network' },
+    { cancelRefetch: false },
+  );
+}
+
+function createControl(token: string, queries: QueryClient): MachineControl {
   const control: MachineControl = new MachineControl({
     transport: httpTransport({ server: useSession.getState().server, token }),
     clock: monotonicClock,
@@ -19,6 +29,8 @@ function createControl(token: string): MachineControl {
     random: Math.random,
     numberTap,
     saved: readSaved(),
+    pace: linkPace,
+    onListAnswer: () => refetchUnanswered(queries),
     onNotice: notice => tellUser(notice, control),
     onSignedOut: () => expireToken(token),
   });
@@ -27,7 +39,8 @@ function createControl(token: string): MachineControl {
 
 /** Runs the control logic for one sign-in, and tells it when the app leaves and returns. */
 export function ControlProvider({ token, children }: { token: string; children: ReactNode }) {
-  const [control] = useState(() => createControl(token));
+  const queries = useQueryClient();
+  const [control] = useState(() => createControl(token, queries));
   useEffect(() => {
     const cache = keepCached(control.store, token);
     const follow = (state: string | null) => {

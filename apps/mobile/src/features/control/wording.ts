@@ -1,35 +1,31 @@
-import type { Setting, Verdict } from '@scent/core';
-import type { Failure, Group, GroupVerdicts } from '@/stores/machines/group';
-import type { MachineEntry } from '@/stores/machines/machine-entry';
+import type { Machine, Setting } from '@scent/core';
+import type { Failure, Group, GroupAction } from '@/stores/machines/group';
+import type { Missed } from '@/stores/machines/machine-entry';
+import type { MachinesState } from '@/stores/machines/machines-state';
 import { joinCounts } from '@/lib/counts';
 import { t } from '@/lib/i18n';
+import { nameOf } from '@/lib/machine-names';
+import { askedTimerText } from '@/lib/timer-wording';
+import { clockOf } from '@/lib/wall-clock';
+import { onePerMachine, OTHER_COUNTS, verdictsOf } from '@/stores/machines/group';
+import { wasNotSent } from '@/stores/machines/verdict';
+import { en } from '@/translations/en';
+import { isPaused } from './machine-status';
 
 const NAMES_LISTED = 3;
 /** With more failures than this, the bar counts them. */
 const FAILURES_NAMED = 2;
 
-const REASONS = [
-  'timeout',
-  'offline',
-  'oil_empty',
-  'unchanged',
-  'network',
-  'left',
-  'server_error',
-  'rate_limited',
-  'invalid',
-  'access_expired',
-  'forbidden',
-  'not_found',
-] as const;
-
-/** These name a state, which may be over by the time that a mark is read. */
-const PASSING_REASONS = ['offline', 'oil_empty', 'network', 'server_error', 'rate_limited'] as const;
-
 const FAILURE_KINDS = ['timeout', 'offline', 'oil_empty', 'passed', 'refused', 'unconfirmed', 'not_sent'] as const;
 
-type Entries = Map<string, MachineEntry>;
-type Missed = { setting: Setting; verdict: Verdict };
+type Known = Pick<MachinesState, 'entries' | 'now'>;
+
+/** Whose clock a timer's time is told on. Without this, a timer is told briefly, by its kind. */
+export type Timing = { machines: Machine[]; now: number };
+
+export function timingOf({ entries, now }: Known, machineIds: string[]): Timing {
+  return { machines: machineIds.flatMap(id => entries.get(id)?.confirmed ?? []), now };
+}
 
 export function listNames(names: string[]): string {
   const listed = names.slice(0, NAMES_LISTED).join(', ');
@@ -37,78 +33,117 @@ export function listNames(names: string[]): string {
   return count > 0 ? t('control.more', { names: listed, count }) : listed;
 }
 
+const isIn = <Words extends object>(words: Words, key: string): key is keyof Words & string => key in words;
+
 /** What is to blame. Nothing, as long as that is not known. */
-export function reasonText({ reason }: Pick<Verdict, 'reason'>): string | undefined {
-  return reason && t(`control.reason.${REASONS.find(known => known === reason) ?? 'other'}`);
+export function reasonText({ reason }: { reason?: string }): string | undefined {
+  return reason && t(`control.reason.${isIn(en.control.reason, reason) ? reason : 'other'}`);
 }
 
-/** As `reasonText`, in words that stay true: "Machine was offline". */
-export function pastReasonText({ reason }: Pick<Verdict, 'reason'>): string | undefined {
-  const passing = PASSING_REASONS.find(known => known === reason);
-  return passing ? t(`control.pastReason.${passing}`) : reasonText({ reason });
+/** As `reasonText`, in words that stay true once the cause has passed: "Machine was offline". */
+export function pastReasonText({ reason = '' }: { reason?: string }): string | undefined {
+  return isIn(en.control.pastReason, reason) ? t(`control.pastReason.${reason}`) : reasonText({ reason }) || undefined;
 }
 
-/** "Off", "Level 8". */
-function valueText({ type, payload }: Setting): string {
-  return t(`control.value.${type === 'power' ? payload.power : type}`, { ...payload });
+/** Which row of words tells of this setting. */
+function rowOf({ type, payload }: Setting): keyof typeof en.control.asked {
+  if (type === 'power')
+    return payload.power;
+  return type === 'timer' && !payload.timer ? 'noTimer' : type;
+}
+
+/** "Off", "Level 8", "Pause until 18:00". */
+function valueText(setting: Setting, timing?: Timing): string {
+  const timer = setting.type === 'timer' && setting.payload.timer;
+  if (!timer)
+    return t(`control.asked.${rowOf(setting)}.value`, { ...setting.payload });
+  return timing ? askedTimerText(timer, clockOf(timing.machines), timing.now) : t(`control.timerKind.${timer.kind}`);
+}
+
+type Phrase = 'waiting' | 'failed' | 'confirmed' | 'afterAll' | 'done';
+type Details = { timing?: Timing; names?: string; count?: number };
+
+export function settingText(setting: Setting, phrase: Phrase, { timing, ...details }: Details = {}): string {
+  const value = valueText(setting, timing);
+  return t(`control.asked.${rowOf(setting)}.${phrase}`, { ...setting.payload, ...details, value });
 }
 
 /** "Didn't switch off", "Off not confirmed". It names the value, which is what a Retry would ask for. */
-export function missedText({ setting, verdict }: Missed): string {
-  if (verdict.kind === 'failed')
-    return t(`control.failed.${setting.type}`, { ...setting.payload });
-  return t(verdict.kind === 'not_sent' ? 'control.notSent' : 'control.unconfirmed', { value: valueText(setting) });
+export function missedText({ setting, verdict }: Missed, timing?: Timing): string {
+  if (wasNotSent(verdict))
+    return t('control.notSent', { value: valueText(setting, timing) });
+  return verdict.kind === 'failed'
+    ? settingText(setting, 'failed', { timing })
+    : t('control.unconfirmed', { value: valueText(setting, timing) });
 }
 
 /** "Didn't switch off. Machine was offline." */
-export function missedSentences(missed: Missed): string {
-  const sentences = [missedText(missed), pastReasonText(missed.verdict)];
+export function missedSentences(missed: Missed, timing: Timing): string {
+  const sentences = [missedText(missed, timing), pastReasonText(missed.verdict)];
   return sentences.filter(Boolean).map(sentence => `${sentence}.`).join(' ');
+}
+
+/** One line for all that one machine missed: "On, Schedule missed". */
+export function marksText(marks: Missed[]): string {
+  if (marks.length === 1)
+    return missedText(marks[0]!);
+  const values = marks.map(({ setting }) => valueText(setting)).join(', ');
+  const allFailed = marks.every(({ verdict }) => verdict.kind === 'failed');
+  return t(`control.several.${allFailed ? 'failed' : 'unconfirmed'}`, { values });
 }
 
 /** The words that are true of all of these: that a change failed is only said if it is known of each. */
 export function sharedMissedText(missed: Missed[]): string | undefined {
-  const texts = new Set(missed.map(missedText));
+  const texts = new Set(missed.map(each => missedText(each)));
   if (texts.size === 1)
     return [...texts][0];
   const unconfirmed = new Set(missed.map(({ setting }) => missedText({ setting, verdict: { kind: 'unconfirmed' } })));
   return unconfirmed.size === 1 ? [...unconfirmed][0] : undefined;
 }
 
-function failureKind(failure: Failure, entries: Entries | undefined): typeof FAILURE_KINDS[number] {
-  const { kind, reason } = failure.verdict;
-  const machine = entries?.get(failure.machineId)?.confirmed;
+/** A machine that is back, or refilled, is no longer called offline or out of oil. */
+function failureKind({ verdict }: Failure, machine: Machine | undefined): typeof FAILURE_KINDS[number] {
+  const { kind, reason } = verdict;
   const refilled = reason === 'oil_empty' && machine?.faults.includes(reason) === false;
   if (refilled || (reason === 'offline' && machine?.online))
     return 'passed';
-  if (kind === 'not_sent')
-    return kind;
+  if (wasNotSent(verdict))
+    return 'not_sent';
   if (reason === 'timeout' || reason === 'offline' || reason === 'oil_empty')
     return reason;
   return kind === 'failed' ? 'refused' : 'unconfirmed';
 }
 
-function failureTexts(failures: Failure[], entries: Entries | undefined): string[] {
+function failureTexts(failures: Failure[], { entries }: Known): string[] {
   return FAILURE_KINDS.flatMap((kind) => {
-    const alike = failures.filter(failure => failureKind(failure, entries) === kind);
-    const [first, second] = alike.map(({ name }) => name);
-    if (first === undefined)
-      return [];
-    const named = second === undefined ? first : t('control.pair', { first, second });
-    return t(`control.result.failed.${kind}`, { who: failures.length <= FAILURES_NAMED ? named : alike.length });
+    const alike = failures.filter(each => failureKind(each, entries.get(each.machineId)?.confirmed) === kind);
+    const [first, second] = failures.length <= FAILURES_NAMED ? alike.map(each => nameOf(entries, each)) : [];
+    const who = second === undefined ? first : t('control.pair', { first, second });
+    return alike.length > 0 ? t(`control.result.failed.${kind}`, { who: who ?? alike.length }) : [];
   });
 }
 
-/** "37 off · 3 didn't respond". With `entries`, a machine that is back is no longer called offline. */
-export function groupResultText({ setting }: Group, verdicts: GroupVerdicts, entries?: Entries): string {
-  const { done: count, failures } = verdicts;
-  const done = setting
-    ? t(`control.result.done.${setting.type}`, { ...setting.payload, count })
-    : t('control.result.putBackDone', { count });
-  const others = (['changed', 'unknown', 'notAllowed', 'gone'] as const).filter(kind => verdicts[kind] > 0);
+/** "37 off", and for an On how many of them give no scent all the same. */
+function doneTexts({ setting, machineIds }: GroupAction, count: number, known: Known): string[] {
+  if (count === 0)
+    return [];
+  if (!setting)
+    return [t('control.result.putBackDone', { count })];
+  const timing = timingOf(known, machineIds);
+  const paused = rowOf(setting) === 'on' ? timing.machines.filter(machine => isPaused(machine, known.now)).length : 0;
+  const done = settingText(setting, 'done', { timing, count });
+  return paused > 0 ? [done, t('control.result.paused', { count: paused })] : [done];
+}
+
+/** "37 off · 3 didn't respond". */
+export function groupResultText(group: Group, known: Known): string {
+  const verdicts = verdictsOf(group, known.entries);
+  const [first, ...others] = group.actions;
+  const doneOf = (action: GroupAction) => verdictsOf({ ...group, actions: [action] }, known.entries).done;
   return joinCounts([
-    ...(count > 0 ? [done] : []),
-    ...failureTexts(failures, entries),
-    ...others.map(kind => t(`control.result.${kind}`, { count: verdicts[kind] })),
+    ...doneTexts(first, verdicts.done, known),
+    ...others.flatMap(action => doneTexts(action, doneOf(action), known)),
+    ...failureTexts(onePerMachine(verdicts.failures), known),
+    ...OTHER_COUNTS.flatMap(kind => (verdicts[kind] > 0 ? t(`control.result.${kind}`, { count: verdicts[kind] }) : [])),
   ]);
 }

@@ -3,6 +3,13 @@ import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { SECOND } from '@scent/core';
 import axios from 'axios';
 import { t } from '@/lib/i18n';
+import { LinkPace } from './link-pace';
+
+/** What the server may take for a call's work, beyond the link's share. */
+const WORK_MS = 11 * SECOND;
+
+/** The list's polls time the link, for all calls. */
+export const linkPace = new LinkPace();
 
 /** A call that failed, in words for the user. */
 export class ApiProblem extends Error {
@@ -34,7 +41,7 @@ export async function request<Body>(config: AxiosRequestConfig, account: Account
   const { server, token } = account;
   const response = await axios.request<Body>({
     baseURL: server,
-    timeout: 15 * SECOND,
+    timeout: WORK_MS + linkPace.patienceMs,
     validateStatus: null,
     // In a browser, axios would wait for a cookie that we never set, and so send a tap only after drawing it.
     withXSRFToken: false,

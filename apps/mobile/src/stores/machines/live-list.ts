@@ -1,10 +1,9 @@
 import type { Clock, MachineList } from '@scent/core';
+import type { LinkPace } from '../../lib/api/link-pace';
 import type { MachinesState } from './machines-state';
 import type { ServerTime } from './server-time';
 import type { StateChange } from './state-change';
 import type { Answer, Transport } from './transport';
-import { minuteOf } from './machines-state';
-import { isNeedless, placeInTime } from './own-attempt';
 import { Poller } from './poller';
 import { UnheardTaps } from './unheard-taps';
 
@@ -14,11 +13,9 @@ const FAILURES_UNTIL_UNREACHABLE = 2;
 type Parts = {
   transport: Transport;
   clock: Clock;
+  pace: LinkPace;
   random: () => number;
-  wallNow: () => number;
   serverTime: ServerTime;
-  /** By the server's clock where that is known. */
-  now: () => number;
   state: () => MachinesState;
   update: (edit: (change: StateChange) => void) => void;
   onSignOfLife: () => void;
@@ -37,16 +34,17 @@ export class LiveList {
   private askedAt = -Infinity;
 
   constructor(private readonly parts: Parts) {
-    const { transport, clock, random } = parts;
+    const { transport, clock, pace, random } = parts;
     this.poller = new Poller({
       transport,
       clock,
+      pace,
       random,
       onAnswer: (answer, askedAt) => this.takeAnswer(answer, askedAt),
       onProgress: parts.onSignOfLife,
       onFailure: inARow => this.takeFailure(inARow),
     });
-    this.unheardTaps = new UnheardTaps({ transport, clock, update: edit => this.updateAndReview(edit) });
+    this.unheardTaps = new UnheardTaps({ transport, clock, pace, update: edit => this.updateAndReview(edit) });
   }
 
   get tag(): string | undefined {
@@ -81,7 +79,7 @@ export class LiveList {
   /** The server takes these off the list. Without it, the phone must. */
   dropEndedGrants(change: StateChange): void {
     for (const { confirmed: { id, grant } } of [...change.state.entries.values()]) {
-      if (grant && Date.parse(grant.endsAt) <= this.parts.now()) {
+      if (grant && Date.parse(grant.endsAt) <= change.moment.now) {
         change.remove(id);
         this.poller.forgetTag();
       }
@@ -93,15 +91,18 @@ export class LiveList {
     if (status === 401)
       return this.parts.onSignedOut();
     this.parts.serverTime.note(answer);
+    this.parts.onSignOfLife();
     const isFresh = status !== 429;
     if (isFresh)
       this.askedAt = askedAt;
-    const { entries } = this.parts.state();
+    const { entries, server } = this.parts.state();
     this.updateAndReview((change) => {
       change.state.server = isFresh ? 'reachable' : 'unknown';
-      change.state.minute = minuteOf(this.parts.now());
       if (body)
         change.takeList(body);
+      // Until now, the time may have been the phone's own.
+      if (server !== 'reachable')
+        change.passTime();
     });
     if (body?.patches?.some(({ id }) => !entries.has(id)))
       this.reload();
@@ -116,27 +117,19 @@ export class LiveList {
       return;
     this.parts.update((change) => {
       change.state.server = 'unreachable';
-      change.state.minute = minuteOf(this.parts.now());
       this.dropEndedGrants(change);
-      change.editEveryAttempt(attempt => (
-        attempt.state === 'unheard' && !attempt.reason ? { ...attempt, reason: 'network' } : attempt
-      ));
+      change.tellAll(() => ({ type: 'server_unreachable' }));
     });
   }
 
   /** Whatever is learned from the server may place a tap that was never sent, or make it needless. */
   private updateAndReview(edit: (change: StateChange) => void): void {
-    const { serverTime, wallNow, update } = this.parts;
-    const serverNow = serverTime.now();
-    update((change) => {
+    this.parts.update((change) => {
       edit(change);
-      if (serverNow === undefined)
-        return;
-      change.editEveryAttempt(attempt => placeInTime(attempt, { wallNow: wallNow(), serverNow }));
-      change.editEveryAttempt((attempt, { confirmed, verdicts }) => {
-        const isUnsent = verdicts[attempt.setting.type]?.kind === 'not_sent';
-        return isUnsent && isNeedless(attempt, confirmed, this.askedAt) ? { ...attempt, state: 'confirmed' } : attempt;
-      });
+      const { now: serverNow, wallNow, byServer } = change.moment;
+      const { askedAt } = this;
+      if (byServer)
+        change.tellAll(({ confirmed: machine }) => ({ type: 'listed', machine, askedAt, wallNow, serverNow }));
     });
   }
 }

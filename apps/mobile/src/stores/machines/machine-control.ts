@@ -1,22 +1,24 @@
 import type { ActivityDetail, Clock, Machine, Setting, SettingType } from '@scent/core';
 import type { StoreApi } from 'zustand/vanilla';
-import type { Group, PutBackPlan, Target } from './group';
+import type { Tap } from './attempt';
+import type { Wish } from './gestures';
+import type { PutBackPlan, Skipped, Target } from './group';
 import type { MachinesState, Saved } from './machines-state';
 import type { Notice } from './notices';
-import type { Tap } from './own-attempt';
 import type { TapRequest } from './tap-sender';
 import type { Transport } from './transport';
-import { addTo, asSetting, COMMAND_LIFETIME_MS, sameSetting, SECOND } from '@scent/core';
+import { asSetting, COMMAND_LIFETIME_MS } from '@scent/core';
 import { createStore } from 'zustand/vanilla';
-import { isInGroup, planOf, putBackPlan, verdictsOf } from './group';
+import { LinkPace } from '../../lib/api/link-pace';
+import { Alarm, untilNextChange } from './alarm';
+import { idOf, LastGesture, newAttempt, newGroup, retriesOfMarks, retriesOfResult } from './gestures';
+import { planOf, putBackPlan } from './group';
 import { LiveList } from './live-list';
-import { initialState, minuteOf } from './machines-state';
+import { initialState } from './machines-state';
 import { noticesOf } from './notices';
 import { OpenTaps } from './open-taps';
 import { ServerTime } from './server-time';
 import { StateChange } from './state-change';
-
-const NONE_SKIPPED = { changed: 0, unknown: 0 };
 
 export type ControlParts = {
   transport: Transport;
@@ -27,16 +29,12 @@ export type ControlParts = {
   /** Gives a tap its id, and its place in this install's order. */
   numberTap: () => Pick<TapRequest, 'id' | 'clientId' | 'seq'>;
   saved?: Saved;
+  /** Given if other calls time themselves by it too. */
+  pace?: LinkPace;
+  /** The server has answered for the list, which it does every few seconds. */
+  onListAnswer?: () => void;
   onNotice: (notice: Notice) => void;
   onSignedOut: () => void;
-};
-
-type NewTap = {
-  targets: Target[];
-  request: (Setting & { joins?: string; basedOn?: number })
-    | { type: SettingType; action: string; includeChanged?: boolean };
-  /** Makes it the result that the bar shows. */
-  shownAs?: Pick<Group, 'setting' | 'skipped'>;
 };
 
 /** Switches machines and keeps the store true to them. Plain TypeScript: its clocks and transport are passed in. */
@@ -46,16 +44,20 @@ export class MachineControl {
   private readonly serverTime: ServerTime;
   private readonly list: LiveList;
   private readonly openTaps: OpenTaps;
-  private ticking = false;
+  private readonly lastGesture: LastGesture;
+  private readonly alarm: Alarm;
 
   constructor(private readonly parts: ControlParts) {
-    const { transport, clock, wallNow, random, saved = {} } = parts;
+    const { transport, clock, wallNow, random, saved = {}, pace = new LinkPace() } = parts;
     this.serverTime = new ServerTime(clock);
-    this.store = createStore(() => initialState(saved, { minute: minuteOf(wallNow()), now: clock.now() }));
+    this.lastGesture = new LastGesture(clock, wallNow);
+    this.alarm = new Alarm(clock, () => this.update(change => change.passTime()));
+    this.store = createStore(() => initialState(saved, { wallNow: wallNow(), now: clock.now() }));
     const shared = {
       transport,
       clock,
       wallNow,
+      pace,
       serverTime: this.serverTime,
       update: (edit: (change: StateChange) => void) => this.update(edit),
       onSignedOut: () => this.signOut(),
@@ -63,10 +65,12 @@ export class MachineControl {
     const list = this.list = new LiveList({
       ...shared,
       random,
-      now: () => this.now(),
       state: this.store.getState,
       onSignOfLife: () => this.openTaps.noteSignOfLife(),
-      onAnswer: how => this.openTaps.notePollAnswer(how),
+      onAnswer: (how) => {
+        this.openTaps.notePollAnswer(how);
+        parts.onListAnswer?.();
+      },
     });
     this.openTaps = new OpenTaps({
       ...shared,
@@ -74,7 +78,10 @@ export class MachineControl {
       onListOutdated: () => list.reload(),
       onOverdue: ({ linkIsDown }) => (linkIsDown ? list.refresh() : list.askAboutUnheardTaps()),
     });
-    this.update(change => list.dropEndedGrants(change));
+    this.update((change) => {
+      list.dropEndedGrants(change);
+      change.passTime();
+    });
   }
 
   /** Call it at the start, and on each return from the background. */
@@ -82,19 +89,19 @@ export class MachineControl {
     if (this.list.running)
       return;
     this.serverTime.forget();
+    this.list.start();
     this.update((change) => {
       change.state.server = 'unknown';
-      change.editEveryAttempt(attempt => (attempt.left ? { ...attempt, left: false } : attempt));
+      change.tellAll(() => ({ type: 'returned' }));
+      change.passTime();
     });
     this.openTaps.returnFromBackground();
-    this.list.start();
-    this.keepJudging();
   }
 
   pause(): void {
     this.list.stop();
-    this.update(change => change.editEveryAttempt((attempt, { verdicts }) => (
-      verdicts[attempt.setting.type]?.kind === 'waiting' ? { ...attempt, left: true } : attempt
+    this.update(change => change.tellAll(({ verdicts }, type) => (
+      verdicts[type]?.kind === 'waiting' ? { type: 'left' } : undefined
     )));
     this.openTaps.enterBackground();
   }
@@ -109,67 +116,48 @@ export class MachineControl {
     });
   }
 
-  set(machineIds: string | string[], setting: Setting, { basedOn }: { basedOn?: number } = {}): void {
-    const targets = this.listed([machineIds].flat(), setting);
-    const { entries, group } = this.store.getState();
-    const triesAgain = targets.every(({ machineId }) => {
-      const entry = entries.get(machineId);
-      return isInGroup(entry, group) && sameSetting(entry!.attempts[group!.type]!.setting, setting);
-    });
-    this.tap({ targets, request: { ...setting, basedOn, joins: triesAgain ? group?.actionId : undefined } });
+  /** `basedOn` is the `order` of the ask that an edit was made from. The server refuses it if that is outdated. */
+  set(machineIds: string | string[], setting: Setting, terms: { basedOn?: number } = {}): void {
+    this.gesture([{ targets: targetsOf([machineIds].flat(), setting), terms }]);
   }
 
-  /** The same tap again, while its result shows, joins that action. */
+  /** As `set`, with a result for the bar. `also` asks more of some of these machines, within that one result. */
   setGroup(machineIds: string[], setting: Setting, also?: { machineIds: string[]; setting: Setting }): void {
-    const targets = this.listed(machineIds, setting);
-    const { group } = this.store.getState();
-    const addressed = new Set(group?.setting && sameSetting(group.setting, setting) ? group.machineIds : []);
-    if (targets.every(({ machineId }) => addressed.has(machineId)))
-      this.tap({ targets, request: { ...setting, joins: group?.actionId } });
-    else
-      this.tap({ targets, request: setting, shownAs: { setting, skipped: NONE_SKIPPED } });
-    if (also)
-      this.set(also.machineIds, also.setting);
+    const asked = [{ machineIds, setting }, ...also ? [also] : []];
+    const wishes = asked.map(each => ({ targets: targetsOf(each.machineIds, each.setting), terms: {} }));
+    this.gesture(wishes, { changed: 0, unknown: 0 });
   }
 
-  /** Addresses only the machines of the group that failed. */
+  /** Addresses only the machines of the result that missed it. */
   retryGroup(): void {
-    const { group, entries } = this.store.getState();
-    if (group)
-      this.askAgain(verdictsOf(group, entries).failures);
+    this.gesture(retriesOfResult(this.store.getState(), this.now()));
   }
 
   /** Asks again for what these machines are still marked for. It is only ever the user who calls for this. */
   retry(missed: Target[]): void {
-    const { entries } = this.store.getState();
-    this.askAgain(missed.filter(({ machineId, setting }) => {
-      const mark = entries.get(machineId)?.missed[setting.type];
-      return mark && sameSetting(mark.setting, setting);
-    }));
+    this.gesture(retriesOfMarks(this.store.getState(), missed));
   }
 
   putBackGroup(): void {
     const { group, entries } = this.store.getState();
-    const plan = group && putBackPlan(group, entries);
+    const plan = group && putBackPlan(group, entries, this.now());
     if (plan)
       this.putBack(plan);
   }
 
-  putBackActivity({ entry: { id, type }, machines }: ActivityDetail, { includeChanged = false } = {}): void {
-    this.putBack(planOf({ action: id, type }, machines.map(({ machineId, before, putBack: unlessChanged }) => {
-      const putBack = includeChanged ? before ?? 'before_unknown' : unlessChanged;
+  /** With `includeChanged`, every machine is asked for what it had before, whatever has happened since. */
+  putBackActivity({ entry: { id, type }, machines }: ActivityDetail, terms: { includeChanged?: boolean } = {}): void {
+    this.putBack(planOf(id, machines.map(({ machineId, before, putBack: unlessChanged }) => {
+      const putBack = terms.includeChanged ? before ?? 'before_unknown' : unlessChanged;
       return { machineId, putBack: typeof putBack === 'string' ? putBack : asSetting(type, putBack) };
-    })), includeChanged);
+    })), terms);
   }
 
   /** The mark goes at once, and comes back if the server can't be told. */
   dismissMiss(machineId: string, type: SettingType): void {
-    const entry = this.store.getState().entries.get(machineId);
-    const attempt = entry?.attempts[type];
-    const at = entry?.confirmed.missed.find(miss => miss.type === type)?.at;
+    const at = this.store.getState().entries.get(machineId)?.confirmed.missed.find(miss => miss.type === type)?.at;
     this.update((change) => {
-      if (attempt && !entry.open[type])
-        change.setAttempt(machineId, { ...attempt, dismissed: true });
+      change.tell({ machineId, type }, { type: 'dismissed' });
       if (at)
         change.edit(machineId, ({ dismissed }) => ({ dismissed: [...dismissed, at] }));
     });
@@ -183,6 +171,10 @@ export class MachineControl {
       )));
       this.parts.onNotice({ kind: 'not_dismissed' });
     });
+  }
+
+  dismissRefusal(machineId: string, type: SettingType): void {
+    this.update(change => change.tell({ machineId, type }, { type: 'dismissed' }));
   }
 
   dismissGroup(): void {
@@ -209,51 +201,44 @@ export class MachineControl {
     return this.serverTime.now() ?? this.parts.wallNow();
   }
 
-  private listed(machineIds: string[], setting: Setting): Target[] {
+  private putBack({ action, targets, skipped }: PutBackPlan, terms: { includeChanged?: boolean } = {}): void {
+    this.gesture([{ targets, terms: { action, ...terms } }], skipped);
+  }
+
+  /** Makes one request of each wish. With `skipped`, they become the result that the bar shows. */
+  private gesture(wished: Wish[], skipped?: Skipped): void {
     const { entries } = this.store.getState();
-    return machineIds.filter(id => entries.has(id)).map(machineId => ({ machineId, setting }));
-  }
-
-  /** One tap for each value, and apart for the machines of the result, which join its action. */
-  private askAgain(targets: Target[]): void {
-    const { entries, group } = this.store.getState();
-    const taps = new Map<string, Target[]>();
-    for (const target of targets) {
-      const key = JSON.stringify([target.setting, isInGroup(entries.get(target.machineId), group)]);
-      addTo(taps, key, target);
-    }
-    taps.forEach(alike => this.set(alike.map(({ machineId }) => machineId), alike[0]!.setting));
-  }
-
-  private putBack({ action, type, targets, skipped }: PutBackPlan, includeChanged?: boolean): void {
-    const { entries } = this.store.getState();
-    const listed = targets.filter(({ machineId }) => entries.has(machineId));
-    this.tap({ targets: listed, request: { type, action, includeChanged }, shownAs: { setting: null, skipped } });
-  }
-
-  private tap({ targets, request, shownAs }: NewTap): void {
-    if (targets.length === 0)
+    const requests = wished
+      .map(wish => ({ ...wish, targets: wish.targets.filter(({ machineId }) => entries.has(machineId)) }))
+      .filter(({ targets }) => targets.length > 0)
+      .map(wish => ({ ...wish, numbers: this.parts.numberTap() }));
+    if (requests.length === 0)
       return;
-    const numbers = this.parts.numberTap();
-    const actionId = ('joins' in request ? request.joins : undefined) ?? numbers.id;
-    const tap: Tap = {
-      id: numbers.id,
-      clientId: numbers.clientId,
-      actionId,
+    const { actionIds, wallAt } = this.lastGesture.take(requests, requests.map(each => each.joins ?? each.numbers.id));
+    const times = {
       wallAt: this.parts.wallNow(),
       serverAt: this.serverTime.now(),
       deadline: this.parts.clock.now() + COMMAND_LIFETIME_MS,
     };
-    const machineIds = targets.map(({ machineId }) => machineId);
+    const taps = requests.map(({ numbers: { id, clientId, seq }, terms, targets }, index) => {
+      const tap: Tap = { id, clientId, terms, actionId: actionIds[index]!, ...times };
+      return { tap, seq, targets };
+    });
     this.update((change) => {
-      if (shownAs)
-        change.state.group = { ...shownAs, actionId, type: request.type, machineIds, gone: 0 };
-      for (const { machineId, setting } of targets) {
-        const after = change.state.entries.get(machineId)?.confirmed.latest[setting.type]?.order ?? 0;
-        change.setAttempt(machineId, { tap, setting, after, state: 'open' });
+      const { state } = change;
+      if (skipped)
+        state.group = newGroup(taps, { at: wallAt, skipped }, state.group);
+      for (const { tap, targets } of taps) {
+        for (const { machineId, setting } of targets)
+          change.setAttempt(machineId, newAttempt(entries.get(machineId)!, { tap, setting }, state.group));
       }
     });
-    this.openTaps.send({ ...numbers, ...request }, machineIds);
+    for (const { tap: { id, clientId, actionId, terms }, seq, targets } of taps) {
+      const { setting } = targets[0]!;
+      const what = terms.action === undefined ? { ...setting, ...terms } : { type: setting.type, ...terms };
+      const joins = actionId === id ? undefined : actionId;
+      this.openTaps.send({ id, clientId, seq, joins, ...what }, targets.map(idOf));
+    }
   }
 
   private signOut(): void {
@@ -263,26 +248,22 @@ export class MachineControl {
 
   private update(edit: (change: StateChange) => void): void {
     const before = this.store.getState();
-    const change = new StateChange(before, this.serverTime.now() ?? Infinity);
+    const [now, wallNow] = [this.now(), this.parts.wallNow()];
+    const change = new StateChange(before, { now, wallNow, byServer: this.serverTime.now() !== undefined });
     edit(change);
     const after = change.finish();
+    if (this.list.running)
+      this.alarm.ringWithin(untilNextChange(after, now, wallNow));
+    else
+      this.alarm.clear();
     if (after === before)
       return;
     this.store.setState(after, true);
     this.openTaps.dropSettled(after);
     noticesOf(before, after, change.touched).forEach(this.parts.onNotice);
-    this.keepJudging();
   }
+}
 
-  /** A machine may wait on someone else's command, whose time runs out without any message if the link is down. */
-  private keepJudging(): void {
-    if (this.ticking || !this.list.running || !this.store.getState().unconfirmed)
-      return;
-    this.ticking = true;
-    this.parts.clock.after(SECOND, () => {
-      this.ticking = false;
-      this.update(change => change.judgeAgain());
-      this.keepJudging();
-    });
-  }
+function targetsOf(machineIds: string[], setting: Setting): Target[] {
+  return machineIds.map(machineId => ({ machineId, setting }));
 }

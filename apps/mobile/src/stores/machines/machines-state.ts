@@ -1,8 +1,10 @@
 import type { Machine, MachineList } from '@scent/core';
+import type { Attempt, Tap } from './attempt';
 import type { Group } from './group';
 import type { ByType, MachineEntry } from './machine-entry';
-import type { OwnAttempt, Tap } from './own-attempt';
 import { COMMAND_LIFETIME_MS, MINUTE } from '@scent/core';
+import { advance } from './attempt';
+import { hasAction } from './group';
 import { makeEntry } from './machine-entry';
 
 export type ListExtras = Omit<MachineList, 'machines' | 'patches' | 'partial' | 'removed' | 'commands'>;
@@ -15,20 +17,28 @@ export type MachinesState = {
   extras: ListExtras | null;
   /** False until the cache or the server has given a list. */
   loaded: boolean;
+  /** Saved attempts that wait for their machines, as the cache had no room for those. */
+  unlisted: Map<string, ByType<Attempt>>;
   /** While it is unknown, the list may be stale, and switches still work. */
   server: 'unknown' | 'reachable' | 'unreachable';
   /** The machines that wait for an answer, or did when the user left. `deadline` is by the phone's date. */
   unconfirmed: { count: number; deadline: number } | null;
   /** Rises whenever a machine's latest command changes. */
   activityStamp: number;
+  /** Unix ms, by the server's clock where that is known. It moves with each change, minute and edge of a timer. */
+  now: number;
   /** The current minute in Unix ms, by the server's clock where that is known. */
   minute: number;
 };
 
-type SavedAttempt = Omit<OwnAttempt, 'tap'> & { tap: Omit<Tap, 'deadline'> };
+/** One tap's attempts for one value, by machine, so that a schedule for thousands is saved once. */
+export type SavedTap = Pick<Attempt, 'setting'> & {
+  tap: Omit<Tap, 'deadline'>;
+  attempts: Record<string, Omit<Attempt, 'tap' | 'setting' | 'left'>>;
+};
 
 /** What outlasts the app: the machines, and the taps and the result that only this phone knows of. */
-export type Saved = { machines?: Machine[]; attempts?: Record<string, ByType<SavedAttempt>>; group?: Group | null };
+export type Saved = { machines?: Machine[]; taps?: SavedTap[]; group?: Group | null };
 
 export const minuteOf = (time: number): number => Math.floor(time / MINUTE) * MINUTE;
 
@@ -39,44 +49,56 @@ export function inListOrder(entries: Iterable<MachineEntry>): Map<string, Machin
 }
 
 /** Nothing repeats a tap from before the app was closed. The server is asked how it ended. */
-function afterRestart(attempts: ByType<SavedAttempt> | undefined, deadline: number): ByType<OwnAttempt> {
-  return Object.fromEntries(Object.entries(attempts ?? {}).map(([type, attempt]) => {
-    const state = attempt.state === 'open' ? 'unheard' : attempt.state;
-    return [type, { ...attempt, tap: { ...attempt.tap, deadline }, state, left: false }];
-  }));
+function afterRestart(taps: SavedTap[], deadline: number): MachinesState['unlisted'] {
+  const byMachine: MachinesState['unlisted'] = new Map();
+  for (const { tap: saved, setting, attempts } of taps) {
+    const tap = { ...saved, deadline };
+    for (const [machineId, rest] of Object.entries(attempts)) {
+      const attempt = advance({ ...rest, tap, setting }, { type: 'ran_out' });
+      byMachine.set(machineId, { ...byMachine.get(machineId), [setting.type]: attempt });
+    }
+  }
+  return byMachine;
 }
 
 /** `now` is by the monotonic clock, which says nothing of the time before this start. */
-export function initialState(saved: Saved, { minute, now }: { minute: number; now: number }): MachinesState {
-  const { machines, group = null } = saved;
-  const entries = (machines ?? []).map((confirmed) => {
-    const attempts = afterRestart(saved.attempts?.[confirmed.id], now + COMMAND_LIFETIME_MS);
-    return makeEntry({ confirmed, attempts, dismissed: [] }, Infinity);
-  });
+export function initialState(saved: Saved, { wallNow, now }: { wallNow: number; now: number }): MachinesState {
+  const { machines, taps = [], group = null } = saved;
+  const attempts = afterRestart(taps, now + COMMAND_LIFETIME_MS);
+  const moment = { now: wallNow, byServer: false };
+  const entries = (machines ?? []).map(confirmed => (
+    makeEntry({ confirmed, attempts: attempts.get(confirmed.id) ?? {}, dismissed: [] }, moment)
+  ));
   return {
     entries: inListOrder(entries),
     group,
     extras: null,
     loaded: machines !== undefined,
+    unlisted: machines ? new Map() : attempts,
     server: 'unknown',
     unconfirmed: null,
     activityStamp: 0,
-    minute,
+    now: wallNow,
+    minute: minuteOf(wallNow),
   };
 }
 
 /** The taps that a restart must not lose: those of the result, and those that the server may not know of. */
-export function tapsToSave({ entries, group }: MachinesState): Pick<Saved, 'attempts' | 'group'> {
-  const attempts: NonNullable<Saved['attempts']> = {};
-  for (const [machineId, entry] of entries) {
-    for (const attempt of Object.values(entry.attempts)) {
-      const { type } = attempt.setting;
-      const marked = entry.missed[type] !== undefined && entry.missed[type].at === undefined;
-      if (attempt.tap.actionId === group?.actionId || entry.open[type] || marked)
-        attempts[machineId] = { ...attempts[machineId], [type]: attempt };
+export function tapsToSave({ entries, group }: MachinesState): Required<Pick<Saved, 'taps' | 'group'>> {
+  const taps = new Map<string, SavedTap>();
+  for (const [machineId, { attempts, missed, open }] of entries) {
+    for (const { tap, setting, left: _left, ...attempt } of Object.values(attempts)) {
+      const mark = missed[setting.type];
+      const marked = mark !== undefined && mark.at === undefined;
+      if (!(hasAction(group, attempt.countsFor) || open[setting.type] || marked))
+        continue;
+      const key = tap.id + JSON.stringify(setting);
+      const saved = taps.get(key) ?? { tap, setting, attempts: {} };
+      saved.attempts[machineId] = attempt;
+      taps.set(key, saved);
     }
   }
-  return { attempts, group };
+  return { taps: [...taps.values()], group };
 }
 
 export const unreadAlertsIn = ({ extras }: MachinesState): number => extras?.unreadAlerts ?? 0;

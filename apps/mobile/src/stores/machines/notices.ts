@@ -1,16 +1,22 @@
-import type { SettingType, Verdict } from '@scent/core';
-import type { Failure, Group, GroupVerdicts } from './group';
-import type { MachineEntry } from './machine-entry';
+import type { SettingType } from '@scent/core';
+import type { Group, GroupVerdicts, Target } from './group';
+import type { MachineEntry, Missed } from './machine-entry';
 import type { MachinesState } from './machines-state';
-import { hasSetting, isMissed } from '@scent/core';
-import { verdictsOf } from './group';
+import type { Verdict } from './verdict';
+import { hasSetting } from '@scent/core';
+import { hasAction, verdictsOf } from './group';
+import { whenBackOf } from './machine-entry';
+import { isMissed } from './verdict';
 
 const MACHINE_NOTICES = ['confirmed', 'after_all', 'back', 'rolled_back'] as const;
 type MachineNotice = typeof MACHINE_NOTICES[number];
 
+/** What became of one ask on one machine. */
+export type Told = Target & Missed & { name: string; place: string };
+
 /** Something to tell the user. What happens together is one notice. */
 export type Notice
-  = | { kind: MachineNotice; machines: Failure[] }
+  = | { kind: MachineNotice; machines: Told[] }
     | { kind: 'group_finished'; group: Group; verdicts: GroupVerdicts }
     | { kind: 'not_dismissed' };
 
@@ -26,39 +32,42 @@ function noticeOfTap({ was, is, group }: Change, type: SettingType): MachineNoti
   if (!attempt || !before || !verdict || attempt.tap !== was.attempts[type]?.tap || attempt.dismissed)
     return;
   // The bar speaks for a group.
-  const alone = attempt.tap.actionId !== group?.actionId;
+  const alone = !hasAction(group, attempt.tap.actionId);
   if (verdict.kind === 'done' && before.kind !== 'done') {
     if (!hasCause(before))
       return alone ? 'confirmed' : undefined;
     return hasSetting(was.confirmed, attempt.setting) ? undefined : 'after_all';
   }
   const timedOut = verdict.reason === 'timeout' && before.reason !== 'timeout';
-  if (timedOut || (alone && hasCause(verdict) && !hasCause(before)))
+  if (alone && hasCause(verdict) && (timedOut || !hasCause(before)))
     return 'rolled_back';
 }
 
 /** Compares two states, for the machines that were touched between them. */
 export function noticesOf(before: MachinesState, after: MachinesState, touched: Iterable<string>): Notice[] {
-  const told: Record<MachineNotice, Failure[]> = { confirmed: [], after_all: [], back: [], rolled_back: [] };
+  const told: Record<MachineNotice, Told[]> = { confirmed: [], after_all: [], back: [], rolled_back: [] };
   for (const machineId of touched) {
     const [was, is] = [before.entries.get(machineId), after.entries.get(machineId)];
     if (!was)
       continue;
-    const { name, grant, connected } = is?.confirmed ?? was.confirmed;
+    const { name, place, grant, connected } = is?.confirmed ?? was.confirmed;
+    const tell = (kind: MachineNotice, { setting, verdict }: Missed) => (
+      told[kind].push({ machineId, name, place, setting, verdict })
+    );
     if (!is) {
       // With its card gone, only a toast can say what became of its tap.
       const verdict: Verdict = { kind: 'failed', reason: grant ? 'access_expired' : 'not_found' };
-      Object.values(was.open).forEach(({ setting }) => told.rolled_back.push({ machineId, name, setting, verdict }));
+      Object.values(was.open).forEach(({ setting }) => tell('rolled_back', { setting, verdict }));
       continue;
     }
     for (const { setting } of Object.values(is.attempts)) {
       const kind = noticeOfTap({ was, is, group: after.group }, setting.type);
       if (kind)
-        told[kind].push({ machineId, name, setting, verdict: is.verdicts[setting.type]! });
+        tell(kind, { setting, verdict: is.verdicts[setting.type]! });
     }
-    if (connected && !was.confirmed.connected && !is.confirmed.offWhenBack) {
-      const stillMarked = Object.values(is.missed).filter(({ setting }) => was.missed[setting.type]);
-      stillMarked.forEach(({ setting, verdict }) => told.back.push({ machineId, name, setting, verdict }));
+    if (connected && !was.confirmed.connected) {
+      const isOwed = (type: SettingType) => was.missed[type] && !(type === 'power' && whenBackOf(is.confirmed));
+      Object.values(is.missed).forEach(mark => isOwed(mark.setting.type) && tell('back', mark));
     }
   }
   const notices: Notice[] = MACHINE_NOTICES.filter(kind => told[kind].length > 0)
@@ -71,7 +80,7 @@ function isUndecided({ waiting, failures }: GroupVerdicts): boolean {
 }
 
 function groupNotice(before: MachinesState, { group, entries }: MachinesState): Notice[] {
-  if (!group || group.actionId !== before.group?.actionId || entries === before.entries)
+  if (!group || !before.group || !hasAction(before.group, group.actions[0].id) || entries === before.entries)
     return [];
   const verdicts = verdictsOf(group, entries);
   const hasJustEnded = !isUndecided(verdicts) && isUndecided(verdictsOf(before.group, before.entries));

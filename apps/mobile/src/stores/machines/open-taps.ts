@@ -1,19 +1,20 @@
 import type { ActionAnswer } from '@scent/core';
+import type { Attempt, AttemptEvent } from './attempt';
 import type { MachinesState } from './machines-state';
-import type { OwnAttempt } from './own-attempt';
 import type { StateChange } from './state-change';
 import type { SenderParts, TapRequest } from './tap-sender';
 import type { Answer } from './transport';
 import { SECOND } from '@scent/core';
-import { isLocal, takeResult } from './own-attempt';
+import { isUnanswered } from './attempt';
+import { HOLD_MS } from './poller';
 import { TapSender } from './tap-sender';
 
-/** Polls and repeats are answered more often than this, unless the link is down. */
-const SILENCE_MS = 6 * SECOND;
+/** Polls and repeats are answered within this and a round trip, unless the link is down. */
+const SILENCE_MS = HOLD_MS + SECOND;
 /** The poll has one connection, and a later tap must find one free. */
 const HELD_TAPS_AT_ONCE = 2;
 
-type Parts = Pick<SenderParts, 'transport' | 'clock' | 'serverTime' | 'wallNow' | 'listTag'> & {
+type Parts = Pick<SenderParts, 'transport' | 'clock' | 'pace' | 'serverTime' | 'wallNow' | 'listTag'> & {
   update: (edit: (change: StateChange) => void) => void;
   onListOutdated: () => void;
   /** A tap ran out before the phone had learned how it ended. */
@@ -61,10 +62,10 @@ export class OpenTaps {
 
   noteSignOfLife(): void {
     this.lastAnswerAt = this.parts.clock.now();
+    this.senders.forEach(sender => sender.sendIfFirstReading());
   }
 
   notePollAnswer({ reconnected }: { reconnected: boolean }): void {
-    this.noteSignOfLife();
     this.caughtUp = true;
     if (reconnected)
       this.senders.forEach(sender => sender.send());
@@ -90,7 +91,7 @@ export class OpenTaps {
       return this.parts.onSignedOut();
     // Asking again can't cure these. Any other status is worth the next repeat.
     if (status === 400 || status === 404 || status === 413)
-      return this.end(sender, attempt => ({ ...attempt, state: 'not_sent', reason: 'invalid' }));
+      return this.end(sender, () => ({ type: 'never_taken', reason: 'invalid' }));
 
     const { id: tapId, type } = sender.request;
     this.parts.update(change => body?.results.forEach((result, index) => {
@@ -99,31 +100,35 @@ export class OpenTaps {
       if (!result.machine)
         return change.remove(machineId);
       change.takePatch(machineId, result.machine);
-      change.editAttempt({ machineId, type, tapId }, attempt => takeResult(attempt, result));
+      change.tell({ machineId, type, tapId }, { type: 'answered', result });
     }));
     if (body?.results.some(({ machine }) => !machine))
       this.parts.onListOutdated();
   }
 
   private takeDeadline(sender: TapSender): void {
-    const linkIsDown = this.caughtUp && this.parts.clock.now() - this.lastAnswerAt >= SILENCE_MS;
-    const blameFor = (attempt: OwnAttempt) => {
+    const { clock, pace } = this.parts;
+    const linkIsDown = this.caughtUp && clock.now() - this.lastAnswerAt >= SILENCE_MS + pace.roundTripMs;
+    const blameFor = ({ progress }: Attempt) => {
       if (linkIsDown)
         return 'network';
-      return this.caughtUp && isLocal(attempt) ? sender.trouble : undefined;
+      return this.caughtUp && isUnanswered(progress) ? sender.trouble : undefined;
     };
     this.end(sender, attempt => (sender.sent
-      ? { ...attempt, state: 'unheard', reason: blameFor(attempt) }
-      : { ...attempt, state: 'not_sent', reason: this.caughtUp ? sender.trouble : 'left' }
+      ? { type: 'ran_out', reason: blameFor(attempt) }
+      : { type: 'never_taken', reason: this.caughtUp ? sender.trouble : 'left' }
     ), { linkIsDown });
     this.parts.onOverdue({ linkIsDown });
   }
 
-  private end(sender: TapSender, ending: (attempt: OwnAttempt) => OwnAttempt, { linkIsDown } = { linkIsDown: false }) {
+  private end(sender: TapSender, eventFor: (attempt: Attempt) => AttemptEvent, { linkIsDown } = { linkIsDown: false }) {
     const { id: tapId, type } = sender.request;
     this.parts.update((change) => {
-      for (const machineId of sender.open)
-        change.editAttempt({ machineId, type, tapId }, ending);
+      for (const machineId of sender.open) {
+        const attempt = change.state.entries.get(machineId)?.attempts[type];
+        if (attempt)
+          change.tell({ machineId, type, tapId }, eventFor(attempt));
+      }
       if (linkIsDown)
         change.state.server = 'unreachable';
     });

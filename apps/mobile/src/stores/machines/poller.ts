@@ -1,15 +1,17 @@
 import type { Cancel, Clock, MachineList } from '@scent/core';
+import type { LinkPace } from '../../lib/api/link-pace';
 import type { Answer, Transport } from './transport';
 import { SECOND } from '@scent/core';
 
-const HOLD_SEC = 5;
-/** How long a poll may bring nothing, beyond its hold. The first is allowed more, as it is for the whole list. */
-const SLACK_MS = { held: 4 * SECOND, first: 9 * SECOND };
+export const HOLD_MS = 5 * SECOND;
 const LONGEST_BACKOFF_MS = 5 * SECOND;
+/** How long a poll that was given up may still answer. */
+const OVERDUE_MS = 30 * SECOND;
 
 export type PollerParts = {
   transport: Transport;
   clock: Clock;
+  pace: LinkPace;
   random: () => number;
   onAnswer: (answer: Answer<MachineList>, askedAt: number) => void;
   /** Part of an answer has come. */
@@ -17,13 +19,16 @@ export type PollerParts = {
   onFailure: (inARow: number) => void;
 };
 
-type Timing = { askedAt: number; cameQuickly: boolean };
+type Poll = { request: AbortController; askedAt: number; holdMs: number; firstHeardAt?: number };
 
 /** Keeps one `GET /machines` in flight, which the server holds until something changes. */
 export class Poller {
   private etag: string | undefined;
   private failures = 0;
-  private cancel: Cancel | undefined;
+  private current: Poll | undefined;
+  /** A link may be slower than it has shown so far. So one poll that took too long is left to finish. */
+  private overdue: Poll | undefined;
+  private cancelTimer: Cancel | undefined;
 
   constructor(private readonly parts: PollerParts) {}
 
@@ -34,8 +39,8 @@ export class Poller {
   }
 
   stop(): void {
-    this.cancel?.();
-    this.cancel = undefined;
+    this.cancelTimer?.();
+    this.waitOnlyFor(undefined);
   }
 
   /** Names the list that the phone has. */
@@ -46,58 +51,86 @@ export class Poller {
   /** For when the list here no longer is the one that the tag stands for. */
   forgetTag(): void {
     this.etag = undefined;
+    this.waitOnlyFor(this.current);
   }
 
-  private poll(waitSec: number): void {
-    const { transport, clock } = this.parts;
-    const request = new AbortController();
-    const askedAt = clock.now();
-    let cancelTimeout: Cancel;
-    const cancel = this.cancel = () => {
-      cancelTimeout();
-      request.abort();
-    };
-    const finish = (answer?: Answer<MachineList>) => {
-      if (this.cancel !== cancel)
-        return;
-      this.stop();
-      this.take(answer, { askedAt, cameQuickly: waitSec > 0 && clock.now() - askedAt < SECOND });
-    };
-    const slackMs = this.etag ? SLACK_MS.held : SLACK_MS.first;
+  private waitOnlyFor(poll: Poll | undefined): void {
+    [this.current, this.overdue].forEach(each => each !== poll && each?.request.abort());
+    this.current = poll;
+    this.overdue = undefined;
+  }
+
+  private setTimer(delayMs: number, run: () => void): void {
+    this.cancelTimer?.();
+    this.cancelTimer = this.parts.clock.after(delayMs, run);
+  }
+
+  private poll(holdMs: number): void {
+    const { transport, clock, pace } = this.parts;
+    const poll: Poll = this.current = { request: new AbortController(), askedAt: clock.now(), holdMs };
+    const { signal } = poll.request;
+    // The whole list takes the server longer.
+    const patienceMs = pace.patienceMs + (this.etag ? 0 : HOLD_MS);
     // A long list on a slow link is given all the time that it takes.
     const onProgress = () => {
-      if (this.cancel !== cancel)
+      if (signal.aborted)
         return;
-      cancelTimeout();
-      cancelTimeout = clock.after(slackMs, finish);
+      poll.firstHeardAt ??= clock.now();
+      this.waitOnlyFor(poll);
+      this.setTimer(patienceMs, () => this.giveUp(poll));
       this.parts.onProgress();
     };
-    cancelTimeout = clock.after(waitSec * SECOND + slackMs, finish);
-    transport.poll({ etag: this.etag }, { waitSec, onProgress, signal: request.signal }).then(finish, () => finish());
+    const finish = (answer?: Answer<MachineList>) => {
+      if (signal.aborted)
+        return;
+      if (answer && [200, 304, 401, 429].includes(answer.status))
+        return this.take(poll, answer);
+      poll.request.abort();
+      if (poll === this.current)
+        this.fail();
+    };
+    this.setTimer(holdMs + patienceMs, () => this.giveUp(poll));
+    transport.poll({ etag: this.etag }, { waitSec: holdMs / SECOND, onProgress, signal }).then(finish, () => finish());
   }
 
-  // The next poll is lined up before anyone is told, so that they can stop it.
-  private take(answer: Answer<MachineList> | undefined, { askedAt, cameQuickly }: Timing): void {
-    const { clock, random, onAnswer, onFailure } = this.parts;
-    const pollIn = (delayMs: number, waitSec: number) => this.cancel = clock.after(delayMs, () => this.poll(waitSec));
+  private giveUp(poll: Poll): void {
+    const { overdue } = this;
+    if (overdue && this.parts.clock.now() - overdue.askedAt >= OVERDUE_MS)
+      overdue.request.abort();
+    // A held poll that stays silent is probably on a connection that has died.
+    if (poll.holdMs === 0 && (!overdue || overdue.request.signal.aborted))
+      this.overdue = poll;
+    else
+      poll.request.abort();
+    this.fail();
+  }
 
-    if (!answer || ![200, 304, 401, 429].includes(answer.status)) {
-      const backoff = Math.min(LONGEST_BACKOFF_MS, 250 * 2 ** this.failures++);
-      pollIn(backoff * (0.5 + random() / 2), 0);
-      onFailure(this.failures);
-      return;
-    }
-    this.failures = 0;
+  // Here and in `take`, the next poll is lined up before anyone is told, so that they can stop it.
+  private fail(): void {
+    const backoff = Math.min(LONGEST_BACKOFF_MS, 250 * 2 ** this.failures++);
+    this.current = undefined;
+    this.setTimer(backoff * (0.5 + this.parts.random() / 2), () => this.poll(0));
+    this.parts.onFailure(this.failures);
+  }
+
+  private take({ askedAt, holdMs, firstHeardAt }: Poll, answer: Answer<MachineList>): void {
+    const { clock, pace, onAnswer } = this.parts;
+    const tookMs = (firstHeardAt ?? clock.now()) - askedAt;
     const unchanged = answer.etag === undefined || answer.etag === this.etag;
+    this.stop();
+    this.failures = 0;
+    // News ends a hold at a time that the phone doesn't know.
+    if (holdMs === 0 || unchanged)
+      pace.roundTripMs = Math.max(0, tookMs - holdMs);
     if (answer.status === 200)
       this.etag = answer.etag;
     if (answer.status === 429)
-      pollIn(answer.retryAfterMs ?? LONGEST_BACKOFF_MS, 0);
+      this.setTimer(answer.retryAfterMs ?? LONGEST_BACKOFF_MS, () => this.poll(0));
     // Something on the way may not pass holding on. That must not become a busy loop.
-    else if (unchanged && cameQuickly)
-      pollIn(SECOND, HOLD_SEC);
+    else if (unchanged && holdMs > 0 && tookMs < SECOND)
+      this.setTimer(SECOND, () => this.poll(HOLD_MS));
     else
-      this.poll(HOLD_SEC);
+      this.poll(HOLD_MS);
     onAnswer(answer, askedAt);
   }
 }

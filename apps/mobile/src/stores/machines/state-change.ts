@@ -1,16 +1,18 @@
 import type { Machine, MachineList, MachinePatch, SettingType } from '@scent/core';
-import type { MachineEntry, MachineFacts } from './machine-entry';
+import type { Attempt, AttemptEvent } from './attempt';
+import type { ByType, MachineEntry, MachineFacts } from './machine-entry';
 import type { MachinesState } from './machines-state';
-import type { OwnAttempt } from './own-attempt';
+import type { Moment } from './verdict';
 import { COMMAND_LIFETIME_MS, SETTING_TYPES } from '@scent/core';
+import { dequal } from 'dequal';
 import { shallow } from 'zustand/vanilla/shallow';
-import { withoutGone } from './group';
-import { makeEntry } from './machine-entry';
-import { inListOrder } from './machines-state';
+import { advance } from './attempt';
+import { RESULT_LASTS_MS, withoutGone } from './group';
+import { makeEntry, offForUnsentTimer } from './machine-entry';
+import { inListOrder, minuteOf } from './machines-state';
+import { isMissed } from './verdict';
 
-type AttemptEdit = (attempt: OwnAttempt, entry: MachineEntry) => OwnAttempt;
-
-const sameJson = (left: unknown, right: unknown): boolean => JSON.stringify(left) === JSON.stringify(right);
+type Addressee = { machineId: string; type: SettingType; tapId?: string };
 
 /**
  * Gathers edits into one new state, so that an overlay goes in the very update that brings the
@@ -19,31 +21,32 @@ const sameJson = (left: unknown, right: unknown): boolean => JSON.stringify(left
 export class StateChange {
   readonly state: MachinesState;
   readonly touched = new Set<string>();
-  private anyRemoved = false;
+  private anyGone = false;
 
-  /** `now` is on the server's clock. */
-  constructor(private readonly before: MachinesState, private readonly now: number) {
+  constructor(private readonly before: MachinesState, readonly moment: Moment & { wallNow: number }) {
     this.state = { ...before };
   }
 
-  /** A new tap replaces the older one of its type. */
-  setAttempt(machineId: string, attempt: OwnAttempt): void {
+  /** It replaces the machine's older attempt of its type. */
+  setAttempt(machineId: string, attempt: Attempt): void {
     this.edit(machineId, ({ attempts }) => ({ attempts: { ...attempts, [attempt.setting.type]: attempt } }));
   }
 
-  /** Does nothing if a newer tap has replaced this one. */
-  editAttempt({ machineId, type, tapId }: { machineId: string; type: SettingType; tapId: string }, edit: AttemptEdit) {
-    const entry = this.state.entries.get(machineId);
-    const attempt = entry?.attempts[type];
-    const edited = entry && attempt?.tap.id === tapId ? edit(attempt, entry) : attempt;
-    if (edited && edited !== attempt)
-      this.setAttempt(machineId, edited);
+  /** Tells a machine's attempt what has happened. With `tapId`, not if a newer tap has replaced that one. */
+  tell({ machineId, type, tapId }: Addressee, event: AttemptEvent): void {
+    const attempt = this.state.entries.get(machineId)?.attempts[type];
+    const next = attempt && (tapId ?? attempt.tap.id) === attempt.tap.id ? advance(attempt, event) : attempt;
+    if (next && next !== attempt)
+      this.setAttempt(machineId, next);
   }
 
-  editEveryAttempt(edit: AttemptEdit): void {
-    for (const [machineId, { attempts }] of this.state.entries) {
-      for (const { setting: { type }, tap } of Object.values(attempts))
-        this.editAttempt({ machineId, type, tapId: tap.id }, edit);
+  tellAll(eventFor: (entry: MachineEntry, type: SettingType) => AttemptEvent | undefined): void {
+    for (const [machineId, entry] of this.state.entries) {
+      for (const { setting: { type } } of Object.values(entry.attempts)) {
+        const event = eventFor(entry, type);
+        if (event)
+          this.tell({ machineId, type }, event);
+      }
     }
   }
 
@@ -57,24 +60,25 @@ export class StateChange {
     if (newLatest)
       confirmed.latest = { ...known.latest, ...newLatest };
     this.edit(machineId, () => ({ confirmed }));
-    const mayBeNews = confirmed.latest !== known.latest && this.state.activityStamp === this.before.activityStamp;
-    if (mayBeNews && !sameJson(confirmed.latest, known.latest))
+    if (this.state.activityStamp === this.before.activityStamp && !dequal(confirmed.latest, known.latest))
       this.state.activityStamp++;
   }
 
   takeList({ machines, patches = [], partial, removed, commands: _commands, ...extras }: MachineList): void {
-    const { entries } = this.state;
+    const { entries, unlisted, loaded } = this.state;
     const listed = new Set(machines.map(({ id }) => id));
     (partial ? removed : [...entries.keys()].filter(id => !listed.has(id))).forEach(id => this.remove(id));
-    patches.forEach(patch => this.takePatch(patch.id, patch));
-    machines.forEach(machine => this.takeListed(machine));
+    [...patches, ...machines].forEach(patch => this.takePatch(patch.id, patch));
 
     const added = machines.filter(({ id }) => !entries.has(id))
-      .map(confirmed => makeEntry({ confirmed, attempts: {}, dismissed: [] }, this.now));
+      .map(confirmed => this.entryOf({ confirmed, attempts: unlisted.get(confirmed.id) ?? {}, dismissed: [] }));
     if (added.length > 0)
       this.state.entries = inListOrder([...this.state.entries.values(), ...added]);
-    this.state.loaded = true;
-    if (!sameJson(extras, this.state.extras))
+    if (!loaded) {
+      Object.assign(this.state, { loaded: true, unlisted: new Map() });
+      this.anyGone = true;
+    }
+    if (!dequal(extras, this.state.extras))
       this.state.extras = extras;
   }
 
@@ -82,7 +86,7 @@ export class StateChange {
     if (this.state.entries.has(machineId))
       this.ownEntries().delete(machineId);
     this.touched.add(machineId);
-    this.anyRemoved = true;
+    this.anyGone = true;
   }
 
   edit(machineId: string, changes: (entry: MachineEntry) => Partial<MachineFacts>): void {
@@ -90,38 +94,44 @@ export class StateChange {
     if (!entry)
       return;
     const { confirmed = entry.confirmed, attempts = entry.attempts, dismissed = entry.dismissed } = changes(entry);
-    this.ownEntries().set(machineId, makeEntry({ confirmed, attempts, dismissed }, this.now));
+    this.ownEntries().set(machineId, this.entryOf({ confirmed, attempts, dismissed }));
     this.touched.add(machineId);
   }
 
-  /** For verdicts that time alone can change: those that wait on someone else's command. */
-  judgeAgain(): void {
-    for (const [machineId, { verdicts, open }] of this.state.entries) {
-      if (SETTING_TYPES.some(type => verdicts[type]?.kind === 'waiting' && !open[type]))
+  /** For what time alone changes: the result's stay, a wait on someone else's command, and the mark of a timer. */
+  passTime(): void {
+    const { state, moment: { now, wallNow, byServer } } = this;
+    state.now = now;
+    if (state.group && Math.abs(wallNow - state.group.at) >= RESULT_LASTS_MS)
+      state.group = null;
+    for (const [machineId, entry] of state.entries) {
+      const { confirmed, verdicts, open } = entry;
+      const waitsOnOthers = SETTING_TYPES.some(type => verdicts[type]?.kind === 'waiting' && !open[type]);
+      const missedTimer = confirmed.missed.some(({ type }) => type === 'timer')
+        || (verdicts.timer !== undefined && isMissed(verdicts.timer));
+      if (waitsOnOthers || missedTimer)
         this.edit(machineId, () => ({}));
+      const off = byServer && offForUnsentTimer(entry, now);
+      if (off) {
+        this.tell({ machineId, type: 'timer' }, { type: 'dismissed' });
+        this.setAttempt(machineId, off);
+      }
     }
   }
 
   /** Works out what is derived from all machines together. */
   finish(): MachinesState {
-    const { state, before } = this;
-    if (state.group && this.anyRemoved)
+    const { state, before, moment: { now } } = this;
+    if (state.group && this.anyGone)
       state.group = withoutGone(state.group, state.entries);
     const unconfirmed = state.entries === before.entries ? before.unconfirmed : unconfirmedIn(state);
     state.unconfirmed = shallow(unconfirmed, before.unconfirmed) ? before.unconfirmed : unconfirmed;
-    return shallow(state, before) ? before : state;
+    return shallow(state, before) ? before : { ...state, now, minute: minuteOf(now) };
   }
 
-  /** The user's access can change without the machine's version. Lists come in order, so theirs is the newest. */
-  private takeListed(machine: Machine): void {
-    const known = this.state.entries.get(machine.id)?.confirmed;
-    if (!known || machine.version > known.version)
-      return this.takePatch(machine.id, machine);
-    const { role, grant } = machine;
-    const news = machine.version === known.version ? { ...machine, lastSeen: known.lastSeen } : { role, grant };
-    const confirmed = { ...known, ...news };
-    if (!sameJson(confirmed, known))
-      this.edit(machine.id, () => ({ confirmed }));
+  /** A tap's answer and its machine's news come in either order, so the machine is heard again after every edit. */
+  private entryOf(facts: MachineFacts): MachineEntry {
+    return makeEntry({ ...facts, attempts: following(facts.confirmed, facts.attempts) }, this.moment);
   }
 
   private ownEntries(): Map<string, MachineEntry> {
@@ -129,6 +139,13 @@ export class StateChange {
       this.state.entries = new Map(this.before.entries);
     return this.state.entries;
   }
+}
+
+function following(machine: Machine, attempts: ByType<Attempt>): ByType<Attempt> {
+  const next: ByType<Attempt> = {};
+  for (const attempt of Object.values(attempts))
+    next[attempt.setting.type] = advance(attempt, { type: 'machine_changed', machine });
+  return next;
 }
 
 function unconfirmedIn({ entries }: MachinesState): MachinesState['unconfirmed'] {

@@ -1,6 +1,8 @@
 import type { ActionAnswer, Cancel, Clock, Setting, SettingType } from '@scent/core';
+import type { LinkPace } from '../../lib/api/link-pace';
 import type { Expiry, ServerTime } from './server-time';
 import type { Answer, CallOptions, Transport } from './transport';
+import type { Trouble } from './verdict';
 import {
   ACK_MARGIN_MS,
   COMMAND_LIFETIME_MS,
@@ -18,6 +20,7 @@ const MACHINES_PER_HELD_SECOND = 2000;
 export type SenderParts = {
   transport: Transport;
   clock: Clock;
+  pace: LinkPace;
   serverTime: ServerTime;
   /** The phone's own date. Only used to notice that the phone has slept. */
   wallNow: () => number;
@@ -28,14 +31,14 @@ export type SenderParts = {
   onDeadline: (sender: TapSender) => void;
 };
 
-export type TapRequest = { id: string; clientId: string; seq: number } & (
-  (Setting & { joins?: string }) | { type: SettingType; action: string }
+export type TapRequest = { id: string; clientId: string; seq: number; joins?: string } & (
+  (Setting & { basedOn?: number }) | { type: SettingType; action: string; includeChanged?: boolean }
 );
 
 /** Sends one tap, and repeats it for the machines that are still open until its ten seconds are up. */
 export class TapSender {
   /** What to blame if the server never takes it. */
-  trouble = 'network';
+  trouble: Trouble = 'network';
   /** False as long as nothing has left the phone. */
   sent = false;
 
@@ -60,18 +63,27 @@ export class TapSender {
       return;
     this.repeatIn(REPEAT_EVERY_MS + Math.floor(this.open.size * ALLOWANCE_PER_MACHINE_MS));
     this.tries.unshift(new AbortController());
-    this.tries.splice(TRIES_AT_ONCE).forEach(stalled => stalled.abort());
+    // On a slow link no try would last long enough to connect, so the first has as long as the link needs.
+    const age = this.parts.clock.now() - (this.deadline - COMMAND_LIFETIME_MS);
+    const stalled = this.tries.length - TRIES_AT_ONCE - Number(age < this.parts.pace.patienceMs);
+    this.tries.splice(TRIES_AT_ONCE, stalled).forEach(each => each.abort());
     if (!this.mayHaveSlept)
       this.expiry = this.parts.serverTime.expiry(this.deadline) ?? this.expiry;
 
     if (!this.expiry)
-      return this.call(this.parts.transport.ping, ({ serverTime }) => serverTime && !this.sent && this.send());
+      return this.call(this.parts.transport.ping, () => this.sendIfFirstReading());
     // The first try waits for the machines, so that one round trip usually tells all.
     const waitSec = !this.sent && this.parts.mayHold() ? Math.ceil(this.open.size / MACHINES_PER_HELD_SECOND) : 0;
     this.sent = true;
     const machineIds = [...this.open];
     for (let from = 0; from < machineIds.length; from += MAX_MACHINES_PER_REQUEST)
       this.sendTo(machineIds.slice(from, from + MAX_MACHINES_PER_REQUEST), waitSec);
+  }
+
+  /** A tap can't state its expiry, and so can't leave, before some answer has told the server's time. */
+  sendIfFirstReading(): void {
+    if (!this.sent && this.parts.serverTime.now() !== undefined)
+      this.send();
   }
 
   /** The monotonic clock may stand still from here on, so the expiry can never be worked out again. */
@@ -134,7 +146,7 @@ export class TapSender {
 }
 
 /** A tap that the server answered without taking it came too late, which is the link's doing. */
-function troubleOf(status: number): string {
+function troubleOf(status: number): Trouble {
   if (status === 429)
     return 'rate_limited';
   return status === 200 ? 'network' : 'server_error';

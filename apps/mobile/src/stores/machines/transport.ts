@@ -12,7 +12,7 @@ export type Answer<Body> = {
   /** Only with status 200. */
   body?: Body;
   serverTime?: number;
-  /** Names the setting of the server's clock that `serverTime` is on. */
+  /** Names the clock that `serverTime` is on. It changes when the server's clock is set. */
   serverClock?: string;
   etag?: string;
   retryAfterMs?: number;

@@ -1,16 +1,15 @@
 import type { ActionStanding, Clock, SettingType } from '@scent/core';
+import type { LinkPace } from '../../lib/api/link-pace';
+import type { Tap } from './attempt';
 import type { MachinesState } from './machines-state';
-import type { Tap } from './own-attempt';
 import type { StateChange } from './state-change';
 import type { Transport } from './transport';
-import { SECOND } from '@scent/core';
-import { isLocal, takeResult } from './own-attempt';
-
-const PATIENCE_MS = 4 * SECOND;
+import { isUnanswered } from './attempt';
 
 type Parts = {
   transport: Transport;
   clock: Clock;
+  pace: LinkPace;
   update: (edit: (change: StateChange) => void) => void;
 };
 
@@ -25,9 +24,8 @@ export class UnheardTaps {
   ask({ entries }: MachinesState): void {
     const questions = new Map<string, Question>();
     for (const [machineId, { attempts }] of entries) {
-      for (const attempt of Object.values(attempts)) {
-        const { tap, setting: { type }, state } = attempt;
-        if (state !== 'unheard' || !isLocal(attempt) || this.asking.has(tap.id))
+      for (const { tap, setting: { type }, progress } of Object.values(attempts)) {
+        if (progress.stage !== 'overdue' || !isUnanswered(progress) || this.asking.has(tap.id))
           continue;
         const question = questions.get(tap.id) ?? { tap, type, machineIds: [] };
         question.machineIds.push(machineId);
@@ -38,15 +36,15 @@ export class UnheardTaps {
   }
 
   private async askAbout(question: Question): Promise<void> {
-    const { transport, clock } = this.parts;
+    const { transport, clock, pace } = this.parts;
     const { id, deadline } = question.tap;
     // After a sleep or a restart of the app, the request may still be on its way.
     const tooLateToArrive = clock.now() >= deadline;
     const request = new AbortController();
-    let cancelTimeout = clock.after(PATIENCE_MS, () => request.abort());
+    let cancelTimeout = clock.after(pace.patienceMs, () => request.abort());
     const onProgress = () => {
       cancelTimeout();
-      cancelTimeout = clock.after(PATIENCE_MS, () => request.abort());
+      cancelTimeout = clock.after(pace.patienceMs, () => request.abort());
     };
     this.asking.add(id);
     const answer = await transport.lookUp({ id }, { signal: request.signal, onProgress }).catch(() => undefined);
@@ -57,16 +55,13 @@ export class UnheardTaps {
   }
 
   private take({ tap, type, machineIds }: Question, { results }: ActionStanding, tooLateToArrive: boolean): void {
+    const tapId = tap.id;
     const byMachine = new Map(results.map(result => [result.machineId, result]));
     this.parts.update((change) => {
       for (const machineId of machineIds) {
         const result = byMachine.get(machineId);
-        change.editAttempt({ machineId, type, tapId: tap.id }, (attempt) => {
-          if (result)
-            return takeResult(attempt, result);
-          const neverArrived = tooLateToArrive && isLocal(attempt);
-          return neverArrived ? { ...attempt, state: 'not_sent', reason: attempt.reason ?? 'network' } : attempt;
-        });
+        if (result || tooLateToArrive)
+          change.tell({ machineId, type, tapId }, result ? { type: 'answered', result } : { type: 'never_taken' });
       }
     });
   }

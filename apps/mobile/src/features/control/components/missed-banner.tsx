@@ -2,31 +2,33 @@ import type { MachineEntry, Mark } from '@/stores/machines/machine-entry';
 import { Banner } from '@/components/ui/banner';
 import { Button, IconButton } from '@/components/ui/button';
 import { t } from '@/lib/i18n';
-import { canActOn, canOrderOff } from '@/stores/machines/machine-entry';
+import { mayAsk } from '@/stores/machines/machine-entry';
 import { useControl, useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
+import { useDismiss } from '../hooks/use-dismiss';
 import { missedSentences } from '../wording';
-import { OffWhenBackBanner, OffWhenBackButton } from './off-when-back';
+import { WhenBackBanner, WhenBackButtons } from './when-back';
 
 export function MissedBanner({ machineId, miss }: { machineId: string; miss: Mark }) {
   const control = useControl();
   const disabled = useServerUnreachable();
+  const dismiss = useDismiss(machineId, [miss]);
+  const machine = useMachines(({ entries }) => entries.get(machineId)?.confirmed);
   const { setting } = miss;
-  const allowed = useMachines(({ entries }) => canActOn(entries.get(machineId)?.confirmed, setting.type));
-  const dismiss = () => control.dismissMiss(machineId, setting.type);
-  return (
-    <Banner kind="warn" text={missedSentences(miss)}>
-      {allowed && (
-        <>
+  return machine && (
+    <>
+      <Banner kind="warn" text={missedSentences(miss, { machines: [machine], now: control.now() })}>
+        {miss.canRetry && (
           <Button
             variant="link"
             label={t('common.retry')}
             disabled={disabled}
             onPress={() => control.retry([{ machineId, setting }])}
           />
-          <IconButton icon="x" label={t('control.dismiss')} onPress={dismiss} />
-        </>
-      )}
-    </Banner>
+        )}
+        {mayAsk(machine, setting) && <IconButton icon="x" label={t('control.dismiss')} onPress={dismiss.run} />}
+      </Banner>
+      {dismiss.question}
+    </>
   );
 }
 
@@ -36,8 +38,8 @@ export function MissedBanners({ entry }: { entry: MachineEntry }) {
   return (
     <>
       {Object.values(entry.missed).map(miss => <MissedBanner key={miss.setting.type} machineId={id} miss={miss} />)}
-      {canOrderOff(entry) && <OffWhenBackButton machineIds={[id]} />}
-      <OffWhenBackBanner machine={entry.confirmed} />
+      <WhenBackButtons machineIds={[id]} />
+      <WhenBackBanner machine={entry.confirmed} />
     </>
   );
 }

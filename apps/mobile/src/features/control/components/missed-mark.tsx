@@ -1,55 +1,78 @@
-import type { Machine } from '@scent/core';
-import type { MachineEntry, Mark } from '@/stores/machines/machine-entry';
+import type { StripAction } from './mark-strip';
+import type { MachineEntry, WhenBack } from '@/stores/machines/machine-entry';
 import { t } from '@/lib/i18n';
-import { canActOn, firstMiss } from '@/stores/machines/machine-entry';
+import { firstMiss, mayAsk, whenBackOf, whenBackOffer } from '@/stores/machines/machine-entry';
 import { useControl, useServerUnreachable } from '@/stores/machines/use-machines';
-import { useOffWhenBack } from '../hooks/use-off-when-back';
-import { missedText } from '../wording';
+import { useDismiss } from '../hooks/use-dismiss';
+import { useWhenBack } from '../hooks/use-when-back';
+import { marksText, pastReasonText } from '../wording';
 import { MarkStrip } from './mark-strip';
 
 /** Whether `MissedMark` draws anything, so that the card makes room for it. */
 export function hasMark(entry: MachineEntry): boolean {
-  return firstMiss(entry) !== undefined || entry.confirmed.offWhenBack !== null;
+  return firstMiss(entry) !== undefined || whenBackOf(entry.confirmed) !== undefined;
 }
 
-function OrderStrip({ machine: { id, name, offWhenBack } }: { machine: Machine }) {
-  const { cancel } = useOffWhenBack();
+function WhenBackStrip({ entry, whenBack: { power, canCancel } }: { entry: MachineEntry; whenBack: WhenBack }) {
+  const { id: machineId, name } = entry.confirmed;
+  const { cancel } = useWhenBack();
   return (
     <MarkStrip
-      text={t('control.order.short')}
-      disabled={useServerUnreachable() || !offWhenBack?.canCancel}
+      text={t(`control.whenBack.${power}.short`, { count: 1 })}
+      disabled={useServerUnreachable() || !canCancel}
       action={{
         icon: 'x',
-        text: t('control.order.cancel'),
-        label: t('control.order.cancelOn', { name }),
-        run: () => cancel.mutate(id),
+        text: t('control.whenBack.cancel'),
+        label: t(`control.whenBack.${power}.cancelOn`, { name }),
+        run: () => cancel.mutate({ power, machineId }),
       }}
     />
   );
 }
 
-function MissStrip({ machine, mark }: { machine: Machine; mark: Mark }) {
+/** Retry where that can work, and else to have the server try when the machine is back. */
+function useRemedy(entry: MachineEntry): StripAction | undefined {
   const control = useControl();
-  const { id: machineId, name } = machine;
-  const { setting } = mark;
+  const { give } = useWhenBack();
+  const { id: machineId, name } = entry.confirmed;
+  const marks = Object.values(entry.missed);
+  if (marks.some(({ canRetry }) => canRetry)) {
+    const run = () => control.retry(marks.map(({ setting }) => ({ machineId, setting })));
+    return { icon: 'rotate-cw', text: t('common.retry'), label: t('control.retryOn', { name }), run };
+  }
+  const power = whenBackOffer(entry);
+  return power && {
+    icon: 'clock',
+    text: t('control.whenBack.retry'),
+    label: t(`control.whenBack.${power}.giveOn`, { name }),
+    run: () => give.mutate({ power, machineIds: [machineId] }),
+  };
+}
+
+/** One strip for all of a machine's marks, as a card that grew would move the buttons below it. */
+function MissStrip({ entry }: { entry: MachineEntry }) {
+  const machine = entry.confirmed;
+  const marks = Object.values(entry.missed);
+  const allowed = marks.filter(({ setting }) => mayAsk(machine, setting));
+  const { run, question } = useDismiss(machine.id, allowed);
   return (
-    <MarkStrip
-      text={missedText(mark)}
-      disabled={useServerUnreachable() || !canActOn(machine, setting.type)}
-      action={{
-        icon: 'rotate-cw',
-        text: t('common.retry'),
-        label: t('control.retryOn', { name }),
-        run: () => control.retry([{ machineId, setting }]),
-      }}
-      dismiss={{ label: t('control.dismissOn', { name }), run: () => control.dismissMiss(machineId, setting.type) }}
-    />
+    <>
+      <MarkStrip
+        text={marksText(marks)}
+        disabled={useServerUnreachable()}
+        action={useRemedy(entry)}
+        cause={pastReasonText(marks[0]!.verdict)}
+        dismiss={allowed.length > 0 ? { label: t('control.dismissOn', { name: machine.name }), run } : undefined}
+      />
+      {question}
+    </>
   );
 }
 
 export function MissedMark({ entry }: { entry: MachineEntry }) {
-  const mark = firstMiss(entry);
-  if (entry.confirmed.offWhenBack)
-    return <OrderStrip machine={entry.confirmed} />;
-  return mark && <MissStrip machine={entry.confirmed} mark={mark} />;
+  const whenBack = whenBackOf(entry.confirmed);
+  if (whenBack && Object.keys(entry.missed).every(type => type === 'power'))
+    return <WhenBackStrip entry={entry} whenBack={whenBack} />;
+  // The key keeps a recycled card from asking about another machine's mark.
+  return firstMiss(entry) && <MissStrip key={entry.confirmed.id} entry={entry} />;
 }

@@ -1,11 +1,12 @@
 import type { MachineEntry } from '@/stores/machines/machine-entry';
+import { powerAt } from '@scent/core';
 import { View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { tick } from '@/lib/haptics';
 import { t } from '@/lib/i18n';
-import { useControl, useServerUnreachable } from '@/stores/machines/use-machines';
+import { useControl, useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
 import { isPowerInDoubt } from '../machine-status';
 
 // Made once and shared, as a group action starts a ring on every card.
@@ -43,14 +44,15 @@ export function PowerButton({ entry, size }: { entry: MachineEntry; size: keyof 
   const { shown, open } = entry;
   const control = useControl();
   const disabled = useServerUnreachable();
-  const on = shown.power === 'on';
+  const on = useMachines(({ now }) => powerAt(shown, now) === 'on');
   const current = (shown.connected && !isPowerInDoubt(entry)) || open.power !== undefined;
   const { face, tone } = LOOKS[on ? (current ? 'on' : 'lastKnownOn') : 'off'];
   const { outer, inner, icon } = SIZES[size];
 
   function flip() {
     // From the store, as two taps can come before the screen is drawn again.
-    const power = control.store.getState().entries.get(shown.id)?.shown.power === 'on' ? 'off' : 'on';
+    const { entries, now } = control.store.getState();
+    const power = powerAt(entries.get(shown.id)?.shown ?? shown, now) === 'on' ? 'off' : 'on';
     control.set(shown.id, { type: 'power', payload: { power } });
     tick();
   }

@@ -1,4 +1,5 @@
 import type { Group, GroupVerdicts } from '@/stores/machines/group';
+import { useNavigation } from '@react-navigation/native';
 import { SECOND } from '@scent/core';
 import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -6,26 +7,41 @@ import { Button, IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { groupResultText, reasonText } from '@/features/control/wording';
+import { WhenBackButtons } from '@/features/control/components/when-back';
+import { groupResultText, reasonText, settingText } from '@/features/control/wording';
 import { t } from '@/lib/i18n';
-import { isSuccess, putBackPlan, verdictsOf } from '@/stores/machines/group';
+import { isSuccess, onePerMachine, putBackPlan, verdictsOf } from '@/stores/machines/group';
 import { useControl, useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
 import { FailuresSheet } from './failures-sheet';
 
 /** Long enough to see a mistake and put it back. */
 const SHOWN_WITHOUT_FAILURES_MS = 10 * SECOND;
 const FRAME = 'overflow-hidden rounded-2xl border border-line shadow-float';
-const BAR = `${FRAME} min-h-12 flex-row items-center`;
+const ROW = 'min-h-12 flex-row items-center';
 
 type BarProps = { group: Group; verdicts: GroupVerdicts };
 
 function PutBackButton({ group }: { group: Group }) {
   const control = useControl();
-  const possible = useMachines(({ entries }) => putBackPlan(group, entries) !== undefined);
+  const possible = useMachines(({ entries, now }) => putBackPlan(group, entries, now) !== undefined);
   const disabled = useServerUnreachable();
   const putBack = () => control.putBackGroup();
   return possible && (
     <Button variant="link" label={t('control.result.putBack')} disabled={disabled} onPress={putBack} />
+  );
+}
+
+/** After All on by accident and All off by reflex, Put back would only repeat the accident. */
+function FurtherBack({ group: { overrules, actions: [{ setting }] } }: { group: Group }) {
+  const navigation = useNavigation();
+  return overrules && setting && (
+    <Button
+      variant="link"
+      icon="rotate-ccw"
+      label={t('control.result.earlier')}
+      className="ml-1 self-start"
+      onPress={() => navigation.navigate('Activity')}
+    />
   );
 }
 
@@ -37,7 +53,7 @@ function DismissButton() {
 /** Without the server, the counts are only what was last known. */
 function useResultText({ group, verdicts }: BarProps): { text: string; current: boolean } {
   const server = useMachines(state => state.server);
-  const counts = useMachines(({ entries }) => groupResultText(group, verdicts, entries));
+  const counts = useMachines(state => groupResultText(group, state));
   if (server === 'reachable')
     return { text: counts, current: true };
   const known = verdicts.done > 0 ? t('control.result.lastKnown', { counts }) : counts;
@@ -50,9 +66,11 @@ function FailedBar({ group, verdicts }: BarProps) {
   const disabled = useServerUnreachable();
   const [listing, setListing] = useState(false);
   const { text } = useResultText({ group, verdicts });
+  const { failures } = verdicts;
   const retry = () => control.retryGroup();
   return (
     <View testID="group-result" className={`${FRAME} bg-warn-soft`}>
+      <FurtherBack group={group} />
       <Touchable
         aria-label={`${text}. ${t('control.result.details')}`}
         onPress={() => setListing(true)}
@@ -63,12 +81,14 @@ function FailedBar({ group, verdicts }: BarProps) {
       </Touchable>
       {/* Retry and Put back do opposite things, so they lie far apart. */}
       <View className="flex-row items-center pl-2">
-        <Button variant="link" icon="rotate-cw" label={t('common.retry')} disabled={disabled} onPress={retry} />
+        {failures.some(({ canRetry }) => canRetry)
+          ? <Button variant="link" icon="rotate-cw" label={t('common.retry')} disabled={disabled} onPress={retry} />
+          : <WhenBackButtons compact machineIds={onePerMachine(failures).map(({ machineId }) => machineId)} />}
         <View className="flex-1" />
         <PutBackButton group={group} />
         <DismissButton />
       </View>
-      {listing && <FailuresSheet failures={verdicts.failures} onClose={() => setListing(false)} />}
+      {listing && <FailuresSheet group={group} failures={failures} onClose={() => setListing(false)} />}
     </View>
   );
 }
@@ -82,24 +102,25 @@ function FinishedBar({ group, verdicts }: BarProps) {
     return () => clearTimeout(timer);
   }, [control, group]);
   return (
-    <View testID="group-result" className={`${BAR} bg-raised pl-3`}>
-      <View testID={green ? 'all-confirmed' : undefined}>
-        <Icon name={green ? 'check-circle' : 'info'} tone={green ? 'good' : 'muted'} />
+    <View testID="group-result" className={`${FRAME} bg-raised`}>
+      <FurtherBack group={group} />
+      <View className={`${ROW} pl-3`}>
+        <View testID={green ? 'all-confirmed' : undefined}>
+          <Icon name={green ? 'check-circle' : 'info'} tone={green ? 'good' : 'muted'} />
+        </View>
+        <Text variant="label" className="flex-1 p-2">{text}</Text>
+        <PutBackButton group={group} />
+        <DismissButton />
       </View>
-      <Text variant="label" className="flex-1 p-2">{text}</Text>
-      <PutBackButton group={group} />
-      <DismissButton />
     </View>
   );
 }
 
 function ProgressBar({ group, verdicts: { done } }: BarProps) {
-  const { setting, machineIds: { length: total } } = group;
-  const doing = setting
-    ? t(`control.waiting.${setting.type}`, { ...setting.payload })
-    : t('control.result.puttingBack');
+  const { setting, machineIds: { length: total } } = group.actions[0];
+  const doing = setting ? settingText(setting, 'waiting') : t('control.result.puttingBack');
   return (
-    <View testID="group-result" className={`${BAR} bg-raised`}>
+    <View testID="group-result" className={`${FRAME} ${ROW} bg-raised`}>
       <View className="absolute inset-y-0 left-0 bg-accent-soft" style={{ width: `${(done / total) * 100}%` }} />
       <View
         accessible
@@ -122,15 +143,16 @@ function ProgressBar({ group, verdicts: { done } }: BarProps) {
 
 function ResultBar({ group }: { group: Group }) {
   const entries = useMachines(state => state.entries);
-  const verdicts = useMemo(() => verdictsOf(group, entries), [group, entries]);
+  const now = useMachines(state => state.now);
+  const verdicts = useMemo(() => verdictsOf(group, entries, now), [group, entries, now]);
   if (verdicts.waiting > 0)
     return <ProgressBar group={group} verdicts={verdicts} />;
   const Bar = verdicts.failures.length > 0 ? FailedBar : FinishedBar;
   return <Bar group={group} verdicts={verdicts} />;
 }
 
-/** One result for a group action: progress, then a bar that stays while anything has failed. */
+/** One result for a group action: progress, then a bar that stays longer if anything has failed. */
 export function GroupResult() {
-  const group = useMachines(state => state.group);
-  return group && <ResultBar key={group.actionId} group={group} />;
+  const group = useMachines(state => (state.loaded ? state.group : null));
+  return group && <ResultBar key={group.actions[0].id} group={group} />;
 }
