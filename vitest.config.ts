@@ -1,23 +1,30 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 function project(name: string, include: string[], options = {}) {
   return { extends: true as const, test: { name, include, ...options } };
 }
 
+/** Loading the server takes seconds, so a worker keeps it from file to file. A test undoes what it fakes. */
+const SHARED_MODULES = { isolate: false };
+const IN_CHROMIUM = { globalSetup: 'e2e/browser/find-chromium.ts' };
+
 // The phone app's own tests run under jest-expo.
 export default defineConfig({
   test: {
+    maxWorkers: availableParallelism(),
     testTimeout: 90_000,
     hookTimeout: 90_000,
     expect: { poll: { timeout: 15_000, interval: 10 } },
     projects: [
-      project('packages', ['packages/*/src/**/*.test.ts']),
-      project('server', ['apps/server/src/**/*.test.ts']),
-      project('simulation', ['simulation/*.test.ts']),
-      project('system', ['e2e/system/*.test.ts']),
-      project('browser', ['e2e/browser/*.test.ts'], { globalSetup: 'e2e/browser/find-chromium.ts' }),
+      project('packages', ['packages/*/src/**/*.test.ts'], SHARED_MODULES),
+      project('server', ['apps/server/src/**/*.test.ts'], SHARED_MODULES),
+      project('simulation', ['simulation/*.test.ts'], SHARED_MODULES),
+      project('system', ['e2e/system/*.test.ts'], SHARED_MODULES),
+      project('browser', ['e2e/browser/*.test.ts'], IN_CHROMIUM),
       project('cluster', ['e2e/cluster/*.test.ts']),
-      project('release', ['e2e/release/*.test.ts'], { globalSetup: 'e2e/browser/find-chromium.ts' }),
+      project('screens', ['e2e/screens/*.test.ts'], IN_CHROMIUM),
+      project('release', ['e2e/release/*.test.ts']),
       project('newest-node', ['e2e/newest-node/*.test.ts']),
     ],
   },

@@ -1,6 +1,6 @@
 const base = require('./jest.config');
 
-// The whole app as each phone would load it. e2e/release/whole-app.test.ts runs this, with a server.
+// The whole app as each phone would load it. e2e/screens/whole-app.test.ts runs this, with a server.
 const { testTimeout, testPathIgnorePatterns, ...shared } = base;
 
 module.exports = {

@@ -16,8 +16,38 @@ const PHONE = { viewport: { width: 390, height: 844 }, timezoneId: 'UTC', locale
 let browser;
 afterAll(async () => (await browser)?.close());
 
+/** A page in a browser context of its own, so with its own storage. */
+export async function newPage(options) {
+  browser ??= chromium.launch({ executablePath: process.env.CHROMIUM, args: ['--disable-background-networking'] });
+  const context = await (await browser).newContext({ ...PHONE, ...options });
+  const page = await context.newPage();
+  page.setDefaultTimeout(20_000);
+  await tapLikeAPerson(page);
+  return page;
+}
+
+/** An error in the page fails the test, and a test that fails leaves a picture. */
+export function watchInThisTest(page) {
+  const errors = [];
+  const noteError = error => errors.push(error.message);
+  page.on('pageerror', noteError);
+  onTestFinished(async ({ task }) => {
+    const picture = `${task.name.replace(/\W+/g, '-').slice(0, 60)}.png`;
+    if (task.result?.state === 'fail' && !page.isClosed())
+      await page.screenshot({ path: join(root, 'test-results', picture) });
+    page.off('pageerror', noteError);
+    expect(errors).toEqual([]);
+  });
+}
+
+/** Alerts from before the first list raise no notice, so a test must not make any sooner. */
+export async function reachList(page, step) {
+  await Promise.all([page.waitForResponse(/\/machines\?/), step()]);
+  await expect(page.getByRole('heading', { name: 'Machines', exact: true })).toBeVisible();
+}
+
 /** What a test does with the app on one phone. */
-function phoneOn(page) {
+export function phoneOn(page) {
   const button = name => page.getByRole('button', { name, exact: typeof name === 'string' });
   const card = name => page.getByTestId('machine-card').filter({ has: page.getByText(name, { exact: true }) });
   return {
@@ -41,18 +71,15 @@ function phoneOn(page) {
     },
     async signIn({ email, password = PASSWORD }) {
       await this.fill({ 'E-mail': email, 'Password': password });
-      // Alerts from before the first list raise no notice, so a test must not make any sooner.
-      const firstList = page.waitForResponse(/\/machines\?/);
-      await Promise.all([firstList, this.tap('Sign in')]);
-      await expect(page.getByRole('heading', { name: 'Machines', exact: true })).toBeVisible();
+      await reachList(page, () => this.tap('Sign in'));
     },
   };
 }
 
 /** A fresh stand-in with the built web app, for one test. */
-export async function standIn({ start } = {}) {
+export async function standIn({ start, port = '0' } = {}) {
   const clock = new SkippingClock(start);
-  const settings = readSettings({ PORT: '0', MQTT_PORT: '0', LOG_LEVEL: 'silent' });
+  const settings = readSettings({ PORT: port, MQTT_PORT: '0', LOG_LEVEL: 'silent' });
   const webRoot = join(root, 'dist/web');
   const { url, close } = await startStandIn(settings, { memory: true, lan: false, webRoot, clock });
   onTestFinished(close);
@@ -70,6 +97,7 @@ export async function standIn({ start } = {}) {
     url,
     clock,
     sim,
+    close,
     signUp: email => signUp(url, email),
     /** Without an owner, they are in pairing mode. */
     async addMachines(owner, machines) {
@@ -81,22 +109,10 @@ export async function standIn({ start } = {}) {
       return Object.fromEntries(body.machines.map(machine => [machine.name, handleOf(machine)]));
     },
 
-    /** Each phone is a browser context of its own, with its own storage. */
     async phone(account, options = {}) {
-      browser ??= chromium.launch({ executablePath: process.env.CHROMIUM, args: ['--disable-background-networking'] });
-      const context = await (await browser).newContext({ ...PHONE, ...options });
-      const page = await context.newPage();
-      const errors = [];
-      page.setDefaultTimeout(20_000);
-      page.on('pageerror', error => errors.push(error.message));
-      onTestFinished(async ({ task }) => {
-        const picture = `${task.name.replace(/\W+/g, '-').slice(0, 60)}.png`;
-        if (task.result?.state === 'fail' && !page.isClosed())
-          await page.screenshot({ path: join(root, 'test-results', picture) });
-        await context.close();
-        expect(errors).toEqual([]);
-      });
-      await tapLikeAPerson(page);
+      const page = await newPage(options);
+      onTestFinished(() => page.context().close());
+      watchInThisTest(page);
       await page.goto(url);
       const phone = phoneOn(page);
       if (account)

@@ -1,12 +1,15 @@
-import { describe, it } from 'vitest';
+import { availableParallelism } from 'node:os';
+import { beforeAll, it } from 'vitest';
 import { SECOND_TAP_MS } from '../../apps/mobile/src/components/ui/second-tap';
-import { expect, standIn } from '../browser/harness';
-import { STOPS } from './stops';
+import { expect, watchInThisTest } from '../browser/harness';
+import { STOPS } from '../release/stops';
+import { reusablePhone } from './reusable-phone';
 
-const PHONES = {
-  small: { viewport: { width: 320, height: 568 }, across: 0.75 },
-  large: { viewport: { width: 430, height: 932 }, across: 0.25 },
-};
+/** A phone spends about half of its time waiting, and the other size of phone runs beside these. */
+const PHONES_AT_ONCE = availableParallelism() > 2 ? 3 : 2;
+
+/** Longer than any animation of the app. */
+const QUIET_MS = 300;
 
 /** Runs in the page. All that a tap could change, and time alone would not. */
 function whatIsShown() {
@@ -28,25 +31,39 @@ function holdTimersOf(heldMs) {
   window.setTimeout = (run, ms, ...args) => setTimeout(run, ms === heldMs ? 60_000 : ms, ...args);
 }
 
+/** Runs in the page. A busy machine may take longer than the wait to draw what is due. */
+async function quietFor(ms) {
+  await new Promise(resolve => setTimeout(resolve, ms));
+  await new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
+}
+
 /** Gives what is shown and what has been sent, once neither changes any more. */
 function observer(page) {
-  const sent = [];
-  page.on('request', request => request.method() !== 'GET' && sent.push(request));
-  const now = async () => ({
-    sent: await Promise.all(sent.map(async request => `${request.url()} ${(await request.response())?.status()}`)),
-    ...await page.evaluate(whatIsShown),
+  const [sent, loads] = [[], []];
+  page.on('request', (request) => {
+    if (request.method() !== 'GET')
+      sent.push(request);
+    else if (!request.headers().prefer)
+      loads.push(request);
   });
+  async function now() {
+    await Promise.all(loads.map(request => request.response()));
+    return {
+      sent: await Promise.all(sent.map(async request => `${request.url()} ${(await request.response())?.status()}`)),
+      ...await page.evaluate(whatIsShown),
+    };
+  }
   return async function settled(before) {
     const state = await now();
     if (JSON.stringify(state) === JSON.stringify(before))
       return state;
-    await page.waitForTimeout(300);
+    await page.evaluate(quietFor, QUIET_MS);
     return settled(state);
   };
 }
 
 async function buttonsOf({ page, sheet }, within) {
-  await page.waitForTimeout(400);
+  await observer(page)();
   const front = await sheet.count() > 0 ? sheet.last() : page;
   const names = await (within ? front.getByTestId(within) : front)
     .getByRole('button', { disabled: false })
@@ -66,20 +83,31 @@ async function expectOneTap(phone, name, across) {
   const between = async () => afterOneTap = await settled();
   await phone.doubleTap(button.last(), { across, between });
   expect(await settled(), name).toEqual(afterOneTap);
-  await page.close();
 }
 
-describe.each(Object.entries(PHONES))('on a %s phone', (_size, { viewport, across }) => {
+/** Double-taps each button of every screen and sheet, `across` its width. */
+export function sweepDoubleTaps({ viewport, across }) {
+  let phones;
+  beforeAll(async () => {
+    phones = await Promise.all(Array.from({ length: PHONES_AT_ONCE }, () => reusablePhone({ viewport })));
+  });
+
   it.each(Object.entries(STOPS))('a double tap on any button of %s is one tap', async (_name, { reach, within }) => {
-    // A server and a phone for each button, as some of them remove the machine or the account.
-    const freshPhone = async () => reach(await standIn(), { viewport });
-    const first = await freshPhone();
+    phones.forEach(({ page }) => watchInThisTest(page));
+    // Each button gets a new server and an emptied phone, as some of them remove the machine or the account.
+    const atTheStop = async phone => reach(await phone.startOver());
+    const first = await atTheStop(phones[0]);
     const names = await buttonsOf(first, within);
     expect(names).not.toEqual([]);
-    async function tryButtons(ready) {
-      for (let name = names.shift(), phone = ready; name; name = names.shift(), phone = undefined)
-        await expectOneTap(phone ?? await freshPhone(), name, across);
+
+    async function tryButtons(phone, ready) {
+      for (let name = names.shift(), app = ready; name; name = names.shift(), app = undefined)
+        await expectOneTap(app ?? await atTheStop(phone), name, across);
     }
-    await Promise.all([tryButtons(first), tryButtons(), tryButtons()]);
+    // All must have ended before the next stop takes the phones.
+    const runs = await Promise.allSettled(phones.map((phone, index) => tryButtons(phone, index ? undefined : first)));
+    const failed = runs.find(({ status }) => status === 'rejected');
+    if (failed)
+      throw failed.reason;
   }, 600_000);
-});
+}
