@@ -1,23 +1,14 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@scent/core';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { MAX_COMMANDS_KEPT, pruneSomeActions } from '../../apps/server/src/db/action-queries';
 import { prune } from '../../apps/server/src/fleet/prune';
 import { heldAfter, httpClient, power, signUp, WAIT } from '../../apps/server/src/testing/http-client';
 import { pairedMachine } from '../../apps/server/src/testing/machines';
 import { freePort } from '../../apps/server/src/testing/scratch';
-import { sharedServices } from '../../apps/server/src/testing/services';
+import { sharedServices, startRedis } from '../../apps/server/src/testing/services';
 import { testServer } from '../../apps/server/src/testing/test-server';
 import { freshSettings, running } from '../system/command-line';
-
-async function startRedis(port) {
-  const redis = spawn('redis-server', ['--bind', '127.0.0.1', '--port', port, '--save', '']);
-  onTestFinished(() => redis.kill('SIGKILL'));
-  await new Promise(resolve => redis.stdout.on('data', text => String(text).includes('Ready to accept') && resolve()));
-  return { kill: () => once(redis.kill('SIGKILL') && redis, 'exit') };
-}
 
 /** Two server processes on one database. The phone talks to the first, and the machines to the second. */
 async function twoServers() {
