@@ -2,6 +2,7 @@ import type { AddressInfo, Server, Socket } from 'node:net';
 import type { Server as TlsServer } from 'node:tls';
 import { once } from 'node:events';
 import { BlockList, isIP } from 'node:net';
+import { SECOND } from '@scent/core';
 import { messageOf, StartupError } from './base/startup-error';
 
 /** Both in PEM. */
@@ -32,6 +33,8 @@ export function hostInUrl(host: string): string {
   return isIP(host) === 6 ? `[${host}]` : host;
 }
 
+export const secureOptions = (tls: Tls) => ({ ...tls, handshakeTimeout: 10 * SECOND });
+
 /** For a server that was made with TLS. Connections that are up stay up. */
 export function serveCertificate(server: Server, tls: Tls): void {
   (server as TlsServer).setSecureContext(tls);
@@ -49,6 +52,8 @@ export type Listening = {
 /** Resolves with the port, which matters when 0 was asked for. */
 export async function listen(server: Server, { host, port, setting, onlyFrom }: Listening): Promise<number> {
   server.maxConnections = MAX_CONNECTIONS;
+  // Node.js only reports a handshake that has timed out, and keeps its socket.
+  server.on('tlsClientError', (_error, socket: Socket) => socket.destroy());
   if (onlyFrom) {
     const isProxy = addressSet(onlyFrom);
     server.prependListener('connection', (socket: Socket) => isProxy(socket.remoteAddress) || socket.destroy());

@@ -12,7 +12,10 @@ import { ApiError } from '../base/api-error';
 import { nameOfSetting } from '../base/clock-watch';
 import { VERSION } from '../base/product';
 import { MachineLists } from '../control/machine-list';
+import { secureOptions } from '../network';
 import { authenticate } from './authenticate';
+import { addressOf, proxyTest } from './caller-address';
+import { closeSilentConnections, serveConnectionsInTurn } from './connections';
 import { sendError } from './errors';
 import { Limits, MAX_BODY_BYTES } from './limits';
 import { accountRoutes } from './routes/account';
@@ -20,6 +23,7 @@ import { actionRoutes } from './routes/actions';
 import { alertRoutes } from './routes/alerts';
 import { authRoutes } from './routes/auth';
 import { commandRoutes } from './routes/commands';
+import { descriptionRoutes } from './routes/description';
 import { grantRoutes } from './routes/grants';
 import { healthRoutes } from './routes/health';
 import { machineRoutes } from './routes/machines';
@@ -35,6 +39,7 @@ type AppContext = Omit<ApiContext, 'limits' | 'lists'>;
 const DESCRIPTION = 'Errors are `{code, message, field?}`. Every answer has a `Server-Time` header, in Unix ms.';
 
 const FEATURES = [
+  descriptionRoutes,
   healthRoutes,
   authRoutes,
   accountRoutes,
@@ -50,44 +55,66 @@ const FEATURES = [
 ];
 
 function addApi(scope: FastifyInstance, context: ApiContext): void {
-  // Before the body is read, so that a stranger's upload costs nothing.
   scope.addHook('onRequest', async (request, reply) => {
-    const { config } = request.routeOptions;
-    if (!config.public)
-      await authenticate(context, request);
-    const limit = config.limit ?? (config.public ? undefined : 'other');
-    if (limit)
-      await context.limits.admit(limit, config.public ? request.ip : request.caller.id, reply);
     reply.header('Cache-Control', 'no-store');
+    if (request.routeOptions.config.public)
+      return;
+    await authenticate(context, request).catch(async (error: unknown) => {
+      await context.limits.count('anyone', addressOf(request), reply);
+      throw error;
+    });
+  });
+  FEATURES.forEach(addFeature => addFeature(scope.withTypeProvider<ZodTypeProvider>(), context));
+}
+
+/** Every route that is added here has a limit, whether it names one or not. */
+async function addRoutes(scope: FastifyInstance, context: ApiContext, webRoot: string | undefined): Promise<void> {
+  // Once the caller is known and before the body is read, so that an upload that is refused costs nothing.
+  scope.addHook('preParsing', async (request, reply) => {
+    const { limit } = request.routeOptions.config;
+    await (request.caller
+      ? context.limits.admit(limit ?? 'other', request.caller.id, reply)
+      : context.limits.admit(limit ?? 'anyone', addressOf(request), reply));
+  });
+  scope.setNotFoundHandler(() => {
+    throw new ApiError('not_found');
   });
 
-  const api = scope.withTypeProvider<ZodTypeProvider>();
-  api.get('/openapi.json', {
-    config: { public: true },
-    schema: { summary: 'This description', security: [] },
-  }, () => scope.swagger());
-  FEATURES.forEach(addRoutes => addRoutes(api, context));
+  await scope.register(async (forPrograms) => {
+    // Any origin may call: a token is sent by the app's own code, never by the browser unasked.
+    await forPrograms.register(cors, {
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: ['ETag', 'Server-Time', 'Server-Clock', 'Retry-After'],
+      maxAge: 7200,
+      // Or a preflight would be answered before it is counted.
+      preflightContinue: true,
+    });
+    // Every phone takes gzip, and the other encodings cost a server more than they save a link.
+    await forPrograms.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip', 'deflate', 'br'] });
+    await forPrograms.register(async api => addApi(api, context));
+  });
+  if (webRoot)
+    await scope.register(forBrowsers => addWebApp(forBrowsers, webRoot));
 }
 
 export async function createApp(context: AppContext, options: AppOptions): Promise<FastifyInstance> {
   const { tls, trustedProxies, webRoot } = options;
   const app = Fastify({
-    ...(tls && { https: tls }),
+    ...(tls && { https: secureOptions(tls) }),
     loggerInstance: context.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: trustedProxies,
+    trustProxy: trustedProxies && proxyTest(trustedProxies),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30 * SECOND,
     frameworkErrors: sendError,
   });
+  serveConnectionsInTurn(app);
+  closeSilentConnections(app);
   app.setValidatorCompiler(validatorCompiler);
   // Answers are typed where they are made and checked against their schemas in tests, not on each request.
   app.setSerializerCompiler(() => data => JSON.stringify(data));
   app.setErrorHandler(sendError);
   app.addHook('onError', async (_request, _reply, error) => context.fleet.health.note(error));
-  app.setNotFoundHandler(() => {
-    throw new ApiError('not_found');
-  });
   // A call without a body is fine, whatever its Content-Type says.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
@@ -106,19 +133,7 @@ export async function createApp(context: AppContext, options: AppOptions): Promi
     },
     transform: jsonSchemaTransform,
   });
-  await app.register(async (scope) => {
-    // Any origin may call: a token is sent by the app's own code, never by the browser unasked.
-    await scope.register(cors, {
-      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-      exposedHeaders: ['ETag', 'Server-Time', 'Server-Clock', 'Retry-After'],
-      maxAge: 7200,
-    });
-    // Every phone takes gzip, and the other encodings cost a server more than they save a link.
-    await scope.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip', 'deflate', 'br'] });
-    const apiContext = { ...context, limits: new Limits(), lists: new MachineLists(context) };
-    await scope.register(async api => addApi(api, apiContext));
-  });
-  if (webRoot)
-    await app.register(scope => addWebApp(scope, webRoot));
+  const apiContext = { ...context, limits: new Limits(), lists: new MachineLists(context) };
+  await app.register(scope => addRoutes(scope, apiContext, webRoot));
   return app;
 }

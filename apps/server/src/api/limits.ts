@@ -20,6 +20,8 @@ const RATES = {
   listed: { points: 500_000, duration: 60 },
   // Each is stored for a day.
   ids: { points: 200_000, duration: 24 * 3600 },
+  // By IP address: whatever else needs no account, and calls whose token is refused.
+  anyone: { points: 3000, duration: 60 },
   signedOut: { points: 600, duration: 600 },
   signInFromAddress: { points: 10, duration: 300 },
   signInFromAnywhere: { points: 200, duration: 3600 },

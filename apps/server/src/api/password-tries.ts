@@ -6,6 +6,7 @@ import { findUserByEmail, getUser } from '../accounts/accounts';
 import { isPasswordOf } from '../accounts/credentials';
 import { ApiError } from '../base/api-error';
 import { hashOf } from '../base/secrets';
+import { addressOf } from './caller-address';
 
 type Try = { user: UserRow | undefined; password: string; countedUnder: string };
 
@@ -13,7 +14,7 @@ type Try = { user: UserRow | undefined; password: string; countedUnder: string }
 async function tryPassword({ limits }: ApiContext, { user, password, countedUnder }: Try, reply: FastifyReply) {
   // Guesses are counted for one password, so a new one lifts the lockout, for every phone and on every server.
   const key = `${countedUnder} ${hashOf(user?.passwordHash ?? '')}`;
-  const counts = [['signInFromAddress', `${key} ${reply.request.ip}`], ['signInFromAnywhere', key]] as const;
+  const counts = [['signInFromAddress', `${key} ${addressOf(reply.request)}`], ['signInFromAnywhere', key]] as const;
   // Counted before the check, so that guesses sent together can't pass the limit.
   for (const [name, countKey] of counts)
     await limits.count(name, countKey, reply);

@@ -3,7 +3,8 @@ import type { Server, Socket } from 'node:net';
 import type { Tls } from '../network';
 import { createServer } from 'node:net';
 import { createServer as createTlsServer } from 'node:tls';
-import { SECOND } from '@scent/core';
+import { MINUTE } from '@scent/core';
+import { secureOptions } from '../network';
 
 /** aedes buffers a packet of any declared length, so a socket that sends this much without ending one is cut. */
 const MAX_UNFINISHED_BYTES = 128 * 1024;
@@ -23,12 +24,14 @@ export function createMqttPort(aedes: Aedes, tls?: Tls): { server: Server; close
     sockets.set(socket, progress);
     // Nagle's algorithm would hold a small command back for 40 ms or more.
     socket.setNoDelay(true);
+    // A machine may turn MQTT's own keep-alive off, and then lose power.
+    socket.setKeepAlive(true, MINUTE);
     aedes.handle(socket);
     socket.on('readable', () => socket.bytesRead - progress.parsedUpTo > MAX_UNFINISHED_BYTES && socket.destroy());
     socket.once('close', () => sockets.delete(socket));
   }
 
-  const server = tls ? createTlsServer({ ...tls, handshakeTimeout: 10 * SECOND }, accept) : createServer(accept);
+  const server = tls ? createTlsServer(secureOptions(tls), accept) : createServer(accept);
   return {
     server,
     close() {
