@@ -9,7 +9,6 @@ import { LRUCache } from 'lru-cache';
 import { patchSince } from '../machine/patch';
 import { machineView } from '../machine/view';
 import { loadAccess } from '../sharing/access';
-import { HeadStarts } from './head-starts';
 import { compareEntries, readListIndex } from './list-index';
 
 const MAX_ENTRIES_REMEMBERED = 200_000;
@@ -41,11 +40,7 @@ export class MachineLists {
     sizeCalculation: entries => entries.size + 4,
   });
 
-  readonly headStarts: HeadStarts;
-
-  constructor(private readonly context: Context) {
-    this.headStarts = new HeadStarts(context.clock);
-  }
+  constructor(private readonly context: Context) {}
 
   async poll({ caller, recheckCaller, etag, waitMs = 0, only, signal, charge }: ListRequest): Promise<ListAnswer> {
     const { clock, feed, pacer } = this.context;
