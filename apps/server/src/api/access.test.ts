@@ -95,13 +95,19 @@ const TABLE = {
   },
   'DELETE /machines/{id}/missed/{type}': { may: GUESTS, type: 'power' },
   'DELETE /machines/{id}/missed/{type} (schedule)': { may: SCHEDULERS, type: 'schedule' },
-  // There is no missed Off here, so those who may give the order are told that.
+  // Nothing was missed here, so those who may give the order are told that.
   'PUT /machines/{id}/off-when-back': { may: { ...forAll('no_missed_off'), ...outsiders } },
   'PUT /off-when-back': {
     may: { ...forAll('no_missed_off'), ...outsiders },
     body: ({ machine }) => ({ machineIds: [machine.id] }),
   },
   'DELETE /machines/{id}/off-when-back': { may: GUESTS },
+  'PUT /machines/{id}/on-when-back': { may: { ...forAll('no_missed_on'), ...outsiders } },
+  'PUT /on-when-back': {
+    may: { ...forAll('no_missed_on'), ...outsiders },
+    body: ({ machine }) => ({ machineIds: [machine.id] }),
+  },
+  'DELETE /machines/{id}/on-when-back': { may: GUESTS },
   'GET /commands/{id}': { may: onlyOwnerOr('not_found'), id: ({ commandId }) => commandId },
   'GET /machines/{id}/schedule': { may: GUESTS },
   'PUT /machines/{id}/schedule': { may: SCHEDULERS, body: () => ({ slots: [] }) },
