@@ -3,8 +3,10 @@ import { readdirSync } from 'node:fs';
 import { Agent, request } from 'node:http';
 import { connect } from 'node:net';
 import { connect as connectTls } from 'node:tls';
+import { DAY, isoTime } from '@scent/core';
 import { expect, it, onTestFinished } from 'vitest';
 import { httpClient, signUp } from '../../apps/server/src/testing/http-client';
+import { idsOf, seed } from '../../bench/seed';
 import { root } from '../../scripts/fingerprint.mjs';
 import { makeCertificate } from './certificate';
 import { freshSettings, running } from './command-line';
@@ -106,4 +108,27 @@ it('counts wrong passwords for one address behind a proxy that adds the port to 
   for (let count = 0; count < 10; count++)
     expect(await guess(`192.0.2.7:${50_000 + count}`)).toBe(401);
   expect([await guess('192.0.2.7:50010'), await guess('192.0.2.8:50010')]).toEqual([429, 401]);
+});
+
+it('lets 5,000 machines from a stranger hide neither one\'s own nor a friend\'s, and be left', async () => {
+  const settings = await freshSettings();
+  const [stranger, friend, guest] = await seed({ dataDir: settings.DATA_DIR }, { fleets: [5000, 2, 3] });
+  const { url } = await running(['serve'], settings);
+  const as = ({ token }) => httpClient(url, token);
+  const terms = { guestEmail: guest.user.email, endsAt: isoTime(Date.now() + DAY), canEditSchedule: false };
+  const share = (owner, startsAt) => as(owner).post('/grants', { ...terms, startsAt, machineIds: idsOf(owner) });
+  const list = async () => (await as(guest).get('/machines')).body;
+  const wanted = [...idsOf(guest), ...idsOf(friend)].sort();
+  await share(friend, isoTime(Date.now()));
+  await share(stranger, isoTime(0));
+
+  const full = await list();
+  expect([full.machines.length, full.listIsCut]).toEqual([5000, true]);
+  expect(full.machines.map(({ id }) => id)).toEqual(expect.arrayContaining(wanted));
+
+  expect((await as(guest).post('/guests/leave', { ownerId: stranger.user.id })).status).toBe(204);
+  const { results } = (await share(stranger, isoTime(0))).body;
+  expect(new Set(results.map(({ reason }) => reason))).toEqual(new Set(['declined']));
+  const { machines, listIsCut } = await list();
+  expect([machines.map(({ id }) => id).sort(), listIsCut]).toEqual([wanted, false]);
 });
