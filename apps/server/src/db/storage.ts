@@ -45,18 +45,20 @@ function lockFolder(dataDir: string): Sqlite.Database {
 
 async function openPostgresStorage(url: string, log: Logger, restoring: boolean): Promise<Storage> {
   const migrating = openPostgres(url, { patient: true });
-  await migrate(migrating).finally(() => migrating.sql.destroy());
+  await migrate(migrating, log).finally(() => migrating.sql.destroy());
   const onLostConnection = (error: Error) => log.warn({ reason: error.message }, 'Lost a database connection');
   const db = openPostgres(url, { onLostConnection, patient: restoring });
   return { db, close: () => db.sql.destroy() };
 }
 
-async function openFile(file: string): Promise<Database> {
+async function openFile(file: string, log: Logger): Promise<Database> {
   const db = openSqlite(file);
   try {
     await readFormat(db);
     await sql`pragma journal_mode = wal`.execute(db.sql);
-    await migrate(db);
+    await migrate(db, log);
+    // An upgrade is one transaction, and SQLite would keep its log at that size.
+    await sql`pragma wal_checkpoint(truncate)`.execute(db.sql);
     // Waiting for another program's lock blocks the whole process, reads included. The fleet tries again instead.
     await sql`pragma busy_timeout = 5`.execute(db.sql);
     return db;
@@ -67,7 +69,7 @@ async function openFile(file: string): Promise<Database> {
   }
 }
 
-async function openFolder(dataDir: string, restoring: boolean): Promise<Storage> {
+async function openFolder(dataDir: string, log: Logger, restoring: boolean): Promise<Storage> {
   const lock = lockFolder(dataDir);
   const file = join(dataDir, DATABASE_FILE);
   const found = statSync(file, { throwIfNoEntry: false });
@@ -75,7 +77,7 @@ async function openFolder(dataDir: string, restoring: boolean): Promise<Storage>
     // SQLite would take it for a new database, and delete the log beside it.
     if (found?.size === 0 && !restoring)
       throw new StartupError(`The database ${file} is empty. Restore a backup, or delete the file to start anew.`);
-    const db = await openFile(privateFile(dataDir, DATABASE_FILE));
+    const db = await openFile(privateFile(dataDir, DATABASE_FILE), log);
     return { db, close: () => db.sql.destroy().finally(() => lock.close()) };
   }
   catch (error) {
@@ -97,8 +99,8 @@ export async function openStorage(
     if (databaseUrl)
       return await openPostgresStorage(databaseUrl, log, restoring);
     if (dataDir)
-      return await openFolder(dataDir, restoring);
-    const db = await openFile(':memory:');
+      return await openFolder(dataDir, log, restoring);
+    const db = await openFile(':memory:', log);
     return { db, close: () => db.sql.destroy() };
   }
   catch (error) {

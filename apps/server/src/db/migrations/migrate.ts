@@ -1,3 +1,4 @@
+import type { Logger } from 'pino';
 import type { Database } from '../database';
 import type { MigrationStep } from './step';
 import { sql } from 'kysely';
@@ -33,17 +34,22 @@ export async function readFormat(db: Database): Promise<number> {
 }
 
 /** All steps share one transaction, so a failure leaves the old format whole. */
-export async function migrate(db: Database): Promise<void> {
-  await inTransaction(db, async (tx) => {
+export async function migrate(db: Database, log?: Logger): Promise<void> {
+  const upgraded = await inTransaction(db, async (tx) => {
     if (tx.shared)
       await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(tx.sql);
     const version = await readFormat(tx);
     if (version === FORMAT_VERSION)
-      return;
+      return false;
+    if (version > 0)
+      log?.info({ from: version, to: FORMAT_VERSION }, 'Upgrading the database. A large one takes minutes');
     await sql`create table if not exists format (version integer not null)`.execute(tx.sql);
     for (const step of FORMATS.slice(version).flat())
       await (typeof step === 'string' ? sql.raw(step).execute(tx.sql) : step(tx));
     await tx.sql.deleteFrom('format').execute();
     await tx.sql.insertInto('format').values({ version: FORMAT_VERSION }).execute();
+    return version > 0;
   });
+  if (upgraded)
+    log?.info('Upgraded the database');
 }
