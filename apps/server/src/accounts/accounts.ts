@@ -3,11 +3,11 @@ import type { Database } from '../db/database';
 import type { UserRow } from '../db/tables';
 import type { Context } from '../fleet/context';
 import { randomUUID } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
 import { isoTime, readableEmail } from '@scent/core';
 import { ApiError } from '../base/api-error';
 import { knownTimeZone } from '../base/time-zones';
 import { flag } from '../db/tables';
+import { hashPassword } from './password-hash';
 import { startSession } from './sessions';
 
 export function userView(row: UserRow): User {
@@ -58,7 +58,7 @@ export async function register(context: Context, input: RegisterInput, { confirm
     emailConfirmed: flag(confirmed),
     displayName: input.displayName ?? nameFrom(input.email),
     timeZone: knownTimeZone(input.timeZone ?? 'UTC'),
-    passwordHash: await hash(input.password),
+    passwordHash: await hashPassword(input.password),
     pushToken: null,
     notifications: 1,
     createdAt: context.clock.now(),

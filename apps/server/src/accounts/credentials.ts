@@ -3,17 +3,17 @@ import type { Database } from '../db/database';
 import type { UserRow } from '../db/tables';
 import type { Context } from '../fleet/context';
 import type { Caller } from './caller';
-import { hash, verify } from '@node-rs/argon2';
 import { inTransaction } from '../db/database';
 import { findUserByEmail, sessionFor, updateUser, userView } from './accounts';
 import { redeemCode, voidCodes, wrongCode } from './mailed-codes';
+import { hashPassword, matchesHash } from './password-hash';
 import { endAllSessions } from './sessions';
 
 export async function isPasswordOf(user: UserRow | undefined, password: string): Promise<boolean> {
   if (user)
-    return verify(user.passwordHash, password);
+    return matchesHash(user.passwordHash, password);
   // An unknown address costs a hash too, so the time taken doesn't tell who has an account.
-  await hash(password);
+  await hashPassword(password);
   return false;
 }
 
@@ -28,7 +28,7 @@ export async function changePassword(
   { userId, token }: { userId: string; token: string },
   password: string,
 ): Promise<void> {
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   await inTransaction(db, async (tx) => {
     await updateUser(tx, userId, { passwordHash });
     await shutOthersOut(tx, userId, token);
@@ -38,7 +38,7 @@ export async function changePassword(
 
 export async function completeReset(context: Context, { email, code, password }: ResetCompletion): Promise<Session> {
   const { db, clock, feed } = context;
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   // An unknown address takes the same steps, and has no codes.
   const userId = (await findUserByEmail(db, email))?.id ?? '';
   if (await redeemCode(context, { userId, purpose: 'reset' }, code) !== email)
