@@ -11,6 +11,7 @@ import { systemClock } from './base/clock';
 import { createLog } from './base/log';
 import { startBroker } from './broker/broker';
 import { watchCertificate } from './certificates';
+import { startAlertMail } from './control/alert-mail';
 import { openStorage } from './db/storage';
 import { keepReadingClock } from './fleet/clock-steps';
 import { startPruning } from './fleet/prune';
@@ -73,6 +74,7 @@ export async function startServer(settings: Settings, options: ServerOptions): P
     const brokerUrl = (hostname: string) => settings.brokerUrl ?? `${scheme}://${hostname}:${mqttPort}`;
 
     const mailer = options.mailer ?? openMailer(settings, log);
+    cleanUps.push(startAlertMail({ ...context, mailer }));
     const apiContext = { ...context, mailer, brokerUrl, confirmsByItself };
     const app = await createApp(apiContext, { tls, trustedProxies, webRoot: options.webRoot });
     options.extend?.(app);

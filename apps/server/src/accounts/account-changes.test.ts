@@ -66,6 +66,16 @@ describe('a new address', () => {
     expect(await rig.rows('commands')).toMatchObject([{ state: 'failed', reason: 'access_expired' }]);
   });
 
+  it.each([
+    ['confirmedUser', NEW_ADDRESS],
+    ['signUp', 'another'],
+  ])('is told to the old one, and named only if that was confirmed (%s)', async (start, named) => {
+    const rig = await testServer();
+    const user = await rig[start]();
+    await changeAddress(rig, user);
+    expect(rig.mails.at(-1)).toMatchObject({ to: user.email, text: expect.stringContaining(`now uses ${named}.`) });
+  });
+
   it('is the one that the entered code went to', async () => {
     const rig = await testServer();
     const user = await rig.signUp();

@@ -12,7 +12,7 @@ const MAX_ATTEMPTS = 5;
 
 const WORDING: Record<CodePurpose, { subject: string; use: string }> = {
   reset: { subject: 'Reset your password', use: 'set a new password' },
-  confirm: { subject: 'Confirm your e-mail address', use: 'confirm your address and use the machines shared with you' },
+  confirm: { subject: 'Confirm your e-mail address', use: 'confirm your address' },
   change: { subject: 'Confirm your new e-mail address', use: 'make this the address of your account' },
 };
 

@@ -1,4 +1,5 @@
 import type { FastifyReply } from 'fastify';
+import type { Caller } from '../accounts/caller';
 import type { CodeRequest } from '../accounts/mailed-codes';
 import type { ApiContext } from './api';
 import { findUserByEmail } from '../accounts/accounts';
@@ -40,4 +41,15 @@ export async function mailCodeToCaller(context: ApiContext, wanted: Omit<CodeReq
     await Promise.all(addresses.map(address => context.limits.forgive('mail', address)));
     throw new ApiError('mail_failed', { message: 'The mail could not be sent. Check the address, or try again later' });
   }
+}
+
+/** Not waited for: the change holds, whatever becomes of this mail. */
+export function tellOldAddress(context: ApiContext, { email, emailConfirmed }: Caller, newEmail: string): void {
+  // An address that was never confirmed may be a stranger's, who has no business with the new one.
+  const text = `The Scent Control account that used this address now uses ${emailConfirmed ? newEmail : 'another'}.
+
+If it is your account and you didn't change that, tell whoever runs your Scent Control server.
+`;
+  context.mailer.send({ to: email, subject: 'Your e-mail address was changed', text })
+    .catch((error: unknown) => logFailure(context, error));
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { plainDigits } from '../rules/schedule';
 import { accountEmailSchema, emailSchema } from './email';
 import { typedLine } from './text';
 import { timeZoneSchema } from './time-zone';
@@ -11,7 +12,7 @@ const newPasswordSchema = passwordSchema.min(8, 'Use at least 8 characters');
 const displayNameSchema = typedLine('Name', { min: 1, max: 60 });
 
 const mailedCodeSchema = z.string('Enter the code from the e-mail')
-  .overwrite(code => code.replace(/[\s-]/g, ''))
+  .overwrite(code => plainDigits(code).replace(/[\s-]/g, ''))
   .regex(/^\d{8}$/, 'Enter the 8 digits from the e-mail');
 
 export const signInSchema = z.object({ email: accountEmailSchema, password: ownPasswordSchema });
@@ -49,6 +50,8 @@ export const userSchema = z.object({
   createdAt: z.string(),
 });
 
+export const mailStateSchema = z.object({ canSend: z.boolean() });
+
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 
 export type SignInInput = z.output<typeof signInSchema>;
@@ -57,5 +60,6 @@ export type ResetCompletion = z.output<typeof resetCompletionSchema>;
 export type PasswordChange = z.output<typeof passwordChangeSchema>;
 export type EmailChange = z.output<typeof emailChangeSchema>;
 export type ProfileChanges = Partial<z.output<typeof profileSchema>>;
+export type MailState = z.output<typeof mailStateSchema>;
 export type User = z.output<typeof userSchema>;
 export type Session = z.output<typeof sessionSchema>;

@@ -3,6 +3,7 @@ import {
   accountDeletionSchema,
   emailChangeSchema,
   emailConfirmationSchema,
+  mailStateSchema,
   passwordChangeSchema,
   profileSchema,
   userSchema,
@@ -13,7 +14,7 @@ import { invalid } from '../../base/api-error';
 import { deleteAccount } from '../../control/delete-account';
 import { changeAddress, requireFreeAddress } from '../../sharing/change-address';
 import { noContent } from '../api';
-import { mailCodeToCaller } from '../code-mails';
+import { mailCodeToCaller, tellOldAddress } from '../code-mails';
 import { requirePassword } from '../password-tries';
 
 const response = { 200: userSchema };
@@ -26,6 +27,10 @@ export function accountRoutes(api: Api, context: ApiContext): void {
   api.patch('/me', {
     schema: { summary: 'Change the profile', body: profileSchema.partial(), response },
   }, ({ caller, body }) => updateProfile(context, caller.id, body));
+
+  api.get('/me/mail', {
+    schema: { summary: 'Whether this server can send mail now', response: { 200: mailStateSchema } },
+  }, async () => ({ canSend: await context.mailer.isWorking() }));
 
   api.post('/me/password', {
     schema: { summary: 'Change the password; other phones sign out', body: passwordChangeSchema, response: noContent },
@@ -48,7 +53,11 @@ export function accountRoutes(api: Api, context: ApiContext): void {
 
   api.post('/me/email/complete', {
     schema: { summary: 'Take the address that this code was mailed to', body: emailConfirmationSchema, response },
-  }, ({ caller, body }) => changeAddress(context, caller, body.code));
+  }, async ({ caller, body }) => {
+    const user = await changeAddress(context, caller, body.code);
+    tellOldAddress(context, caller, user.email);
+    return user;
+  });
 
   // Not a DELETE, whose body a proxy may drop.
   api.post('/me/delete', {

@@ -8,8 +8,6 @@ export type AlertMailTables = {
   alertMails: { userId: string; at: number };
 };
 
-export const ALERT_MAIL_KEPT = {};
-
 export const ALERT_MAIL: MigrationStep[] = [
   `create table "alertsToMail" (
     id text primary key references alerts (id) on delete cascade, "userId" text not null, at bigint not null)`,
