@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { plainDigits } from '../rules/schedule';
 
 const WHOLE_MESSAGE = 'Enter whole millilitres, such as 250';
 const RANGE_MESSAGE = 'Capacity must be from 50 to 5,000 ml';
 
 /** Reads `250`, `250 ml` and `250,0`. `1.000` could be one or a thousand, so it is not guessed. */
 const typedCapacitySchema = z.string().transform((typed) => {
-  const match = /^(\d+)(?:[.,]0{1,2})?(?:ml)?$/.exec(typed.replace(/\s/g, '').toLowerCase());
+  const match = /^(\d+)(?:[.,]0{1,2})?(?:ml)?$/.exec(plainDigits(typed).replace(/\s/g, '').toLowerCase());
   return match ? Number(match[1]) : Number.NaN;
 });
 

@@ -4,8 +4,10 @@ import { useState } from 'react';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { t } from '@/lib/i18n';
 
+type LeaveGuardProps = { unsent: boolean; message: string; onDiscard?: () => void };
+
 /** Asks before the user leaves a screen with changes that were never sent. */
-export function LeaveGuard({ unsent, message }: { unsent: boolean; message: string }) {
+export function LeaveGuard({ unsent, message, onDiscard }: LeaveGuardProps) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(unsent, ({ data }) => setLeaving(data.action));
@@ -14,7 +16,10 @@ export function LeaveGuard({ unsent, message }: { unsent: boolean; message: stri
       title={t('common.discardTitle')}
       message={message}
       action={t('common.discard')}
-      onConfirm={() => navigation.dispatch(leaving)}
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(leaving);
+      }}
       onClose={() => setLeaving(undefined)}
     />
   );

@@ -11,9 +11,10 @@ import { machineScreen } from '@/features/control/machine-screen';
 import { oilApi } from '@/lib/api/machines';
 import { formatDate } from '@/lib/dates';
 import { t } from '@/lib/i18n';
+import { useServerUnreachable } from '@/stores/machines/use-machines';
 import { CapacitySheet } from './components/capacity-sheet';
 import { millilitres, useOil } from './hooks/use-oil';
-import { useRestartOffer } from './hooks/use-restart-offer';
+import { stoppedByEmptyBottle, useRestartOffer } from './hooks/use-restart-offer';
 
 export const OilScreen = machineScreen(({ entry: { confirmed: machine, shown } }) => {
   const { query, show } = useOil(machine);
@@ -22,13 +23,7 @@ export const OilScreen = machineScreen(({ entry: { confirmed: machine, shown } }
   const close = () => setSheet(undefined);
   const isOwner = machine.role === 'owner';
   const restart = useRestartOffer();
-  const [stopped, setStopped] = useState<string[]>([]);
-
-  function open(name: typeof sheet) {
-    // A larger capacity can end an empty bottle just as a refill does.
-    setStopped(known => (known.length > 0 ? known : restart.stoppedAmong([machine.id])));
-    setSheet(name);
-  }
+  const unreachable = useServerUnreachable();
 
   return (
     <Page title={t('oil.title')}>
@@ -41,6 +36,7 @@ export const OilScreen = machineScreen(({ entry: { confirmed: machine, shown } }
             <Text tone="muted" className="mb-2">{t('machine.percent', { percent: oil.percent })}</Text>
             <OilBar thick percent={oil.percent} />
           </Card>
+          {oil.levelAsOf && <Banner kind="info" text={t('oil.levelAsOf', { date: formatDate(oil.levelAsOf) })} />}
           <RowGroup>
             <Row icon="trending-down" tile="amber" title={t('oil.daysLeft')} value={String(oil.daysLeft ?? '—')} />
             <Row icon="calendar" tile="sky" title={t('oil.lastRefill')} value={formatDate(oil.lastResetAt)} />
@@ -49,15 +45,20 @@ export const OilScreen = machineScreen(({ entry: { confirmed: machine, shown } }
               tile="lime"
               title={t('oil.capacity')}
               value={millilitres(oil.capacityMl)}
-              onPress={isOwner ? () => open('capacity') : undefined}
+              onPress={isOwner ? () => setSheet('capacity') : undefined}
             />
           </RowGroup>
-          {stopped.length > 0 && oil.remainingMl > 0 && shown.power === 'off' && (
+          {stoppedByEmptyBottle(shown) && !machine.faults.includes('oil_empty') && (
             <Banner kind="warn" icon="power" text={t('oil.stopped')}>
-              <Button variant="link" label={t('oil.switchOn')} onPress={() => restart.switchOn(stopped)} />
+              <Button
+                variant="link"
+                label={t('oil.switchOn')}
+                disabled={unreachable}
+                onPress={() => restart.switchOn([machine.id])}
+              />
             </Banner>
           )}
-          {isOwner && <Button label={t('oil.reset')} onPress={() => open('reset')} />}
+          {isOwner && <Button label={t('oil.reset')} onPress={() => setSheet('reset')} />}
           {sheet === 'capacity' && <CapacitySheet oil={oil} onSaved={show} onClose={close} />}
           {sheet === 'reset' && (
             <ConfirmSheet

@@ -38,7 +38,13 @@ export function ScheduleSelectionSheet({ machineIds, onDone, onClose }: Selectio
   return (
     <Sheet title={title} edited={Boolean(slots?.length)} onClose={onClose}>
       {slots?.length === 0 && <Text tone="muted">{t('schedule.allDayHelp', ALL_DAY_RHYTHM)}</Text>}
-      <SlotRows slots={slots ?? []} note={t('schedule.selection.zone')} onEdit={setDetour} onChange={setSlots} />
+      <SlotRows
+        slots={slots ?? []}
+        note={t('schedule.selection.zone')}
+        addIsMain={!slots}
+        onEdit={setDetour}
+        onChange={setSlots}
+      />
       {!slots?.length && (
         <Button variant="secondary" icon="copy" label={t('schedule.copy')} onPress={() => setDetour('copy')} />
       )}
@@ -52,12 +58,10 @@ export function ScheduleSelectionSheet({ machineIds, onDone, onClose }: Selectio
       {counts.replaced > 0 && (
         <Banner kind="warn" text={t('schedule.selection.replaced', { count: counts.replaced })} />
       )}
-      {counts.forbidden > 0 && (
-        <Banner kind="info" text={t('schedule.selection.forbidden', { count: counts.forbidden })} />
-      )}
       {unreachable && <OfflineBanner />}
       <Button
-        label={t('schedule.selection.apply', { count: counts.allowed })}
+        variant={slots ? 'primary' : 'secondary'}
+        label={t('schedule.selection.apply', { count: machineIds.length })}
         disabled={!ready || unreachable}
         onPress={() => {
           apply();

@@ -1,16 +1,16 @@
 import type { Machine } from '@scent/core';
+import { resultOfLatest } from '@scent/core';
 import { useControl } from '@/stores/machines/use-machines';
 
-/** Oil only runs out while a machine works, so one that is empty and off was stopped by that. */
-function stoppedByEmptyBottle({ power, oilPercent, fault }: Machine): boolean {
-  return power === 'off' && (oilPercent === 0 || fault === 'oil_empty');
+/** It is off, and nobody has asked for anything since its oil ran out. */
+export function stoppedByEmptyBottle({ power, latest: { power: last } }: Machine): boolean {
+  return power === 'off' && last?.cause === 'oil_empty' && resultOfLatest(last) === 'done';
 }
 
 /** A refill switches nothing on by itself. These are the two halves of offering it. */
 export function useRestartOffer() {
   const control = useControl();
   return {
-    /** Ask before the refill, which takes the sign away. */
     stoppedAmong(machineIds: string[]): string[] {
       const { entries } = control.store.getState();
       return machineIds.filter((id) => {

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { t } from '@/lib/i18n';
 import { compareNames } from '@/lib/places';
 import { useControl } from '@/stores/machines/use-machines';
-import { scheduleText } from '../slot-wording';
+import { scheduleSummary } from '../slot-wording';
 
 const PAGE_SIZE = 50;
 
@@ -30,7 +30,7 @@ export function CopyScheduleSheet({ onChoose, onClose }: { onChoose: (slots: Slo
                   icon="clock"
                   tile="sky"
                   title={name}
-                  details={[place || undefined, scheduleText(slots)]}
+                  details={[place || undefined, scheduleSummary(slots)]}
                   onPress={() => onChoose(slots)}
                 />
               ))}

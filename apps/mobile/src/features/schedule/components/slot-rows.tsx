@@ -14,16 +14,19 @@ type SlotRowsProps = {
   title?: string;
   note: string;
   readOnly?: boolean;
+  /** There is nothing to save yet. */
+  addIsMain: boolean;
   /** An index one past the last asks for a new slot. */
   onEdit: (index: number) => void;
   onChange: (slots: Slot[]) => void;
 };
 
 /** A schedule's slots with the button that adds one. A slot that blocks the save is marked, and says why. */
-export function SlotRows({ slots, title, note, readOnly = false, onEdit, onChange }: SlotRowsProps) {
+export function SlotRows({ slots, title, note, readOnly = false, addIsMain, onEdit, onChange }: SlotRowsProps) {
   const problems = slotProblems(slots);
   const summary = findOverlaps(slots).length > 0 ? t('schedule.markedOverlap') : t('schedule.markedProblem');
   const hasRoom = slots.length < MAX_SLOTS;
+  const addLook = addIsMain ? 'primary' : 'secondary';
   return (
     <>
       {slots.length > 0 && (
@@ -51,7 +54,7 @@ export function SlotRows({ slots, title, note, readOnly = false, onEdit, onChang
       )}
       <ErrorText>{problems.some(Boolean) ? summary : undefined}</ErrorText>
       {!readOnly && (hasRoom
-        ? <Button variant="secondary" icon="plus" label={t('schedule.add')} onPress={() => onEdit(slots.length)} />
+        ? <Button variant={addLook} icon="plus" label={t('schedule.add')} onPress={() => onEdit(slots.length)} />
         : <Banner kind="info" text={t('schedule.full', { count: MAX_SLOTS })} />)}
     </>
   );

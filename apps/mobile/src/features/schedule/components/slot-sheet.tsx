@@ -1,5 +1,5 @@
 import type { Slot } from '@scent/core';
-import { ALL_DAY_RHYTHM, slotSchema } from '@scent/core';
+import { ALL_DAY_RHYTHM, plainDigits, slotSchema } from '@scent/core';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { z } from 'zod';
@@ -10,7 +10,9 @@ import { Input } from '@/components/ui/input';
 import { Sheet } from '@/components/ui/sheet';
 import { TimeWheels } from '@/components/ui/time-wheels';
 import { useFormField, useSchemaForm } from '@/components/ui/use-schema-form';
+import { formatTimeOfDay } from '@/lib/dates';
 import { t } from '@/lib/i18n';
+import { readTime } from '@/lib/typed-time';
 import { withoutSlot, withSlot } from '../slot-list';
 import { DayPicker } from './day-picker';
 
@@ -18,11 +20,13 @@ const NEW_SLOT: Slot = { start: '09:00', end: '17:00', ...ALL_DAY_RHYTHM, days: 
 
 const SECONDS_INPUT = { className: 'flex-1', keyboardType: 'number-pad' } as const;
 const TYPED_SECONDS = /^\s*(\d+)(?:[.,]0)?\s*(?:(?:s|sec|seconds)\s*)?$/i;
-const typedSeconds = z.string().transform(typed => Number(TYPED_SECONDS.exec(typed)?.[1]));
+const typedSeconds = z.string().transform(typed => Number(TYPED_SECONDS.exec(plainDigits(typed))?.[1]));
+// What can't be read goes on as it is, to be refused with the slot's own message.
+const typedTime = z.string().transform(typed => readTime(typed) ?? typed);
 
 const slotFormSchema = z.object({
-  start: z.string(),
-  end: z.string(),
+  start: typedTime,
+  end: typedTime,
   workSec: typedSeconds,
   pauseSec: typedSeconds,
   days: z.array(z.number()),
@@ -42,7 +46,13 @@ export function SlotSheet({ slots, index, onDone, onClose }: SlotSheetProps) {
   const slot = slots[index] ?? NEW_SLOT;
   const form = useSchemaForm({
     schema: slotFormSchema,
-    defaults: { ...slot, workSec: String(slot.workSec), pauseSec: String(slot.pauseSec) },
+    defaults: {
+      ...slot,
+      start: formatTimeOfDay(slot.start),
+      end: formatTimeOfDay(slot.end),
+      workSec: String(slot.workSec),
+      pauseSec: String(slot.pauseSec),
+    },
     onSubmit: typed => onDone(withSlot(slots, index, typed)),
   });
   const times = { start: useFormField(form, 'start'), end: useFormField(form, 'end') };
@@ -78,7 +88,11 @@ export function SlotSheet({ slots, index, onDone, onClose }: SlotSheetProps) {
       </View>
       <ErrorText>{times.start.error ?? times.end.error}</ErrorText>
       {picking && TimeWheels && (
-        <TimeWheels key={picking} value={times[picking].value} onChange={times[picking].onChange} />
+        <TimeWheels
+          key={picking}
+          value={times[picking].value}
+          onChange={time => times[picking].onChange(formatTimeOfDay(time))}
+        />
       )}
       <View className="flex-row gap-3">
         <FormInput form={form} name="workSec" label={t('schedule.work')} {...SECONDS_INPUT} />

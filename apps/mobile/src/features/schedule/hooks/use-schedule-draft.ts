@@ -1,43 +1,64 @@
-import type { Slot } from '@scent/core';
+import type { Setting, Slot } from '@scent/core';
 import type { MachineEntry } from '@/stores/machines/machine-entry';
 import { sameSlots } from '@scent/core';
 import { useState } from 'react';
 import { canActOn } from '@/stores/machines/machine-entry';
 import { useControl } from '@/stores/machines/use-machines';
 
-/** What the screen shows, and the machine's slots at the time that it was made from them. */
-export type ScheduleCopy = { slots: Slot[]; madeFrom: Slot[] };
+/** What the screen shows. `madeFrom` is the schedule that the editing began with, and `basedOn` its `order`. */
+export type ScheduleCopy = { slots: Slot[]; madeFrom: Slot[]; basedOn: number };
 
-/** The slots being edited. A save that fails keeps them: they live on in its miss, also through a restart. */
-export function useScheduleDraft({ shown, missed }: MachineEntry) {
+const slotsOf = (setting?: Setting) => (setting?.type === 'schedule' ? setting.payload.slots : undefined);
+
+/** The schedule that stands on every phone: the last one asked for while that is open or marked, else the machine's. */
+function standingSlots({ confirmed, shown, open, missed }: MachineEntry): Slot[] {
+  const latest = confirmed.latest.schedule;
+  const stands = latest && (latest.state === 'open' || missed.schedule?.at !== undefined);
+  return (!open.schedule && stands && slotsOf(latest)) || shown.slots;
+}
+
+/** This phone's last save, if the server turned it away or may never have had it. */
+function unheardCopy({ refused, missed, attempts }: MachineEntry): ScheduleCopy | undefined {
+  const slots = slotsOf((refused.schedule ?? (missed.schedule?.at ? undefined : missed.schedule))?.setting);
+  return slots && { slots, madeFrom: slots, basedOn: attempts.schedule?.knewOrder ?? 0 };
+}
+
+/** The slots being edited. A save that fails keeps them: they live on in its mark, also through a restart. */
+export function useScheduleDraft(entry: MachineEntry) {
+  const { confirmed, shown, open, missed, refused } = entry;
   const control = useControl();
   const [draft, setDraft] = useState<ScheduleCopy>();
   const canEdit = canActOn(shown, 'schedule');
-  // Someone who can't send them again is shown what the machine really runs.
-  const miss = canEdit ? missed.schedule?.setting : undefined;
-  const untouched = miss?.type === 'schedule' ? miss.payload.slots : shown.slots;
-  const copy = draft ?? { slots: untouched, madeFrom: shown.slots };
-  const changed = !sameSlots(copy.slots, shown.slots);
-  // A draft made from this phone's own save is not out of date because that save was rolled back.
-  const rolledBack = miss !== undefined && sameSlots(copy.madeFrom, untouched);
+  // Someone who can't send a schedule is shown what the machine really runs.
+  const standing = canEdit ? standingSlots(entry) : shown.slots;
+  const order = confirmed.latest.schedule?.order ?? 0;
+  const untouched = (canEdit && unheardCopy(entry)) || { slots: standing, madeFrom: standing, basedOn: order };
+  const copy = draft ?? untouched;
+  const failed = canEdit && Boolean(missed.schedule ?? refused.schedule);
+  const differs = !sameSlots(copy.slots, standing);
 
   return {
     canEdit,
     copy,
-    changed,
+    standing,
+    saving: open.schedule !== undefined || (canEdit && confirmed.latest.schedule?.state === 'open'),
+    /** There is something to save. */
+    changed: failed || differs,
     /** Leaving the screen would lose something. */
-    unsent: draft !== undefined && changed,
-    /** Someone else has changed the machine's slots since the editing began. */
-    changedElsewhere: !sameSlots(copy.madeFrom, shown.slots) && !rolledBack,
+    unsent: draft ? failed || differs : differs && refused.schedule !== undefined,
+    /** Someone else has saved another schedule since the editing began. */
+    changedElsewhere: differs && order > copy.basedOn && !sameSlots(copy.madeFrom, standing),
     /** Edits that lead back to where they began leave no draft, so the screen follows the machine again. */
-    edit: (edited: ScheduleCopy) => setDraft(sameSlots(edited.slots, untouched) ? undefined : edited),
+    edit: (edited: ScheduleCopy) => setDraft(sameSlots(edited.slots, untouched.slots) ? undefined : edited),
+    /** The user has been asked about all that this phone knows of. The server refuses if there is more. */
     save() {
-      control.set(shown.id, { type: 'schedule', payload: { slots: copy.slots } });
+      control.set(shown.id, { type: 'schedule', payload: { slots: copy.slots } }, { basedOn: order });
       setDraft(undefined);
     },
+    /** Only what is this phone's: a mark may hold another phone's slots. */
     discard() {
-      if (miss)
-        control.dismissMiss(shown.id, 'schedule');
+      if (refused.schedule)
+        control.dismissRefusal(shown.id, 'schedule');
       setDraft(undefined);
     },
   };
