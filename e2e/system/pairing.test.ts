@@ -100,7 +100,7 @@ describe('pairing', () => {
     const before = structuredClone(machine.flash);
     const refusal = { reason: 'server', message: 'Machine belongs to another account' };
     await expect(pair({ user: await rig.signUp() })).rejects.toMatchObject(refusal);
-    await expect(pair({ serial: '0'.repeat(20) })).rejects.toMatchObject({ reason: 'other_machine' });
+    await expect(pair({ serials: ['0'.repeat(20)] })).rejects.toMatchObject({ reason: 'other_machine' });
     expect(machine.flash).toEqual(before);
   });
 });

@@ -49,6 +49,11 @@ export const wifiSchema = z.object({
       password => password === '' || byteLength(password) >= 8,
       'A Wi-Fi password has at least 8 characters. Leave it empty for an open network',
     )
+    // Espressif's manager keeps a password in 64 bytes, of which the last ends the text.
+    .refine(
+      password => !/^[\da-f]{64}$/i.test(password),
+      'This is a key of 64 hex digits, and a machine takes 63 characters at most. Use the network\'s password instead',
+    )
     .refine(password => byteLength(password) <= 63, 'A Wi-Fi password has at most 63 characters'),
 });
 

@@ -1,16 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { radio } from '@/lib/radio/radio';
-import { showScreen } from '@/testing/machines';
+import { machine, showScreen } from '@/testing/machines';
 import { AddMachineScreen } from './add-machine-screen';
 
 jest.mock('@/lib/radio/radio', () => ({ radio: { prepare: jest.fn(), scan: jest.fn(() => () => {}) } }));
 
 afterEach(() => jest.useRealTimers());
 
-function start(radioState) {
+function start(radioState, machines = []) {
   radio.prepare.mockResolvedValue(radioState);
-  showScreen(AddMachineScreen, []);
+  showScreen(AddMachineScreen, machines);
   fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
 }
 
@@ -46,4 +46,18 @@ it('drops a machine from the list when it goes quiet, and gives the signal in wo
     act(() => jest.advanceTimersByTime(1000));
   }
   expect(screen.getByRole('button', { name: 'Diffuser 000B, Weak signal' })).toBeOnTheScreen();
+});
+
+it('lists the strongest first, and one\'s own by name unless two share their digits', async () => {
+  const serials = { Hall: '1000A', Bar: '1000B', Spa: '2000B' };
+  start('ready', Object.entries(serials).map(([name, serial]) => machine(name, { serial })));
+  await screen.findByText('Looking for machines');
+  const [onFound] = radio.scan.mock.lastCall;
+  for (const [ending, rssi] of [['000B', -80], ['000A', -50], ['000C', -70]])
+    act(() => onFound({ id: ending, ending, rssi }));
+  expect(screen.getAllByRole('button', { name: /signal$/ }).map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Hall, Home, Diffuser 000A, Strong signal',
+    'Diffuser 000C, Fair signal',
+    'Diffuser 000B, Weak signal',
+  ]);
 });

@@ -1,17 +1,17 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Step } from './hooks/use-pairing-steps';
 import type { Routes } from '@/lib/routes';
-import { serialEnding } from '@scent/core';
 import { View } from 'react-native';
 import { Page } from '@/components/layout/page';
+import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/components/ui/toast';
 import { useBack } from '@/lib/hooks/use-back';
 import { t } from '@/lib/i18n';
 import { DetailsStep } from './components/details-step';
 import { PermissionStep } from './components/permission-step';
 import { ProgressStep } from './components/progress-step';
 import { ScanStep } from './components/scan-step';
+import { StepTitle } from './components/step-title';
 import { WifiStep } from './components/wifi-step';
 import { usePairingSteps } from './hooks/use-pairing-steps';
 
@@ -32,23 +32,16 @@ function StepCounter({ steps, current }: { steps: Step['name'][]; current: numbe
 
 export function AddMachineScreen({ route, navigation }: NativeStackScreenProps<Routes, 'AddMachine'>) {
   const serial = route.params?.serial;
-  const { step, wifi, setWifi, goTo, goBack, pair, prepare, takeRadioState } = usePairingSteps(serial, ({ name }) => {
-    showToast({ title: t('add.wifiChanged', { name }) });
-    navigation.goBack();
-  });
+  const pairing = usePairingSteps(serial);
+  const { step, own, serials, wifi, setWifi, goTo, goBack, choose, pair, prepare, takeRadioState } = pairing;
+  const steps = serial ? STEPS.slice(0, -1) : STEPS;
   useBack(goBack);
 
   return (
     <Page title={t(serial ? 'add.changeWifiTitle' : 'add.title')} onBack={goBack}>
-      <StepCounter steps={serial ? STEPS.slice(0, -1) : STEPS} current={STEPS.indexOf(step.name)} />
+      {step.name !== 'changed' && <StepCounter steps={steps} current={STEPS.indexOf(step.name)} />}
       {step.name === 'permission' && <PermissionStep blocked={step.blocked} onContinue={prepare} />}
-      {step.name === 'scan' && (
-        <ScanStep
-          onlyEnding={serial && serialEnding(serial)}
-          onChoose={target => goTo({ name: 'wifi', target })}
-          onBlocked={takeRadioState}
-        />
-      )}
+      {step.name === 'scan' && <ScanStep own={own} only={serials} onChoose={choose} onBlocked={takeRadioState} />}
       {step.name === 'wifi' && (
         <WifiStep
           target={step.target}
@@ -67,6 +60,20 @@ export function AddMachineScreen({ route, navigation }: NativeStackScreenProps<R
       )}
       {step.name === 'details' && (
         <DetailsStep machine={step.machine} onDone={navigation.goBack} onAnother={() => goTo({ name: 'scan' })} />
+      )}
+      {step.name === 'changed' && (
+        <>
+          <StepTitle
+            title={t('add.wifiChanged', { name: step.machine.name })}
+            help={own.length > 1 ? t('add.nextHelp', { ssid: wifi.ssid }) : undefined}
+          />
+          {own.length > 1 && <Button label={t('add.next')} onPress={() => goTo({ name: 'scan' })} />}
+          <Button
+            variant={own.length > 1 ? 'secondary' : 'primary'}
+            label={t('common.done')}
+            onPress={navigation.goBack}
+          />
+        </>
       )}
     </Page>
   );

@@ -13,16 +13,22 @@ export type Stage = typeof STAGES[number];
 /** A machine with the claim that it was given. Once it has joined, this is all that registering it takes. */
 export type ClaimedMachine = { serial: string; claim: string };
 
+export type EarlierAttempt = { claimed: ClaimedMachine; wifi: Wifi };
+
 type Reason
   = | 'wrong_password'
     | 'network_not_found'
     | 'machine_not_found'
     | 'other_machine'
+    | 'joined_earlier'
     | 'timeout'
     | 'unconfirmed'
     | 'server';
 
-/** With `server`, the message is the server's own. With `unconfirmed`, the server's answers never came. */
+/**
+ * With `server`, the message is the server's own, and with `joined_earlier` the name of the network that an earlier
+ * attempt gave it. With `unconfirmed`, the server's answers never came.
+ */
 export class PairingFailure extends Error {
   constructor(readonly reason: Reason, message: string = reason) {
     super(message);
@@ -44,9 +50,9 @@ export type PairingRequest = {
   radioId: string;
   wifi: Wifi;
   /** When changing a machine's Wi-Fi, no other may be touched. */
-  serial?: string;
+  serials?: string[];
   /** From an earlier attempt. If that got through after all, the machine has left pairing mode. */
-  earlier?: ClaimedMachine;
+  earlier?: EarlierAttempt;
   onClaimed?: (machine: ClaimedMachine) => void;
   onStage: (stage: Stage) => void;
   signal: AbortSignal;
@@ -69,14 +75,18 @@ class Attempt {
   }
 
   async run(): Promise<Machine> {
-    const { earlier, onStage } = this.request;
+    const { earlier, wifi, onStage } = this.request;
     onStage('sending');
-    const finished = earlier && await this.registerIfJoined(earlier);
+    const isRepeat = earlier?.wifi.ssid === wifi.ssid && earlier.wifi.password === wifi.password;
+    const finished = isRepeat && await this.registerIfJoined(earlier.claimed);
     if (finished)
       return finished;
 
-    const session = await this.connect();
-    const claimed = await this.provision(session);
+    const { session, claimed } = await this.provision().catch(async (error: unknown) => {
+      const tooLate = earlier && !isRepeat && !(error instanceof PairingFailure)
+        && await this.registerIfJoined(earlier.claimed);
+      throw tooLate ? new PairingFailure('joined_earlier', earlier.wifi.ssid) : error;
+    });
     onStage('joining');
     // Bluetooth often drops as Wi-Fi comes up. Then only the server can tell of a success, and only the machine
     // of a failure, so both are asked.
@@ -111,10 +121,11 @@ class Attempt {
     return this.step(openPairingSession(exchange, this.parts.randomBytes));
   }
 
-  private async provision(session: Session): Promise<ClaimedMachine> {
-    const { serial, wifi, onClaimed } = this.request;
+  private async provision(): Promise<{ session: Session; claimed: ClaimedMachine }> {
+    const { serials, wifi, onClaimed } = this.request;
+    const session = await this.connect();
     const identity = await this.step(session.identify());
-    if (serial && identity.serial !== serial)
+    if (serials && !serials.includes(identity.serial))
       throw new PairingFailure('other_machine');
     // First the claim, so that a machine of another account is refused before anything on it changes.
     const binding = await this.step(this.parts.server.claim(identity).catch((error: unknown) => {
@@ -125,7 +136,7 @@ class Attempt {
     const claimed = { serial: identity.serial, claim: binding.claim };
     onClaimed?.(claimed);
     await this.step(session.sendWifi(wifi));
-    return claimed;
+    return { session, claimed };
   }
 
   /** True once the machine has joined, and false if the link drops first. */

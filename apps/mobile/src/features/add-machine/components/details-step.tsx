@@ -30,7 +30,10 @@ export function DetailsStep({ machine, onDone, onAnother }: DetailsStepProps) {
         disabled={form.busy}
         onPress={() => form.submitThen(onAnother)}
       />
-      <LeaveGuard unsent={form.edited && !saved} message={t('add.unsavedName', { name: machine.name })} />
+      <LeaveGuard
+        unsent={form.edited && !saved}
+        message={form.inDoubt ? t('add.nameInDoubt') : t('add.unsavedName', { name: machine.name })}
+      />
     </>
   );
 }

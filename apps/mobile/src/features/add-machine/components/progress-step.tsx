@@ -28,7 +28,7 @@ function StageRow({ stage, state }: { stage: Stage; state: keyof typeof MARKS })
 }
 
 function failureHelp({ reason, message }: PairingFailure): string {
-  return reason === 'server' ? message : t(`add.failedHelp.${reason}`);
+  return reason === 'server' ? message : t(`add.failedHelp.${reason}`, { ssid: message });
 }
 
 type ProgressStepProps = { stage: Stage; failure?: PairingFailure; onRetry: () => void; onEditWifi: () => void };

@@ -1,4 +1,6 @@
+import type { Machine } from '@scent/core';
 import type { NearbyMachine, RadioState } from '@/lib/radio/types';
+import { serialEnding } from '@scent/core';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Banner } from '@/components/ui/banner';
@@ -40,15 +42,35 @@ function signalText({ rssi }: NearbyMachine): string {
   return t(`add.signal.${rssi >= -60 ? 'strong' : rssi >= -75 ? 'fair' : 'weak'}`);
 }
 
+function FoundRow({ found, own, onPress }: { found: NearbyMachine; own: Machine[]; onPress: () => void }) {
+  const byDigits = t('add.found', { ending: found.ending });
+  const matches = own.filter(({ serial }) => serialEnding(serial) === found.ending);
+  // Among hundreds, two may share their last digits, and then either name could be the wrong one.
+  const known = matches.length === 1 ? matches[0] : undefined;
+  return (
+    <Row
+      icon="radio"
+      tile="lime"
+      title={known?.name ?? byDigits}
+      details={[known?.place || undefined, known && known.name !== byDigits && byDigits, signalText(found)]}
+      onPress={onPress}
+    />
+  );
+}
+
 type ScanStepProps = {
-  onlyEnding?: string;
+  own: Machine[];
+  /** The serials to look for, if not any. */
+  only?: string[];
   onChoose: (machine: NearbyMachine) => void;
   onBlocked: (state: RadioState) => void;
 };
 
-export function ScanStep({ onlyEnding, onChoose, onBlocked }: ScanStepProps) {
+export function ScanStep({ own, only, onChoose, onBlocked }: ScanStepProps) {
   const { machines, lookedLongEnough } = useNearbyMachines(onBlocked);
-  const listed = machines.filter(({ ending }) => !onlyEnding || ending === onlyEnding);
+  const listed = machines
+    .filter(({ ending }) => only?.some(serial => serialEnding(serial) === ending) ?? true)
+    .sort((left, right) => right.rssi - left.rssi);
   return (
     <>
       <StepTitle title={t('add.scanTitle')} help={t('add.scanHelp')} />
@@ -56,16 +78,7 @@ export function ScanStep({ onlyEnding, onChoose, onBlocked }: ScanStepProps) {
       {listed.length > 0
         ? (
             <RowGroup>
-              {listed.map(machine => (
-                <Row
-                  key={machine.id}
-                  icon="radio"
-                  tile="lime"
-                  title={t('add.found', { ending: machine.ending })}
-                  details={[signalText(machine)]}
-                  onPress={() => onChoose(machine)}
-                />
-              ))}
+              {listed.map(found => <FoundRow key={found.id} found={found} own={own} onPress={() => onChoose(found)} />)}
             </RowGroup>
           )
         : lookedLongEnough && <Banner kind="warn" text={t('add.nothingFound')} />}

@@ -17,6 +17,13 @@ type WifiStepProps = {
   onSubmit: (wifi: Wifi) => void;
 };
 
+/** Keyboards and pasting add such a space, but it can also be meant, so it stays. */
+function spaceHint(typed: string): string | undefined {
+  if (typed === typed.trim())
+    return undefined;
+  return t(typed === typed.trimEnd() ? 'add.startsWithSpace' : 'add.endsWithSpace');
+}
+
 export function WifiStep({ target, wifi, onChange, onSubmit }: WifiStepProps) {
   const form = useSchemaForm({ schema: wifiSchema, defaults: wifi, onSubmit });
   const typed = useStore(form.api.store, state => state.values as Wifi);
@@ -32,8 +39,16 @@ export function WifiStep({ target, wifi, onChange, onSubmit }: WifiStepProps) {
         autoCapitalize="none"
         autoComplete="off"
         spellCheck={false}
+        hint={spaceHint(typed.ssid)}
       />
-      <FormInput form={form} name="password" label={t('add.wifiPassword')} secret autoComplete="off" />
+      <FormInput
+        form={form}
+        name="password"
+        label={t('add.wifiPassword')}
+        secret
+        autoComplete="off"
+        hint={spaceHint(typed.password)}
+      />
       <FormSubmit form={form} label={t('add.connect')} />
     </>
   );

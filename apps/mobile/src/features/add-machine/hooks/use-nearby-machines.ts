@@ -8,7 +8,7 @@ import { radio } from '@/lib/radio/radio';
 const LOOK_FOR_MS = 8 * SECOND;
 /** A machine in pairing mode is heard several times a second. */
 const QUIET_AFTER_MS = 6 * SECOND;
-/** Smaller changes of signal are noise. */
+/** Smaller changes of signal are noise, and would only shuffle the list. */
 const NOTABLE_DBM = 5;
 
 function withFound(known: NearbyMachine[], found: NearbyMachine): NearbyMachine[] {
@@ -20,7 +20,7 @@ function withFound(known: NearbyMachine[], found: NearbyMachine): NearbyMachine[
   return known.map(machine => (machine === before ? found : machine));
 }
 
-/** Scans while it is mounted. Machines stay in the order in which they were found, until they go quiet. */
+/** Scans while it is mounted. Machines stay until they go quiet. */
 export function useNearbyMachines(onBlocked: (state: RadioState) => void) {
   const [machines, setMachines] = useState<NearbyMachine[]>([]);
   const [lookedLongEnough, setLookedLongEnough] = useState(false);

@@ -1,12 +1,12 @@
 import type { Machine } from '@scent/core';
 import type { Wifi } from '@scent/core/provisioning';
-import type { ClaimedMachine, PairingFailure, Stage } from '../pair-machine';
+import type { EarlierAttempt, PairingFailure, Stage } from '../pair-machine';
 import type { NearbyMachine, RadioState } from '@/lib/radio/types';
 import { getRandomBytes } from 'expo-crypto';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { monotonicClock } from '@/lib/clock';
 import { radio } from '@/lib/radio/radio';
-import { useControl } from '@/stores/machines/use-machines';
+import { useControl, useMachines } from '@/stores/machines/use-machines';
 import { pairMachine } from '../pair-machine';
 import { pairingServer } from '../pairing-server';
 
@@ -15,11 +15,11 @@ export type Step
     | { name: 'scan' }
     | { name: 'wifi'; target: NearbyMachine }
     | { name: 'progress'; target: NearbyMachine; stage: Stage; failure?: PairingFailure }
-    | { name: 'details'; machine: Machine };
+    | { name: 'details' | 'changed'; machine: Machine };
 
 const PARTS = { radio, clock: monotonicClock, randomBytes: getRandomBytes };
 
-/** The first step has none, and by the last the machine is added: there, Back leaves. */
+/** The first step has none, and by the last the work is done: there, Back leaves. */
 function stepBefore(step: Step): Step | undefined {
   switch (step.name) {
     case 'scan': return { name: 'permission' };
@@ -29,13 +29,18 @@ function stepBefore(step: Step): Step | undefined {
   }
 }
 
-/** With a serial, only that machine is paired, and `onRepaired` ends the flow instead of the last step. */
-export function usePairingSteps(serial: string | undefined, onRepaired: (machine: Machine) => void) {
+/** With a serial it changes that machine's Wi-Fi, and then that of any other of the user's own. */
+export function usePairingSteps(serial: string | undefined) {
   const control = useControl();
+  const entries = useMachines(state => state.entries);
+  const own = Array.from(entries.values(), ({ confirmed }) => confirmed).filter(({ role }) => role === 'owner');
+  // Once the details have worked, the next machines get them without another look.
+  const [proven, setProven] = useState(false);
+  const serials = serial === undefined ? undefined : proven ? own.map(machine => machine.serial) : [serial];
   const [step, setStep] = useState<Step>({ name: 'permission' });
   // In memory only, for a retry and for the next machine.
   const [wifi, setWifi] = useState<Wifi>({ ssid: '', password: '' });
-  const [unfinished] = useState(() => new Map<NearbyMachine['id'], ClaimedMachine>());
+  const [unfinished] = useState(() => new Map<NearbyMachine['id'], EarlierAttempt>());
   const attemptRef = useRef<AbortController>(undefined);
   useEffect(() => () => attemptRef.current?.abort(), []);
 
@@ -52,17 +57,15 @@ export function usePairingSteps(serial: string | undefined, onRepaired: (machine
       const machine = await pairMachine({ ...PARTS, server: pairingServer(control) }, {
         radioId: target.id,
         wifi: typed,
-        serial,
+        serials,
         signal,
         earlier: unfinished.get(target.id),
-        onClaimed: claimed => unfinished.set(target.id, claimed),
+        onClaimed: claimed => unfinished.set(target.id, { claimed, wifi: typed }),
         onStage: reached => setStep({ name: 'progress', target, stage: stage = reached }),
       });
       unfinished.delete(target.id);
-      if (serial)
-        onRepaired(machine);
-      else
-        setStep({ name: 'details', machine });
+      setProven(serial !== undefined);
+      setStep({ name: serial ? 'changed' : 'details', machine });
     }
     catch (failure) {
       if (!signal.aborted)
@@ -78,6 +81,9 @@ export function usePairingSteps(serial: string | undefined, onRepaired: (machine
   const previous = stepBefore(step);
   return {
     step,
+    own,
+    serials,
+    choose: (target: NearbyMachine) => (proven ? void pair(target, wifi) : goTo({ name: 'wifi', target })),
     wifi,
     setWifi,
     goTo,
