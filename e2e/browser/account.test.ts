@@ -14,8 +14,8 @@ const mailsOf = async stand => (await stand.sim.get('/outbox')).body.mails;
 it('resets a password with a code asked for before leaving the screen, which signs the other phone out', async () => {
   const { stand, owner, phone: oldPhone } = await ownerWithMachine();
   const phone = await stand.phone();
-  await phone.tap('Forgot your password?');
   await phone.fill({ 'E-mail': owner.email });
+  await phone.tap('Forgot your password?');
   await phone.tap('Send code');
   await expect.poll(() => mailsOf(stand)).toHaveLength(1);
   const [first] = await mailsOf(stand);
@@ -69,7 +69,10 @@ it('changes the password and the address, and then deletes the account with its 
   await expect(phone.toast).toContainText('Password changed');
 
   await phone.tap(/^E-mail/);
-  await phone.fill({ 'New e-mail': 'B&B@Müller.example', 'Password': NEW_PASSWORD });
+  await phone.fill({ 'New e-mail': 'mistyped@example.com', 'Password': NEW_PASSWORD });
+  await phone.tap('Send code');
+  await phone.tap('Correct the address');
+  await phone.fill({ 'New e-mail': 'B&B@Müller.example' });
   await phone.tap('Send code');
   await expect(phone.text('A code is on its way to b&b@müller.example')).toBeVisible();
   await phone.sheet.getByRole('button', { name: 'Close' }).click();
@@ -86,6 +89,99 @@ it('changes the password and the address, and then deletes the account with its 
   await expect(phone.text('Your account has been deleted')).toBeVisible();
   await expect(phone.text('Your sign-in has expired')).toBeHidden();
   await expect.poll(machine.state).toMatchObject({ bound: false });
+});
+
+/** The next request to that path reaches the server, and its answer is lost. */
+function loseAnswerTo(phone, path) {
+  return phone.page.route(`**${path}`, async (route) => {
+    await route.fetch();
+    await route.abort();
+  }, { times: 1 });
+}
+
+async function tapTwiceOverLostAnswer(phone, path, button) {
+  await loseAnswerTo(phone, path);
+  await phone.tap(button);
+  await expect(phone.text('may or may not have gone through')).toBeVisible();
+  await phone.tap(button);
+}
+
+it('succeeds when it repeats what went through unheard, from registering to deleting', async () => {
+  const stand = await standIn();
+  const phone = await stand.phone();
+  const newestCode = async () => codeIn((await mailsOf(stand))[0]);
+  await phone.tap('Create account');
+  await phone.fill({ 'E-mail': 'anna@example.com', 'Password': PASSWORD });
+  await tapTwiceOverLostAnswer(phone, '/auth/register', 'Create account');
+
+  await phone.tap('Account');
+  await phone.tap('Change password');
+  await phone.fill({ 'Current password': PASSWORD, 'New password': NEW_PASSWORD });
+  await tapTwiceOverLostAnswer(phone, '/me/password', 'Save');
+  await expect(phone.toast).toContainText('Password changed');
+
+  await phone.tap(/^E-mail/);
+  await phone.fill({ 'New e-mail': 'new@example.com', 'Password': NEW_PASSWORD });
+  await phone.tap('Send code');
+  await expect(phone.text('A code is on its way')).toBeVisible();
+  await phone.fill({ [CODE]: await newestCode() });
+  await tapTwiceOverLostAnswer(phone, '/me/email/complete', 'Confirm');
+  await expect(phone.sheet).toBeHidden();
+
+  await phone.tap('Sign out');
+  await phone.fill({ 'E-mail': 'new@example.com' });
+  await phone.tap('Forgot your password?');
+  await phone.tap('Send code');
+  await expect.poll(async () => (await mailsOf(stand))[0].subject).toBe('Reset your password');
+  await phone.fill({ [CODE]: await newestCode(), 'New password': PASSWORD });
+  await tapTwiceOverLostAnswer(phone, '/auth/reset/complete', 'Set password');
+
+  await phone.tap('Account');
+  await phone.tap('Delete account');
+  await phone.fill({ Password: PASSWORD });
+  await loseAnswerTo(phone, '/me/delete');
+  await phone.tap('Delete for good');
+  await expect(phone.text('your account has most likely been deleted')).toBeVisible();
+});
+
+it('says that closing stops no request, and calls no refusal certain after a lost answer', async () => {
+  const { phone } = await ownerWithMachine();
+  await phone.tap('Account');
+  await phone.tap('Change password');
+  await phone.fill({ 'Current password': PASSWORD, 'New password': NEW_PASSWORD });
+  const held = new Promise(resolve => phone.page.route('**/me/password', resolve, { times: 1 }));
+  await phone.tap('Save');
+  await phone.sheet.getByRole('button', { name: 'Close' }).click();
+  await expect(phone.sheet).toContainText('Closing doesn\'t take it back');
+  await phone.tap('Stay here');
+
+  const route = await held;
+  await route.fetch();
+  await route.abort();
+  await expect(phone.text('may or may not have gone through')).toBeVisible();
+  await phone.fill({ 'New password': 'yet another password' });
+  await phone.tap('Save');
+  await expect(phone.text('Wrong password. Your earlier try may have gone through.')).toBeVisible();
+});
+
+it('says whether alerts come by mail, and leads to confirming the address', async () => {
+  const rig = await testServer();
+  const phone = await phoneUsing(await standIn(), rig.url);
+  await phone.signIn(await rig.signUp());
+  await phone.tap('Account');
+  await phone.tap(/^Alerts by mail are off, Confirm your address/);
+  await phone.tap('Send code');
+  await expect(phone.text('A code is on its way')).toBeVisible();
+  await phone.fill({ [CODE]: codeIn(rig.mails[0]) });
+  await phone.tap('Confirm');
+  await expect(phone.text('Alerts by mail are on')).toBeVisible();
+
+  rig.mailer.isWorking = async () => false;
+  await phone.page.reload();
+  await phone.tap('Account');
+  await expect(phone.text('This server can\'t send mail')).toBeVisible();
+  await phone.page.getByRole('switch', { name: 'Notifications' }).click();
+  await expect(phone.text('Switch Notifications on')).toBeVisible();
 });
 
 it('follows the notification setting of another phone, also of one in another time zone', async () => {

@@ -3,7 +3,7 @@ type OfMachine = { machineId: string };
 export type Routes = {
   SignIn: undefined;
   Register: undefined;
-  ResetPassword: undefined;
+  ResetPassword: { email: string } | undefined;
   MachineList: undefined;
   MachineDetail: OfMachine;
   Schedule: OfMachine;

@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { t } from '@/lib/i18n';
 import { Button } from './button';
 import { ErrorText } from './field';
+import { useSheetInDoubt } from './in-sheet';
 import { Sheet } from './sheet';
 import { Text } from './text';
+import { useAttempts } from './use-attempts';
 
-type ConfirmSheetProps = {
-  title: string;
-  message: string;
+type ChoiceProps = {
   action: string;
   destructive?: boolean;
   /** If it fails, the sheet stays and says why. */
@@ -15,14 +15,28 @@ type ConfirmSheetProps = {
   onClose: () => void;
 };
 
-export function ConfirmSheet({ title, message, action, destructive = true, onConfirm, onClose }: ConfirmSheetProps) {
-  const { mutate, isPending, error } = useMutation({ mutationFn: async () => onConfirm(), onSuccess: onClose });
+function Choice({ action, destructive = true, onConfirm, onClose }: ChoiceProps) {
+  const { attempt, unanswered } = useAttempts();
+  const { mutate, isPending, data: problem } = useMutation({
+    mutationFn: () => attempt({ send: onConfirm, onDone: onClose }),
+  });
+  useSheetInDoubt(isPending);
+  // Nothing can call a request back once it is sent.
+  const leave = t(unanswered ? 'common.close' : 'common.cancel');
   return (
-    <Sheet title={title} onClose={onClose}>
-      <Text tone="muted">{message}</Text>
-      <ErrorText>{error?.message}</ErrorText>
+    <>
+      <ErrorText>{problem?.message}</ErrorText>
       <Button variant={destructive ? 'danger' : 'primary'} label={action} busy={isPending} onPress={mutate} />
-      <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+      <Button variant="secondary" label={leave} disabled={isPending} onPress={onClose} />
+    </>
+  );
+}
+
+export function ConfirmSheet({ title, message, ...choice }: ChoiceProps & { title: string; message: string }) {
+  return (
+    <Sheet title={title} onClose={choice.onClose}>
+      <Text tone="muted">{message}</Text>
+      <Choice {...choice} />
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import type { InputProps } from './input';
 import type { SchemaForm } from './use-schema-form';
 import { Button } from './button';
 import { ErrorText } from './field';
+import { useSheetInDoubt } from './in-sheet';
 import { Input } from './input';
 import { Sheet } from './sheet';
 import { useFormField } from './use-schema-form';
@@ -25,6 +26,7 @@ type FormSubmitProps<Values> = { form: SchemaForm<Values>; label: string; varian
 /** The button, under any problem that belongs to no field. */
 export function FormSubmit<Values extends object>({ form, label, variant }: FormSubmitProps<Values>) {
   const { problem, defaults } = form;
+  useSheetInDoubt(form.inDoubt);
   return (
     <>
       <ErrorText>{problem?.field && problem.field in defaults ? undefined : problem?.message}</ErrorText>

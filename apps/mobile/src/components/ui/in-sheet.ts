@@ -1,3 +1,12 @@
-import { createContext } from 'react';
+import { createContext, use, useEffect } from 'react';
 
-export const InSheetContext = createContext(false);
+/** Inside a sheet, the way to tell it that a request of its own may go through, or may have. */
+export const InSheetContext = createContext<((inDoubt: boolean) => void) | undefined>(undefined);
+
+export function useSheetInDoubt(inDoubt: boolean): void {
+  const tellSheet = use(InSheetContext);
+  useEffect(() => {
+    tellSheet?.(inDoubt);
+    return () => tellSheet?.(false);
+  }, [tellSheet, inDoubt]);
+}

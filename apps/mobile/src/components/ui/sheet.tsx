@@ -26,12 +26,19 @@ function TitleBar({ title, onClose }: { title: string; onClose: () => void }) {
   );
 }
 
-function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }) {
+const QUESTIONS = {
+  edited: { title: 'common.discardTitle', help: 'common.discardHelp', yes: 'common.discard', no: 'common.keepEditing' },
+  inDoubt: { title: 'common.doubtTitle', help: 'common.doubtHelp', yes: 'common.closeAnyway', no: 'common.stay' },
+} as const;
+
+type CloseQuestionProps = { words: typeof QUESTIONS[keyof typeof QUESTIONS]; onYes: () => void; onNo: () => void };
+
+function CloseQuestion({ words, onYes, onNo }: CloseQuestionProps) {
   return (
     <>
-      <Text tone="muted">{t('common.discardHelp')}</Text>
-      <Button variant="danger" label={t('common.discard')} onPress={onDiscard} />
-      <Button variant="secondary" label={t('common.keepEditing')} onPress={onKeep} />
+      <Text tone="muted">{t(words.help)}</Text>
+      <Button variant="danger" label={t(words.yes)} onPress={onYes} />
+      <Button variant="secondary" label={t(words.no)} onPress={onNo} />
     </>
   );
 }
@@ -50,14 +57,19 @@ type SheetProps = {
 export function Sheet({ title, onClose, edited = false, fixed = false, children }: SheetProps) {
   const { bottom } = useSafeAreaInsets();
   const inFront = useOpenSheet();
-  const [asking, setAsking] = useState(false);
-  const shownTitle = asking ? t('common.discardTitle') : title;
+  const [inDoubt, setInDoubt] = useState(false);
+  const [asked, setAsked] = useState<CloseQuestionProps['words']>();
+  const question = inDoubt ? QUESTIONS.inDoubt : edited && QUESTIONS.edited;
+  // An answer that comes meanwhile ends the question, and shows.
+  if (asked && asked !== question)
+    setAsked(undefined);
+  const shownTitle = asked ? t(asked.title) : title;
 
   function askToClose() {
-    if (!edited)
+    if (!question)
       return onClose();
     Keyboard.dismiss();
-    setAsking(!asking);
+    setAsked(asked ? undefined : question);
   }
   const onBack = useEffectEvent(askToClose);
   useEffect(() => takeBackButton(() => onBack()), []);
@@ -66,7 +78,7 @@ export function Sheet({ title, onClose, edited = false, fixed = false, children 
     <SheetModal
       fixed={fixed}
       backdrop={<TouchCover className="bg-scrim" onPress={askToClose} />}
-      onSwipedAway={edited ? undefined : onClose}
+      onSwipedAway={question ? undefined : onClose}
     >
       <View
         role="dialog"
@@ -78,11 +90,13 @@ export function Sheet({ title, onClose, edited = false, fixed = false, children 
         style={{ paddingBottom: bottom + 20 }}
         {...outOfReach(!inFront)}
       >
-        <TitleBar key={String(asking)} title={shownTitle} onClose={askToClose} />
-        {asking && <DiscardQuestion onDiscard={onClose} onKeep={() => setAsking(false)} />}
+        <TitleBar key={asked?.title} title={shownTitle} onClose={askToClose} />
+        {asked && <CloseQuestion words={asked} onYes={onClose} onNo={() => setAsked(undefined)} />}
         <NavigationContext value={use(NavigationContext)}>
           <NavigationRouteContext value={use(NavigationRouteContext)}>
-            <InSheetContext value><View className={asking ? 'hidden' : 'gap-4'}>{children}</View></InSheetContext>
+            <InSheetContext value={setInDoubt}>
+              <View className={asked ? 'hidden' : 'gap-4'}>{children}</View>
+            </InSheetContext>
           </NavigationRouteContext>
         </NavigationContext>
       </View>

@@ -1,9 +1,9 @@
 import type { AnyFormApi } from '@tanstack/react-form';
 import type { z } from 'zod';
+import type { Problem } from './use-attempts';
 import { revalidateLogic, useField, useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
-
-type Problem = { message: string; field?: string };
+import { useAttempts } from './use-attempts';
 
 export type SchemaForm<Values> = {
   api: AnyFormApi;
@@ -12,6 +12,8 @@ export type SchemaForm<Values> = {
   problem: Problem | undefined;
   busy: boolean;
   edited: boolean;
+  /** A submission is under way or got no answer, so nobody may say that nothing was saved. */
+  inDoubt: boolean;
   submit: () => void;
   /** Submits, and on success runs this instead of `onDone`. */
   submitThen: (next: () => void) => void;
@@ -22,12 +24,17 @@ type Options<Values, Parsed> = {
   defaults: NoInfer<Values>;
   /** An error that it throws is shown, beside its `field` if the form has that. */
   onSubmit: (parsed: Parsed) => unknown;
+  /** If a repeat is refused after a lost answer: succeeds in its place if the first try went through. */
+  findOut?: (parsed: Parsed) => Promise<unknown>;
+  /** Submitting changes nothing on the server. */
+  harmless?: boolean;
   onDone?: () => void;
 };
 
 /** Checks on submit, and from then on with each edit. What was typed stays, whatever fails. */
 export function useSchemaForm<Values extends object, Parsed>(options: Options<Values, Parsed>): SchemaForm<Values> {
-  const { schema, defaults: initial, onSubmit, onDone } = options;
+  const { schema, defaults: initial, onSubmit, findOut, harmless, onDone } = options;
+  const { attempt, unanswered } = useAttempts({ harmless });
   const [defaults] = useState(initial);
   const [failure, setFailure] = useState<{ problem: Problem; values: Values }>();
   const api = useForm({
@@ -37,20 +44,20 @@ export function useSchemaForm<Values extends object, Parsed>(options: Options<Va
     onSubmitMeta: {} as { next?: () => void },
     async onSubmit({ value: values, meta }) {
       setFailure(undefined);
-      try {
-        await onSubmit(schema.parse(values));
-        (meta.next ?? onDone)?.();
-      }
-      catch (error) {
-        setFailure({ problem: error as Problem, values });
-      }
+      const problem = await attempt({
+        send: () => onSubmit(schema.parse(values)),
+        findOut: findOut && (() => findOut(schema.parse(values))),
+        onDone: meta.next ?? onDone,
+      });
+      setFailure(problem && { problem, values });
     },
   });
   const busy = useStore(api.store, state => state.isSubmitting);
   const edited = useStore(api.store, state => !state.isDefaultValue);
   const problem = useStore(api.store, state => (state.values === failure?.values ? failure.problem : undefined));
   const submitThen = (next?: () => void) => void (busy || api.handleSubmit({ next }));
-  return { api: api as AnyFormApi, defaults, problem, busy, edited, submitThen, submit: () => submitThen() };
+  const inDoubt = (busy && !harmless) || unanswered;
+  return { api: api as AnyFormApi, defaults, problem, busy, edited, inDoubt, submitThen, submit: () => submitThen() };
 }
 
 export function useFormField<Values, Name extends keyof Values & string>(form: SchemaForm<Values>, name: Name) {

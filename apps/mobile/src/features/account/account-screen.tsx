@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Page } from '@/components/layout/page';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Row, RowGroup } from '@/components/ui/rows';
+import { LeftOwnersRow } from '@/features/sharing/components/left-owners-row';
 import { accountApi } from '@/lib/api/account';
 import { t } from '@/lib/i18n';
 import { endSession, useSession } from '@/stores/session/session-store';
@@ -56,8 +57,9 @@ export function AccountScreen() {
       </RowGroup>
       <RowGroup title={t('sharing.title')}>
         <Row icon="users" tile="violet" title={t('sharing.guests.title')} onPress={openGuests} />
+        <LeftOwnersRow />
       </RowGroup>
-      <NotificationSetting user={user} />
+      <NotificationSetting user={user} onConfirm={open('confirm')} />
       <RowGroup title={t('account.session')}>
         <Row icon="server" tile="grey" title={t('server.title')} value={server} />
         <Row icon="log-out" tile="rose" title={t('account.signOut')} onPress={signOut} />

@@ -12,6 +12,7 @@ export function RegisterScreen() {
     schema: registerSchema,
     defaults: { email: '', password: '' },
     onSubmit: credentials => accountApi.register(credentials).then(startSession),
+    findOut: credentials => accountApi.signIn(credentials).then(startSession),
   });
   return (
     <AuthPage title={t('auth.register')} help={t('auth.registerHelp')}>

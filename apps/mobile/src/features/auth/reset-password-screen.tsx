@@ -1,3 +1,5 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Routes } from '@/lib/routes';
 import { resetCompletionSchema, resetRequestSchema } from '@scent/core';
 import { useState } from 'react';
 import { Button } from '@/components/ui/button';
@@ -15,6 +17,7 @@ function NewPassword({ email }: { email: string }) {
     schema: resetCompletionSchema,
     defaults: { email, code: '', password: '' },
     onSubmit: completion => accountApi.completeReset(completion).then(startSession),
+    findOut: ({ email, password }) => accountApi.signIn({ email, password }).then(startSession),
   });
   return (
     <>
@@ -27,11 +30,11 @@ function NewPassword({ email }: { email: string }) {
   );
 }
 
-export function ResetPasswordScreen() {
+export function ResetPasswordScreen({ route }: NativeStackScreenProps<Routes, 'ResetPassword'>) {
   const [step, setStep] = useState<'resetHelp' | 'codeSent' | 'enterCode'>('resetHelp');
   const form = useSchemaForm({
     schema: resetRequestSchema,
-    defaults: { email: '' },
+    defaults: { email: route.params?.email ?? '' },
     onSubmit: ({ email }) => accountApi.requestReset(email).then(() => setStep('codeSent')),
   });
   return (

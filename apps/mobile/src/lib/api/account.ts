@@ -1,5 +1,6 @@
 import type {
   EmailChange,
+  MailState,
   PasswordChange,
   ProfileChanges,
   RegisterInput,
@@ -20,6 +21,7 @@ export const accountApi = {
   confirm: (code: string) => call<User>('POST', '/auth/confirm/complete', { data: { code } }),
   signOutEverywhere: () => call<void>('POST', '/auth/logout-all', { data: {} }),
   profile: () => call<User>('GET', '/me'),
+  mailState: () => call<MailState>('GET', '/me/mail'),
   updateProfile: (data: ProfileChanges) => call<User>('PATCH', '/me', { data }),
   changePassword: (data: PasswordChange) => call<void>('POST', '/me/password', { data }),
   requestEmailChange: (data: EmailChange) => call<void>('POST', '/me/email', { data }),

@@ -19,7 +19,7 @@ export function ConfirmAddressSheet({ onClose }: { onClose: () => void }) {
   const email = useSession(state => state.session?.user.email);
   const [step, setStep] = useState<keyof typeof HELP>('ask');
   const send = useMutation({ mutationFn: accountApi.requestConfirmation, onSuccess: () => setStep('sent') });
-  const form = useCodeForm(accountApi.confirm, onClose);
+  const form = useCodeForm({ redeem: accountApi.confirm, worked: user => user.emailConfirmed, onDone: onClose });
   return (
     <Sheet title={t('account.confirm')} edited={form.edited} onClose={onClose}>
       <Text tone="muted">{t(HELP[step], { email })}</Text>

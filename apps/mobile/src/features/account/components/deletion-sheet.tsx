@@ -4,8 +4,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useSchemaForm } from '@/components/ui/use-schema-form';
 import { PasswordInput } from '@/features/auth/components/password-inputs';
-import { endDeletedAccount } from '@/features/auth/deletion-notice';
-import { accountApi } from '@/lib/api/account';
+import { deleteAccount } from '@/features/auth/deletion-notice';
 import { t } from '@/lib/i18n';
 import { useMachines } from '@/stores/machines/use-machines';
 
@@ -16,7 +15,7 @@ export function DeletionSheet({ onClose }: { onClose: () => void }) {
   const form = useSchemaForm({
     schema: accountDeletionSchema,
     defaults: { password: '' },
-    onSubmit: ({ password }) => accountApi.delete(password).then(endDeletedAccount),
+    onSubmit: ({ password }) => deleteAccount(password),
   });
   return (
     <Sheet title={t('account.deletion.title')} edited={form.edited} onClose={onClose}>

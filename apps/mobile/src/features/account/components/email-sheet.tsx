@@ -1,4 +1,4 @@
-import type { EmailChange } from '@scent/core';
+import type { EmailChange, User } from '@scent/core';
 import { emailChangeSchema, readableEmail } from '@scent/core';
 import { useState } from 'react';
 import { Button } from '@/components/ui/button';
@@ -12,10 +12,15 @@ import { accountApi } from '@/lib/api/account';
 import { t } from '@/lib/i18n';
 import { useCodeForm } from '../hooks/use-code-form';
 
-export function EmailSheet({ onClose }: { onClose: () => void }) {
+export function EmailSheet({ user, onClose }: { user: User; onClose: () => void }) {
+  const [oldEmail] = useState(user.email);
   const [entering, setEntering] = useState(false);
   const [sent, setSent] = useState<EmailChange>();
-  const codeForm = useCodeForm(accountApi.completeEmailChange, onClose);
+  const codeForm = useCodeForm({
+    redeem: accountApi.completeEmailChange,
+    worked: ({ email }) => email !== oldEmail,
+    onDone: onClose,
+  });
   const form = useSchemaForm({
     schema: emailChangeSchema,
     defaults: { email: '', password: '' },
@@ -30,9 +35,12 @@ export function EmailSheet({ onClose }: { onClose: () => void }) {
         <>
           <FormInput form={codeForm} name="code" label={t('auth.code')} {...CODE_INPUT} />
           <FormSubmit form={codeForm} label={t('account.confirmAction')} />
-          {sent
-            ? <SendAgain send={() => accountApi.requestEmailChange(sent)} />
-            : <Button variant="link" label={t('auth.askForCode')} onPress={() => setEntering(false)} />}
+          {sent && <SendAgain send={() => accountApi.requestEmailChange(sent)} />}
+          <Button
+            variant="link"
+            label={t(sent ? 'account.email.correct' : 'auth.askForCode')}
+            onPress={() => setEntering(false)}
+          />
         </>
       )}
       {!entering && (

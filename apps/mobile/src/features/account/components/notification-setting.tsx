@@ -8,7 +8,29 @@ import { t } from '@/lib/i18n';
 import { notificationsAllowed } from '@/lib/notifications';
 import { updateUser } from '@/stores/session/session-store';
 
-export function NotificationSetting({ user }: { user: User }) {
+function mailState({ notifications, emailConfirmed }: User, canSend = true) {
+  if (!notifications)
+    return 'switchedOff';
+  if (!canSend)
+    return 'cannotSend';
+  return emailConfirmed ? 'on' : 'unconfirmed';
+}
+
+function MailRow({ user, onConfirm }: { user: User; onConfirm: () => void }) {
+  const { data: mail } = useQuery({ queryKey: ['mail'], queryFn: accountApi.mailState });
+  const state = mailState(user, mail?.canSend);
+  return (
+    <Row
+      icon="mail"
+      tile="sky"
+      title={t(state === 'on' ? 'account.mail.titleOn' : 'account.mail.titleOff')}
+      details={[t(`account.mail.${state}`)]}
+      onPress={state === 'unconfirmed' ? onConfirm : undefined}
+    />
+  );
+}
+
+export function NotificationSetting({ user, onConfirm }: { user: User; onConfirm: () => void }) {
   const allowed = useQuery({ queryKey: ['notifications-allowed', user.notifications], queryFn: notificationsAllowed });
   const { mutate, isPending, variables, error } = useMutation({
     mutationFn: (notifications: boolean) => accountApi.updateProfile({ notifications }),
@@ -24,6 +46,7 @@ export function NotificationSetting({ user }: { user: User }) {
         <Row icon="bell" tile="amber" title={label}>
           <Toggle label={label} value={isPending ? variables : user.notifications} onChange={mutate} />
         </Row>
+        <MailRow user={user} onConfirm={onConfirm} />
       </RowGroup>
       <ErrorText>{error?.message}</ErrorText>
     </>

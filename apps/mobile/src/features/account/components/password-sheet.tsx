@@ -1,3 +1,4 @@
+import type { PasswordChange } from '@scent/core';
 import { passwordChangeSchema } from '@scent/core';
 import { FormSheet } from '@/components/ui/form';
 import { Text } from '@/components/ui/text';
@@ -7,14 +8,17 @@ import { NewPasswordInput, PasswordInput } from '@/features/auth/components/pass
 import { accountApi } from '@/lib/api/account';
 import { t } from '@/lib/i18n';
 
+async function changePassword(change: PasswordChange): Promise<void> {
+  await accountApi.changePassword(change);
+  showToast({ title: t('account.password.changed') });
+}
+
 export function PasswordSheet({ onClose }: { onClose: () => void }) {
   const form = useSchemaForm({
     schema: passwordChangeSchema,
     defaults: { password: '', newPassword: '' },
-    async onSubmit(change) {
-      await accountApi.changePassword(change);
-      showToast({ title: t('account.password.changed') });
-    },
+    onSubmit: changePassword,
+    findOut: ({ newPassword }) => changePassword({ password: newPassword, newPassword }),
     onDone: onClose,
   });
   return (

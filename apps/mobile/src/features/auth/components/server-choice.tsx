@@ -15,6 +15,7 @@ function ServerSheet({ server, onClose }: { server: string; onClose: () => void 
   const form = useSchemaForm({
     schema: serverSchema,
     defaults: { address: server },
+    harmless: true,
     async onSubmit({ address: candidates }) {
       const found = await findServer(candidates);
       if (!found)
