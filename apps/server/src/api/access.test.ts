@@ -48,6 +48,7 @@ const TABLE = {
     },
   },
   'GET /me': { may: SIGNED_IN },
+  'GET /me/mail': { may: SIGNED_IN },
   'PATCH /me': { may: SIGNED_IN, body: () => ({ displayName: 'Someone' }) },
   'GET /machines': { may: SIGNED_IN },
   'POST /claims': {
