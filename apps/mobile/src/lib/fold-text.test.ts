@@ -1,3 +1,4 @@
+import anyAscii from 'any-ascii';
 import { foldText } from './fold-text';
 
 it.each([
@@ -33,6 +34,13 @@ it.each([
   ['…', ''],
 ])('tells %s from %s', (one, other) => {
   expect(foldText(one)).not.toBe(foldText(other));
+});
+
+it('spells every Latin letter, digit and punctuation mark that any-ascii knows as it does', () => {
+  const characters = Array.from({ length: 0x20000 }, (_, codePoint) => String.fromCodePoint(codePoint).normalize())
+    .filter(character => /^[\p{Script=Latin}\p{Nd}\p{P}´ʻʼ]$/u.test(character) && anyAscii(character) !== '');
+  expect(characters.length).toBeGreaterThan(2000);
+  expect(characters.filter(each => foldText(`a${each}b`) !== foldText(`a${anyAscii(each)}b`))).toEqual([]);
 });
 
 it('finds the start of a word that ends in a sigma so far', () => {
