@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@scent/core';
 import { expect, it } from 'vitest';
-import { MAX_COMMANDS_KEPT, pruneSomeActions } from '../../apps/server/src/db/action-queries';
+import { deleteSomeExcess, POOL_SIZES } from '../../apps/server/src/db/action-pools';
 import { prune } from '../../apps/server/src/fleet/prune';
 import { heldAfter, httpClient, power, signUp, WAIT } from '../../apps/server/src/testing/http-client';
 import { pairedMachine } from '../../apps/server/src/testing/machines';
@@ -121,12 +121,12 @@ it('drops no more than an account\'s excess activity when two prunings overlap',
   const [{ id }] = await entries();
   const [user] = await rig.rows('users');
   const { db } = rig.context();
-  await db.sql.updateTable('actions').set({ size: MAX_COMMANDS_KEPT }).where('id', '=', id).execute();
+  await db.sql.updateTable('actions').set({ size: POOL_SIZES.own }).where('id', '=', id).execute();
 
   const overtakenAfterEachStatement = db.sql.withPlugin({
     transformQuery: ({ node }) => node,
     transformResult: ({ result }) => prune(rig.context()).then(() => result),
   });
-  await pruneSomeActions({ ...db, sql: overtakenAfterEachStatement }, user.id, { after: 0, before: 0 });
+  await deleteSomeExcess({ ...db, sql: overtakenAfterEachStatement }, `own ${user.id}`);
   expect(await entries()).toMatchObject([{ id }]);
 });
