@@ -19,6 +19,7 @@ it('a pump fault gives a notification, an alert and a banner', async () => {
 
 it('keeps the Account toggle, and then shows an alert only on the bell', async () => {
   const { owner, machine, phone } = await ownerWithMachine();
+  await phone.tap('Menu');
   await phone.tap('Account');
   await phone.page.getByRole('switch', { name: 'Notifications' }).click();
   await phone.tap(/^Name/);

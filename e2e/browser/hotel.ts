@@ -34,6 +34,8 @@ export function cardNames({ page }) {
 
 export const tab = ({ page }, name) => page.getByRole('tab', { name, exact: typeof name === 'string' });
 
+export const section = ({ page }, title) => page.getByTestId('section').filter({ hasText: title });
+
 export const addressed = ({ page }) => page.getByTestId('addressed');
 
 export async function search(phone, words) {

@@ -8,7 +8,7 @@ const STANDARDS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 function layoutFaults() {
   const shown = selector => [...document.querySelectorAll(selector)]
     .filter(node => node.checkVisibility({ visibilityProperty: true }));
-  const roles = ['button', 'switch', 'tab', 'checkbox', 'slider'];
+  const roles = ['button', 'switch', 'tab', 'checkbox', 'radio', 'slider'];
   const controls = shown(`input, ${roles.map(role => `[role=${role}]:not([aria-hidden])`)}`);
   const scrollsSideways = node => Boolean(node)
     && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));

@@ -1,9 +1,7 @@
 import { MINUTE } from '@scent/core';
 import { it } from 'vitest';
 import { expect, standIn } from './harness';
-import { addressed, cardNames, hotel, PLACES, powersOf, search, tab } from './hotel';
-
-const section = ({ page }, title) => page.getByTestId('section').filter({ hasText: title });
+import { addressed, cardNames, hotel, PLACES, powersOf, search, section, tab } from './hotel';
 
 it('lists places in natural order, each with its count and a switch for its machines alone', async () => {
   const { stand, owner, places, machines } = await hotel();
@@ -59,6 +57,8 @@ it('finds machines by name, place or serial, typed plainly, and takes two spelli
   };
   await finds('lazienka', ['Anna’s']);
   await finds('anna\'s', ['Anna’s']);
+  await finds('desk giris', ['Desk']);
+  await finds('spa3', ['Spa 3']);
   await finds(' SPA  3', ['Spa 3']);
   await finds(places.Gym[3].serial.slice(-8).toLowerCase(), ['Gym 4']);
   await finds('nowhere', []);
@@ -115,7 +115,7 @@ it('keeps the tab in force in sight during a search and after it', async () => {
 it('does not widen All on when the place in view loses its last machine', async () => {
   const stand = await standIn();
   const owner = await stand.signUp();
-  await stand.addMachines(owner, { name: 'Room', place: 'Upstairs', count: 3 });
+  await stand.addMachines(owner, { name: 'Room', place: 'Upstairs', count: 6 });
   const [sauna] = await stand.addMachines(owner, { name: 'Sauna', place: 'Spa' });
   const phone = await stand.phone(owner);
   await tab(phone, 'Spa').click();
@@ -127,7 +127,7 @@ it('does not widen All on when the place in view loses its last machine', async 
   await expect(phone.button('All on (0)')).toBeDisabled();
 
   await phone.tap('Show all machines');
-  await expect(phone.button('All on (4)')).toBeEnabled();
+  await expect(phone.button('All on (7)')).toBeEnabled();
   await expect(phone.page.getByRole('tab')).toHaveCount(0);
 });
 
@@ -136,15 +136,15 @@ it('can switch a place on although one of its machines went offline while on', a
   const owner = await stand.signUp();
   const [hall] = await stand.addMachines(owner, { name: 'Hall', place: 'Downstairs', power: 'on' });
   await stand.addMachines(owner, { name: 'Kitchen', place: 'Downstairs' });
-  await stand.addMachines(owner, { name: 'Study', place: 'Upstairs' });
+  await stand.addMachines(owner, { name: 'Study', place: 'Upstairs', count: 5 });
   await hall.do('unplug');
   await stand.clock.skip(11 * MINUTE);
   const phone = await stand.phone(owner);
   const downstairs = section(phone, 'Downstairs');
-  await expect(downstairs).toContainText('1 off · 1 offline');
+  await expect(downstairs).toContainText('1 offline · 1 off');
 
   await downstairs.getByRole('switch').click();
-  await expect(downstairs).toContainText('1 on · 1 offline');
+  await expect(downstairs).toContainText('1 offline · 1 on');
 });
 
 /** Runs in the page. Names the tabs, counts and switches on the screen that the toast lies over. */

@@ -15,7 +15,7 @@ it('the zone stays when the phone travels, and summer time is pushed by itself',
   await stand.clock.skip(4 * MINUTE);
   await expect.poll(machine.state).toMatchObject({ offsetMinutes: 120 });
   await phone.open('Hall');
-  await expect(phone.text(/Machine time Sun 03:0/)).toBeVisible();
+  await expect(phone.text(/Machine time 03:0/)).toBeVisible();
   expect(await firstMachineOf(owner)).toMatchObject({ timeZone: 'Europe/Berlin' });
 
   await phone.tap('Settings');

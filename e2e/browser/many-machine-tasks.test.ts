@@ -1,6 +1,6 @@
 import { it } from 'vitest';
 import { expect } from './harness';
-import { cardNames, countTaps, hotel, tab } from './hotel';
+import { cardNames, countTaps, hotel } from './hotel';
 
 const listOf = async account => (await account.get('/machines')).body.machines;
 
@@ -39,7 +39,7 @@ it('gives 40 machines the same typed schedule within 12 taps, and says how many 
   }
   await phone.tap('Done');
   await expect(phone.sheet).toContainText('2 schedules will be replaced');
-  await phone.tap('Set on 40 machines');
+  await phone.tap('Apply to 40');
   await expect(phone.result).toContainText('40 saved');
 
   expect(await taps()).toBeLessThanOrEqual(12);
@@ -59,27 +59,28 @@ it('shares 40 machines with one guest within 8 taps', async () => {
   await phone.tap('Share');
   await expect(phone.sheet).toContainText('40 machines shared');
   await phone.tap('Done');
+  await phone.tap('Close selection');
   await expect(phone.button('All on (40)')).toBeVisible();
 
   expect(await taps()).toBeLessThanOrEqual(8);
   expect(await listOf(guest)).toHaveLength(40);
 });
 
-it('finds the 10 of 40 that are low on oil and marks them as refilled, within 6 taps', async () => {
-  const { stand, owner, machines } = await hotel();
+it('finds the 10 of 40 that are low on oil and resets them to full, within 6 taps', async () => {
+  const { stand, owner, places, machines } = await hotel();
   const isLow = index => index % 4 === 0;
   await Promise.all(machines.map((machine, index) =>
     machine.do('work', { level: 10, seconds: isLow(index) ? 18_000 : 10_000 })));
   const phone = await stand.phone(owner);
   const taps = await countTaps(phone);
 
-  await tab(phone, 'Needs attention (10)').click();
-  await withAllInView(phone, 'Mark as refilled');
-  await phone.tap('Reset to full');
-  await expect(phone.toast).toContainText('10 marked as refilled');
+  await places.Bar[1].do('unplug');
+  for (const name of ['Needs attention (11)', 'Select Low or out of oil', 'More', 'Reset oil to full', 'Reset to full'])
+    await phone.tap(name);
+  await expect(phone.toast).toContainText('10 reset to full');
 
   expect(await taps()).toBeLessThanOrEqual(6);
   const oil = new Map((await listOf(owner)).map(({ id, oilPercent }) => [id, oilPercent]));
   expect(machines.map(({ id }) => oil.get(id))).toEqual(machines.map((_, index) => (isLow(index) ? 100 : 50)));
-  await expect(tab(phone, 'Needs attention (0)')).toBeVisible();
+  await expect(phone.button('Remove filter: Needs attention (1)')).toBeVisible();
 });

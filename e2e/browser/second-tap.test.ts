@@ -1,5 +1,7 @@
 import { it } from 'vitest';
+import { SECOND_TAP_ON_MANY_MS } from '../../apps/mobile/src/components/ui/second-tap';
 import { expect, standIn } from './harness';
+import { hotel, powersOf, section } from './hotel';
 
 async function fourMachinesOff() {
   const stand = await standIn();
@@ -16,12 +18,66 @@ async function selectTwo(phone) {
   await phone.open('Room 2');
 }
 
-it.each([120, 300])('switches nothing on when a selection\'s Off is tapped twice, %i ms apart', async (gapMs) => {
+const isAction = request => request.method() === 'POST' && request.url().includes('/actions');
+
+/** Touches one spot at these times. Each is stamped, and waits for `between`, so a busy machine changes nothing. */
+async function tapAt(control, timesMs, between) {
+  const page = control.page();
+  await control.hover();
+  const { x, y, width, height } = await control.boundingBox();
+  const spot = { x: x + width / 2, y: y + height / 2 };
+  const session = await page.context().newCDPSession(page);
+  await page.waitForTimeout(SECOND_TAP_ON_MANY_MS);
+  const start = Date.now();
+  for (const [index, ms] of timesMs.entries()) {
+    const touch = { ...spot, button: 'left', clickCount: 1, timestamp: (start + ms) / 1000 };
+    if (index > 0)
+      await Promise.all([page.waitForTimeout(Math.max(0, start + ms - Date.now())), between()]);
+    await session.send('Input.dispatchMouseEvent', { ...touch, type: 'mousePressed' });
+    await session.send('Input.dispatchMouseEvent', { ...touch, type: 'mouseReleased' });
+  }
+}
+
+/** Counts the phone's requests to switch from now on. */
+function watchActions({ page }) {
+  const ids = new Set();
+  page.on('request', request => isAction(request) && ids.add(request.postDataJSON().id));
+  return async () => {
+    await expect(page.getByTestId('waiting')).toHaveCount(0);
+    return ids.size;
+  };
+}
+
+it.each([[[0, 512]], [[0, 200, 400]], [[0, 1500]]])('switches off only what is selected, at %j', async (times) => {
+  const { stand, owner, machines } = await hotel({ power: 'on' });
+  const phone = await stand.phone(owner);
+  await phone.tap('Select');
+  await phone.open('Bar 1');
+  await tapAt(phone.button('Off'), times, () => expect(phone.summary).toHaveText('39 on · 1 off'));
+  await expect(phone.text('1 selected')).toBeVisible();
+  await phone.tap('Close selection');
+  await expect(phone.summary).toHaveText('39 on · 1 off');
+  expect((await powersOf(machines)).lastIndexOf('off')).toBe(0);
+});
+
+it.each([[[0, 200]], [[0, 700, 1400]]])('counts taps on a section\'s switch at %j once', async (times) => {
+  const { stand, owner, places } = await hotel();
+  await places.Bar[0].do('press-button');
+  const phone = await stand.phone(owner);
+  await expect(phone.summary).toHaveText('1 on · 39 off');
+  const actions = watchActions(phone);
+  await tapAt(section(phone, 'Bar').getByRole('switch'), times, () => expect(phone.summary).toHaveText('40 off'));
+  expect(await actions()).toBe(1);
+  await expect(phone.summary).toHaveText('40 off');
+});
+
+it('leaves a Put back standing when its spot is tapped again', async () => {
   const { phone, switchedOn } = await fourMachinesOff();
-  await selectTwo(phone);
-  const allOnIsThere = () => expect(phone.button(/^All on/)).toBeVisible();
-  await phone.doubleTap(phone.button('Off'), { across: 0.15, gapMs, between: allOnIsThere });
-  await expect(phone.result).toContainText(/2\soff/);
+  await phone.tap(/^All on/);
+  await expect(phone.result).toContainText(/4\son/);
+  const actions = watchActions(phone);
+  await tapAt(phone.button('Put back'), [0, 700], () => expect(phone.summary).toHaveText('4 off'));
+  expect(await actions()).toBe(1);
   await expect(switchedOn).toHaveCount(0);
 });
 

@@ -18,3 +18,14 @@ export function placesOf(placeNames: Iterable<string>): Place[] {
   return [...places.values()].sort((left, right) =>
     Number(!left.key) - Number(!right.key) || compareNames(left.name, right.name));
 }
+
+type Placed = { id: string; place: string };
+
+/** A typed place as the machines already there spell it. Only retyping it for exactly those changes its spelling. */
+export function placeToJoin(typed: string, machines: Placed[], movedIds: string[]): string {
+  const key = foldText(typed);
+  const moved = new Set(movedIds);
+  const there = machines.filter(({ place }) => foldText(place) === key);
+  const respelled = there.length === moved.size && there.every(({ id }) => moved.has(id));
+  return respelled ? typed : there[0]?.place ?? typed;
+}

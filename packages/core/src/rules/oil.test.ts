@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { DAY, HOUR } from '../clock';
 import { oilChangesSchema } from '../contracts/oil';
-import { addUse, daysLeft, oilPercent, oilUsed, remainingMl } from './oil';
+import { addUse, daysLeft, isOilLow, oilPercent, oilUsed, remainingMl } from './oil';
 
 describe('oil', () => {
   it('costs the rate times the level per second, and is floored at 0', () => {
@@ -11,6 +11,12 @@ describe('oil', () => {
 
   it('shows 0 % only when it is empty', () => {
     expect([199.9, 199.999_999_9].map(usedMl => oilPercent({ capacityMl: 200, usedMl }))).toEqual([1, 0]);
+  });
+
+  it('shows a low percentage only from 15 % exactly', () => {
+    const percents = [169.9, 170].map(usedMl => oilPercent({ capacityMl: 200, usedMl }));
+    expect(percents).toEqual([16, 15]);
+    expect(percents.map(isOilLow)).toEqual([false, true]);
   });
 
   it.each([

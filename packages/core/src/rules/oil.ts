@@ -19,10 +19,14 @@ export function remainingMl({ capacityMl, usedMl }: Bottle): number {
   return Math.max(0, Math.round((capacityMl - usedMl) * 1000) / 1000);
 }
 
-/** A whole number that is 0 only when the bottle is empty. */
+/** Of a percentage from `oilPercent`. */
+export const isOilLow = (percent: number): boolean => percent <= OIL_LOW_FRACTION * 100;
+
+/** A whole number that is 0 only when the bottle is empty, and low only from the level at which the alert comes. */
 export function oilPercent(bottle: Bottle): number {
   const left = remainingMl(bottle);
-  return left === 0 ? 0 : Math.max(1, Math.round((left / bottle.capacityMl) * 100));
+  const least = left > bottle.capacityMl * OIL_LOW_FRACTION ? OIL_LOW_FRACTION * 100 + 1 : 1;
+  return left === 0 ? 0 : Math.max(least, Math.round((left / bottle.capacityMl) * 100));
 }
 
 /** Of the days that don't count today, the latest are kept: it may be the clock that is wrong. */

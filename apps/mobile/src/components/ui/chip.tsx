@@ -8,15 +8,14 @@ import { Touchable } from './touchable';
 const PILL = 'min-h-9 max-w-84 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5';
 const LOOKS = {
   plain: { box: 'border-line bg-card', tone: 'ink' },
-  warn: { box: 'border-warn-soft bg-warn-soft', tone: 'warn' },
   selected: { box: 'border-ink bg-ink', tone: 'on-ink' },
 } as const;
 
-type ChipProps = TouchableProps & { label: string; selected?: boolean; warn?: boolean; icon?: IconName };
+type ChipProps = TouchableProps & { label: string; selected?: boolean; icon?: IconName };
 
 /** A tab, a weekday or a suggestion, by its role. */
-export function Chip({ label, selected = false, warn = false, icon, role = 'button', ...props }: ChipProps) {
-  const { box, tone } = LOOKS[selected ? 'selected' : warn ? 'warn' : 'plain'];
+export function Chip({ label, selected = false, icon, role = 'button', ...props }: ChipProps) {
+  const { box, tone } = LOOKS[selected ? 'selected' : 'plain'];
   const state = role === 'tab' ? { 'aria-selected': selected } : role === 'checkbox' && { 'aria-checked': selected };
   return (
     <Touchable

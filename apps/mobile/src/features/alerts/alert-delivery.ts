@@ -4,6 +4,7 @@ import { alertsApi } from '@/lib/api/alerts';
 import { defineBackgroundTask } from '@/lib/background-task';
 import { askForNotifications, notificationsAllowed, showNotification } from '@/lib/notifications';
 import { accountStorage, stored } from '@/lib/storage';
+import { readSaved } from '@/stores/machines/machine-cache';
 import { useSession } from '@/stores/session/session-store';
 import { createLocalPushChannel } from './push-channel';
 
@@ -18,6 +19,8 @@ export const pushChannel = createLocalPushChannel({
     return alerts;
   },
   seen: seenAlerts,
+  // From the disk, as the background task has no store.
+  knownMachines: () => new Map(readSaved().machines?.map(confirmed => [confirmed.id, { confirmed }])),
   askPermission: askForNotifications,
   wanted: () => useSession.getState().session?.user.notifications === true,
 });

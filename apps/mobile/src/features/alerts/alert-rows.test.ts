@@ -1,5 +1,5 @@
 import { machine } from '@/testing/machines';
-import { asOfNow, inRows, rowTitle } from './alert-rows';
+import { asOfNow, inRows, rowWords } from './alert-rows';
 
 function alert(machineId, kind, minute = 0) {
   const at = new Date(minute * 60_000).toISOString();
@@ -31,5 +31,18 @@ it('makes one row of an outage, around other alerts, and keeps an earlier outage
     alert('Spa', 'offline', 60),
     alert('Hall', 'offline', 20),
   ]);
-  expect(rows.map(rowTitle)).toEqual(['2 machines went offline', 'Bar: pump', 'Hall: offline']);
+  expect(rows.map(row => rowWords(row, new Map()).title))
+    .toEqual(['2 machines went offline', 'Bar: pump', 'Hall: offline']);
+});
+
+it('says where, in the names that the machines have now', () => {
+  const labels = { a: ['Reception', 'Oak Hotel'], b: ['Bar', 'Oak Hotel'], c: ['Reception', 'Elm Court'] };
+  const known = new Map(Object.entries(labels).map(([id, [name, place]]) => [id, { confirmed: { name, place } }]));
+  const wordsOf = (kind, ...ids) => rowWords(ids.map(id => alert(id, kind)), known);
+  expect(wordsOf('missed', 'c')).toEqual({ title: 'Reception (Elm Court) didn\'t switch off' });
+  expect(wordsOf('pump', 'b')).toEqual({ title: 'Bar has a pump fault' });
+  expect(wordsOf('from_a_newer_server', 'b')).toEqual({ title: 'b: from_a_newer_server' });
+  expect(wordsOf('offline', 'a', 'b')).toEqual({ title: 'Oak Hotel: all 2 offline' });
+  expect(wordsOf('offline', 'b', 'c'))
+    .toEqual({ title: '2 machines went offline', detail: 'Bar, Reception (Elm Court)' });
 });

@@ -1,6 +1,8 @@
 import type { Alert, AlertKind, Machine } from '@scent/core';
-import { MINUTE, OIL_LOW_FRACTION } from '@scent/core';
+import type { KnownMachines } from '@/lib/machine-names';
+import { isOilLow, MINUTE } from '@scent/core';
 import { t } from '@/lib/i18n';
+import { nameOf, namesOf, shareOfPlace } from '@/lib/machine-names';
 
 /** Machines that lose the network together were last heard from up to a heartbeat apart. */
 const ONE_OUTAGE_MS = 2 * MINUTE;
@@ -14,7 +16,7 @@ const STILL_HOLDS: Record<AlertKind, (machine: Machine) => boolean> = {
   pump: ({ faults }) => faults.includes('pump'),
   fan: ({ faults }) => faults.includes('fan'),
   oil_empty: ({ faults }) => faults.includes('oil_empty'),
-  oil_low: ({ oilPercent }) => oilPercent <= OIL_LOW_FRACTION * 100,
+  oil_low: ({ oilPercent }) => isOilLow(oilPercent),
   missed: ({ missed }) => missed.some(miss => miss.type === 'power' && miss.payload.power === 'off'),
   offline: ({ online }) => !online,
 };
@@ -51,6 +53,19 @@ export function inRows<Item extends Alert>(alerts: Item[]): AlertRow<Item>[] {
   return rows;
 }
 
-export function rowTitle(row: AlertRow): string {
-  return row.length > 1 ? t('alerts.outage', { count: row.length }) : row[0].message;
+/**
+ * In the machines' current names, and with their places where a name could mislead. The server's own message, in the
+ * name of that time, is left for a machine or a kind that this app doesn't know.
+ */
+export function rowWords(row: AlertRow, known: KnownMachines): { title: string; detail?: string } {
+  const [{ kind, message }] = row;
+  const machines = row.flatMap(({ machineId }) => known.get(machineId)?.confirmed ?? []);
+  if (row.length === 1) {
+    const name = machines[0] && kind in STILL_HOLDS && nameOf(known, machines[0]);
+    return { title: name ? t(`alerts.says.${kind}`, { name }) : message };
+  }
+  const share = machines.length === row.length && shareOfPlace(known, machines);
+  return share
+    ? { title: t('alerts.outageAt', { share }) }
+    : { title: t('alerts.outage', { count: row.length }), detail: namesOf(known, machines) || undefined };
 }

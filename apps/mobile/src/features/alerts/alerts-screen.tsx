@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { t } from '@/lib/i18n';
 import { unreadAlertsIn } from '@/stores/machines/machines-state';
 import { useMachines } from '@/stores/machines/use-machines';
-import { rowTitle } from './alert-rows';
+import { rowWords } from './alert-rows';
 import { AlertLine } from './components/alert-line';
 import { useAlerts } from './hooks/use-alerts';
 
@@ -20,6 +20,9 @@ export function AlertsScreen() {
   const navigation = useNavigation();
   const { query, rows, markRead, markAllRead } = useAlerts();
   const unread = useMachines(unreadAlertsIn);
+  const entries = useMachines(state => state.entries);
+  const onlyGuest = entries.size > 0 && [...entries.values()].every(({ confirmed }) => confirmed.role === 'guest');
+  const help = t(onlyGuest ? 'alerts.guestHelp' : 'alerts.emptyHelp');
   const [outageId, setOutageId] = useState<string>();
   const outage = outageId && rows.find(row => row.some(({ id }) => id === outageId));
 
@@ -50,10 +53,10 @@ export function AlertsScreen() {
         renderItem={({ item }) => (
           <View className="px-4 py-1"><RowGroup><AlertLine row={item} onPress={() => open(item)} /></RowGroup></View>
         )}
-        empty={<EmptyState icon="bell" title={t('alerts.empty')} help={t('alerts.emptyHelp')} />}
+        empty={<EmptyState icon="bell" title={t('alerts.empty')} help={help} />}
       />
       {outage && (
-        <Sheet title={rowTitle(outage)} onClose={() => setOutageId(undefined)}>
+        <Sheet title={rowWords(outage, entries).title} onClose={() => setOutageId(undefined)}>
           <SomeRows
             items={[...outage].sort((left, right) => Number(left.over) - Number(right.over))}
             row={alert => <AlertLine key={alert.id} row={[alert]} onPress={() => openMachine(alert)} />}

@@ -1,10 +1,12 @@
 import type { Alert, AlertPage } from '@scent/core';
+import type { AlertRow } from './alert-rows';
+import type { KnownMachines } from '@/lib/machine-names';
 import type { Stored } from '@/lib/storage';
-import { listNames } from '@/features/control/wording';
 import { t } from '@/lib/i18n';
-import { inRows, rowTitle } from './alert-rows';
+import { inRows, rowWords } from './alert-rows';
 
 const ALERTS_CHECKED = 200;
+const TITLES_LISTED = 3;
 
 export type PushMessage = { title: string; body?: string; machineId?: string; alertId?: string };
 
@@ -21,23 +23,28 @@ type LocalParts = {
   fetchAlerts: (page: { limit: number }) => Promise<AlertPage>;
   /** The ids of the alerts that the last check saw, newest first. */
   seen: Stored<string[]>;
+  knownMachines: () => KnownMachines;
   askPermission: () => Promise<void>;
   wanted: () => boolean;
 };
 
 /** Alerts that come together are one summary. */
-function messageFor(alerts: Alert[]): PushMessage | undefined {
-  const [first] = alerts;
-  const titles = inRows(alerts).map(rowTitle);
-  if (titles.length > 1)
-    return { title: t('alerts.summary', { count: alerts.length }), body: listNames(titles) };
-  if (titles[0] && alerts.length > 1)
-    return { title: titles[0] };
-  return first && { title: first.message, machineId: first.machineId, alertId: first.id };
+function messageFor(alerts: AlertRow, known: KnownMachines): PushMessage {
+  const rows = inRows(alerts);
+  if (rows.length > 1) {
+    const names = rows.slice(0, TITLES_LISTED).map(row => rowWords(row, known).title).join(', ');
+    const count = rows.length - TITLES_LISTED;
+    const body = count > 0 ? t('list.names.more', { names, count }) : names;
+    return { title: t('alerts.summary', { count: alerts.length }), body };
+  }
+  const { title, detail } = rowWords(alerts, known);
+  const [{ machineId, id: alertId }] = alerts;
+  return alerts.length > 1 ? { title, body: detail } : { title, machineId, alertId };
 }
 
 /** The channel with no vendor: `check` turns polled alerts into messages, once each. */
-export function createLocalPushChannel({ fetchAlerts, seen, askPermission, wanted }: LocalParts): LocalPushChannel {
+export function createLocalPushChannel(parts: LocalParts): LocalPushChannel {
+  const { fetchAlerts, seen, knownMachines, askPermission, wanted } = parts;
   const handlers = new Set<(message: PushMessage) => unknown>();
   return {
     register: () => askPermission().then(() => null),
@@ -54,7 +61,8 @@ export function createLocalPushChannel({ fetchAlerts, seen, askPermission, wante
       // What was there before this phone signed in is not news. Nor is what is older than all it remembers.
       const oldestRemembered = before?.[ALERTS_CHECKED - 1] ?? '';
       const isNews = ({ id, read }: Alert) => before && !read && id > oldestRemembered && !before.includes(id);
-      const message = wanted() && messageFor(alerts.filter(isNews));
+      const [newest, ...older] = alerts.filter(isNews);
+      const message = newest && wanted() && messageFor([newest, ...older], knownMachines());
       if (message)
         await Promise.all(Array.from(handlers, handler => handler(message)));
     },

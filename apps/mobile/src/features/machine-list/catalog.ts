@@ -3,41 +3,63 @@ import type { Place } from '@/lib/places';
 import type { MachinesState } from '@/stores/machines/machines-state';
 import { foldText } from '@/lib/fold-text';
 import { compareNames, placesOf } from '@/lib/places';
-
-/** Fewer digits than these are in almost every serial. */
-const SERIAL_DIGITS = /^[0-9A-F]{4,}$/;
+import { searchTextOf } from './search';
 
 export type Entries = MachinesState['entries'];
 
-type Label = Pick<Machine, 'id' | 'name' | 'place' | 'role' | 'serial'>;
+type Label = Pick<Machine, 'id' | 'name' | 'place' | 'serial' | 'ownerId' | 'grant'>;
+
+/** Who has shared machines with the user, and until when if that is the same for all of them. */
+export type Host = { ownerId: string; endsAt?: string };
 
 /** What the list needs to place and find a machine. Switching changes none of it. */
-export type Listing = Pick<Machine, 'id' | 'serial'> & { place: Place; shared: boolean; searchText: string };
+export type Listing = Pick<Machine, 'id' | 'serial'> & {
+  place: Place;
+  /** Only for a machine that is shared with the user. */
+  host?: Host;
+  /** The same for one owner's machines in one place. */
+  section: string;
+  searchText: string;
+};
 
-/** The listings are in the order of the list: own before shared, then by place, then by name. */
-export type Catalog = { places: Place[]; listings: Listing[] };
+/** The listings are in the order of the list: the user's own and then each host's, by place, then by name. */
+export type Catalog = { places: Place[]; listings: Listing[]; ids: string[] };
+
+export const idsOf = (listings: Listing[]): string[] => listings.map(({ id }) => id);
+
+function hostsOf(machines: Label[]): Map<string, Host> {
+  const hosts = new Map<string, Host>();
+  for (const { ownerId, grant } of machines) {
+    const differs = hosts.has(ownerId) && hosts.get(ownerId)?.endsAt !== grant?.endsAt;
+    if (grant)
+      hosts.set(ownerId, { ownerId, endsAt: differs ? undefined : grant.endsAt });
+  }
+  return hosts;
+}
 
 /** Takes the machines oldest first, as a place is spelled the way its oldest machine has it. */
 export function catalogOf(machines: Label[]): Catalog {
   const spellings = new Set(machines.map(({ place }) => place));
   const keyOf = new Map(Array.from(spellings, spelling => [spelling, foldText(spelling)]));
   const places = placesOf(spellings);
+  const hosts = hostsOf(machines);
   const byPlace = new Map(places.map(({ key }) => [key, [] as Label[]]));
   for (const machine of [...machines].sort((left, right) => compareNames(left.name, right.name)))
     byPlace.get(keyOf.get(machine.place)!)!.push(machine);
 
-  const listings = places.flatMap(place => byPlace.get(place.key)!.map(({ id, serial, name, role }): Listing => {
-    const foldedName = foldText(name);
-    // The name twice, so that both "lobby lift" and "lift lobby" are found.
-    return { id, serial, place, shared: role === 'guest', searchText: `${foldedName} ${place.key} ${foldedName}` };
+  const all = places.flatMap(place => byPlace.get(place.key)!.map(({ id, serial, name, ownerId, grant }): Listing => {
+    const host = grant ? hosts.get(ownerId) : undefined;
+    const searchText = searchTextOf([foldText(name), place.key]);
+    return { id, serial, place, host, section: `${host?.ownerId ?? 'own'}:${place.key}`, searchText };
   }));
-  return { places, listings: listings.sort((left, right) => Number(left.shared) - Number(right.shared)) };
+  const listings = [undefined, ...hosts.values()].flatMap(host => all.filter(listing => listing.host === host));
+  return { places, listings, ids: idsOf(listings) };
 }
 
 function hasLabels(entries: Entries, labels: Label[]): boolean {
-  return entries.size === labels.length && labels.every(({ id, name, place, role }) => {
+  return entries.size === labels.length && labels.every(({ id, name, place, grant }) => {
     const machine = entries.get(id)?.confirmed;
-    return machine?.name === name && machine.place === place && machine.role === role;
+    return machine?.name === name && machine.place === place && machine.grant?.endsAt === grant?.endsAt;
   });
 }
 
@@ -54,16 +76,4 @@ export function catalogSelector(): (state: Pick<MachinesState, 'entries'>) => Ca
     seen = entries;
     return catalog;
   };
-}
-
-/** By name and place, or else by serial: "1204" must not bring a stray machine into view beside Room 1204. */
-export function searchListings(listings: Listing[], search: string): Listing[] {
-  const wanted = foldText(search);
-  if (!wanted)
-    return listings;
-  const named = listings.filter(({ searchText }) => searchText.includes(wanted));
-  const digits = wanted.replace(/[ :-]/g, '');
-  if (named.length > 0 || !SERIAL_DIGITS.test(digits))
-    return named;
-  return listings.filter(({ serial }) => serial.includes(digits));
 }

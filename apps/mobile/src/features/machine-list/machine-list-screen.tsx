@@ -1,7 +1,7 @@
 import type { ListView } from './hooks/use-list-view';
 import type { Selection } from './hooks/use-selection';
 import type { HeaderProps } from '@/components/base/header';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Dock } from '@/components/layout/dock';
 import { PageFrame } from '@/components/layout/page';
@@ -11,10 +11,11 @@ import { OfflineBanner } from '@/features/control/components/offline-banner';
 import { EndedAccessBanner } from '@/features/sharing/components/ended-access-banner';
 import { UpcomingAccessBanner } from '@/features/sharing/components/upcoming-access-banner';
 import { t } from '@/lib/i18n';
-import { useServerUnreachable } from '@/stores/machines/use-machines';
+import { useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
+import { catalogSelector } from './catalog';
 import { GroupActions } from './components/group-actions';
 import { GroupResult } from './components/group-result';
-import { LeftButtons, RightButtons } from './components/header-buttons';
+import { HeaderButtons, MenuAndTitle } from './components/header-buttons';
 import { ListToolbar } from './components/list-toolbar';
 import { MachineGrid } from './components/machine-grid';
 import { NoMachines } from './components/no-machines';
@@ -30,10 +31,10 @@ type PartProps = { view: ListView; selection: Selection };
 
 function headerOf({ chosen, ids, end }: Selection): HeaderProps {
   if (!chosen)
-    return { title: t('list.title'), left: <LeftButtons />, right: <RightButtons /> };
+    return { left: <MenuAndTitle />, right: <HeaderButtons /> };
   return {
     title: t('group.selected', { count: ids.length }),
-    left: <RoundButton icon="x" label={t('common.cancel')} onPress={end} />,
+    left: <RoundButton icon="x" label={t('group.close')} onPress={end} />,
   };
 }
 
@@ -47,8 +48,10 @@ function Machines({ view, selection, dockHeight }: PartProps & { dockHeight: num
         ? <NoMatch view={view} />
         : (
             <MachineGrid
-              scopeKey={`${tabKey(view.tab)} ${view.condition} ${view.search ?? ''}`}
-              sections={view.sections}
+              scopeKey={`${tabKey(view.tab)} ${view.filter} ${view.search ?? ''}`}
+              single={view.layout === 'single'}
+              rows={view.rows}
+              toggleFold={view.toggleFold}
               tally={view.tally}
               chosen={selection.chosen}
               toggle={selection.toggle}
@@ -64,13 +67,14 @@ function Actions({ view, selection }: PartProps) {
   // These stay without the server, as a sheet of theirs may hold what the user has typed.
   if (selection.chosen)
     return <SelectionActions selection={selection} shownIds={view.shownIds} />;
-  return !unreachable && view.allIds.length > 0 && <GroupActions view={view} />;
+  return !unreachable && view.layout !== 'single' && <GroupActions view={view} />;
 }
 
 export function MachineListScreen() {
   const { bottom } = useSafeAreaInsets();
-  const view = useListView();
-  const selection = useSelection(view.allIds);
+  const catalog = useMachines(useMemo(() => catalogSelector(), []));
+  const selection = useSelection(catalog.ids);
+  const view = useListView(catalog, selection.chosen !== null);
   const unreachable = useServerUnreachable();
   // It never shrinks, as that would move the cards of a list that is scrolled to its end.
   const [dockHeight, setDockHeight] = useState(DOCK_HEIGHT + bottom);

@@ -1,68 +1,60 @@
-import type { Entries } from './catalog';
-import type { Section } from './sections';
+import type { Listing } from './catalog';
+import type { Cause, Condition } from './conditions';
+import type { ListState } from './steady-filter';
 import type { MachineEntry } from '@/stores/machines/machine-entry';
-import type { MachinesState } from '@/stores/machines/machines-state';
-import { isPowerInDoubt } from '@/features/control/machine-status';
-import { needsAttention, reachOf } from '@/stores/machines/machine-entry';
+import { powerAt } from '@scent/core';
+import { reachOf } from '@/stores/machines/machine-entry';
+import { causeOf, conditionOf } from './conditions';
 
-/** Each machine is counted as exactly one of these. */
-export const CONDITIONS = ['on', 'off', 'waiting', 'unconfirmed', 'not_responding', 'offline'] as const;
+export type Counts = Partial<Record<Condition, number>>;
 
-export type Condition = typeof CONDITIONS[number];
+export type SectionTally = {
+  entries: MachineEntry[];
+  counts: Counts;
+  causes: Partial<Record<Cause, number>>;
+  switchedOn: boolean;
+};
 
-export type Counts = Record<Condition, number>;
-
-export type SectionTally = Counts & { switchedOn: boolean };
-
-export type Tally = { counts: Counts; sections: Map<string, SectionTally>; attention: number };
-
-/** Only what a reachable machine has confirmed counts as on or off. */
-export function conditionOf(entry: MachineEntry): Condition {
-  const reach = reachOf(entry.confirmed);
-  if (reach !== 'online')
-    return reach;
-  if (entry.open.power)
-    return 'waiting';
-  return isPowerInDoubt(entry) ? 'unconfirmed' : entry.confirmed.power;
-}
+export type Tally = { counts: Counts; attention: number; sections: Map<string, SectionTally> };
 
 /** A machine that was on when it went silent doesn't count, or its section could never be switched on again. */
-function holdsSwitchOn({ shown, open }: MachineEntry): boolean {
-  return shown.power === 'on' && (open.power !== undefined || reachOf(shown) === 'online');
+function holdsSwitchOn({ shown, open }: MachineEntry, now: number): boolean {
+  return powerAt(shown, now) === 'on' && (open.power !== undefined || reachOf(shown) === 'online');
 }
 
-const noCounts = (): Counts => ({ on: 0, off: 0, waiting: 0, unconfirmed: 0, not_responding: 0, offline: 0 });
+function countIn<Key extends string>(counts: Partial<Record<Key, number>>, key: Key): void {
+  counts[key] = (counts[key] ?? 0) + 1;
+}
 
-function tallyOf(entries: Entries, sectionOf: Map<string, string>): Tally {
-  const tally: Tally = { counts: noCounts(), sections: new Map(), attention: 0 };
-  for (const [id, entry] of entries) {
-    if (needsAttention(entry))
-      tally.attention++;
-    const key = sectionOf.get(id);
-    if (key === undefined)
+function tallyOf(listings: Listing[], { entries, now }: ListState): Tally {
+  const tally: Tally = { counts: {}, attention: 0, sections: new Map() };
+  for (const { id, section: key } of listings) {
+    const entry = entries.get(id);
+    if (!entry)
       continue;
-    const section = tally.sections.get(key) ?? { ...noCounts(), switchedOn: false };
-    const condition = conditionOf(entry);
-    tally.counts[condition]++;
-    section[condition]++;
-    section.switchedOn ||= holdsSwitchOn(entry);
+    const section = tally.sections.get(key) ?? { entries: [], counts: {}, causes: {}, switchedOn: false };
     tally.sections.set(key, section);
+    section.entries.push(entry);
+    section.switchedOn ||= holdsSwitchOn(entry, now);
+    const [condition, cause] = [conditionOf(entry, now), causeOf(entry)];
+    countIn(tally.counts, condition);
+    countIn(section.counts, condition);
+    if (cause) {
+      tally.attention++;
+      countIn(section.causes, cause);
+    }
   }
   return tally;
 }
 
-export type TallySelector = (state: Pick<MachinesState, 'entries'>) => Tally;
+export type TallySelector = (state: ListState) => Tally;
 
-/**
- * Counts the machines of these sections, and all that need attention. It makes one pass for each change of
- * the store, however many ask.
- */
-export function tallySelector(sections: Section[]): TallySelector {
-  const sectionOf = new Map(sections.flatMap(({ key, ids }) => ids.map(id => [id, key] as const)));
-  let last: { entries: Entries; tally: Tally } | undefined;
-  return ({ entries }) => {
-    if (last?.entries !== entries)
-      last = { entries, tally: tallyOf(entries, sectionOf) };
+/** Counts these machines, in all and by section. It makes one pass for each change of the store, however many ask. */
+export function tallySelector(listings: Listing[]): TallySelector {
+  let last: ListState & { tally: Tally } | undefined;
+  return ({ entries, now }) => {
+    if (last?.entries !== entries || last.now !== now)
+      last = { entries, now, tally: tallyOf(listings, { entries, now }) };
     return last.tally;
   };
 }

@@ -5,7 +5,8 @@ import type { Tile } from '@/components/ui/rows';
 import { Row } from '@/components/ui/rows';
 import { formatDateTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
-import { rowTitle } from '../alert-rows';
+import { useMachines } from '@/stores/machines/use-machines';
+import { rowWords } from '../alert-rows';
 
 const LOOKS: Record<AlertKind, { icon: IconName; tile: Tile }> = {
   pump: { icon: 'alert-triangle', tile: 'rose' },
@@ -27,6 +28,7 @@ export function AlertLine({ row, onPress }: { row: AlertRow<CurrentAlert>; onPre
     lasting > 0 && lasting < row.length && t('alerts.stillOffline', { count: lasting }),
     formatDateTime(at),
   ];
-  const details = [notes.filter(Boolean).join(' · ')];
-  return <Row icon={icon} tile={tile} title={rowTitle(row)} details={details} onPress={onPress} />;
+  const { title, detail } = rowWords(row, useMachines(state => state.entries));
+  const details = [notes.filter(Boolean).join(' · '), detail];
+  return <Row icon={icon} tile={tile} title={title} details={details} onPress={onPress} />;
 }

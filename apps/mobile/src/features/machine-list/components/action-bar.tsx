@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { SwitchesMany } from './switches-many';
 
 type ActionBarProps = {
   labels: Record<Power, string>;
@@ -10,7 +11,7 @@ type ActionBarProps = {
   caption: string;
   disabled: boolean;
   onSet: (setting: Setting) => void;
-  /** Further buttons. */
+  /** Further buttons, in a row above. */
   children?: ReactNode;
 };
 
@@ -29,11 +30,11 @@ export function ActionBar({ labels, caption, disabled, onSet, children }: Action
           {caption}
         </Text>
       )}
-      <View className="flex-row gap-1.5">
+      {children && <View className="-mb-1 flex-row flex-wrap px-1">{children}</View>}
+      <SwitchesMany className="flex-row gap-1.5">
         <Button {...button('on')} />
         <Button variant="strong" {...button('off')} />
-        {children}
-      </View>
+      </SwitchesMany>
     </View>
   );
 }

@@ -1,22 +1,41 @@
+import type { IconName } from '@/components/ui/icon';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { t } from '@/lib/i18n';
 
-type FilterPillProps = { label: string; onClear: () => void; className?: string };
+const PILL = 'min-h-7 flex-row items-center justify-center gap-1 rounded-full border px-2.5';
+const LOOKS = {
+  plain: { box: 'border-edge/40 bg-card', tone: 'ink' },
+  warn: { box: 'border-warn-dot/40 bg-warn-soft', tone: 'warn' },
+  inForce: { box: 'border-ink bg-ink', tone: 'on-ink' },
+} as const;
 
-/** A filter in force. A tap takes it away. */
-export function FilterPill({ label, onClear, className = '' }: FilterPillProps) {
+type FilterPillProps = {
+  label: string;
+  /** What a screen reader says while it is on offer. */
+  offer?: string;
+  look: keyof typeof LOOKS;
+  icon?: IconName;
+  onPress: () => void;
+  className?: string;
+};
+
+/** A filter on offer, or one in force with a cross to take it away. */
+export function FilterPill({ label, offer = label, look, icon, onPress, className = '' }: FilterPillProps) {
+  const { box, tone } = LOOKS[look];
+  const inForce = look === 'inForce';
   return (
     <Touchable
-      aria-label={t('list.clearFilter', { filter: label })}
-      onPress={onClear}
+      aria-label={inForce ? t('list.clearFilter', { filter: label }) : offer}
+      onPress={onPress}
       className={`min-h-11 min-w-11 justify-center rounded-full ${className}`}
     >
-      <View className="min-h-7 flex-row items-center gap-1 rounded-full bg-ink pr-2 pl-2.5">
-        <Text variant="note" tone="on-ink" numberOfLines={1} className="shrink">{label}</Text>
-        <Icon name="x" size={14} tone="on-ink" />
+      <View className={`${PILL} ${box}`}>
+        {icon && !inForce && <Icon name={icon} size={14} tone={tone} />}
+        <Text variant="note" tone={tone} numberOfLines={1} className="shrink">{label}</Text>
+        {inForce && <Icon name="x" size={14} tone={tone} />}
       </View>
     </Touchable>
   );

@@ -5,7 +5,6 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { t } from '@/lib/i18n';
-import { useMachines } from '@/stores/machines/use-machines';
 import { tabKey } from '../hooks/use-list-view';
 import { tabName } from '../wording';
 
@@ -31,23 +30,17 @@ function useTabInSight(tabKeys: string[], chosenKey: string) {
   return { rowRef, measure };
 }
 
-function TabRow({ tabs, attention, view }: { tabs: Tab[]; attention: number; view: ListView }) {
-  const chosenKey = tabKey(view.tab);
+function TabRow({ tabs, view: { tab: chosen, setTab } }: { tabs: Tab[]; view: ListView }) {
+  const chosenKey = tabKey(chosen);
   const { rowRef, measure } = useTabInSight(tabs.map(tabKey), chosenKey);
   return (
     <ScrollView ref={rowRef} horizontal showsHorizontalScrollIndicator={false} className="flex-1">
       <View role="tablist" className="flex-row px-3">
-        {tabs.map((tab) => {
-          const key = tabKey(tab);
-          const look = tab === 'attention'
-            ? { warn: true, icon: 'alert-circle', label: t('list.attentionCount', { count: attention }) } as const
-            : { label: tabName(tab) };
-          return (
-            <View key={key} className="px-1" onLayout={measure(key)}>
-              <Chip role="tab" selected={key === chosenKey} onPress={() => view.setTab(tab)} {...look} />
-            </View>
-          );
-        })}
+        {tabs.map(tab => (
+          <View key={tabKey(tab)} className="px-1" onLayout={measure(tabKey(tab))}>
+            <Chip role="tab" label={tabName(tab)} selected={tabKey(tab) === chosenKey} onPress={() => setTab(tab)} />
+          </View>
+        ))}
       </View>
     </ScrollView>
   );
@@ -55,17 +48,12 @@ function TabRow({ tabs, attention, view }: { tabs: Tab[]; attention: number; vie
 
 /** The tab in force is always among them, even when it has no machine left. */
 export function ListTabs({ view }: { view: ListView }) {
-  const { places, tab, tally } = view;
-  const attention = useMachines(state => tally(state).attention);
-  const tabs: Tab[] = ['all'];
-  if (attention > 0 || tab === 'attention')
-    tabs.push('attention');
-  if (places.length > 1)
-    tabs.push(...places);
+  const { places, tab } = view;
+  const tabs: Tab[] = places.length > 1 ? ['all', ...places] : ['all'];
   if (!tabs.some(listed => tabKey(listed) === tabKey(tab)))
     tabs.push(tab);
 
   return tabs.length > 1
-    ? <TabRow tabs={tabs} attention={attention} view={view} />
+    ? <TabRow tabs={tabs} view={view} />
     : <Text variant="heading" numberOfLines={1} className="flex-1 px-4">{places[0]?.name || t('list.own')}</Text>;
 }

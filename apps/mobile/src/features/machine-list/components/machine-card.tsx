@@ -1,4 +1,5 @@
 import type { MachineEntry } from '@/stores/machines/machine-entry';
+import { isOilLow } from '@scent/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
@@ -18,6 +19,11 @@ import { useStatus } from '@/features/control/hooks/use-status';
 import { formatDateTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 import { useMachines } from '@/stores/machines/use-machines';
+
+/** A column of this width, counted at the user's text size, holds "Starts today 10:00 AM". */
+const FULL_STATUS_FROM = 195;
+/** And one of this width holds "Low oil 15 %" beside "Level 10". */
+const FULL_OIL_FROM = 175;
 
 const FRAMES = {
   selected: 'border-ink bg-card',
@@ -46,14 +52,21 @@ const Note = memo(({ text }: { text: string }) => <Text variant="small" tone="mu
 
 /** The bar lies under the oil's words alone, so that it isn't taken for the level. */
 const Meters = memo(({ level, oil, oilPercent }: { level: string; oil: string; oilPercent: number }) => (
-  <View className="flex-row justify-between gap-1 pt-0.5 pb-2">
+  <View className="flex-row justify-between gap-1 pb-1.5">
     <Note text={level} />
     <View className="gap-0.5">
-      <Note text={oil} />
+      <Text variant="small" tone={isOilLow(oilPercent) ? 'warn' : 'muted'} numberOfLines={1}>{oil}</Text>
       <OilBar thin percent={oilPercent} />
     </View>
   </View>
 ));
+
+/** An empty bottle is told by the status. */
+function oilText(percent: number, room: number): string {
+  if (percent === 0 || !isOilLow(percent))
+    return t('machine.oil', { percent });
+  return t(room < FULL_OIL_FROM ? 'list.lowOilBrief' : 'list.lowOil', { percent });
+}
 
 function SelectedMark({ selected }: { selected: boolean }) {
   const look = selected ? 'border-ink bg-ink' : 'border-edge';
@@ -68,33 +81,37 @@ type MachineCardProps = {
   id: string;
   /** Undefined while the list is not selecting. */
   selected: boolean | undefined;
-  narrow: boolean;
+  /** Whether a guest's card says when their access ends, because no heading does. */
+  saysUntil: boolean;
+  /** The width of its column, counted at the user's text size. */
+  room: number;
   onOpen: (id: string) => void;
   onSelect: (id: string) => void;
 };
 
-/** A mark takes the room of the place and the status, and the status that of the picture: the height stays. */
-function CardFace({ entry, id, selected, narrow, onOpen, onSelect }: MachineCardProps & { entry: MachineEntry }) {
-  const { name, intensity, oilPercent, grant, power, connected } = entry.shown;
+/** A mark takes the room of the place and the status, and they take that of the picture: the height stays. */
+function CardFace({ entry, ...props }: MachineCardProps & { entry: MachineEntry }) {
+  const { id, selected, saysUntil, room, onOpen, onSelect } = props;
+  const { name, oilPercent, grant, connected } = entry.shown;
   const fullStatus = useStatus(entry);
-  const status = narrow && fullStatus.brief ? { ...fullStatus, text: fullStatus.brief } : fullStatus;
+  const status = room < FULL_STATUS_FROM && fullStatus.brief ? { ...fullStatus, text: fullStatus.brief } : fullStatus;
   const selecting = selected !== undefined;
   const marked = !selecting && hasMark(entry);
   const offline = status.condition === 'offline';
-  const until = grant && t('machine.until', { when: formatDateTime(grant.endsAt) });
+  const until = saysUntil && grant && t('list.until', { when: formatDateTime(grant.endsAt) });
   const place = entry.shown.place || t('list.noPlace');
   const { level, oil, online } = useMemo(() => ({
-    level: t('machine.level', { level: intensity }),
-    oil: t('machine.oil', { percent: oilPercent }),
+    level: t('machine.level', { level: status.level }),
+    oil: oilText(oilPercent, room),
     online: connected && t('machine.reach.online'),
-  }), [intensity, oilPercent, connected]);
-  const label = [name, !marked && place, status.text, until, level, oil, online];
+  }), [status.level, oilPercent, room, connected]);
+  const label = [name, place, status.full, until, level, oil, online];
   const frame = FRAMES[selected ? 'selected' : offline ? 'offline' : 'plain'];
 
   return (
     <View testID="machine-card" className={`m-1.5 rounded-xl border ${frame}`}>
       {/* The key keeps a recycled card from fading out of another machine's state. */}
-      <Wash key={id} on={power === 'on' && status.condition === 'online'} />
+      <Wash key={id} on={status.active && status.condition === 'online'} />
       <Touchable
         role={selecting ? 'checkbox' : 'button'}
         aria-checked={selected}
@@ -106,7 +123,8 @@ function CardFace({ entry, id, selected, narrow, onOpen, onSelect }: MachineCard
         {/* Reversed, so that the name is read first. */}
         <View className="flex-col-reverse">
           <MachineName name={name} />
-          <View className="h-14 justify-center pr-9">
+          <View className="h-13 justify-center pr-9">
+            {marked && <Note text={place} />}
             {marked
               ? <StatusLine status={status} lines={2} />
               : <DiffuserPicture size={48} on={status.diffusing} faded={offline} className="-ml-2" />}

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { t } from '@/lib/i18n';
 
 export function NoMatch({ view: { tab, places, showAll } }: { view: ListView }) {
-  const placeIsGone = typeof tab !== 'string' && !places.some(({ key }) => key === tab.key);
+  const placeIsGone = tab !== 'all' && !places.some(({ key }) => key === tab.key);
   const words = placeIsGone
     ? { icon: 'map-pin', title: t('list.placeGone'), help: t('list.placeGoneHelp') } as const
     : { icon: 'search', title: t('list.noMatch'), help: t('list.noMatchHelp') } as const;

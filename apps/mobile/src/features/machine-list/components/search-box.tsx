@@ -10,7 +10,9 @@ import { FilterPill } from './filter-pill';
 export function SearchBox({ view: { tab, setTab, search, setSearch } }: { view: ListView }) {
   return (
     <View className="mx-4 flex-1 flex-row items-center rounded-full bg-raised">
-      {tab !== 'all' && <FilterPill label={tabName(tab)} className="mx-2 max-w-[40%]" onClear={() => setTab('all')} />}
+      {tab !== 'all' && (
+        <FilterPill look="inForce" label={tabName(tab)} className="mx-2 max-w-[40%]" onPress={() => setTab('all')} />
+      )}
       <View className="flex-1">
         <BareInput
           autoFocus

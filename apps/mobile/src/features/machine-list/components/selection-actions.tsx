@@ -1,29 +1,41 @@
 import type { Setting } from '@scent/core';
 import type { Selection } from '../hooks/use-selection';
 import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { Touchable } from '@/components/ui/touchable';
+import { EndTimersButton } from '@/features/timer/components/end-timers-button';
+import { TimerSheet } from '@/features/timer/timer-sheet';
 import { tick } from '@/lib/haptics';
 import { t } from '@/lib/i18n';
-import { useControl, useServerUnreachable } from '@/stores/machines/use-machines';
+import { useControl, useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
+import { offersFor } from '../selection-tasks';
 import { ActionBar } from './action-bar';
 import { LevelSheet } from './level-sheet';
 import { SelectionMenu } from './selection-menu';
 
+const SHEETS = { level: LevelSheet, timer: TimerSheet, more: SelectionMenu };
+
 type SelectionActionsProps = { selection: Selection; shownIds: string[] };
 
-/** They address all that is selected, and say how much of that a tab or a filter now hides. */
-export function SelectionActions({ selection: { ids, chosen, end }, shownIds }: SelectionActionsProps) {
+/**
+ * They address all that is selected, and say how much of that a tab or a filter now hides. They stay after an action,
+ * as All on and All off would otherwise come to lie under the finger.
+ */
+export function SelectionActions({ selection: { ids, chosen }, shownIds }: SelectionActionsProps) {
   const control = useControl();
-  const [sheet, setSheet] = useState<'level' | 'menu' | null>(null);
+  const [sheet, setSheet] = useState<keyof typeof SHEETS>();
   const hidden = ids.length - shownIds.filter(id => chosen?.has(id)).length;
-  const disabled = useServerUnreachable() || ids.length === 0;
+  const machines = useMachines(useShallow(({ entries }) => ids.flatMap(id => entries.get(id)?.confirmed ?? [])));
+  const isEmpty = ids.length === 0;
+  const disabled = useServerUnreachable() || isEmpty;
+  const OpenSheet = sheet && SHEETS[sheet];
+  const close = () => setSheet(undefined);
+  const opener = (name: keyof typeof SHEETS) =>
+    ({ variant: 'link', className: 'grow', disabled, onPress: () => setSheet(name) }) as const;
 
   function apply(setting: Setting) {
     control.setGroup(ids, setting);
     tick();
-    end();
   }
 
   return (
@@ -34,30 +46,14 @@ export function SelectionActions({ selection: { ids, chosen, end }, shownIds }: 
         disabled={disabled}
         onSet={apply}
       >
-        <Button
-          variant="secondary"
-          label={t('group.level')}
-          className="min-w-20"
-          disabled={disabled}
-          onPress={() => setSheet('level')}
-        />
-        <Touchable
-          aria-label={t('group.more')}
-          disabled={disabled}
-          onPress={() => setSheet('menu')}
-          className={`min-h-12 w-12 items-center justify-center rounded-full bg-fill ${disabled ? 'opacity-40' : ''}`}
-        >
-          <Icon name="more-horizontal" />
-        </Touchable>
+        <Button label={t('group.level')} {...opener('level')} />
+        {(isEmpty || machines.some(({ hasTimers }) => hasTimers)) && (
+          <Button label={t('timer.title')} {...opener('timer')} />
+        )}
+        <EndTimersButton machineIds={ids} className="grow" />
+        {(isEmpty || offersFor(machines).length > 0) && <Button label={t('group.more')} {...opener('more')} />}
       </ActionBar>
-      {sheet === 'level' && (
-        <LevelSheet
-          machineIds={ids}
-          onSet={intensity => apply({ type: 'intensity', payload: { intensity } })}
-          onClose={() => setSheet(null)}
-        />
-      )}
-      {sheet === 'menu' && <SelectionMenu machineIds={ids} onDone={end} onClose={() => setSheet(null)} />}
+      {OpenSheet && <OpenSheet machineIds={ids} onDone={close} onClose={close} />}
     </>
   );
 }

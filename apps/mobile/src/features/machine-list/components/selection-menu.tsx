@@ -1,45 +1,38 @@
+import type { Offer } from '../selection-tasks';
 import type { SelectionSheetProps } from '@/features/control/selection-sheet-props';
 import { useState } from 'react';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
-import { MoveSelectionSheet } from '@/features/machine-settings/move-selection-sheet';
-import { RefillSelectionSheet } from '@/features/oil/refill-selection-sheet';
-import { ScheduleSelectionSheet } from '@/features/schedule/schedule-selection-sheet';
-import { ShareSheet } from '@/features/sharing/components/share-sheet';
+import { WhenBackButtons } from '@/features/control/components/when-back';
 import { t } from '@/lib/i18n';
 import { useMachines } from '@/stores/machines/use-machines';
-
-const TASKS = [
-  { name: 'schedule', icon: 'clock', tile: 'sky', ownerOnly: false, TaskSheet: ScheduleSelectionSheet },
-  { name: 'share', icon: 'users', tile: 'violet', ownerOnly: true, TaskSheet: ShareSheet },
-  { name: 'refill', icon: 'droplet', tile: 'lime', ownerOnly: true, TaskSheet: RefillSelectionSheet },
-  { name: 'move', icon: 'map-pin', tile: 'amber', ownerOnly: true, TaskSheet: MoveSelectionSheet },
-] as const;
+import { offersFor } from '../selection-tasks';
 
 /** What else a selection can be given. The chosen task's own sheet takes its place. */
-export function SelectionMenu(props: SelectionSheetProps) {
-  const { machineIds, onClose } = props;
-  const [task, setTask] = useState<typeof TASKS[number]>();
-  const shared = useMachines(({ entries }) =>
-    machineIds.filter(id => entries.get(id)?.confirmed.role === 'guest').length);
-  if (task)
-    return <task.TaskSheet {...props} />;
+export function SelectionMenu({ machineIds, onDone, onClose }: SelectionSheetProps) {
+  const [chosen, setChosen] = useState<Offer>();
+  const entries = useMachines(state => state.entries);
+  if (chosen)
+    return <chosen.TaskSheet machineIds={chosen.machineIds} onDone={onDone} onClose={onClose} />;
 
-  const offered = TASKS.filter(({ ownerOnly }) => !ownerOnly || shared < machineIds.length);
   return (
     <Sheet title={t('group.selected', { count: machineIds.length })} onClose={onClose}>
       <RowGroup>
-        {offered.map(offer => (
-          <Row
-            key={offer.name}
-            icon={offer.icon}
-            tile={offer.tile}
-            title={t(`group.task.${offer.name}`)}
-            details={[offer.ownerOnly && shared > 0 && t('group.skipsShared', { count: shared })]}
-            onPress={() => setTask(offer)}
-          />
-        ))}
+        {offersFor(machineIds.flatMap(id => entries.get(id)?.confirmed ?? [])).map((offer) => {
+          const skipped = machineIds.length - offer.machineIds.length;
+          return (
+            <Row
+              key={offer.name}
+              icon={offer.icon}
+              tile={offer.tile}
+              title={t(`group.task.${offer.name}`)}
+              details={[skipped > 0 && t('group.skipsShared', { count: skipped })]}
+              onPress={() => setChosen(offer)}
+            />
+          );
+        })}
       </RowGroup>
+      <WhenBackButtons machineIds={machineIds} onGiven={onDone} />
     </Sheet>
   );
 }

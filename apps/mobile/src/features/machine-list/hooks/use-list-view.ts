@@ -1,73 +1,98 @@
-import type { Listing } from '../catalog';
-import type { SteadyFilter } from '../steady-filter';
-import type { Condition } from '../tally';
+import type { Catalog, Listing } from '../catalog';
+import type { Condition } from '../conditions';
+import type { Layout } from '../layout';
 import type { Place } from '@/lib/places';
 import { useMemo, useState } from 'react';
-import { needsAttention } from '@/stores/machines/machine-entry';
 import { useMachines } from '@/stores/machines/use-machines';
-import { catalogSelector, searchListings } from '../catalog';
-import { idsOf, oneSection, sectionsOf } from '../sections';
+import { idsOf } from '../catalog';
+import { causeOf, CAUSES, conditionOf } from '../conditions';
+import { hasPlaces, layoutOf } from '../layout';
+import { rowsByCause, rowsByOwner } from '../rows';
+import { searchIn } from '../search';
 import { steadyFilter } from '../steady-filter';
-import { conditionOf, tallySelector } from '../tally';
+import { tallySelector } from '../tally';
+import { useUnfolded } from './use-unfolded';
 
 const SEARCH_FROM = 12;
 
-export type Tab = 'all' | 'attention' | Place;
+export type Tab = 'all' | Place;
+export type Filter = Condition | 'attention';
 
-export const tabKey = (tab: Tab): string => (typeof tab === 'string' ? tab : `place:${tab.key}`);
+export const tabKey = (tab: Tab): string => (tab === 'all' ? tab : `place:${tab.key}`);
 
 /** What narrows the list. Only the user changes it: a place that loses its last machine stays, as an empty tab. */
 export type Scope = {
   tab: Tab;
   /** Null while the search box is closed. */
   search: string | null;
-  condition: Condition | null;
+  filter: Filter | null;
 };
 
-const EVERYTHING: Scope = { tab: 'all', search: null, condition: null };
+const EVERYTHING: Scope = { tab: 'all', search: null, filter: null };
 
-function useFiltered(listings: Listing[], filter: SteadyFilter | undefined): Listing[] {
-  return useMachines(({ entries }) => filter?.(listings, entries) ?? listings);
+/** The layout that fits, or while the user is `busy`, the one that they began in. */
+function useLayout(catalog: Catalog, busy: boolean): Layout {
+  const fitting = layoutOf(catalog);
+  const [layout, setLayout] = useState(fitting);
+  if (!busy && layout !== fitting)
+    setLayout(fitting);
+  return layout;
+}
+
+/** The machines that the scope's filter lets through, by condition or by cause. Each scope starts afresh. */
+function useFiltered(listings: Listing[], scope: Scope) {
+  const { byCondition, byCause } = useMemo(() => {
+    const { filter } = scope;
+    if (filter === 'attention')
+      return { byCause: steadyFilter(CAUSES, causeOf) };
+    return { byCondition: filter ? steadyFilter([filter], conditionOf) : undefined };
+  }, [scope]);
+  return {
+    inCondition: useMachines(state => byCondition?.(listings, state)),
+    troubled: useMachines(state => byCause?.(listings, state)),
+  };
 }
 
 /** Which machines are in view. It changes with the scope, names and places, and not when a machine is switched. */
-export function useListView() {
+export function useListView(catalog: Catalog, selecting: boolean) {
   const [scope, setScope] = useState(EVERYTHING);
-  const { tab, search, condition } = scope;
-  const { places, listings } = useMachines(useMemo(() => catalogSelector(), []));
+  const { tab, search, filter } = scope;
+  const { places, listings } = catalog;
+  const layout = useLayout(catalog, selecting || tab !== 'all' || search !== null || filter !== null);
+  const { unfolded, toggleFold } = useUnfolded();
 
-  const byAttention = useMemo(() => (tab === 'attention' ? steadyFilter(needsAttention) : undefined), [tab]);
-  const candidates = useFiltered(listings, byAttention);
   const counted = useMemo(() => {
-    const inTab = typeof tab === 'string' ? candidates : candidates.filter(({ place }) => place.key === tab.key);
-    return searchListings(inTab, search ?? '');
-  }, [candidates, tab, search]);
-  const byCondition = useMemo(
-    () => (scope.condition ? steadyFilter(entry => conditionOf(entry) === scope.condition) : undefined),
-    [scope],
-  );
-  const shown = useFiltered(counted, byCondition);
+    const inTab = tab === 'all' ? listings : listings.filter(({ place }) => place.key === tab.key);
+    return searchIn(inTab, search ?? '');
+  }, [listings, tab, search]);
+  const { inCondition, troubled } = useFiltered(counted, scope);
+  const shown = troubled ?? inCondition ?? counted;
 
-  // Filters by state have no headings, since a card that joined a section would push the later ones down.
-  const byState = tab === 'attention' || condition !== null;
-  const byPlace = tab === 'all' && places.length > 1;
-  const countedSections = useMemo(
-    () => (byState ? oneSection(counted) : sectionsOf(counted, { byPlace })),
-    [counted, byState, byPlace],
-  );
+  const byPlace = hasPlaces(layout) && tab === 'all' && listings[0]?.section !== listings.at(-1)?.section;
+  // What a search finds is never folded away.
+  const folds = layout === 'folded' && !search?.trim();
+  const rows = useMemo(() => {
+    if (troubled)
+      return rowsByCause(troubled);
+    // A count's machines have no headings, since a card that joined a section would push the later ones down.
+    return inCondition ?? rowsByOwner(counted, { byPlace, unfolded: folds ? unfolded : undefined });
+  }, [troubled, inCondition, counted, byPlace, folds, unfolded]);
 
   return {
     ...scope,
+    layout,
     places,
+    rows,
+    toggleFold,
     searchable: listings.length >= SEARCH_FROM,
-    allIds: useMemo(() => idsOf(listings), [listings]),
+    allIds: catalog.ids,
+    /** Those in folded sections too. */
     shownIds: useMemo(() => idsOf(shown), [shown]),
-    sections: useMemo(() => (condition ? oneSection(shown) : countedSections), [condition, shown, countedSections]),
     /** Of the tab and the search, so that the other counts stay on offer while one is the filter. */
-    tally: useMemo(() => tallySelector(countedSections), [countedSections]),
-    setTab: (tab: Tab) => setScope({ tab, search, condition: null }),
+    tally: useMemo(() => tallySelector(counted), [counted]),
+    setTab: (tab: Tab) => setScope({ tab, search, filter: null }),
     setSearch: (search: string | null) => setScope({ ...scope, search }),
-    setCondition: (condition: Condition | null) => setScope({ ...scope, condition }),
+    setFilter: (filter: Filter | null) => setScope({ ...scope, filter }),
     showAll: () => setScope(EVERYTHING),
   };
 }

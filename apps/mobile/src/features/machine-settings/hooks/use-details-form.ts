@@ -8,6 +8,7 @@ import { machinesApi } from '@/lib/api/machines';
 import { t } from '@/lib/i18n';
 import { useControl } from '@/stores/machines/use-machines';
 import { useLocating } from './use-locating';
+import { usePlaceToJoin } from './use-place-to-join';
 
 const detailsSchema = machineLabelSchema.extend({
   location: z.object({ lat: z.number(), lng: z.number() }).nullable(),
@@ -30,6 +31,7 @@ function changesBetween(before: Details, { name, place, location }: Details): Ma
 /** A machine's name and place, for Settings and for the last step of adding one. */
 export function useDetailsForm({ id, name, place, lat, lng }: Machine, onDone: () => void): DetailsForm {
   const control = useControl();
+  const placeToJoin = usePlaceToJoin([id]);
   const form: SchemaForm<Details> = useSchemaForm({
     schema: detailsSchema,
     defaults: { name, place, location: lat === null || lng === null ? null : { lat, lng } },
@@ -45,6 +47,8 @@ export function useDetailsForm({ id, name, place, lat, lng }: Machine, onDone: (
     if (!typed.success)
       throw new Error(typed.error.issues[0]?.message);
     const changes = changesBetween(form.defaults, typed.data);
+    if (changes.place)
+      changes.place = placeToJoin(changes.place);
     if (Object.keys(changes).length > 0)
       control.takeMachine(await machinesApi.update(id, changes));
     if (located === null)
