@@ -20,7 +20,6 @@ export * from './contracts/timer';
 export * from './control/outcome';
 export * from './control/put-back';
 export * from './control/settings';
-export * from './control/verdict';
 export * from './lists';
 export * from './rules/deadlines';
 export * from './rules/grants';

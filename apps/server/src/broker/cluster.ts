@@ -1,5 +1,5 @@
 import type { MQEmitter } from 'mqemitter';
-import type { ChangeNotice } from '../fleet/change-feed';
+import type { WakeUp } from '../fleet/change-feed';
 import type { Context } from '../fleet/context';
 import { randomUUID } from 'node:crypto';
 import { Redis } from 'ioredis';
@@ -12,7 +12,7 @@ export type Cluster = { emitter: MQEmitter; close: () => void };
 
 /**
  * Joins the other servers through Redis: aedes's cluster mode carries commands to the server that
- * holds a machine's connection, and notices wake held polls. Redis stores nothing. While it is away
+ * holds a machine's connection, and wake-ups to held polls. Redis stores nothing. While it is away
  * messages are dropped rather than queued, since commands are repeated and polls look again.
  */
 export async function joinCluster({ feed, log }: Context, url: string): Promise<Cluster> {
@@ -59,9 +59,9 @@ export async function joinCluster({ feed, log }: Context, url: string): Promise<
   const serverId = randomUUID();
   patient.on(CHANGES_CHANNEL, (message, done) => {
     if (message.serverId !== serverId)
-      feed.hear(JSON.parse(message.notice as string) as ChangeNotice);
+      feed.hear(JSON.parse(message.wakeUp as string) as WakeUp);
     done();
   });
-  feed.relay = notice => patient.emit({ topic: CHANGES_CHANNEL, serverId, notice: JSON.stringify(notice) });
+  feed.relay = wakeUp => patient.emit({ topic: CHANGES_CHANNEL, serverId, wakeUp: JSON.stringify(wakeUp) });
   return { emitter: patient, close };
 }

@@ -66,7 +66,7 @@ export async function submitCommands(context: Context, caller: Caller, submissio
     const endingOf = ({ id, machineId }: Item) => ended.get(id, machineId);
     const stillOpen = (item: Item) => !endingOf(item);
     let open = items.filter((item, index) => !isSettled(accepted[index]!) && stillOpen(item));
-    // A notice from another server can be lost.
+    // A wake-up from another server can be lost.
     let recheckAt = db.shared ? clock.now() + SECOND : Infinity;
     while (open.length > 0 && clock.now() < until && !watch.ended()) {
       await watch.next(Math.min(until, recheckAt));

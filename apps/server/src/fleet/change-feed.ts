@@ -3,46 +3,46 @@ import type { ClockWatch } from '../base/clock-watch';
 import type { UserOutcome } from '../machine/change';
 
 /** What a commit changed: whose lists, and which commands' states. */
-export type ChangeNotice = { userIds: string[]; outcomes: UserOutcome[] };
+export type WakeUp = { userIds: string[]; outcomes: UserOutcome[] };
 
 export type Watch = {
   /** Hears about this user from now on. */
   follow: (userId: string) => void;
-  /** Resolves on a notice, at once if one came since the last call, or else at the given time. */
+  /** Resolves on a wake-up, at once if one came since the last call, or else at the given time. */
   next: (until: number) => Promise<void>;
   /** True once the caller has gone, the clock has stepped or the server is stopping. */
   ended: () => boolean;
   close: () => void;
 };
 
-type Watcher = (notice: ChangeNotice) => void;
+type Watcher = (wakeUp: WakeUp) => void;
 type WatchOptions = { signal?: AbortSignal; onOutcome?: (outcome: UserOutcome) => void };
 
 /**
- * Wakes held requests. A notice is only a hint to look again: the database has the truth, so one
+ * Wakes held requests. A wake-up is only a hint to look again: the database has the truth, so one
  * that is lost between servers delays an answer and never falsifies it.
  */
 export class ChangeFeed {
   private readonly watchers = new Map<string, Set<Watcher>>();
   private stopping = false;
 
-  /** Set in a cluster, to carry this server's notices to the others. */
-  relay?: (notice: ChangeNotice) => void;
+  /** Set in a cluster, to carry this server's wake-ups to the others. */
+  relay?: (wakeUp: WakeUp) => void;
 
   constructor(private readonly clock: Clock, private readonly clockWatch: ClockWatch) {}
 
-  publish(notice: ChangeNotice): void {
-    this.hear(notice);
-    this.relay?.(notice);
+  publish(wakeUp: WakeUp): void {
+    this.hear(wakeUp);
+    this.relay?.(wakeUp);
   }
 
   nudge(userId: string): void {
     this.publish({ userIds: [userId], outcomes: [] });
   }
 
-  hear(notice: ChangeNotice): void {
-    const watchers = new Set(notice.userIds.flatMap(userId => [...this.watchers.get(userId) ?? []]));
-    watchers.forEach(watcher => watcher(notice));
+  hear(wakeUp: WakeUp): void {
+    const watchers = new Set(wakeUp.userIds.flatMap(userId => [...this.watchers.get(userId) ?? []]));
+    watchers.forEach(watcher => watcher(wakeUp));
   }
 
   wakeAll(): void {

@@ -149,12 +149,12 @@ export class Fleet {
       return this.recover(jobs, error, alone);
     }
 
-    const { saved, deeds, outgoing, warnings, notice, dueAt, answers } = committed;
+    const { saved, deeds, outgoing, warnings, wakeUp, dueAt, answers } = committed;
     this.store.remember(db, saved);
     if (outgoing.length > 0)
       send(outgoing);
-    if (notice.userIds.length > 0)
-      feed.publish(notice);
+    if (wakeUp.userIds.length > 0)
+      feed.publish(wakeUp);
     warnings.forEach(({ fields, message }) => log.warn(fields, message));
     history.count(deeds);
     this.onDue?.(dueAt);

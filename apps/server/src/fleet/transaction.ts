@@ -4,7 +4,7 @@ import type { Database } from '../db/database';
 import type { ActionRow } from '../db/tables';
 import type { Effect, Outgoing } from '../machine/change';
 import type { MachineRecord } from '../machine/record';
-import type { ChangeNotice } from './change-feed';
+import type { WakeUp } from './change-feed';
 import type { SortedEffects } from './effects';
 import type { MachineStore } from './machine-store';
 import type { Records } from './workspace';
@@ -34,7 +34,7 @@ export type Committed = {
   deeds: ActionRow[];
   outgoing: Outgoing[];
   warnings: SortedEffects['warnings'];
-  notice: ChangeNotice;
+  wakeUp: WakeUp;
   dueAt: number;
   /** One for each job, in order. */
   answers: Answer[];
@@ -93,5 +93,5 @@ export async function loadStepStore({ tx, clock, clockWatch, store }: Parts, job
   const userIds = usersTold(sorted, saved, loaded);
   const dueAt = saved.reduce((first, record) => Math.min(first, nextDue(record)), Infinity);
   const { outgoing, warnings, outcomes } = sorted;
-  return { saved, deeds, outgoing, warnings, notice: { userIds, outcomes }, dueAt, answers };
+  return { saved, deeds, outgoing, warnings, wakeUp: { userIds, outcomes }, dueAt, answers };
 }
