@@ -2,6 +2,7 @@ import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, it } from 'vitest';
+import { floor, ON } from '../testing/floor';
 import { power, signIn, WAIT } from '../testing/http-client';
 import { pairedMachine } from '../testing/machines';
 import { scratchFolder } from '../testing/scratch';
@@ -46,6 +47,28 @@ describe('backup and restore', () => {
     expect(answer).toMatchObject({ command: { state: 'acked' }, machine: { power: 'off', intensity: 2 } });
     expect(answer.machine.version).toBeGreaterThan(version);
     expect(removed.flash.binding).not.toBeNull();
+  });
+
+  it('charges no work since the backup to the bottle, blames no button, and dates the level', async () => {
+    const { rig, owner, machines: [machine], tap, shows } = await floor({});
+    machine.diffuser.addWork(10, 18_000);
+    await shows(machine, { oilPercent: 10 });
+    const file = join(scratchFolder(), 'backup.db');
+    await backUp(rig.settings, file);
+    await owner.post(`${machine.path}/oil/reset`);
+    machine.diffuser.addWork(10, 3000);
+    await tap(ON);
+    await rig.stop();
+    await restore(rig.settings, file, { replace: true });
+    await rig.start();
+
+    const back = await signIn(rig.url, owner);
+    const view = async () => (await back.get('/machines')).body.machines[0];
+    await expect.poll(view).toMatchObject({ connected: true, power: 'on', oilPercent: 10, latest: {} });
+    expect((await back.get('/activity')).body.entries).toEqual([]);
+    expect((await back.get('/alerts')).body.alerts.map(({ kind }) => kind)).toEqual(['oil_low']);
+    expect((await back.get(`${machine.path}/oil`)).body.levelAsOf).toEqual(expect.any(String));
+    expect((await back.post(`${machine.path}/oil/reset`)).body.levelAsOf).toBeNull();
   });
 
   it('refuses to overwrite a file, and to restore one that is no backup or is from a newer release', async () => {

@@ -69,6 +69,7 @@ program.command('restore <file>')
     const grants = await restore(readSettings(process.env), file, { replace });
     print(
       `Restored ${file}. Everyone is signed out, and commands that were open have failed.`,
+      'Oil levels date from the backup, until each bottle is next reset to full.',
       grants.length > 0
         ? 'These grants are back, even if they were revoked after the backup:'
         : 'It holds no current or future grants.',

@@ -2,7 +2,7 @@ import type { OilState, Report } from '@scent/core';
 import type { Change } from './change';
 import type { Ask, MachineRecord } from './record';
 import { addUse, daysLeft, isoTime, needsOil, oilPercent, oilUsed, remainingMl } from '@scent/core';
-import { miss, noteProgress, OFF, openAsk } from './asks';
+import { miss, OFF, openAsk } from './asks';
 import { newDeedId, noteDeed } from './deeds';
 import { failCommands } from './open-commands';
 import { powerIsOpen, tryAgain } from './orders';
@@ -58,7 +58,6 @@ function withdrawOff(change: Change): void {
     return;
   failCommands(change, ({ what, from }) => what.type === 'power' && from === null && 'superseded');
   miss(change, ask, { result: ask.result === 'waiting' ? 'unconfirmed' : ask.result, reason: 'superseded' });
-  noteProgress(change, [ask.actionId], { result: 'changed' });
 }
 
 export function refill(change: Change): void {

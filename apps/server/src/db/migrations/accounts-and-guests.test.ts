@@ -11,8 +11,9 @@ it('keeps a code that was mailed before the upgrade, for its account\'s address'
   const { db, close } = await openStorage({ dataDir: null, databaseUrl }, pino({ level: 'silent' }));
   onTestFinished(close);
   const tables = new Set((await db.sql.introspection.getTables()).map(({ name }) => name));
+  const drop = name => `drop table if exists "${name}" ${databaseUrl ? 'cascade' : ''}`;
   const format1 = [
-    ...[...tables].filter(name => name !== 'format').map(name => `drop table if exists "${name}"`),
+    ...[...tables].filter(name => name !== 'format').map(drop),
     ...FORMAT_1,
     'update format set version = 1',
     `insert into users values ('anna', 'anna@example.com', 0, '', 'Anna', 'UTC', null, 1, 0)`,
