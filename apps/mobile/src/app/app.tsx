@@ -1,8 +1,4 @@
 import type { FallbackProps } from 'react-error-boundary';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -14,15 +10,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/base/empty-state';
 import { Button } from '@/components/ui/button';
 import { ColorsContext, useThemeColors } from '@/components/ui/colors';
-import { ICON_FONT } from '@/components/ui/icon';
 import { deliverSignOuts } from '@/features/account/sign-out';
 import { useSession } from '@/stores/session/session-store';
 import { Navigator } from './navigator';
 import '@/lib/i18n';
 import '../global.css';
 import './browser.css';
-
-const FONTS = { Inter_400Regular, Inter_500Medium, Inter_700Bold, ...ICON_FONT };
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
@@ -36,7 +29,6 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
 }
 
 export function App() {
-  const [fontsLoaded, fontError] = useFonts(FONTS);
   const token = useSession(state => state.session?.token);
   useEffect(deliverSignOuts, []);
   return (
@@ -48,7 +40,7 @@ export function App() {
               <StatusBar />
               <ErrorBoundary FallbackComponent={Crashed}>
                 {/* The key gives each sign-in fresh stores, so nothing in memory outlasts it. */}
-                {(fontsLoaded || fontError) && <Navigator key={token} token={token} />}
+                <Navigator key={token} token={token} />
               </ErrorBoundary>
             </View>
           </ColorsContext>

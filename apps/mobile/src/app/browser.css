@@ -12,3 +12,10 @@
 [style*='overflow: hidden']:has([role='dialog']) {
   overflow: clip !important;
 }
+
+/* Text doesn't wait for its font. */
+:root {
+  --font-regular: 'Inter_400Regular', sans-serif;
+  --font-strong: 'Inter_500Medium', sans-serif;
+  --font-heavy: 'Inter_700Bold', sans-serif;
+}

@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import type { Routes } from '@/lib/routes';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useColors } from '@/components/ui/colors';
 import { SheetHost } from '@/components/ui/sheet-host';
 import { ToastHost } from '@/components/ui/toast';
@@ -23,6 +24,7 @@ import { GuestsScreen } from '@/features/sharing/guests-screen';
 import { SharingScreen } from '@/features/sharing/sharing-screen';
 import { t } from '@/lib/i18n';
 import { ControlProvider } from './control-provider';
+import { loadFonts } from './fonts';
 
 const Stack = createNativeStackNavigator<Routes>();
 // Since iOS 26 a swipe anywhere goes back, and would take the level slider's drag. One from the edge still does.
@@ -37,9 +39,9 @@ const QUERY_OPTIONS = {
 function SignedOutStack() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Screen name="Register" component={RegisterScreen} />
-      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+      <Stack.Screen name="Register" getComponent={() => RegisterScreen} />
+      <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
     </Stack.Navigator>
   );
 }
@@ -48,40 +50,51 @@ function SignedInStack() {
   return (
     <>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name="MachineList" component={MachineListScreen} />
-        <Stack.Screen name="MachineDetail" component={MachineDetailScreen} />
-        <Stack.Screen name="Schedule" component={ScheduleScreen} />
-        <Stack.Screen name="Oil" component={OilScreen} />
-        <Stack.Screen name="Sharing" component={SharingScreen} />
-        <Stack.Screen name="MachineSettings" component={MachineSettingsScreen} />
-        <Stack.Screen name="AddMachine" component={AddMachineScreen} />
-        <Stack.Screen name="Alerts" component={AlertsScreen} />
-        <Stack.Screen name="Activity" component={ActivityScreen} />
-        <Stack.Screen name="MachineActivity" component={MachineActivityScreen} />
-        <Stack.Screen name="Account" component={AccountScreen} />
-        <Stack.Screen name="Guests" component={GuestsScreen} />
+        <Stack.Screen name="MachineList" getComponent={() => MachineListScreen} />
+        <Stack.Screen name="MachineDetail" getComponent={() => MachineDetailScreen} />
+        <Stack.Screen name="Schedule" getComponent={() => ScheduleScreen} />
+        <Stack.Screen name="Oil" getComponent={() => OilScreen} />
+        <Stack.Screen name="Sharing" getComponent={() => SharingScreen} />
+        <Stack.Screen name="MachineSettings" getComponent={() => MachineSettingsScreen} />
+        <Stack.Screen name="AddMachine" getComponent={() => AddMachineScreen} />
+        <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
+        <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
+        <Stack.Screen name="MachineActivity" getComponent={() => MachineActivityScreen} />
+        <Stack.Screen name="Account" getComponent={() => AccountScreen} />
+        <Stack.Screen name="Guests" getComponent={() => GuestsScreen} />
       </Stack.Navigator>
       <AlertNotifier />
     </>
   );
 }
 
-export function Navigator({ token }: { token: string | undefined }) {
-  const [queries] = useState(() => new QueryClient({ defaultOptions: QUERY_OPTIONS }));
+/** Its first render is empty, so the first poll is on its way while the list is drawn. A tap needs that answer. */
+function Screens({ children }: { children: ReactNode }) {
+  const [mayDraw, setMayDraw] = useState(false);
   const [onFirstScreen, setOnFirstScreen] = useState(true);
-  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: useColors().page } };
-  return (
-    <QueryClientProvider client={queries}>
+  const background = useColors().page;
+  useEffect(() => void loadFonts().then(() => setMayDraw(true)), []);
+  return mayDraw && (
+    <>
       <NavigationContainer
-        theme={theme}
+        theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
         documentTitle={{ formatter: () => t('auth.welcome') }}
         onStateChange={state => setOnFirstScreen(!state?.index)}
       >
-        {token
-          ? <ControlProvider token={token}><SheetHost><SignedInStack /></SheetHost></ControlProvider>
-          : <SheetHost><SignedOutStack /></SheetHost>}
+        <SheetHost>{children}</SheetHost>
       </NavigationContainer>
       <ToastHost footTaken={onFirstScreen} />
+    </>
+  );
+}
+
+export function Navigator({ token }: { token: string | undefined }) {
+  const [queries] = useState(() => new QueryClient({ defaultOptions: QUERY_OPTIONS }));
+  return (
+    <QueryClientProvider client={queries}>
+      {token
+        ? <ControlProvider token={token}><Screens><SignedInStack /></Screens></ControlProvider>
+        : <Screens><SignedOutStack /></Screens>}
     </QueryClientProvider>
   );
 }
