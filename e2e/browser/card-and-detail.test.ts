@@ -29,7 +29,7 @@ it('tells apart, after All on, what gives scent from what waits for a slot or ha
   const phone = await stand.phone(owner);
   await phone.tap('All on (40)');
 
-  const statuses = ['Diffusing', 'Next run Mon 18:00', 'Next run Mon 18:00', 'Pump fault', 'Out of oil'];
+  const statuses = ['Diffusing', 'Starts today 18:00', 'Starts today 18:00', 'Pump fault', 'Out of oil'];
   const cards = statuses.map((_, index) => phone.card(`Room ${index + 1}`));
   for (const [index, card] of cards.entries())
     await expect(card).toContainText(statuses[index]);
@@ -37,6 +37,10 @@ it('tells apart, after All on, what gives scent from what waits for a slot or ha
   const looks = await Promise.all(cards.map(looksOf));
   expect(looks.map(({ mist }) => mist)).toEqual([true, false, false, false, false]);
   expect(looks.map(({ dot }) => dot === looks[0].dot)).toEqual([true, true, true, false, false]);
+
+  await phone.power('Room 1').click();
+  await expect(cards[0]).toContainText('Off');
+  expect((await looksOf(cards[0])).dot, 'green would read as on').not.toBe(looks[0].dot);
 });
 
 it('shows the ends of two long names that differ only there', async () => {
@@ -67,7 +71,7 @@ it('shows the whole time of the next run on a narrow card, on a 12-hour clock to
     await expect.poll(async () => (await phone.card('Hall').boundingBox()).width).toBeCloseTo(width / 2 - 22, 0);
     await expect.poll(cutOff, `cut off at ${width}`).toBe(0);
   }
-  await expect(phone.button(/^Hall, .*At Wed 10:00\sAM/)).toBeVisible();
+  await expect(phone.button(/^Hall, .*Wed 10:00\sAM/)).toBeVisible();
 });
 
 it('shows on Detail every fault, also while offline, and since when that is', async () => {
@@ -93,7 +97,7 @@ it('says on Detail what to do about a machine whose boot counter fell', async ()
   await expect(phone.text('Diffusing')).toBeVisible();
   await machine.do('erase-boot-counter');
   await expect(phone.text(/lost its memory.* add it again/)).toBeVisible();
-  await expect(phone.text(/Changes are tried/)).toBeHidden();
+  await expect(phone.text(/Not responding\. Check/)).toBeHidden();
 });
 
 it('gives on Detail the next run also while diffusing', async () => {
@@ -103,5 +107,7 @@ it('gives on Detail the next run also while diffusing', async () => {
   await giveSlots(owner, hall, [slot('11:00', '13:00'), slot('18:00', '20:00')]);
   const phone = await stand.phone(owner);
   await phone.open('Hall');
-  await expect(phone.text('Diffusing · next run Mon 18:00')).toBeVisible();
+  await expect(phone.text('Next run today 18:00')).toBeVisible();
+  await expect(phone.button(/^Schedule, Mon 11:00–13:00/)).toBeVisible();
+  await expect(phone.text(/Machine time/)).toBeHidden();
 });

@@ -21,6 +21,12 @@ export function timerText(timer: Timer, clock: WallClock, now: number): string {
   return withZone(t(`timer.holds.${kind}`, times), clock, timerEnd(timer));
 }
 
+/** As `timerText`, where there is little room. */
+export function briefTimerText(timer: Timer, clock: WallClock, now: number): string {
+  const { kind, ...times } = wordsFor(timer, clock, now);
+  return withZone(t(`timer.brief.${kind}`, times), clock, timerEnd(timer));
+}
+
 /** One that was asked for, and may not hold: "Pause until 18:00", "Switch-off at 23:00", "End timer". */
 export function askedTimerText(timer: Timer | null, clock: WallClock, now: number): string {
   if (!timer)

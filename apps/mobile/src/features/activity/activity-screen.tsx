@@ -7,14 +7,19 @@ import { PageFrame } from '@/components/layout/page';
 import { SectionTitle } from '@/components/ui/text';
 import { machineScreen } from '@/features/control/machine-screen';
 import { t } from '@/lib/i18n';
+import { dayOn, PHONE_CLOCK } from '@/lib/wall-clock';
+import { useMachines } from '@/stores/machines/use-machines';
 import { byDay } from './activity-days';
 import { ActivityRow } from './components/activity-row';
 import { ActivitySheet } from './components/activity-sheet';
 import { useActivity } from './hooks/use-activity';
 
+const PAGE = 50;
+
 function Timeline({ title, machineId }: { title: string; machineId?: string }) {
-  const { query, entries } = useActivity(machineId);
-  const items = useMemo(() => byDay(entries), [entries]);
+  const { query, entries } = useActivity({ machineId, limit: PAGE });
+  const today = useMachines(state => dayOn(PHONE_CLOCK, state.now));
+  const items = useMemo(() => byDay(entries, today), [entries, today]);
   const [opened, setOpened] = useState<ActivityEntry>();
   return (
     <PageFrame title={title}>

@@ -3,17 +3,23 @@ import type { MachineEntry, Reach } from '@/stores/machines/machine-entry';
 import { isPausedAt, levelAt, powerAt, runStatus, timerAt } from '@scent/core';
 import { formatWallTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
-import { timerText } from '@/lib/timer-wording';
+import { briefTimerText, timerText } from '@/lib/timer-wording';
 import { clockOf, dayText, whenText, withZone } from '@/lib/wall-clock';
 import { firstOf, reachOf } from '@/stores/machines/machine-entry';
 
+/** About how many letters a card's line holds. */
+const ROOM = { card: 22, narrowCard: 16 };
+
 export type Status = {
-  /** For a card. */
-  text: string;
-  /** For a narrow card, where the end of the text would be cut off. */
-  brief?: string;
-  /** Where there is room for all of it. */
+  /** What it does now. */
+  doing: string;
+  /** Its timer, unless `doing` tells of that. */
+  timer?: string;
+  /** Both of them. */
   full: string;
+  /** As much as a card holds, and a narrow one. */
+  text: string;
+  brief: string;
   tone: 'good' | 'muted' | 'warn' | 'danger';
   /** Only a machine that is connected and has no fault is `online`. */
   condition: Reach | 'faulty';
@@ -25,7 +31,8 @@ export type Status = {
   level: number;
 };
 
-type Words = Pick<Status, 'text' | 'brief' | 'tone'> & { full?: string };
+/** `forCard` are ways to say it in one line, the longest first. */
+type Words = Pick<Status, 'doing' | 'tone'> & { forCard?: string[] };
 
 function faultOf({ fault, unknownFault }: Machine) {
   if (fault === 'none' || fault === 'offline')
@@ -35,7 +42,7 @@ function faultOf({ fault, unknownFault }: Machine) {
 
 function waitingWords({ open }: MachineEntry): Words | undefined {
   const setting = firstOf(open)?.setting;
-  return setting && { text: t(`machine.waiting.${setting.type}`, { ...setting.payload }), tone: 'muted' };
+  return setting && { doing: t(`machine.waiting.${setting.type}`, { ...setting.payload }), tone: 'muted' };
 }
 
 /** "today 18:00", "next Sun 18:00". */
@@ -44,30 +51,27 @@ export function startText(machine: Machine, startUtcMs: number, now: number): st
   return withZone(`${dayText(clock, startUtcMs, now)} ${formatWallTime(clock.read(startUtcMs))}`, clock, startUtcMs);
 }
 
-function timerWords(machine: Machine, now: number): string | undefined {
-  const timer = timerAt(machine.timer, now);
-  return timer ? timerText(timer, clockOf([machine]), now) : undefined;
-}
-
-/** What a machine with no trouble does. A card has one line, and its timer is the news. */
-function runWords(machine: Machine, run: RunStatus, now: number): Omit<Words, 'tone'> {
-  const timed = timerWords(machine, now);
-  if (run.kind === 'paused' || run.kind === 'boosting')
-    return { text: timed! };
-  const text = run.kind === 'next_run'
-    ? t('machine.nextRun', { when: startText(machine, run.atUtcMs, now) })
-    : t(`machine.status.${run.kind}`);
-  if (timed) {
-    const full = `${text} · ${timed}`;
-    // "Off" must stay on the card, where a switch-off would add nothing to it.
-    const whileOff = machine.timer?.kind === 'off' ? text : full;
-    return { text: run.kind === 'off' ? whileOff : timed, full };
-  }
+function scheduleWords(machine: Machine, run: RunStatus, now: number): string[] {
   if (run.kind !== 'next_run')
-    return { text };
+    return run.kind === 'paused' || run.kind === 'boosting' ? [] : [t(`machine.status.${run.kind}`)];
   const clock = clockOf([machine]);
   const when = withZone(whenText(clock, run.atUtcMs, now), clock, run.atUtcMs);
-  return { text, brief: t('machine.nextRunBrief', { when }) };
+  const spelledOut = startText(machine, run.atUtcMs, now);
+  return [t('machine.nextRun', { when: spelledOut }), t('machine.nextRun', { when }), t('machine.nextRunAt', { when })];
+}
+
+function timerWords(machine: Machine, now: number): string[] {
+  const timer = timerAt(machine.timer, now);
+  return timer ? [timerText, briefTimerText].map(words => words(timer, clockOf([machine]), now)) : [];
+}
+
+/** What a machine with no trouble does. On a card its timer is the news, but never in place of "Off". */
+function runWords(machine: Machine, run: RunStatus, now: number): Omit<Words, 'tone'> {
+  const [scheduled, timed] = [scheduleWords(machine, run, now), timerWords(machine, now)];
+  const doing = scheduled[0] ?? timed[0]!;
+  if (timed.length === 0 || (run.kind === 'off' && machine.timer?.kind === 'off'))
+    return { doing, forCard: scheduled };
+  return { doing, forCard: run.kind === 'off' ? timed.map(text => `${doing} · ${text}`) : timed };
 }
 
 /** It may have switched, and only its answer be lost. */
@@ -92,21 +96,30 @@ export function statusOf(entry: MachineEntry, now: number): Status {
   const runs = run.kind === 'diffusing' || run.kind === 'boosting';
   const diffusing = condition === 'online' && !inDoubt && runs && active && !open.power;
 
-  function troubleWords(): Words | undefined {
-    if (reach !== 'online')
-      return { text: t(`machine.reach.${reach}`), tone: reach === 'offline' ? 'muted' : 'warn' };
-    if (fault)
-      return { text: t(`machine.fault.${fault}`), tone: 'danger' };
-    return inDoubt ? { text: t('machine.lastKnownPower', { power: confirmed.power }), tone: 'muted' } : undefined;
-  }
-
   function settledWords(): Words {
-    const trouble = troubleWords();
-    if (trouble)
-      return { ...trouble, full: [trouble.text, timerWords(confirmed, now)].filter(Boolean).join(' · ') };
+    if (reach !== 'online')
+      return { doing: t(`machine.reach.${reach}`), tone: reach === 'offline' ? 'muted' : 'warn' };
+    if (fault)
+      return { doing: t(`machine.fault.${fault}`), tone: 'danger' };
+    if (inDoubt)
+      return { doing: t('machine.lastKnownPower', { power: confirmed.power }), tone: 'muted' };
     return { ...runWords(confirmed, run, now), tone: diffusing ? 'good' : 'muted' };
   }
 
-  const words = waitingWords(entry) ?? settledWords();
-  return { ...words, full: words.full ?? words.text, condition, active, diffusing, level: levelAt(shown, now) };
+  const { doing, tone, forCard = [doing] } = waitingWords(entry) ?? settledWords();
+  const [timed] = timerWords(shown, now);
+  const timer = timed === doing ? undefined : timed;
+  const within = (letters: number) => forCard.find(text => text.length <= letters) ?? forCard.at(-1)!;
+  return {
+    doing,
+    timer,
+    full: timer ? `${doing} · ${timer}` : doing,
+    text: within(ROOM.card),
+    brief: within(ROOM.narrowCard),
+    tone,
+    condition,
+    active,
+    diffusing,
+    level: levelAt(shown, now),
+  };
 }

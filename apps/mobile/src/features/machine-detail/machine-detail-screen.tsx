@@ -6,6 +6,7 @@ import { MissedBanners } from '@/features/control/components/missed-banner';
 import { OfflineBanner } from '@/features/control/components/offline-banner';
 import { machineScreen } from '@/features/control/machine-screen';
 import { OilCard } from '@/features/oil/components/oil-card';
+import { scheduleSummary } from '@/features/schedule/slot-wording';
 import { t } from '@/lib/i18n';
 import { useServerUnreachable } from '@/stores/machines/use-machines';
 import { ConditionBanners } from './components/condition-banners';
@@ -18,7 +19,7 @@ export const MachineDetailScreen = machineScreen(({ entry }) => {
   const { shown } = entry;
   const machineId = shown.id;
   const open = (screen: Subpage) => () => navigation.navigate(screen, { machineId });
-  const slots = t('detail.slots', { count: shown.slots.length });
+  const slots = scheduleSummary(shown.slots);
   return (
     <Page title={shown.name}>
       <PowerCard entry={entry} />

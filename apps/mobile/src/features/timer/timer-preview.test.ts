@@ -14,7 +14,8 @@ const guest = (canEditSchedule, hours) => ({ grant: { canEditSchedule, endsAt: i
 
 it.each([
   [pause(0, 19), 'No scent from now until 07:00 tomorrow.'],
-  [pause(50, 54), 'No scent from 14:00 on Wed until 18:00 on Wed.'],
+  [pause(50, 54), 'No scent from 14:00 until 18:00 on Wed.'],
+  [pause(2, 170), 'No scent from 14:00 today until 14:00 next Mon.'],
   [boost(1), 'Scent at level 8 from now until 13:00 today, whatever the schedule says.'],
 ])('says what %j does', (timer, text) => {
   expect(effectText(timer, sceneOf(running('Hall')))).toBe(text);

@@ -1,8 +1,9 @@
 import type { Machine, Setting, Timer } from '@scent/core';
 import type { WallClock } from '@/lib/wall-clock';
 import { givesScent, isPausedAt, needsOil, powerAt, sameTimer, timerAt, timerEnd } from '@scent/core';
+import { formatWallTime } from '@/lib/dates';
 import { t } from '@/lib/i18n';
-import { spokenTime } from '@/lib/wall-clock';
+import { daysBetween, spokenTime } from '@/lib/wall-clock';
 import { mayAsk } from '@/stores/machines/machine-entry';
 
 const OBSTACLES = ['noTimers', 'noBoost', 'accessEnds', 'noOil'] as const;
@@ -37,9 +38,11 @@ function subject(some: Machine[], { machines }: Scene) {
 /** "No scent from now until 07:00 tomorrow." */
 export function effectText(timer: Timer, { clock, now }: Scene): string {
   const end = spokenTime(clock, timerEnd(timer), now);
-  if (timer.kind === 'pause' && timer.fromUtcMs > now)
-    return t('timer.effect.comingPause', { from: spokenTime(clock, timer.fromUtcMs, now), end });
-  return t(`timer.effect.${timer.kind}`, { end, ...timer });
+  if (timer.kind !== 'pause' || timer.fromUtcMs <= now)
+    return t(`timer.effect.${timer.kind}`, { end, ...timer });
+  const sameDay = daysBetween(clock, timer.fromUtcMs, timer.untilUtcMs) === 0;
+  const from = sameDay ? formatWallTime(clock.read(timer.fromUtcMs)) : spokenTime(clock, timer.fromUtcMs, now);
+  return t('timer.effect.comingPause', { from, end });
 }
 
 /** Who won't get it, and why. `name` names a few machines. */

@@ -1,9 +1,9 @@
 import type { ActivityDetail, ActivityPage } from '@scent/core';
 import { call } from './client';
 
-type PageRequest = { machineId?: string; before?: string; limit?: number };
+export type ActivityFilter = { machineId?: string; changesOnly?: boolean; limit: number };
 
 export const activityApi = {
-  page: (params: PageRequest) => call<ActivityPage>('GET', '/activity', { params }),
+  page: (params: ActivityFilter & { before?: string }) => call<ActivityPage>('GET', '/activity', { params }),
   detail: (id: string) => call<ActivityDetail>('GET', `/activity/${encodeURIComponent(id)}`),
 };

@@ -76,18 +76,37 @@ it('lets a screen reader adjust the level', async () => {
   await waitFor(async () => expect(await room.state()).toMatchObject({ intensity: intensity + 1 }));
 });
 
+/** A wheel turns by native scrolling, so it is told where that ended. */
+function turnHourWheel(hour) {
+  const [hours] = screen.UNSAFE_root.findAll(({ props }) => props.onValueChanged && props.data?.length === 25);
+  act(() => hours.props.onValueChanged({ item: hours.props.data[hour] }));
+}
+
 it('saves a slot whose start was chosen on the wheels', async () => {
   const { rooms: [room] } = await signedInOwner();
   await openRoom();
   await tap(/^Schedule/);
   await tap('Add slot');
   await tap('Pick the start time');
-  // A wheel turns by native scrolling, so it is told where that ended.
-  const [hours] = screen.UNSAFE_root.findAll(({ props }) => props.onValueChanged && props.data?.length === 25);
-  act(() => hours.props.onValueChanged({ item: hours.props.data[7] }));
+  turnHourWheel(7);
   await tap('Done');
   await tap('Save');
   await waitFor(async () => expect((await room.state()).slots).toMatchObject([{ start: '07:00' }]));
+});
+
+it('pauses a machine until a time chosen on the wheels, and ends the pause', async () => {
+  const { rooms: [room] } = await signedInOwner();
+  await openRoom();
+  await tap('Timer');
+  fireEvent.press(await find('radio', 'Other time'));
+  fireEvent.press((await screen.findAllByRole('radio', { name: 'Tomorrow' })).at(-1));
+  await tap('Pick the end time');
+  turnHourWheel(7);
+  await tap('Set pause');
+  await screen.findByText(/Paused until .* 07:00/);
+  expect((await room.state()).timer).toMatchObject({ kind: 'pause' });
+  await tap('End pause');
+  await waitFor(async () => expect((await room.state()).timer).toBeNull());
 });
 
 async function pickEnd(date) {

@@ -5,11 +5,18 @@ import { Row } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { pastReasonText } from '@/features/control/wording';
-import { formatDateTime } from '@/lib/dates';
-import { t } from '@/lib/i18n';
+import { nameOf } from '@/lib/machine-names';
 import { compareNames } from '@/lib/places';
 import { useMachines } from '@/stores/machines/use-machines';
-import { askedText, authorText, isTrouble, outcomeText, resultText, subjectText } from '../activity-wording';
+import {
+  authorAndTime,
+  followUpTexts,
+  isTrouble,
+  outcomeText,
+  resultText,
+  subjectText,
+  valueText,
+} from '../activity-wording';
 import { useActivityDetail } from '../hooks/use-activity';
 import { PutBack } from './put-back';
 
@@ -23,17 +30,20 @@ const ICONS = {
   unconfirmed: 'help-circle',
 } as const;
 
-function MemberRow({ entry: { type, canPutBack }, member }: { entry: ActivityEntry; member: Member }) {
-  const { name, payload, result, reason, putBack } = member;
+function MemberRow({ entry, member }: { entry: ActivityEntry; member: Member }) {
+  const { name, payload, result, reason, before } = member;
   const trouble = isTrouble(result);
-  const earlier = canPutBack && typeof putBack === 'object' && askedText({ type, payload: putBack });
   return (
     <Row
       icon={ICONS[result]}
       tile={trouble ? 'amber' : 'grey'}
       title={name}
-      details={[resultText({ type, payload }, result), trouble && pastReasonText({ reason })]}
-      value={earlier ? t('activity.putBackTo', { value: earlier }) : undefined}
+      details={[
+        resultText({ ...entry, payload, cause: null }, member),
+        trouble && pastReasonText({ reason }),
+        ...followUpTexts(member),
+      ]}
+      value={entry.canPutBack && before ? valueText('was', { ...entry, payload: before }) : undefined}
     />
   );
 }
@@ -41,8 +51,8 @@ function MemberRow({ entry: { type, canPutBack }, member }: { entry: ActivityEnt
 function Members({ detail: { entry, machines } }: { detail: ActivityDetail }) {
   const entries = useMachines(state => state.entries);
   const named = machines.flatMap((member) => {
-    const name = entries.get(member.machineId)?.confirmed.name;
-    return name === undefined ? [] : { ...member, name };
+    const machine = entries.get(member.machineId)?.confirmed;
+    return machine ? { ...member, name: nameOf(entries, machine) } : [];
   });
   named.sort((left, right) => (
     Number(isTrouble(right.result)) - Number(isTrouble(left.result)) || compareNames(left.name, right.name)
@@ -55,9 +65,10 @@ export function ActivitySheet({ entry: listed, onClose }: { entry: ActivityEntry
   const query = useActivityDetail(listed.id);
   const detail = query.data;
   const entry = detail?.entry ?? listed;
+  const title = useMachines(({ entries }) => subjectText(entry, entries));
   return (
-    <Sheet title={subjectText(entry)} onClose={onClose}>
-      <Text tone="muted">{`${outcomeText(entry)}\n${authorText(entry)} · ${formatDateTime(entry.at)}`}</Text>
+    <Sheet title={title} onClose={onClose}>
+      <Text tone="muted">{`${outcomeText(entry)}\n${authorAndTime(entry)}`}</Text>
       <QueryStatus query={query} />
       {detail && entry.canPutBack && <PutBack detail={detail} onDone={onClose} />}
       {detail && <Members detail={detail} />}

@@ -1,3 +1,4 @@
+import type { ActivityFilter } from '@/lib/api/activity';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { activityApi } from '@/lib/api/activity';
@@ -5,7 +6,7 @@ import { useRefetchOn } from '@/lib/hooks/use-refetch-on';
 import { useMachines } from '@/stores/machines/use-machines';
 
 const activityKeys = {
-  list: (machineId: string | undefined, limit: number) => ['activity', 'list', machineId, limit],
+  list: (filter: ActivityFilter) => ['activity', 'list', filter],
   detail: (id: string) => ['activity', 'detail', id],
 };
 
@@ -14,10 +15,10 @@ function useFollowsMachines(query: { refetch: () => unknown; isFetching: boolean
 }
 
 /** The account's activity or one machine's, newest first. It follows what happens while it is shown. */
-export function useActivity(machineId: string | undefined, limit = 50) {
+export function useActivity(filter: ActivityFilter) {
   const query = useInfiniteQuery({
-    queryKey: activityKeys.list(machineId, limit),
-    queryFn: ({ pageParam }) => activityApi.page({ machineId, limit, before: pageParam }),
+    queryKey: activityKeys.list(filter),
+    queryFn: ({ pageParam }) => activityApi.page({ ...filter, before: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.next,
     gcTime: 0,

@@ -1,19 +1,18 @@
-import type { Machine } from '@scent/core';
 import type { Status } from '../machine-status';
 import type { MachineEntry } from '@/stores/machines/machine-entry';
 import { MINUTE, timerEdges } from '@scent/core';
 import { useMachines } from '@/stores/machines/use-machines';
 import { statusOf } from '../machine-status';
 
-/** The last time at which the clock can have changed a machine's status, so that it is drawn again only then. */
-function lastTick({ confirmed, shown }: MachineEntry, now: number): number {
+/** The last whole minute, or its timer's start or end if that is later. Nothing about a machine changes between. */
+export function lastTick({ confirmed, shown }: MachineEntry, now: number): number {
   const edges = [...timerEdges(confirmed.timer), ...timerEdges(shown.timer)];
-  const followsSlots = ({ power, slots }: Machine) => power === 'on' && slots.length > 0;
-  if (edges.length === 0 && !followsSlots(confirmed))
-    return 0;
   return Math.max(now - (now % MINUTE), ...edges.filter(edge => edge <= now));
 }
 
 export function useStatus(entry: MachineEntry): Status {
-  return statusOf(entry, useMachines(state => lastTick(entry, state.minute)));
+  const { confirmed, shown } = entry;
+  // Other machines need no drawing again as the minutes pass.
+  const followsClock = confirmed.timer || shown.timer || (confirmed.power === 'on' && confirmed.slots.length > 0);
+  return statusOf(entry, useMachines(state => (followsClock ? lastTick(entry, state.now) : 0)));
 }

@@ -13,12 +13,12 @@ function ReachBanner({ machine: { online, connected, lastSeen, bootCounterFell, 
 
 /** All that is wrong with the machine itself. Guests see it too. */
 export function ConditionBanners({ machine }: { machine: Machine }) {
-  const { faults, unknownFault } = machine;
+  const { faults, unknownFault, role } = machine;
   return (
     <>
       <ReachBanner machine={machine} />
-      {faults.map(fault => <Banner key={fault} kind="danger" text={t(`detail.fault.${fault}`)} />)}
-      {unknownFault && <Banner kind="danger" text={t('detail.fault.unknown', { code: unknownFault })} />}
+      {faults.map(fault => <Banner key={fault} kind="danger" text={t(`detail.fault.${role}.${fault}`)} />)}
+      {unknownFault && <Banner kind="danger" text={t(`detail.fault.${role}.unknown`, { code: unknownFault })} />}
     </>
   );
 }

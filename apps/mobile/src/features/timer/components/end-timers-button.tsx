@@ -10,8 +10,8 @@ import { timerSetting } from '../timer-preview';
 export function EndTimersButton({ machineIds, className }: { machineIds: string[]; className?: string }) {
   const control = useControl();
   const disabled = useServerUnreachable();
-  const timedIds = useMachines(useShallow(({ entries, minute }) => (
-    machineIds.filter(id => timerAt(entries.get(id)?.shown.timer ?? null, minute))
+  const timedIds = useMachines(useShallow(({ entries, now }) => (
+    machineIds.filter(id => timerAt(entries.get(id)?.shown.timer ?? null, now))
   )));
   const count = timedIds.length;
 

@@ -11,7 +11,7 @@ type KindPickerProps = { kinds: Kind[]; chosen: Kind; onChoose: (kind: Kind) => 
 
 export function KindPicker({ kinds, chosen, onChoose }: KindPickerProps) {
   return (
-    <View role="radiogroup" aria-label={t('timer.title')} className="flex-row flex-wrap gap-2">
+    <View role="radiogroup" aria-label={t('timer.title')} className="flex-row gap-2">
       {kinds.map((kind) => {
         const [face, tone] = kind === chosen ? ['bg-ink', 'on-ink'] as const : ['bg-fill', 'ink'] as const;
         return (
@@ -21,10 +21,10 @@ export function KindPicker({ kinds, chosen, onChoose }: KindPickerProps) {
             aria-label={t(`timer.kind.${kind}`)}
             aria-checked={kind === chosen}
             onPress={() => onChoose(kind)}
-            className={`min-h-16 min-w-20 grow items-center justify-center gap-1 rounded-2xl p-2 ${face}`}
+            className={`min-h-16 min-w-20 shrink grow items-center justify-center gap-1 rounded-2xl p-2 ${face}`}
           >
             <Icon name={ICONS[kind]} size={18} tone={tone} />
-            <Text variant="label" tone={tone}>{t(`timer.kind.${kind}`)}</Text>
+            <Text variant="label" tone={tone} className="text-center">{t(`timer.kind.${kind}`)}</Text>
           </Touchable>
         );
       })}

@@ -13,8 +13,8 @@ import { dayOn } from '@/lib/wall-clock';
 import { endDayOf, endOfDraft, ENDS, possibleDays, startsLater } from '../timer-draft';
 import { Choices } from './choices';
 
-function dayChoices({ scene: { clock, now }, draft }: TimerForm) {
-  const named = [t('timer.today'), t('timer.tomorrow')];
+function dayChoices({ scene: { clock, now }, draft }: TimerForm, today: string) {
+  const named = [today, t('timer.tomorrow')];
   return possibleDays(draft, clock, now).map((day, ahead) => (
     { value: day, label: named[ahead] ?? `${formatWallWeekday(day * DAY)} ${formatWallDate(day * DAY)}` }
   ));
@@ -54,7 +54,7 @@ export function StartField({ form }: { form: TimerForm }) {
       <Choices<number | undefined>
         scrolls
         label={t('timer.start')}
-        choices={[{ value: undefined, label: t('timer.now') }, ...dayChoices(form)]}
+        choices={[{ value: undefined, label: t('timer.now') }, ...dayChoices(form, t('timer.laterToday'))]}
         chosen={form.draft.startDay}
         onChoose={startDay => form.change({ startDay })}
       />
@@ -80,7 +80,7 @@ export function EndField({ form }: { form: TimerForm }) {
           <Choices
             scrolls
             label={t('timer.endDay')}
-            choices={dayChoices(form)}
+            choices={dayChoices(form, t('timer.today'))}
             chosen={endDayOf(draft, dayOn(clock, now))}
             onChoose={endDay => form.change({ endDay })}
           />

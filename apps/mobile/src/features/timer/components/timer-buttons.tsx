@@ -14,7 +14,7 @@ import { TimerSheet } from '../timer-sheet';
 export function TimerButtons({ machine: { id, timer, hasTimers } }: { machine: Machine }) {
   const control = useControl();
   const shared = { variant: 'secondary', className: 'grow', disabled: useServerUnreachable() } as const;
-  const kind = useMachines(state => timerAt(timer, state.minute)?.kind);
+  const kind = useMachines(state => timerAt(timer, state.now)?.kind);
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
 

@@ -13,7 +13,7 @@ export function useTimerForm(machineIds: string[], onSet: (machineIds: string[],
   const control = useControl();
   const machines = useMachines(useShallow(({ entries }) => machineIds.flatMap(id => entries.get(id)?.shown ?? [])));
   const able = machines.filter(({ hasTimers }) => hasTimers);
-  const scene: Scene = { machines, clock: clockOf(able), now: useMachines(state => state.minute) };
+  const scene: Scene = { machines, clock: clockOf(able), now: useMachines(state => state.now) };
   const [draft, setDraft] = useState<Draft>(() => (
     { kind: 'pause', level: Math.max(1, ...able.map(({ intensity }) => intensity)), startTime: '', endTime: '' }
   ));
