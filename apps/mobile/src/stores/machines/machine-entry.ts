@@ -71,6 +71,12 @@ function ownMark(machine: Machine, attempt: Attempt, verdict: Verdict): Missed |
   return unresolved && !serverKnows && !dismissed && isMissed(verdict) ? { setting, verdict } : undefined;
 }
 
+/** Also once its timer has ended, as that may yet become a missed Off. */
+export function hasOwnMark({ confirmed, attempts, verdicts }: MachineEntry, type: SettingType): boolean {
+  const [attempt, verdict] = [attempts[type], verdicts[type]];
+  return Boolean(attempt && verdict && ownMark(confirmed, attempt, verdict));
+}
+
 export function makeEntry(facts: MachineFacts, moment: Moment): MachineEntry {
   const { confirmed, attempts } = facts;
   const entry: MachineEntry = { ...facts, verdicts: {}, open: {}, missed: {}, refused: {}, shown: confirmed };

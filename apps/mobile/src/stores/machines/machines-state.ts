@@ -5,7 +5,7 @@ import type { ByType, MachineEntry } from './machine-entry';
 import { COMMAND_LIFETIME_MS, MINUTE } from '@scent/core';
 import { advance } from './attempt';
 import { hasAction } from './group';
-import { makeEntry } from './machine-entry';
+import { hasOwnMark, makeEntry } from './machine-entry';
 
 export type ListExtras = Omit<MachineList, 'machines' | 'patches' | 'partial' | 'removed' | 'commands'>;
 
@@ -86,10 +86,10 @@ export function initialState(saved: Saved, { wallNow, now }: { wallNow: number; 
 /** The taps that a restart must not lose: those of the result, and those that the server may not know of. */
 export function tapsToSave({ entries, group }: MachinesState): Required<Pick<Saved, 'taps' | 'group'>> {
   const taps = new Map<string, SavedTap>();
-  for (const [machineId, { attempts, missed, open }] of entries) {
+  for (const [machineId, entry] of entries) {
+    const { attempts, open } = entry;
     for (const { tap, setting, left: _left, ...attempt } of Object.values(attempts)) {
-      const mark = missed[setting.type];
-      const marked = mark !== undefined && mark.at === undefined;
+      const marked = hasOwnMark(entry, setting.type);
       if (!(hasAction(group, attempt.countsFor) || open[setting.type] || marked))
         continue;
       const key = tap.id + JSON.stringify(setting);
