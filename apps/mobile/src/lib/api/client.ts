@@ -2,6 +2,7 @@ import type { ErrorBody } from '@scent/core';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { SECOND } from '@scent/core';
 import axios from 'axios';
+import { create } from 'zustand';
 import { t } from '@/lib/i18n';
 import { LinkPace } from './link-pace';
 
@@ -26,6 +27,9 @@ export class ApiProblem extends Error {
 
 export const noAnswer = (): ApiProblem => new ApiProblem({ code: 'network', message: t('common.unreachable') });
 
+/** Whether the last call met a proxy that wants a password. Our token takes the header in which that would go. */
+export const useProxyWantsPassword = create(() => false);
+
 type Account = { server: string; token?: string };
 type Caller = { account: () => Account; onTokenRefused: (token: string) => void };
 
@@ -48,8 +52,12 @@ export async function request<Body>(config: AxiosRequestConfig, account: Account
     ...config,
     headers: { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) },
   }).catch(() => undefined);
+  const proxyStatus = response?.headers['server-time'] ? undefined : response?.status;
+  useProxyWantsPassword.setState(proxyStatus === 401);
+  if (proxyStatus === 401)
+    throw new ApiProblem({ code: 'proxy_password', message: t('server.proxyPassword') });
   // A proxy may limit the rate, or answer "not modified", on the server's behalf.
-  if (!response || (!response.headers['server-time'] && response.status !== 429 && response.status !== 304))
+  if (!response || (proxyStatus && proxyStatus !== 429 && proxyStatus !== 304))
     throw noAnswer();
   return response;
 }
