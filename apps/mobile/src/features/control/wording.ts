@@ -2,6 +2,7 @@ import type { Machine, Setting } from '@scent/core';
 import type { Failure, Group, GroupAction } from '@/stores/machines/group';
 import type { Missed } from '@/stores/machines/machine-entry';
 import type { MachinesState } from '@/stores/machines/machines-state';
+import { runStatus } from '@scent/core';
 import { joinCounts } from '@/lib/counts';
 import { t } from '@/lib/i18n';
 import { nameOf } from '@/lib/machine-names';
@@ -10,9 +11,7 @@ import { clockOf } from '@/lib/wall-clock';
 import { onePerMachine, OTHER_COUNTS, verdictsOf } from '@/stores/machines/group';
 import { wasNotSent } from '@/stores/machines/verdict';
 import { en } from '@/translations/en';
-import { isPaused } from './machine-status';
 
-const NAMES_LISTED = 3;
 /** With more failures than this, the bar counts them. */
 const FAILURES_NAMED = 2;
 
@@ -25,12 +24,6 @@ export type Timing = { machines: Machine[]; now: number };
 
 export function timingOf({ entries, now }: Known, machineIds: string[]): Timing {
   return { machines: machineIds.flatMap(id => entries.get(id)?.confirmed ?? []), now };
-}
-
-export function listNames(names: string[]): string {
-  const listed = names.slice(0, NAMES_LISTED).join(', ');
-  const count = names.length - NAMES_LISTED;
-  return count > 0 ? t('control.more', { names: listed, count }) : listed;
 }
 
 const isIn = <Words extends object>(words: Words, key: string): key is keyof Words & string => key in words;
@@ -130,7 +123,8 @@ function doneTexts({ setting, machineIds }: GroupAction, count: number, known: K
   if (!setting)
     return [t('control.result.putBackDone', { count })];
   const timing = timingOf(known, machineIds);
-  const paused = rowOf(setting) === 'on' ? timing.machines.filter(machine => isPaused(machine, known.now)).length : 0;
+  const isPaused = (machine: Machine) => runStatus(machine, known.now).kind === 'paused';
+  const paused = rowOf(setting) === 'on' ? timing.machines.filter(isPaused).length : 0;
   const done = settingText(setting, 'done', { timing, count });
   return paused > 0 ? [done, t('control.result.paused', { count: paused })] : [done];
 }

@@ -6,8 +6,8 @@ import {
   asSetting,
   endOf,
   guestMayAsk,
+  isOilLow,
   needsOil,
-  OIL_LOW_FRACTION,
   SETTING_TYPES,
   withSetting,
 } from '@scent/core';
@@ -151,7 +151,7 @@ export function whenBackOffer({ missed: { power: mark }, confirmed }: MachineEnt
 export function needsAttention(entry: MachineEntry): boolean {
   const { connected, fault, unknownFault, oilPercent } = entry.confirmed;
   const hasFault = fault !== 'none' || unknownFault !== null;
-  return !connected || hasFault || oilPercent <= OIL_LOW_FRACTION * 100 || firstMiss(entry) !== undefined;
+  return !connected || hasFault || isOilLow(oilPercent) || firstMiss(entry) !== undefined;
 }
 
 /** Whether the user may ask for any value of this type. */

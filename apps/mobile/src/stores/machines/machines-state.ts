@@ -2,7 +2,7 @@ import type { Machine, MachineList } from '@scent/core';
 import type { Attempt, Tap } from './attempt';
 import type { Group } from './group';
 import type { ByType, MachineEntry } from './machine-entry';
-import { COMMAND_LIFETIME_MS, MINUTE } from '@scent/core';
+import { COMMAND_LIFETIME_MS } from '@scent/core';
 import { advance } from './attempt';
 import { hasAction } from './group';
 import { hasOwnMark, makeEntry } from './machine-entry';
@@ -27,8 +27,6 @@ export type MachinesState = {
   activityStamp: number;
   /** Unix ms, by the server's clock where that is known. It moves with each change, minute and edge of a timer. */
   now: number;
-  /** The current minute in Unix ms, by the server's clock where that is known. */
-  minute: number;
 };
 
 /** One tap's attempts for one value, by machine, so that a schedule for thousands is saved once. */
@@ -39,8 +37,6 @@ export type SavedTap = Pick<Attempt, 'setting'> & {
 
 /** What outlasts the app: the machines, and the taps and the result that only this phone knows of. */
 export type Saved = { machines?: Machine[]; taps?: SavedTap[]; group?: Group | null };
-
-export const minuteOf = (time: number): number => Math.floor(time / MINUTE) * MINUTE;
 
 export function inListOrder(entries: Iterable<MachineEntry>): Map<string, MachineEntry> {
   const keyOf = ({ confirmed }: MachineEntry) => confirmed.createdAt + confirmed.id;
@@ -79,7 +75,6 @@ export function initialState(saved: Saved, { wallNow, now }: { wallNow: number; 
     unconfirmed: null,
     activityStamp: 0,
     now: wallNow,
-    minute: minuteOf(wallNow),
   };
 }
 

@@ -9,7 +9,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { advance } from './attempt';
 import { RESULT_LASTS_MS, withoutGone } from './group';
 import { makeEntry, offForUnsentTimer } from './machine-entry';
-import { inListOrder, minuteOf } from './machines-state';
+import { inListOrder } from './machines-state';
 import { isMissed } from './verdict';
 
 type Addressee = { machineId: string; type: SettingType; tapId?: string };
@@ -126,7 +126,7 @@ export class StateChange {
       state.group = withoutGone(state.group, state.entries);
     const unconfirmed = state.entries === before.entries ? before.unconfirmed : unconfirmedIn(state);
     state.unconfirmed = shallow(unconfirmed, before.unconfirmed) ? before.unconfirmed : unconfirmed;
-    return shallow(state, before) ? before : { ...state, now, minute: minuteOf(now) };
+    return shallow(state, before) ? before : { ...state, now };
   }
 
   /** A tap's answer and its machine's news come in either order, so the machine is heard again after every edit. */
