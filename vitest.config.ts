@@ -1,8 +1,11 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
+const TIMEOUTS = { testTimeout: 90_000, hookTimeout: 90_000, expect: { poll: { timeout: 15_000, interval: 10 } } };
+
+/** It doesn't extend the root, since a project's own `maxWorkers` would win over the command line's. */
 function project(name: string, include: string[], options = {}) {
-  return { extends: true as const, test: { name, include, ...options } };
+  return { test: { name, include, ...TIMEOUTS, ...options } };
 }
 
 /** Loading the server takes seconds, so a worker keeps it from file to file. A test undoes what it fakes. */
@@ -12,10 +15,8 @@ const IN_CHROMIUM = { globalSetup: 'e2e/browser/find-chromium.ts' };
 // The phone app's own tests run under jest-expo.
 export default defineConfig({
   test: {
-    maxWorkers: availableParallelism(),
-    testTimeout: 90_000,
-    hookTimeout: 90_000,
-    expect: { poll: { timeout: 15_000, interval: 10 } },
+    // Most files wait for half of their time, so even two cores have room for three.
+    maxWorkers: Math.max(3, availableParallelism()),
     projects: [
       project('packages', ['packages/*/src/**/*.test.ts'], SHARED_MODULES),
       project('server', ['apps/server/src/**/*.test.ts'], SHARED_MODULES),
