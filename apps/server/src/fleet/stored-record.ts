@@ -38,7 +38,7 @@ export function stateOf(record: MachineRecord): MachineState {
     timer: record.timer,
     hasTimers: record.hasTimers,
     timerSetBy: record.timerSetBy,
-    bookedSwitchOff: record.bookedSwitchOff,
+    bookedSwitchOffs: record.bookedSwitchOffs,
     fault: record.fault,
     alerted: record.alerted,
     clearedAt: record.clearedAt,

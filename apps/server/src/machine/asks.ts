@@ -1,7 +1,7 @@
 import type { Setting } from '@scent/core';
 import type { Change, Progress } from './change';
 import type { Ask, Failure, MachineRecord } from './record';
-import { asOf, currentSetting, hasSetting, sameSetting, SETTING_TYPES } from '@scent/core';
+import { asOf, currentSetting, endOf, hasSetting, sameSetting, SETTING_TYPES } from '@scent/core';
 
 // The last thing that was asked of a machine, by type, and whether it took effect.
 
@@ -113,9 +113,11 @@ export function reviewLatest(change: Change): void {
       continue;
     const mayStillHappen = machine.unanswered.some(sent => sent.setting.type === ask.setting.type)
       || (ask.cause === 'timer' && !ask.marked && machine.timer?.kind === 'off');
+    // A report doesn't tell whether a timer that has ended since was ever there.
+    const mayHaveRun = endOf(ask.setting) <= change.now;
     if (restsAt(machine, ask.setting))
       confirm(change, ask);
-    else if (ask.result === 'unconfirmed' && !mayStillHappen)
+    else if (ask.result === 'unconfirmed' && !mayStillHappen && !mayHaveRun)
       updateAsk(change, ask, { result: 'failed' });
   }
 }

@@ -152,8 +152,8 @@ export type MachineState = {
   hasTimers: boolean;
   /** The user whose command set it, if that is known. */
   timerSetBy: string;
-  /** The time of the last switch-off that was put in the activity. */
-  bookedSwitchOff: number;
+  /** The times of the last switch-offs that were put in the activity. */
+  bookedSwitchOffs: readonly number[];
   fault: string;
 
   /** Incidents that the owner has been told of. */
@@ -216,7 +216,7 @@ export function newMachineRecord({ id, serial, claim }: MachineIdentity, now: nu
     timer: null,
     hasTimers: false,
     timerSetBy: '',
-    bookedSwitchOff: 0,
+    bookedSwitchOffs: [],
     fault: 'none',
     oil: fullBottle(now),
     meter: { since: null, doubted: null },

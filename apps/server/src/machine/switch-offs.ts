@@ -10,6 +10,8 @@ import { failCommands } from './open-commands';
 // At its time, a switch-off becomes an ask for Off, as if whoever set it had tapped then. So it ends an On order,
 // counts for Put back, and can be missed like any Off. Nothing is sent for it: the machine keeps the timer itself.
 
+const MAX_BOOKED = 4;
+
 type SwitchOff = { at: number; userId: string };
 
 function switchOffIn(setting: Setting, userId = ''): SwitchOff | undefined {
@@ -37,8 +39,11 @@ function staysOwed(ask: Ask, { at }: SwitchOff): boolean {
 function book(change: Change, { at, userId }: SwitchOff): string {
   const { machine, now } = change;
   const actionId = `${machine.id}-${at.toString(36)}-timer`;
-  if (machine.bookedSwitchOff !== at) {
-    machine.bookedSwitchOff = at;
+  if (!machine.bookedSwitchOffs.includes(at)) {
+    // A machine that is away goes on holding one switch-off, however many it misses meanwhile.
+    const held = heldSwitchOff(machine)?.at;
+    const booked = [at, ...machine.bookedSwitchOffs];
+    machine.bookedSwitchOffs = booked.filter((each, age) => age < MAX_BOOKED || each === held);
     const deed = { actionId, userId, at: Math.min(at, now), order: nextOrder(change) };
     noteDeed(change, { ...deed, setting: OFF, cause: 'timer', result: 'waiting' });
   }
@@ -65,8 +70,8 @@ function fallDue(change: Change, switchOff: SwitchOff, { result, reason, marked 
 }
 
 export function nextSwitchOffDue(machine: MachineRecord): number {
-  const { timer, bookedSwitchOff } = machine;
-  return timer?.kind === 'off' && timer.atUtcMs !== bookedSwitchOff ? timer.atUtcMs : Infinity;
+  const { timer, bookedSwitchOffs } = machine;
+  return timer?.kind === 'off' && !bookedSwitchOffs.includes(timer.atUtcMs) ? timer.atUtcMs : Infinity;
 }
 
 export function takeDueSwitchOff(change: Change): void {
@@ -76,9 +81,9 @@ export function takeDueSwitchOff(change: Change): void {
 
 /** For a missed ask whose time has run out. */
 export function takeMissedSwitchOff(change: Change, missed: Ask): void {
-  const { latest, bookedSwitchOff } = change.machine;
+  const { latest, bookedSwitchOffs } = change.machine;
   const switchOff = switchOffIn(missed.setting, missed.from?.userId);
-  if (switchOff && switchOff.at !== bookedSwitchOff && (latest.power?.order ?? 0) < switchOff.at)
+  if (switchOff && !bookedSwitchOffs.includes(switchOff.at) && (latest.power?.order ?? 0) < switchOff.at)
     fallDue(change, switchOff, missed);
 }
 
