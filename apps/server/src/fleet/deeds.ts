@@ -38,6 +38,7 @@ function partOf({ actionId, ownerId, userId, machineId, setting, order, result, 
 export async function saveDeeds(tx: Database, deeds: Deed[]): Promise<ActionRow[]> {
   const actions = deeds.map(actionOf);
   await saveActions(tx, actions);
-  await insertMany(tx, 'commands', { rows: deeds.map(partOf) });
+  // A switch-off's id comes from its time, which faulty firmware could report again long after.
+  await insertMany(tx, 'commands', { rows: deeds.map(partOf), orIgnore: true });
   return actions;
 }
