@@ -4,7 +4,7 @@ import { isSuccess } from '../apps/mobile/src/stores/machines/group';
 import { whenBackOffer } from '../apps/mobile/src/stores/machines/machine-entry';
 import { activityDetail, listActivity } from '../apps/server/src/control/activity';
 import { giveOrders } from '../apps/server/src/control/misses';
-import { failedOn, idsOf, isSend, level, OFF, ON, powersOf, running } from './cases';
+import { failedOn, idsOf, isPoll, isSend, level, OFF, ON, powersOf, running } from './cases';
 import { createWorld, OWNER } from './world';
 
 const SCHEDULE = {
@@ -188,6 +188,7 @@ describe('put back', () => {
       phone.control.setGroup(idsOf(machines), setting);
       await world.advance(SECOND);
     }
+    expect(phone.state.group.followsMix).toBe(true);
     const [, accident] = await activityOf(world);
     phone.control.putBackActivity(await detailOf(world, accident), { includeChanged: true });
     await world.advance(100);
@@ -236,21 +237,23 @@ describe('retry', () => {
     expect(await activityOf(world)).toHaveLength(2);
   });
 
-  it('repeats what a schedule was based on, and keeps the slots of one that is outdated without a mark', async () => {
+  it.each(['phone', 'machine'])('of slots lost on the %s\'s link does not overwrite newer ones', async (lostOn) => {
     const { world, phone, machine } = await createWorld();
-    phone.hop.up.lose(isSend);
-    phone.control.set(machine.id, { type: 'schedule', payload: { slots: [] } }, { basedOn: 0 });
+    const mine = { type: 'schedule', payload: { slots: [{ ...SCHEDULE.payload.slots[0], days: [2] }] } };
+    const lane = lostOn === 'phone' ? phone.hop.up : machine.hop.down;
+    lane.lose(message => !isPoll(message));
+    phone.control.set(machine.id, mine, { basedOn: 0 });
     await world.advance(11 * SECOND);
-    phone.hop.up.clear();
+    lane.clear();
     phone.hop.down.hold();
     (await world.addPhone()).control.set(machine.id, SCHEDULE);
     await world.advance(100);
-    phone.control.retry([{ machineId: machine.id, setting: { type: 'schedule', payload: { slots: [] } } }]);
+    phone.control.retry([{ machineId: machine.id, setting: mine }]);
     await world.advance(100);
     phone.hop.down.release();
     await world.advance(SECOND);
-    expect(machine.flash.slots).toHaveLength(1);
-    expect(phone.entry(machine).refused).toMatchObject({ schedule: { reason: 'outdated' } });
+    expect(machine.flash.slots).toEqual(SCHEDULE.payload.slots);
+    expect(phone.entry(machine).refused).toMatchObject({ schedule: { setting: mine, reason: 'outdated' } });
     expect(phone.entry(machine).missed).toEqual({});
   });
 });

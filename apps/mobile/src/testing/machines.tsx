@@ -18,7 +18,8 @@ export function machine(name, fields = {}) {
 }
 
 const unanswered = () => new Promise(() => {});
-const NO_NEWS = { machines: [], partial: true, removed: [], commands: [], unreadAlerts: 0, newestAlertId: null };
+const NO_EXTRAS = { unreadAlerts: 0, newestAlertId: null, upcomingAccess: [], sharedBy: [] };
+const NO_NEWS = { machines: [], partial: true, removed: [], commands: [], ...NO_EXTRAS };
 
 /** Shows a screen over the real control logic. The test plays the server, by answering the held poll. */
 export function showScreen(Screen, machines) {

@@ -57,7 +57,7 @@ export const savedTaps = stored<Omit<Saved, 'machines'>>(accountStorage, 'taps-3
     at: z.number(),
     skipped,
     gone: z.number(),
-    overrules: z.boolean().optional(),
+    followsMix: z.boolean().optional(),
   }).nullable(),
 }));
 

@@ -3,7 +3,7 @@ import type { Attempt, Tap, Terms } from './attempt';
 import type { Group, GroupAction, Target } from './group';
 import type { MachineEntry } from './machine-entry';
 import type { MachinesState } from './machines-state';
-import { addTo, COMMAND_LIFETIME_MS, sameSetting, SETTINGS } from '@scent/core';
+import { addTo, COMMAND_LIFETIME_MS, sameSetting } from '@scent/core';
 import { hasAction, verdictsOf } from './group';
 
 /** A request that is yet to be made. Its targets are of one type, and of one value unless it is a Put back. */
@@ -44,8 +44,12 @@ export function retriesOfMarks({ entries }: MachinesState, targets: Target[]): W
     const [mark, attempt] = [entry?.missed[setting.type], entry?.attempts[setting.type]];
     if (!mark?.canRetry || !sameSetting(mark.setting, setting))
       return [];
-    const isOwn = attempt && mark.at === undefined;
-    return isOwn ? repeatOf(attempt, machineId) : { terms: {}, joins: mark.action, target: { machineId, setting } };
+    if (attempt && mark.at === undefined)
+      return repeatOf(attempt, machineId);
+    // Typed slots must not overwrite newer ones that this phone hasn't heard of. A request has only one `basedOn`.
+    const guardsSlots = setting.type === 'schedule' && targets.every(each => each.machineId === machineId);
+    const terms = guardsSlots ? { basedOn: entry?.confirmed.latest.schedule?.order } : {};
+    return { terms, joins: mark.action, target: { machineId, setting } };
   }));
 }
 
@@ -72,18 +76,24 @@ export class LastGesture {
 
 type Made = { tap: Tap; targets: Target[] };
 
-/** `replaced` is the result that was shown until now. */
-export function newGroup(taps: Made[], made: Pick<Group, 'at' | 'skipped'>, replaced: Group | null): Group {
+/** Whether these machines differed before the result that is shown now, or before one that it replaced. */
+function hadMix({ group, entries }: MachinesState, { type, machineIds }: GroupAction): boolean {
+  const befores = machineIds.flatMap((machineId) => {
+    const attempt = entries.get(machineId)?.attempts[type];
+    return (hasAction(group, attempt?.countsFor) && attempt?.before) || [];
+  });
+  return befores.some(before => group?.followsMix || !sameSetting(before, befores[0]!));
+}
+
+/** `state` is from before the gesture. */
+export function newGroup(taps: Made[], made: Pick<Group, 'at' | 'skipped'>, state: MachinesState): Group {
   const actions = taps.map(({ tap: { actionId, terms }, targets }): GroupAction => {
     const { setting } = targets[0]!;
     const machineIds = targets.map(idOf);
     return { id: actionId, type: setting.type, setting: terms.action ? null : setting, machineIds };
   }) as Group['actions'];
-  const [{ id, type, machineIds }] = actions;
-  const earlier = replaced?.actions[0];
-  const had = new Set(earlier?.type === type && SETTINGS[type].canBePutBack ? earlier.machineIds : []);
-  const overrules = earlier?.id === id ? replaced?.overrules : machineIds.some(machineId => had.has(machineId));
-  return { ...made, actions, gone: 0, overrules };
+  const followsMix = hasAction(state.group, actions[0].id) ? state.group?.followsMix : hadMix(state, actions[0]);
+  return { ...made, actions, gone: 0, followsMix };
 }
 
 type Asked = Pick<Attempt, 'tap' | 'setting'>;

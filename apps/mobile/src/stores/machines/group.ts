@@ -30,8 +30,8 @@ export type Group = {
   skipped: Skipped;
   /** How many of its machines have left the list. */
   gone: number;
-  /** It took the place of a result of the same type, so Put back returns only to what that one made. */
-  overrules?: boolean;
+  /** It replaced the result of a gesture that had evened out a mix of values, which its own Put back won't restore. */
+  followsMix?: boolean;
 };
 
 export type Target = { machineId: string; setting: Setting };

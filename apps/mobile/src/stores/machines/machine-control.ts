@@ -227,7 +227,7 @@ export class MachineControl {
     this.update((change) => {
       const { state } = change;
       if (skipped)
-        state.group = newGroup(taps, { at: wallAt, skipped }, state.group);
+        state.group = newGroup(taps, { at: wallAt, skipped }, state);
       for (const { tap, targets } of taps) {
         for (const { machineId, setting } of targets)
           change.setAttempt(machineId, newAttempt(entries.get(machineId)!, { tap, setting }, state.group));

@@ -3,6 +3,7 @@ import type { Attempt, Progress } from './attempt';
 import {
   asReason,
   COMMAND_LIFETIME_MS,
+  endOf,
   hasSetting,
   isChangedSince,
   isPutBackSkip,
@@ -111,5 +112,7 @@ export function verdictOf(machine: Machine, attempt: Attempt, { now, byServer }:
     return progress.stage === 'overdue' ? own : UNCONFIRMED;
   }
   const isServersWord = latest !== undefined || progress.stage === 'ended' || progress.stage === 'turned_away';
-  return isMissed(verdict) && isServersWord && isKnownToHave(machine, setting) ? DONE : verdict;
+  // The miss of a timer goes at its end, whatever doubt the server still has.
+  const mayCount = isServersWord && endOf(setting) > now;
+  return isMissed(verdict) && mayCount && isKnownToHave(machine, setting) ? DONE : verdict;
 }

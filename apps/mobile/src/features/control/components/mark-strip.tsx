@@ -14,13 +14,13 @@ type MarkStripProps = {
   text: string;
   action: StripAction | undefined;
   /** Stands in the action's place when nothing can be done. */
-  cause?: string;
+  note?: string;
   dismiss?: { label: string; run: () => void };
   disabled: boolean;
 };
 
 /** The foot of a marked card. Its words have the whole width, and the cross sits under their end. */
-export function MarkStrip({ text, action, cause, dismiss, disabled }: MarkStripProps) {
+export function MarkStrip({ text, action, note, dismiss, disabled }: MarkStripProps) {
   const dimmed = disabled ? 'opacity-40' : '';
   const face = `justify-center gap-0.5 pr-1 pl-3 ${STRIP_HEIGHT}`;
   const words = <Text variant="small" tone="warn" numberOfLines={1}>{text}</Text>;
@@ -29,7 +29,7 @@ export function MarkStrip({ text, action, cause, dismiss, disabled }: MarkStripP
       {action && (
         <Touchable aria-label={`${text}. ${action.label}`} disabled={disabled} onPress={action.run} className={face}>
           {words}
-          <View className={`flex-row items-center gap-1 ${dismiss ? 'pr-6' : ''} ${dimmed}`}>
+          <View className={`flex-row items-center gap-1 pr-5 ${dimmed}`}>
             <Icon name={action.icon} size={12} />
             <Text variant="small" numberOfLines={1} className="shrink">{action.text}</Text>
           </View>
@@ -38,7 +38,7 @@ export function MarkStrip({ text, action, cause, dismiss, disabled }: MarkStripP
       {!action && (
         <View className={face}>
           {words}
-          <Text variant="small" tone="muted" numberOfLines={1} className="pr-6">{cause}</Text>
+          <Text variant="small" numberOfLines={1}>{note ?? ' '}</Text>
         </View>
       )}
       {dismiss && (

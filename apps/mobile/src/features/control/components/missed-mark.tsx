@@ -5,7 +5,7 @@ import { firstMiss, mayAsk, whenBackOf, whenBackOffer } from '@/stores/machines/
 import { useControl, useServerUnreachable } from '@/stores/machines/use-machines';
 import { useDismiss } from '../hooks/use-dismiss';
 import { useWhenBack } from '../hooks/use-when-back';
-import { marksText, pastReasonText } from '../wording';
+import { marksText } from '../wording';
 import { MarkStrip } from './mark-strip';
 
 /** Whether `MissedMark` draws anything, so that the card makes room for it. */
@@ -53,6 +53,7 @@ function useRemedy(entry: MachineEntry): StripAction | undefined {
 function MissStrip({ entry }: { entry: MachineEntry }) {
   const machine = entry.confirmed;
   const marks = Object.values(entry.missed);
+  const whenBack = whenBackOf(machine);
   const allowed = marks.filter(({ setting }) => mayAsk(machine, setting));
   const { run, question } = useDismiss(machine.id, allowed);
   return (
@@ -61,7 +62,7 @@ function MissStrip({ entry }: { entry: MachineEntry }) {
         text={marksText(marks)}
         disabled={useServerUnreachable()}
         action={useRemedy(entry)}
-        cause={pastReasonText(marks[0]!.verdict)}
+        note={whenBack && t(`control.whenBack.${whenBack.power}.short`, { count: 1 })}
         dismiss={allowed.length > 0 ? { label: t('control.dismissOn', { name: machine.name }), run } : undefined}
       />
       {question}

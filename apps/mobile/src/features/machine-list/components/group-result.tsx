@@ -32,14 +32,14 @@ function PutBackButton({ group }: { group: Group }) {
 }
 
 /** After All on by accident and All off by reflex, Put back would only repeat the accident. */
-function FurtherBack({ group: { overrules, actions: [{ setting }] } }: { group: Group }) {
+function FurtherBack({ group: { followsMix, actions: [{ setting }] } }: { group: Group }) {
   const navigation = useNavigation();
-  return overrules && setting && (
+  return followsMix && setting && (
     <Button
       variant="link"
       icon="rotate-ccw"
       label={t('control.result.earlier')}
-      className="ml-1 self-start"
+      className="justify-start rounded-none border-b border-line pl-3"
       onPress={() => navigation.navigate('Activity')}
     />
   );
