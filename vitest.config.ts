@@ -1,7 +1,8 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
-const TIMEOUTS = { testTimeout: 90_000, hookTimeout: 90_000, expect: { poll: { timeout: 15_000, interval: 10 } } };
+/** They only catch a hang. A test of half a minute can take three times that on cores that others share. */
+const TIMEOUTS = { testTimeout: 180_000, hookTimeout: 90_000, expect: { poll: { timeout: 15_000, interval: 10 } } };
 
 /** It doesn't extend the root, since a project's own `maxWorkers` would win over the command line's. */
 function project(name: string, include: string[], options = {}) {
