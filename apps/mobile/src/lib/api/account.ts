@@ -9,6 +9,7 @@ import type {
   SignInInput,
   User,
 } from '@scent/core';
+import type { ApiProblem } from './client';
 import { SECOND } from '@scent/core';
 import { call, request } from './client';
 
@@ -39,7 +40,11 @@ export async function endToken(account: { server: string; token: string }): Prom
 export async function findServer(addresses: string[]): Promise<string | undefined> {
   for (const server of addresses) {
     const health = request<{ product?: string }>({ url: '/health', timeout: 8 * SECOND }, { server });
-    if ((await health.catch(() => undefined))?.data.product === 'scent-diffuser-control')
+    const answer = await health.catch((problem: ApiProblem) => {
+      if (problem.code === 'proxy_password')
+        throw problem;
+    });
+    if (answer?.data.product === 'scent-diffuser-control')
       return server;
   }
 }
