@@ -9,6 +9,11 @@ import { phoneUsing } from './phone-using';
 const NEW_PASSWORD = 'a brand new password';
 const CODE = 'Code from the e-mail';
 
+async function openAccount(phone) {
+  await phone.tap('Menu');
+  await phone.tap('Account');
+}
+
 const mailsOf = async stand => (await stand.sim.get('/outbox')).body.mails;
 
 it('resets a password with a code asked for before leaving the screen, which signs the other phone out', async () => {
@@ -53,13 +58,13 @@ it('finds a local server behind TLS when its address is typed without a scheme',
   await phone.tap('Create account');
   await phone.fill({ 'E-mail': 'b&b@example.com', 'Password': PASSWORD });
   await phone.tap('Create account');
-  await phone.tap('Account');
+  await openAccount(phone);
   await expect(phone.text(`https://${host}`)).toBeVisible();
 });
 
 it('changes the password and the address, and then deletes the account with its machine', async () => {
   const { stand, owner, machine, phone } = await ownerWithMachine();
-  await phone.tap('Account');
+  await openAccount(phone);
   await phone.tap('Change password');
   await phone.fill({ 'Current password': 'a wrong guess', 'New password': NEW_PASSWORD });
   await phone.tap('Save');
@@ -114,7 +119,7 @@ it('succeeds when it repeats what went through unheard, from registering to dele
   await phone.fill({ 'E-mail': 'anna@example.com', 'Password': PASSWORD });
   await tapTwiceOverLostAnswer(phone, '/auth/register', 'Create account');
 
-  await phone.tap('Account');
+  await openAccount(phone);
   await phone.tap('Change password');
   await phone.fill({ 'Current password': PASSWORD, 'New password': NEW_PASSWORD });
   await tapTwiceOverLostAnswer(phone, '/me/password', 'Save');
@@ -136,7 +141,7 @@ it('succeeds when it repeats what went through unheard, from registering to dele
   await phone.fill({ [CODE]: await newestCode(), 'New password': PASSWORD });
   await tapTwiceOverLostAnswer(phone, '/auth/reset/complete', 'Set password');
 
-  await phone.tap('Account');
+  await openAccount(phone);
   await phone.tap('Delete account');
   await phone.fill({ Password: PASSWORD });
   await loseAnswerTo(phone, '/me/delete');
@@ -146,7 +151,7 @@ it('succeeds when it repeats what went through unheard, from registering to dele
 
 it('says that closing stops no request, and calls no refusal certain after a lost answer', async () => {
   const { phone } = await ownerWithMachine();
-  await phone.tap('Account');
+  await openAccount(phone);
   await phone.tap('Change password');
   await phone.fill({ 'Current password': PASSWORD, 'New password': NEW_PASSWORD });
   const held = new Promise(resolve => phone.page.route('**/me/password', resolve, { times: 1 }));
@@ -168,7 +173,7 @@ it('says whether alerts come by mail, and leads to confirming the address', asyn
   const rig = await testServer();
   const phone = await phoneUsing(await standIn(), rig.url);
   await phone.signIn(await rig.signUp());
-  await phone.tap('Account');
+  await openAccount(phone);
   await phone.tap(/^Alerts by mail are off, Confirm your address/);
   await phone.tap('Send code');
   await expect(phone.text('A code is on its way')).toBeVisible();
@@ -178,7 +183,7 @@ it('says whether alerts come by mail, and leads to confirming the address', asyn
 
   rig.mailer.isWorking = async () => false;
   await phone.page.reload();
-  await phone.tap('Account');
+  await openAccount(phone);
   await expect(phone.text('This server can\'t send mail')).toBeVisible();
   await phone.page.getByRole('switch', { name: 'Notifications' }).click();
   await expect(phone.text('Switch Notifications on')).toBeVisible();
@@ -190,7 +195,7 @@ it('follows the notification setting of another phone, also of one in another ti
   const phones = [await stand.phone(owner), await stand.phone(owner, { timezoneId: 'Asia/Tokyo' })];
   const [here, there] = phones.map(phone => phone.page.getByRole('switch', { name: 'Notifications' }));
   for (const phone of phones)
-    await phone.tap('Account');
+    await openAccount(phone);
   await expect.poll(async () => (await owner.get('/me')).body.timeZone).toBe('Asia/Tokyo');
   const writes = [];
   phones[0].page.on('request', request => request.method() === 'PATCH' && writes.push(request.postData()));
@@ -211,7 +216,7 @@ it('ends the token of a sign-out made offline once the network is back, across a
   const statusOfToken = async () => (await fetch(`${stand.url}/me`, { headers })).status;
 
   await phone.page.route('**/auth/logout', route => route.abort());
-  await phone.tap('Account');
+  await openAccount(phone);
   await phone.tap('Sign out');
   await expect(phone.button('Sign in')).toBeVisible();
   expect(await statusOfToken()).toBe(200);

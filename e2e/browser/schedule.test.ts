@@ -21,7 +21,7 @@ it('overlapping slots are marked and block the save; a failed save keeps what wa
   await phone.tap(/^Schedule/);
   await addSlot(phone, { Start: '9:00', End: '12:00' });
   await addSlot(phone, { Start: '22:00', End: '02:00' });
-  await expect(phone.text(/End must be after start.*from midnight on the next day/)).toBeVisible();
+  await expect(phone.text(/End must be after start.*for early the next day/)).toBeVisible();
   await phone.fill({ Start: '11:00', End: '0:00' });
   await phone.tap('Done');
   await expect(phone.text('The marked slots overlap')).toBeVisible();

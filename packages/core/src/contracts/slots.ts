@@ -27,8 +27,8 @@ function backwardsMessage({ start, end, days }: Slot): string {
   if (start === end || start === '24:00')
     return BACKWARDS;
   const [day] = days;
-  const nextDay = day && days.length === 1 ? WEEKDAY_NAMES[day % 7] : 'the next day';
-  return `${BACKWARDS}. To run overnight, end this slot at midnight, and add one from midnight on ${nextDay}`;
+  const nextDay = day && days.length === 1 ? `on ${WEEKDAY_NAMES[day % 7]}` : 'the next day';
+  return `${BACKWARDS}. To run overnight, end this slot at midnight, and add one for early ${nextDay}`;
 }
 
 export const slotSchema = slotShapeSchema

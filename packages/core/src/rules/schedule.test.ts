@@ -48,10 +48,10 @@ describe('slots', () => {
     expect(slotsSchema.parse([slot('22:00', end)])[0].end).toBe('24:00');
   });
 
-  const NIGHT = 'End must be after start. To run overnight, end this slot at midnight, and add one from midnight on';
+  const NIGHT = 'End must be after start. To run overnight, end this slot at midnight, and add one for early';
   it.each([
-    [[slot('22:00', '02:00', { days: [5] })], `${NIGHT} Saturday`],
-    [[slot('22:00', '02:00', { days: [7] })], `${NIGHT} Monday`],
+    [[slot('22:00', '02:00', { days: [5] })], `${NIGHT} on Saturday`],
+    [[slot('22:00', '02:00', { days: [7] })], `${NIGHT} on Monday`],
     [[slot('22:00', '02:00', { days: [5, 6] })], `${NIGHT} the next day`],
     [[slot('09:00', '09:00')], 'End must be after start'],
     [[slot('09:00', '12:00', { days: [] })], 'Choose at least one day'],

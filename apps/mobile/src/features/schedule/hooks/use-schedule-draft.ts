@@ -20,7 +20,10 @@ function standingSlots({ confirmed, shown, open, missed }: MachineEntry): Slot[]
 /** This phone's last save, if the server turned it away or may never have had it. */
 function unheardCopy({ refused, missed, attempts }: MachineEntry): ScheduleCopy | undefined {
   const slots = slotsOf((refused.schedule ?? (missed.schedule?.at ? undefined : missed.schedule))?.setting);
-  return slots && { slots, madeFrom: slots, basedOn: attempts.schedule?.knewOrder ?? 0 };
+  if (!slots || !attempts.schedule)
+    return undefined;
+  const { tap: { terms }, knewOrder } = attempts.schedule;
+  return { slots, madeFrom: slots, basedOn: ('basedOn' in terms ? terms.basedOn : undefined) ?? knewOrder };
 }
 
 /** The slots being edited. A save that fails keeps them: they live on in its mark, also through a restart. */
