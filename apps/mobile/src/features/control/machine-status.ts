@@ -6,6 +6,7 @@ import { t } from '@/lib/i18n';
 import { briefTimerText, timerText } from '@/lib/timer-wording';
 import { clockOf, dayText, whenText, withZone } from '@/lib/wall-clock';
 import { firstOf, reachOf } from '@/stores/machines/machine-entry';
+import { settingText } from './wording';
 
 /** About how many letters a card's line holds. */
 const ROOM = { card: 22, narrowCard: 16 };
@@ -42,7 +43,7 @@ function faultOf({ fault, unknownFault }: Machine) {
 
 function waitingWords({ open }: MachineEntry): Words | undefined {
   const setting = firstOf(open)?.setting;
-  return setting && { doing: t(`machine.waiting.${setting.type}`, { ...setting.payload }), tone: 'muted' };
+  return setting && { doing: settingText(setting, 'waiting'), tone: 'muted' };
 }
 
 /** "today 18:00", "next Sun 18:00". */

@@ -22,6 +22,8 @@ it.each([
   [{ kind: 'off', ...TOMORROW }, { kind: 'off', atUtcMs: at('04T22:04') }],
   [{ end: 'morning' }, pause('04T21:04', '05T07:00')],
   [{ end: 'other', endTime: '24:00' }, pause('04T21:04', '05T00:00')],
+  [{ end: 'other', endTime: '12 AM' }, pause('04T21:04', '05T00:00')],
+  [{ end: 'other', endDay: day('2027-01-05'), endTime: '0:00' }, pause('04T21:04', '05T00:00')],
   [{ ...TOMORROW, endTime: '6 pm' }, pause('05T14:00', '05T18:00')],
   [{ ...TOMORROW, end: 'threeHours' }, pause('05T14:00', '05T17:00')],
   [{ ...TOMORROW, end: 'morning' }, pause('05T14:00', '06T07:00')],

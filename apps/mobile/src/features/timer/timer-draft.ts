@@ -65,8 +65,12 @@ function typedMoment(clock: WallClock, typed: { day: number; time: string }, aft
 
 function endMoment(draft: Draft, clock: WallClock, { start, now }: { start: number; now: number }): Moment | undefined {
   const end = endOfDraft(draft);
-  if (end === 'other')
-    return typedMoment(clock, { day: endDayOf(draft, dayOn(clock, now)), time: draft.endTime }, start);
+  if (end === 'other') {
+    const day = endDayOf(draft, dayOn(clock, now));
+    // On the day of the start, midnight can only be the one that ends it. A 12-hour clock has no 24:00 to say so.
+    const endsTheDay = readTime(draft.endTime) === '00:00' && day === dayOn(clock, start);
+    return typedMoment(clock, { day, time: endsTheDay ? '24:00' : draft.endTime }, start);
+  }
   if (end === 'morning')
     return momentAt(clock, (Math.floor((clock.read(start) - MORNING) / DAY) + 1) * DAY + MORNING, start);
   const utcMs = start + LENGTHS[end];

@@ -44,6 +44,11 @@ it('says that a pause for later ends the one under way, and that a longer one do
   expect(surpriseTexts(pause(0, 8), scene)).toEqual(['It loses its pause until 18:00 today.']);
 });
 
+it('promises no scent of a machine with a fault', () => {
+  const scene = sceneOf(running('A', { timer: pause(-1, 6), faults: ['pump'] }));
+  expect(surpriseTexts(boost(1), scene).slice(1)).toEqual(['It has a fault, and gives no scent until that is fixed.']);
+});
+
 it('leaves out, by name and with the cause, what the server would refuse', () => {
   const scene = sceneOf(
     running('Own'),

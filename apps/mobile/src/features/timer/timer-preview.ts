@@ -75,12 +75,14 @@ export function surpriseTexts(timer: Timer, scene: Scene): string[] {
   const { now } = scene;
   const takers = takersOf(scene.machines, timer);
   const online = takers.filter(machine => machine.online);
+  const working = online.filter(({ faults }) => faults.length === 0);
   const groups = {
-    resumes: online.filter(machine => isPausedAt(machine.timer, now) && givesScent({ ...machine, timer }, now)),
+    resumes: working.filter(machine => isPausedAt(machine.timer, now) && givesScent({ ...machine, timer }, now)),
+    faulty: timer.kind === 'boost' ? online.filter(({ faults }) => faults.length > 0) : [],
     staysOff: online.filter(machine => powerAt(machine, now) === 'off'),
     offline: takers.filter(machine => !machine.online),
   };
-  const told = (['resumes', 'staysOff', 'offline'] as const).filter(group => groups[group].length > 0);
+  const told = (['resumes', 'faulty', 'staysOff', 'offline'] as const).filter(group => groups[group].length > 0);
   return [
     ...replacedTexts(takers, timer, scene),
     ...told.map(group => t(`timer.surprise.${group}`, subject(groups[group], scene))),

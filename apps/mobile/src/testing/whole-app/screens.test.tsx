@@ -22,6 +22,7 @@ it('opens every screen, and goes back from each', async () => {
   }
   await signedInOwner();
   await visit(/^Alerts/, 'Alerts');
+  await tap('Menu');
   await visit(/^Activity/, 'Activity');
   await visit('Add machine', 'Add machine');
   await openRoom();
@@ -31,6 +32,7 @@ it('opens every screen, and goes back from each', async () => {
   await visit(/^Settings/, 'Settings');
   await visit(/^Activity/, 'Activity: Room 1');
   await goBack();
+  await tap('Menu');
   await tap('Account');
   await visit(/^Guests/, 'Guests');
   await tap('Sign out');
@@ -42,7 +44,7 @@ it('goes back one step out of a selection and of pairing', async () => {
   await signedInOwner();
   await tap('Select');
   await find('checkbox', /^Room 1,/);
-  await goBack('Cancel');
+  await goBack('Close selection');
   await find('switch', 'Room 1 power');
 
   await tap('Add machine');
