@@ -19,7 +19,8 @@ import { machinesText, windowText } from './wording';
 
 function ExtendSheet({ access, onClose }: { access: Extendable; onClose: () => void }) {
   const form = useExtensionForm(access, onClose);
-  const facts = { email: access.guestEmail, machines: machinesText(access), end: formatDateTime(access.endsAt) };
+  const [start, end] = [access.startsAt, access.endsAt].map(time => formatDateTime(time));
+  const facts = { email: access.guestEmail, machines: machinesText(access), start, end };
   return (
     <FormSheet form={form} title={t('sharing.extendTitle')} action={t('sharing.extend')} onClose={onClose}>
       <Text tone="muted">{t('sharing.extendHelp', facts)}</Text>

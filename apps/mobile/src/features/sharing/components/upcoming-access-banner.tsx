@@ -40,6 +40,8 @@ export function UpcomingAccessBanner() {
   // It can be months away. Hidden, it returns with any news of it, or with the app's next start.
   const [hidden, setHidden] = useState<string>();
   const [next] = upcoming;
+  if (!next && open)
+    setOpen(false);
   if (!next || hidden === JSON.stringify(upcoming))
     return null;
   function hide() {

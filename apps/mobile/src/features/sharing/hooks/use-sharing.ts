@@ -20,8 +20,8 @@ export function useGuests() {
   return useQuery({ queryKey: KEYS.guests, queryFn: sharingApi.guests, refetchInterval });
 }
 
-export function useLeftOwners() {
-  return useQuery({ queryKey: KEYS.leftOwners, queryFn: sharingApi.leftOwners });
+export function useLeftOwners({ enabled } = { enabled: true }) {
+  return useQuery({ queryKey: KEYS.leftOwners, queryFn: sharingApi.leftOwners, enabled });
 }
 
 /** For after a change: resolves when the lists on show have it. */
