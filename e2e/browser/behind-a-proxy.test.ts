@@ -7,9 +7,11 @@ import { expect, standIn } from './harness';
 const PREFIX = '/scent';
 
 /** Passes on what is asked under the prefix, and notes what is asked elsewhere or not found. */
-async function proxyFor(url) {
+async function proxyFor(url, { letsIn = () => true } = {}) {
   const missed = [];
   const proxy = createServer((asked, answer) => {
+    if (!letsIn(asked))
+      return answer.writeHead(401, { 'WWW-Authenticate': 'Basic realm="Office"' }).end();
     if (!asked.url.startsWith(`${PREFIX}/`)) {
       missed.push(asked.url);
       return answer.writeHead(404).end();
@@ -40,4 +42,20 @@ it('loads with its fonts and switches a machine under a proxy\'s path', async ()
   const fontStates = await phone.page.evaluate(() => [...document.fonts].map(font => font.status));
   expect(fontStates).toContain('loaded');
   expect(missed).toEqual([]);
+});
+
+it('names a proxy that has a password of its own, and goes on once that is turned off', async () => {
+  const demo = await standIn();
+  let asksForPassword = true;
+  const letsIn = ({ headers }) => !asksForPassword || headers.authorization === `Basic ${btoa('staff:secret')}`;
+  const { address } = await proxyFor(demo.url, { letsIn });
+  const phone = await demo.phone(undefined, { httpCredentials: { username: 'staff', password: 'secret' } });
+  await phone.page.goto(address);
+  await phone.signIn(DEMO_ACCOUNT);
+  const banner = phone.page.getByRole('main').getByText('A proxy in front of the server asks for a password');
+  await expect(banner).toBeVisible();
+
+  asksForPassword = false;
+  await expect(phone.card('Reception')).toBeVisible();
+  await expect(banner).toBeHidden();
 });
