@@ -63,7 +63,6 @@ function observer(page) {
 }
 
 async function buttonsOf({ page, sheet }, within) {
-  await observer(page)();
   const front = await sheet.count() > 0 ? sheet.last() : page;
   const names = await (within ? front.getByTestId(within) : front)
     .getByRole('button', { disabled: false })
@@ -95,14 +94,16 @@ export function sweepDoubleTaps({ viewport, across }) {
   it.each(Object.entries(STOPS))('a double tap on any button of %s is one tap', async (_name, { reach, within }) => {
     phones.forEach(({ page }) => watchInThisTest(page));
     // Each button gets a new server and an emptied phone, as some of them remove the machine or the account.
-    const atTheStop = async phone => reach(await phone.startOver());
-    const first = await atTheStop(phones[0]);
+    const stand = await phones[0].startOver();
+    const settled = observer(phones[0].page);
+    const first = await reach(stand);
+    await settled();
     const names = await buttonsOf(first, within);
     expect(names).not.toEqual([]);
 
     async function tryButtons(phone, ready) {
       for (let name = names.shift(), app = ready; name; name = names.shift(), app = undefined)
-        await expectOneTap(app ?? await atTheStop(phone), name, across);
+        await expectOneTap(app ?? await reach(await phone.startOver()), name, across);
     }
     // All must have ended before the next stop takes the phones.
     const runs = await Promise.allSettled(phones.map((phone, index) => tryButtons(phone, index ? undefined : first)));
