@@ -85,8 +85,10 @@ export class Pump {
     const utcMs = this.utcAt(this.countedSec * SECOND);
     if (utcMs === undefined)
       return Infinity;
-    const timerTurn = this.flash.timer ? nextTurnOf(this.flash.timer, utcMs) : Infinity;
-    const waitMs = Math.min(MINUTE - (utcMs % MINUTE), timerTurn > utcMs ? timerTurn - utcMs : Infinity);
+    const { timer, slots } = this.flash;
+    const timerTurn = timer ? nextTurnOf(timer, utcMs) : Infinity;
+    const untilSlotsTurn = slots.some(({ enabled }) => enabled) ? MINUTE - (utcMs % MINUTE) : Infinity;
+    const waitMs = Math.min(untilSlotsTurn, timerTurn > utcMs ? timerTurn - utcMs : Infinity);
     return this.countedSec + Math.ceil(waitMs / SECOND);
   }
 
