@@ -1,10 +1,10 @@
-import type { MachineCommand, Power, Report } from '@scent/core';
+import type { MachineCommand, Power, Report, Timer } from '@scent/core';
 import type { Flash } from '@scent/simulator';
 import type { MachineSession } from '../apps/server/src/fleet/admission';
 import type { Context } from '../apps/server/src/fleet/context';
 import type { Hop } from './hop';
 import type { World } from './world';
-import { serialOf } from '@scent/core';
+import { sameTimer, serialOf } from '@scent/core';
 import { Diffuser } from '@scent/simulator';
 import { admitMachine } from '../apps/server/src/fleet/admission';
 import { linkClosed, takeReport } from '../apps/server/src/fleet/reports';
@@ -12,10 +12,15 @@ import { CLEAR_DELAY_MS, createHop } from './hop';
 
 const RECONNECT_MS = 500;
 
-export type State = { power: Power; intensity: number };
+export type State = { power: Power; intensity: number; timer: Timer | null };
 export type Moment = State & { at: number };
 
-export const nameOf = ({ power, intensity }: State): string => `${power} ${intensity}`;
+/** What can change a machine from outside. */
+export type MachineEvent = MachineCommand | { type: 'pressed' } | { type: 'plugged' } | { type: 'unplugged' };
+
+export function isSameState(left: State, right: State): boolean {
+  return left.power === right.power && left.intensity === right.intensity && sameTimer(left.timer, right.timer);
+}
 
 /** The real simulated diffuser, on a link whose faults a test controls. */
 export class SimMachine {
@@ -27,11 +32,12 @@ export class SimMachine {
   /** Every state that it has been in, from when. */
   readonly timeline: Moment[] = [];
   /** The newest state that had reached the server, from when. */
-  readonly reported: (Moment & Pick<Report, 'boot' | 'rev'>)[] = [];
-  readonly carriedOut: { command: MachineCommand; at: number; stateIndex: number }[] = [];
+  readonly reported: (Moment & Pick<Report, 'boot' | 'rev'> & { madeAt: number; workSec: number[] })[] = [];
+  readonly carriedOut: { command: MachineCommand; at: number }[] = [];
   readonly pressedAt: number[] = [];
+  onEvent: (event: MachineEvent) => void = () => {};
+  cutOff = false;
   private link: { context: Context; session: MachineSession } | undefined;
-  private cutOff = false;
 
   constructor(private readonly world: World, readonly id: string, readonly flash: Flash) {
     this.serial = serialOf(flash.secret);
@@ -39,7 +45,18 @@ export class SimMachine {
   }
 
   get history(): string[] {
-    return this.timeline.map(nameOf);
+    return this.timeline.map(({ power, intensity }) => `${power} ${intensity}`);
+  }
+
+  /** Its work totals, counted up to this second. */
+  get workSec(): number[] {
+    void this.diffuser?.status;
+    return [...this.flash.workSec];
+  }
+
+  /** It has power and a network, whatever becomes of its messages. */
+  get isThere(): boolean {
+    return this.diffuser !== undefined && !this.cutOff;
   }
 
   plugIn(): void {
@@ -49,8 +66,13 @@ export class SimMachine {
       flash: this.flash,
       clock: { now: () => clock.now() + skewMs, after: clock.after },
       store: () => this.noteState(),
-      onCarriedOut: command => this.carriedOut.push({ command, at: clock.now(), stateIndex: this.noteState() }),
+      onCarriedOut: (command) => {
+        this.carriedOut.push({ command, at: clock.now() });
+        this.noteState();
+        this.onEvent(command);
+      },
     });
+    this.onEvent({ type: 'plugged' });
     this.connect();
   }
 
@@ -58,6 +80,7 @@ export class SimMachine {
     this.dropLink();
     this.diffuser?.unplugged();
     this.diffuser = undefined;
+    this.onEvent({ type: 'unplugged' });
   }
 
   reboot(): void {
@@ -66,8 +89,11 @@ export class SimMachine {
   }
 
   pressButton(): void {
+    if (!this.diffuser)
+      return;
     this.pressedAt.push(this.world.clock.now());
-    this.diffuser?.pressButton();
+    this.diffuser.pressButton();
+    this.onEvent({ type: 'pressed' });
   }
 
   /** It keeps its power and loses its network, until `reconnect`. */
@@ -93,18 +119,18 @@ export class SimMachine {
       this.hop.down.carry(command, copy => this.diffuser?.receive(copy));
   }
 
-  private noteState(): number {
-    const { power, intensity } = this.flash;
+  private noteState(): void {
+    const { power, intensity, timer } = this.flash;
     const last = this.timeline.at(-1);
-    if (last?.power !== power || last.intensity !== intensity)
-      this.timeline.push({ power, intensity, at: this.world.clock.now() });
-    return this.timeline.length - 1;
+    if (!last || !isSameState(last, this.flash))
+      this.timeline.push({ power, intensity, timer, at: this.world.clock.now() });
   }
 
-  private noteReported({ boot, rev, power, intensity }: Report): void {
+  private noteReported({ boot, rev, power, intensity, timer: said, workSec = [] }: Report, madeAt: number): void {
+    const timer = typeof said === 'object' ? said : null;
     const last = this.reported.at(-1);
     if (power && intensity && (!last || boot > last.boot || (boot === last.boot && rev > last.rev)))
-      this.reported.push({ boot, rev, power, intensity, at: this.world.clock.now() });
+      this.reported.push({ boot, rev, power, intensity, timer, workSec, madeAt, at: this.world.clock.now() });
   }
 
   private connect(delayMs = CLEAR_DELAY_MS): void {
@@ -117,18 +143,21 @@ export class SimMachine {
       if (!context || !session)
         return this.connect(RECONNECT_MS);
       const link = this.link = { context, session };
-      diffuser.connected(report => this.hop.up.carry(report, (copy) => {
-        if (this.link !== link)
-          return;
-        this.noteReported(copy);
-        void takeReport(context, session, copy);
-      }));
+      diffuser.connected((report) => {
+        const madeAt = this.world.clock.now();
+        this.hop.up.carry(report, (copy) => {
+          if (this.link !== link)
+            return;
+          this.noteReported(copy, madeAt);
+          takeReport(context, session, copy).catch(this.world.server.noteError);
+        });
+      });
     });
   }
 
   private dropLink(): void {
     if (this.link)
-      void linkClosed(this.link.context, this.link.session);
+      linkClosed(this.link.context, this.link.session).catch(this.world.server.noteError);
     this.link = undefined;
     this.diffuser?.disconnected();
   }

@@ -6,6 +6,7 @@ import type { Database } from '../apps/server/src/db/database';
 import type { UserOutcome } from '../apps/server/src/machine/change';
 import { actionRequestSchema, putBackRequestSchema, SECOND } from '@scent/core';
 import { pino } from 'pino';
+import { ZodError } from 'zod';
 import { ApiError } from '../apps/server/src/base/api-error';
 import { nameOfSetting } from '../apps/server/src/base/clock-watch';
 import { actionStanding, submitAction, submitPutBack } from '../apps/server/src/control/actions';
@@ -56,6 +57,7 @@ export class SimServer {
   readonly errors: string[] = [];
   onOutcome: (outcome: UserOutcome) => void = () => {};
   private run = 0;
+  private overdue: (() => void)[] | undefined;
 
   constructor(
     private readonly db: Database,
@@ -63,10 +65,20 @@ export class SimServer {
     private readonly send: (serial: string, command: MachineCommand) => void,
   ) {}
 
+  noteError = (error: unknown): void => void this.errors.push(String(error));
+
   async start(): Promise<void> {
     // Whatever a killed server still had to do never happens.
     const run = ++this.run;
-    const after: Clock['after'] = (delayMs, work) => this.clock.after(delayMs, () => this.run === run && work());
+    const after: Clock['after'] = (delayMs, work) => {
+      let isCancelled = false;
+      const fire = () => this.run === run && !isCancelled && work();
+      const cancel = this.clock.after(delayMs, () => (this.overdue ? this.overdue.push(fire) : fire()));
+      return () => {
+        isCancelled = true;
+        cancel();
+      };
+    };
     const log = pino({ level: 'warn' }, { write: line => line.includes(OVERTAKEN_REPORT) || this.errors.push(line) });
     const context = createContext({
       db: this.db,
@@ -90,6 +102,14 @@ export class SimServer {
     return reading ? { serverTime: reading.now, serverClock: nameOfSetting(reading.setting) } : {};
   }
 
+  /** Its timers wait, as on a host that is asleep. */
+  async suspendDuring(meanwhile: () => Promise<void>): Promise<void> {
+    const overdue: (() => void)[] = this.overdue = [];
+    await meanwhile();
+    this.overdue = undefined;
+    overdue.forEach(fire => fire());
+  }
+
   kill(): void {
     this.context = undefined;
     this.run++;
@@ -103,7 +123,10 @@ export class SimServer {
     catch (error) {
       if (error instanceof ApiError)
         return { status: error.statusCode };
-      throw error;
+      if (error instanceof ZodError)
+        return { status: 400 };
+      this.noteError(error);
+      return { status: 500 };
     }
   }
 }

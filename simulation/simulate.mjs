@@ -1,4 +1,5 @@
-// npm run simulate -- [--scenarios 100000] [--seed 1] [--without <rule>]
+// npm run simulate -- [--scenarios 100000] [--seed 1] [--workers 4] [--without <rule>]
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
@@ -11,9 +12,12 @@ import { RULES } from './rules.mjs';
 /** Each worker takes this many scenarios at a time, under the next seed. */
 const SCENARIOS_PER_SEED = 1000;
 
+const ROOM = { maxYoungGenerationSizeMb: 96 };
+
 const OPTIONS = {
   scenarios: { type: 'string', default: '100000' },
   seed: { type: 'string', default: '1' },
+  workers: { type: 'string', default: String(availableParallelism()) },
   without: { type: 'string' },
 };
 
@@ -47,25 +51,35 @@ async function bundle(rule) {
   return pathToFileURL(outfile).href;
 }
 
+function wholeNumber(values, name) {
+  if (!/^[1-9]\d*$/.test(values[name]))
+    throw new Error(`--${name} takes a whole number from 1`);
+  return Number(values[name]);
+}
+
 async function main() {
   const { values } = parseArgs({ options: OPTIONS });
+  let [left, seed, passed] = [wholeNumber(values, 'scenarios'), wholeNumber(values, 'seed'), 0];
+  const workers = Math.min(wholeNumber(values, 'workers'), Math.ceil(left / SCENARIOS_PER_SEED));
   const module = await bundle(values.without);
   const totals = {};
-  let [left, seed, passed] = [Number(values.scenarios), Number(values.seed), 0];
 
-  await Promise.all(Array.from({ length: availableParallelism() }, async () => {
+  await Promise.all(Array.from({ length: workers }, async () => {
+    // It stays for all its seeds, as the first few hundred scenarios of a new one take twice as long.
+    const worker = new Worker(new URL(import.meta.url), { workerData: module, resourceLimits: ROOM });
     while (left > 0) {
       // A failure that was asked for needs no shrinking.
       const endOnFailure = values.without !== undefined;
       const options = { seed: seed++, numRuns: Math.min(left, SCENARIOS_PER_SEED), endOnFailure };
       left -= options.numRuns;
-      const worker = new Worker(new URL(import.meta.url), { workerData: { module, options } });
-      const counts = await new Promise((resolve, reject) => worker.once('message', resolve).once('error', reject));
+      worker.postMessage(options);
+      const [counts] = await once(worker, 'message');
       Object.entries(counts).forEach(([name, count]) => totals[name] = (totals[name] ?? 0) + count);
       console.log(`seed ${options.seed}: ${passed += options.numRuns} scenarios so far`);
     }
+    await worker.terminate();
   }));
-  console.log(`All thirteen promises held in ${passed} scenarios.`, totals);
+  console.log(`All fourteen promises held in ${passed} scenarios.`, totals);
 }
 
 if (isMainThread) {
@@ -75,6 +89,6 @@ if (isMainThread) {
   });
 }
 else {
-  const { simulate } = await import(workerData.module);
-  parentPort.postMessage(await simulate(workerData.options));
+  const { simulate } = await import(workerData);
+  parentPort.on('message', async options => parentPort.postMessage(await simulate(options)));
 }

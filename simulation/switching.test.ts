@@ -204,7 +204,7 @@ describe('a switch on a bad day', () => {
     expect(phone.toasts).toEqual([]);
     await world.advance(16 * SECOND);
     expect(phone.toasts).toMatchObject([rolledBack('network')]);
-    expect(phone.entry(machine).missed.power.verdict.kind).toBe('not_sent');
+    expect(phone.entry(machine).missed.power.verdict).toEqual({ kind: 'failed', reason: 'network' });
     expect(machine.history).toEqual(['off 5']);
   });
 

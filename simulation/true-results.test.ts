@@ -82,7 +82,7 @@ describe('a result', () => {
     phone.intercept = ({ kind }) => (kind === 'send' ? { status } : undefined);
     phone.switch(machine, 'on');
     await world.advance(11 * SECOND);
-    expect(markOn(phone, machine)).toEqual({ kind: 'not_sent', reason });
+    expect(markOn(phone, machine)).toEqual({ kind: 'failed', reason });
   });
 
   it('is no success while a machine that it switched off has been switched on by its button', async () => {
@@ -164,7 +164,7 @@ describe('a mark', () => {
     phone.hop.down.release();
     await reopen(world, phone);
     await world.advance(MINUTE);
-    expect([markOn(phone, machine), machine.flash.power]).toEqual([{ kind: 'not_sent', reason: 'left' }, 'on']);
+    expect([markOn(phone, machine), machine.flash.power]).toEqual([{ kind: 'failed', reason: 'left' }, 'on']);
 
     machine.pressButton();
     await world.advance(100);

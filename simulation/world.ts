@@ -2,9 +2,11 @@ import type { MachineCommand } from '@scent/core';
 import type { Flash } from '@scent/simulator';
 import type { Caller } from '../apps/server/src/accounts/caller';
 import type { ActionContext } from '../apps/server/src/control/actions';
+import type { Database } from '../apps/server/src/db/database';
 import type { Tables } from '../apps/server/src/db/tables';
 import { serialOf } from '@scent/core';
 import { newFlash } from '@scent/simulator';
+import { sql } from 'kysely';
 import { updateMachine } from '../apps/server/src/control/machine-settings';
 import { issueClaim, registerMachine } from '../apps/server/src/control/pairing';
 import { migrate } from '../apps/server/src/db/migrations/migrate';
@@ -20,18 +22,17 @@ export const OWNER: Caller = { id: 'owner', email: 'owner@example.com', emailCon
 export const GUEST: Caller = { id: 'guest', email: 'guest@example.com', emailConfirmed: true };
 
 type MachineSettings = Partial<Flash> & { timeZone?: string };
-type WorldSettings = { machines?: number | MachineSettings[]; start?: string };
+type WorldSettings = { machines?: number | MachineSettings[]; start?: string; db?: Database };
 
 /** Phones, a server and machines, all the real logic, on one fake clock with no sockets between them. */
 export class World {
   readonly clock: FakeClock;
-  readonly db = openSqlite(':memory:');
   readonly server: SimServer;
   readonly machines: SimMachine[] = [];
   readonly phones: SimPhone[] = [];
   onSend: (machine: SimMachine, command: MachineCommand) => void = () => {};
 
-  constructor(start?: string) {
+  constructor(readonly db: Database, start?: string) {
     this.clock = new FakeClock(start ? Date.parse(start) : undefined);
     this.server = new SimServer(this.db, this.clock, (serial, command) => {
       const machine = this.machines.find(each => each.serial === serial);
@@ -108,10 +109,22 @@ function userRow({ id, email }: Caller): Tables['users'] {
   return { id, email, emailConfirmed: 1, passwordHash: '', displayName: id, createdAt: 0, ...settings };
 }
 
-/** `machines` is a number, or each machine's starting settings. */
-export async function createWorld({ machines = 1, start }: WorldSettings = {}) {
-  const world = new World(start);
-  await migrate(world.db);
+export async function newDatabase(): Promise<Database> {
+  const db = openSqlite(':memory:');
+  await migrate(db);
+  return db;
+}
+
+async function emptied(db: Database): Promise<Database> {
+  const tables = sql<{ name: keyof Tables }>`select name from sqlite_schema where type = 'table' and name != 'format'`;
+  for (const { name } of (await tables.execute(db.sql)).rows)
+    await db.sql.deleteFrom(name).execute();
+  return db;
+}
+
+/** `machines` is a number, or each machine's starting settings. A `db` is emptied, which is quicker than a new one. */
+export async function createWorld({ machines = 1, start, db }: WorldSettings = {}) {
+  const world = new World(await (db ? emptied(db) : newDatabase()), start);
   await world.db.sql.insertInto('users').values([OWNER, GUEST].map(userRow)).execute();
   await world.server.start();
   for (const settings of Array.isArray(machines) ? machines : Array.from({ length: machines }, () => ({})))

@@ -1,14 +1,24 @@
-import type { Setting, SettingType } from '@scent/core';
+import type { Setting } from '@scent/core';
 import type { SimMachine } from '../sim-machine';
-import type { SimPhone } from '../sim-phone';
-import type { Findings } from './evidence';
-import { sameSetting } from '@scent/core';
-import { asksOf, has, rowOf, statesDuring } from './evidence';
+import type { Findings, Spot } from './evidence';
+import type { Wanted } from './wanted';
+import { COMMAND_LIFETIME_MS, endOf, sameSetting, SECOND } from '@scent/core';
+import { OFF } from '../cases';
+import {
+  asksOf,
+  has,
+  isSwitchOff,
+  rowOf,
+  statesDuring,
+  switchOffMayFall,
+  tapsOn,
+  TYPES,
+  whenServerReached,
+} from './evidence';
 
 // Promise 12, once all links are back: a phone has a mark for just those changes that never took effect.
 
-const TYPES: SettingType[] = ['power', 'intensity'];
-const OFF: Setting = { type: 'power', payload: { power: 'off' } };
+type Owed = { machine: SimMachine; setting: Setting; at: number };
 
 /** An earlier command that is carried out late must not be taken to have left the machine as it was. */
 function lastChangeByOthers(machine: SimMachine, owed: Setting, since: number): number {
@@ -18,10 +28,44 @@ function lastChangeByOthers(machine: SimMachine, owed: Setting, since: number): 
   return Math.max(since, ...others.map(({ at }) => at + 1));
 }
 
+function wasEverAt(machine: SimMachine, setting: Setting, since: number): boolean {
+  const states = [machine.timeline, machine.reported].flatMap(timeline => statesDuring(timeline, since, Infinity));
+  return states.some(state => has(state, setting));
+}
+
+/** A missed timer is marked until its end, and a missed ending of one until the machine's own has run out. */
+function hasRunOut(findings: Findings, { machine, setting, at }: Owed): boolean {
+  const endsOne = setting.type === 'timer' && !setting.payload.timer;
+  const held = endsOne ? statesDuring(machine.reported, at, Infinity) : [];
+  const ends = [setting, ...held.map(({ timer }): Setting => ({ type: 'timer', payload: { timer } }))].map(endOf);
+  return whenServerReached(findings, Math.min(...ends), at) <= findings.world.clock.now();
+}
+
+/** It is owed no more: it has run out, or a switch-off has taken its place. */
+function hasLapsed(findings: Findings, owed: Owed): boolean {
+  const span = { from: owed.at, until: findings.world.clock.now() };
+  const isOn = owed.setting.type === 'power' && !sameSetting(owed.setting, OFF);
+  return hasRunOut(findings, owed) || (isOn && switchOffMayFall(findings, owed.machine, span));
+}
+
+/** At its time, a switch-off that the machine never got is a missed Off, unless the power has been asked since. */
+function missedSwitchOff(findings: Findings, { machine, type }: Spot): Setting | undefined {
+  const ask = asksOf(findings, machine, 'timer').at(-1);
+  if (type !== 'power' || !ask || !isSwitchOff(ask.setting) || ask.reason === 'access_expired')
+    return;
+  const offAt = endOf(ask.setting);
+  const dueAt = whenServerReached(findings, offAt, ask.createdAt);
+  const isMissed = dueAt + SECOND < findings.world.clock.now() && !wasEverAt(machine, ask.setting, 0);
+  const askedAnew = asksOf(findings, machine, type).some(({ source, order }) => source !== 'server' && order >= offAt);
+  const dismissed = findings.dismissals.some(each => each.machine === machine && each.at >= ask.createdAt);
+  const wasOff = wasEverAt(machine, OFF, Math.min(dueAt, ask.createdAt + COMMAND_LIFETIME_MS));
+  return isMissed && !askedAnew && !dismissed && !wasOff ? OFF : undefined;
+}
+
 /** The latest thing that the server took up, if the machine has never been in that state since. */
-function owedByServer(findings: Findings, machine: SimMachine, type: SettingType): Setting | undefined {
-  const ask = asksOf(findings, machine, type).findLast(({ source }) => source !== 'machine');
-  if (!ask || ask.reason === 'access_expired')
+function owedByServer(findings: Findings, { machine, type }: Spot): Setting | undefined {
+  const ask = asksOf(findings, machine, type).findLast(({ source }) => source === 'user');
+  if (!ask || ask.reason === 'access_expired' || hasLapsed(findings, { ...ask, machine, at: ask.createdAt }))
     return;
   const dismissed = findings.dismissals.some(each => each.machine === machine && each.order === ask.order);
   // A report can take a while, so the server may hear after the ask that the machine was in that state.
@@ -32,48 +76,47 @@ function owedByServer(findings: Findings, machine: SimMachine, type: SettingType
 }
 
 /** The phone's last tap, if it never reached the server and nothing has put an end to it. */
-function owedByPhone(findings: Findings, { phone, machine, type }: Spot): Setting | undefined {
-  const own = findings.taps.filter(each => each.phone === phone && each.machine === machine);
-  const tap = own.findLast(({ setting }) => setting.type === type);
-  if (!tap || tap.dismissed || rowOf(findings, tap))
+function owedByPhone(findings: Findings, spot: Spot): Setting | undefined {
+  const { machine, type } = spot;
+  const own = tapsOn(findings, spot);
+  const tap = own.at(-1);
+  if (!tap || tap.dismissed || rowOf(findings, tap) || hasLapsed(findings, tap))
     return;
+  const unsentOffFellDue = type === 'power' && tapsOn(findings, { ...spot, type: 'timer' }).some(timer => (
+    isSwitchOff(timer.setting) && !rowOf(findings, timer) && hasRunOut(findings, timer)
+  ));
   const askedAnew = asksOf(findings, machine, type)
     .some(({ id, order }) => order > tap.knewOrder && !own.some(earlier => earlier.id === id));
-  const since = lastChangeByOthers(machine, tap.setting, tap.at);
-  const states = [machine.timeline, machine.reported].flatMap(timeline => statesDuring(timeline, since, Infinity));
-  return askedAnew || states.some(state => has(state, tap.setting)) ? undefined : tap.setting;
+  const tookEffect = wasEverAt(machine, tap.setting, lastChangeByOthers(machine, tap.setting, tap.at));
+  return unsentOffFellDue || askedAnew || tookEffect ? undefined : tap.setting;
 }
-
-type Spot = { phone: SimPhone; machine: SimMachine; type: SettingType };
 
 function checkMark(findings: Findings, spot: Spot): boolean {
   const { phone, machine, type } = spot;
   const entry = phone.entry(machine);
   const mark = entry?.missed[type];
-  const [own, servers] = [owedByPhone(findings, spot), owedByServer(findings, machine, type)];
+  const own = owedByPhone(findings, spot);
+  const servers = owedByServer(findings, spot) ?? missedSwitchOff(findings, spot);
   const marks = (owed: Setting | undefined) => !owed || (mark !== undefined && sameSetting(mark.setting, owed));
   const ownMarkCovers = mark !== undefined && mark.at === undefined;
   findings.expect(12, !entry || marks(own), 'a tap that never reached the server is not marked');
   findings.expect(12, !entry || marks(servers) || ownMarkCovers, 'a change that never took effect is not marked');
-  findings.expect(12, !mark || !has(machine.flash, mark.setting), 'a mark stays on a machine that is as asked');
+  const isNeedless = mark !== undefined && machine.isThere && has(machine.flash, mark.setting);
+  findings.expect(12, !isNeedless, 'a mark stays on a machine that is as asked');
   return mark !== undefined;
 }
 
-function checkOrders(findings: Findings): void {
-  for (const { machine, userId, at } of findings.orders) {
-    const wasOff = statesDuring(machine.timeline, at, Infinity).some(state => has(state, OFF))
-      || machine.reported.some(report => report.at >= at && has(report, OFF));
-    const switchedOn = asksOf(findings, machine, 'power').some(ask => (
-      ask.source === 'user' && ask.createdAt >= at && !sameSetting(ask.setting, OFF) && ask.reason !== 'offline'
-    ));
-    const lostAccess = userId !== 'owner' && findings.revokedAt < Infinity;
-    findings.expect(12, wasOff || switchedOn || lostAccess, 'a machine came back, and was not switched off as ordered');
-  }
+function checkOrder({ world, expect }: Findings, wanted: Wanted): void {
+  const order = wanted.orderAt(world.clock.now());
+  expect(12, !order?.sure || !wanted.machine.isThere, 'a machine came back, and was not switched as ordered');
+  const { offWhenBack, onWhenBack } = world.phones[0]!.entry(wanted.machine)!.confirmed;
+  const isShown = (order && sameSetting(order.setting, OFF) ? offWhenBack : onWhenBack) !== null;
+  expect(12, order ? isShown || !order.sure : !offWhenBack && !onWhenBack, 'an order was lost, or outlasted its end');
 }
 
-export function checkMarks(findings: Findings): Record<string, number> {
+export function checkMarks(findings: Findings, wanteds: Wanted[]): Record<string, number> {
   const { phones, machines } = findings.world;
   const spots = phones.flatMap(phone => machines.flatMap(machine => TYPES.map(type => ({ phone, machine, type }))));
-  checkOrders(findings);
+  wanteds.filter(({ type }) => type === 'power').forEach(power => checkOrder(findings, power));
   return { 'marks left': spots.filter(spot => checkMark(findings, spot)).length, 'orders': findings.orders.length };
 }

@@ -1,36 +1,95 @@
-import type { Findings, Tap } from './evidence';
-import { sameSetting } from '@scent/core';
-import { asksOf, has, rowOf, statesDuring } from './evidence';
+import type { Setting } from '@scent/core';
+import type { Findings, PutBackOffer, Tap } from './evidence';
+import type { Want, Wanted } from './wanted';
+import { asOf, isPutBackSkip, sameSetting } from '@scent/core';
+import { has, mayHaveChangedUnasked, rowOf, statesDuring } from './evidence';
 
-// Promise 13: Put back gives a machine the value that it had before the action, unless it was changed since.
+// Promise 13: Put back returns each machine to what was wanted just before the gesture, unless it was changed since.
 
-function checkPutBack(findings: Findings, tap: Tap): boolean {
+/** When it is decided: by the true time, by the server's clock, and after how many of the machine's asks. */
+type When = { at: number; serverAt: number; earlier: Want[] };
+type Allowed = { values: Setting[]; maySkip: boolean };
+
+/** Undefined if the button or a timer may have changed it, but that need not have been known. */
+function wasChangedSince(findings: Findings, first: Want, { at, earlier }: When): boolean | undefined {
+  const { setting, tap: { machine } } = first;
+  const since = earlier.slice(earlier.indexOf(first));
+  if (since.some(want => !sameSetting(want.setting, setting)))
+    return true;
+  if (!mayHaveChangedUnasked(findings, first, at))
+    return false;
+  const reportsOther = statesDuring(machine.reported, at, at).every(state => !has(state, setting));
+  return reportsOther && since.every(want => want.settledAt < at && want.state === 'acked') ? true : undefined;
+}
+
+function allowedFor(findings: Findings, { wanted, putsBack, when }: Case): Allowed {
+  const first = wanted.firstOf(putsBack);
+  if (!first || !when.earlier.includes(first))
+    return { values: [], maySkip: true };
+  const befores = first.befores.map(before => asOf(before, when.serverAt));
+  if (putsBack.includeChanged)
+    return { values: befores, maySkip: false };
+  const changed = wasChangedSince(findings, first, when);
+  const values = changed ? [] : befores.filter(before => !sameSetting(before, asOf(first.setting, when.serverAt)));
+  return { values, maySkip: changed !== false || values.length < befores.length };
+}
+
+type Case = { wanted: Wanted; putsBack: NonNullable<Tap['putsBack']>; when: When };
+
+function checkPutBack(findings: Findings, wanted: Wanted, tap: Tap): boolean {
   const { commands, expect } = findings;
-  const asks = asksOf(findings, tap.machine, tap.setting.type);
-  const actionId = commands.find(({ id }) => id === tap.putsBack)?.actionId;
-  const putBack = asks.find(({ id }) => id === tap.id);
   const row = rowOf(findings, tap);
-  const earlier = commands.slice(0, row ? commands.indexOf(row) : 0).map(({ id }) => id);
-  const tries = asks.filter(ask => ask.actionId === actionId && earlier.includes(ask.id));
-  const [first, last] = [tries[0], tries.at(-1)];
-  if (!putBack) {
-    const wronglySkipped = row?.reason === 'no_change' && last?.state === 'acked';
-    expect(13, !wronglySkipped, 'Put back skipped a machine that the action had changed');
+  const asked = wanted.wants.find(want => want.tap === tap);
+  if (!row || !tap.putsBack || !(asked || isPutBackSkip(row.reason)))
+    return false;
+  const earlier = wanted.wants.filter(want => commands.indexOf(rowOf(findings, want.tap)!) < commands.indexOf(row));
+  const when = { at: row.createdAt, serverAt: row.serverAt, earlier };
+  const allowed = allowedFor(findings, { wanted, putsBack: tap.putsBack, when });
+
+  // A Retry repeats what the Put back asked, although that has itself changed the machine since.
+  const last = earlier.at(-1);
+  if (last && tap.repeats && (last.tap.repeats ?? last.tap.id) === tap.repeats) {
+    allowed.values.push(last.setting, asOf(last.setting, when.serverAt));
+    allowed.maySkip = mayHaveChangedUnasked(findings, last, when.at);
+  }
+  if (!asked) {
+    expect(13, allowed.maySkip, 'Put back skipped a machine that it should have put back');
     return false;
   }
-  expect(13, first !== undefined, 'Put back changed a machine that the action had not addressed');
-  if (!first || !last)
-    return false;
-
-  const before = statesDuring(tap.machine.reported, first.createdAt, first.createdAt);
-  expect(13, sameSetting(putBack.setting, tap.setting), 'Put back asked for another value than the phone showed');
-  expect(13, before.some(state => has(state, putBack.setting)), 'Put back asked for a value that was not there before');
-  const overridden = asks.some(ask => ask.order > last.order && ask.order < putBack.order
-    && ask.source !== 'machine' && !sameSetting(ask.setting, last.setting));
-  expect(13, !overridden, 'Put back undid what someone had asked for since');
+  const isRight = allowed.values.some(value => sameSetting(value, asked.setting));
+  expect(13, isRight, allowed.values.length > 0
+    ? 'Put back asked for another value than was wanted before'
+    : 'Put back changed a machine that it should have left alone');
+  const wasShown = sameSetting(asked.setting, tap.setting) || tap.setting.type === 'timer';
+  expect(13, wasShown, 'Put back asked for another value than the phone showed');
   return true;
 }
 
-export function checkPutBacks(findings: Findings): Record<string, number> {
-  return { 'put back': findings.taps.filter(tap => tap.putsBack && checkPutBack(findings, tap)).length };
+/** A phone that knows all there is to know leaves out no machine that is to be put back. */
+function checkOffer(findings: Findings, wanteds: Wanted[], offer: PutBackOffer): void {
+  const { gesture, at, serverAt, machines } = offer;
+  const cases = machines.map(({ machine, lastTap, knewOrder, addressed }) => {
+    const wanted = wanteds.find(each => each.machine === machine && each.type === lastTap.setting.type)!;
+    const earlier = wanted.wants.filter(({ createdAt }) => createdAt <= at);
+    const last = earlier.at(-1);
+    const knewAll = last?.tap === lastTap && last.order === knewOrder && (lastTap.repeats ?? lastTap.id) === gesture;
+    const putsBack = { gesture, includeChanged: false };
+    return { knewAll, addressed, ...allowedFor(findings, { wanted, putsBack, when: { at, serverAt, earlier } }) };
+  });
+  if (cases.some(({ addressed }) => addressed) || cases.every(({ knewAll }) => knewAll)) {
+    const leftOut = cases.some(({ knewAll, addressed, maySkip }) => knewAll && !addressed && !maySkip);
+    findings.expect(13, !leftOut, 'the phone left a machine out of Put back');
+  }
+}
+
+export function checkPutBacks(findings: Findings, wanteds: Wanted[]): Record<string, number> {
+  findings.offers.forEach(offer => checkOffer(findings, wanteds, offer));
+  const made = wanteds.flatMap(wanted => findings.taps.filter(tap => (
+    tap.machine === wanted.machine && tap.setting.type === wanted.type && checkPutBack(findings, wanted, tap)
+  )));
+  return {
+    'put back': made.length,
+    'put back from Activity': made.filter(({ putsBack }) => putsBack?.entry).length,
+    'put back by Retry': made.filter(({ repeats }) => repeats).length,
+  };
 }

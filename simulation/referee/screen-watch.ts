@@ -1,10 +1,11 @@
-import type { SettingType, Verdict } from '@scent/core';
+import type { SettingType } from '@scent/core';
 import type { MachineEntry } from '../../apps/mobile/src/stores/machines/machine-entry';
+import type { Verdict } from '../../apps/mobile/src/stores/machines/verdict';
 import type { SimMachine } from '../sim-machine';
 import type { SimPhone } from '../sim-phone';
 import type { Evidence, Showing, Tap } from './evidence';
-import { SETTING_TYPES } from '@scent/core';
-import { nameOf } from '../sim-machine';
+import { isSameState } from '../sim-machine';
+import { TYPES } from './evidence';
 
 type Said = Pick<Showing, 'setting' | 'tap'> & { verdict: Verdict };
 
@@ -21,7 +22,7 @@ export class ScreenWatch {
       const entry = this.phone.entry(machine);
       if (entry)
         this.checkForward(machine, entry);
-      for (const type of SETTING_TYPES) {
+      for (const type of TYPES) {
         const shown = this.phone.inFront ? entry : undefined;
         const mark = shown?.missed[type];
         this.note(machine, `own ${type}`, shown && this.ownVerdict(machine, shown, type));
@@ -36,7 +37,7 @@ export class ScreenWatch {
 
   private ownVerdict(machine: SimMachine, { attempts, verdicts }: MachineEntry, type: SettingType): Said | undefined {
     const [tap, verdict] = [this.tapOn(machine, attempts[type]?.tap.id), verdicts[type]];
-    return tap && verdict && { setting: tap.setting, verdict, tap };
+    return tap && verdict && { setting: attempts[type]!.setting, verdict, tap };
   }
 
   private note(machine: SimMachine, place: string, said: Said | undefined): void {
@@ -63,7 +64,7 @@ export class ScreenWatch {
   /** What a phone has confirmed must walk forward through the states that the machine was really in. */
   private checkForward(machine: SimMachine, { confirmed }: MachineEntry): void {
     const from = this.reached.get(machine) ?? 0;
-    const index = machine.timeline.findIndex((state, at) => at >= from && nameOf(state) === nameOf(confirmed));
+    const index = machine.timeline.findIndex((state, at) => at >= from && isSameState(state, confirmed));
     this.evidence.expect(6, index >= 0, 'a phone went back to an earlier state');
     this.reached.set(machine, Math.max(index, from));
   }

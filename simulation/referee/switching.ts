@@ -1,27 +1,41 @@
 import type { SimMachine } from '../sim-machine';
 import type { Findings, Tap } from './evidence';
-import { COMMAND_LIFETIME_MS, isPutBackSkip, isSettled, SECOND } from '@scent/core';
+import type { StoredCommand } from './server-records';
+import type { Wanted } from './wanted';
+import { COMMAND_LIFETIME_MS, endOf, isPutBackSkip, isSettingType, isSettled, sameSetting, SECOND } from '@scent/core';
 import { LINK_LAPSES_MS } from '../../apps/server/src/machine/presence';
 import { CLEAR_DELAY_MS } from '../hop';
 import { carriedOutAt, rowOf, tapOf, wasPressed } from './evidence';
+import { isOnLane } from './troubles';
 
 // The promises about what machines and records do.
 
 /** Links that are back this soon after a tap leave time for a repeat on each hop. */
 const IN_TIME_MS = 4 * SECOND;
 
-function checkMachine({ world, tapByWireId, orders, expect }: Findings, machine: SimMachine): void {
+/** An order's command lives as long as any other, so the order may have ended a little earlier. */
+function wasOrdered({ orders }: Findings, power: Wanted, { command, at }: SimMachine['carriedOut'][number]): boolean {
+  const since = at - COMMAND_LIFETIME_MS;
+  const changes = [...orders.map(order => order.at), ...power.wants.map(({ createdAt }) => createdAt)];
+  return [since, ...changes.filter(time => since <= time && time <= at)].some((time) => {
+    const order = power.orderAt(time);
+    return order && command.type === 'power' && sameSetting(order.setting, command);
+  });
+}
+
+function checkMachine(findings: Findings, power: Wanted): void {
+  const { world, tapByWireId, expect } = findings;
+  const { machine } = power;
   const latest = new Map<string, number>();
   for (const { command, at } of machine.carriedOut) {
-    if (command.type !== 'power' && command.type !== 'intensity')
+    if (!isSettingType(command.type))
       continue;
     expect(5, command.seq > (latest.get(command.type) ?? -1), 'a machine carried out a command after a later one');
     latest.set(command.type, command.seq);
 
     const tap = tapByWireId.get(command.id);
-    const isOff = command.type === 'power' && command.payload.power === 'off';
-    const ordered = isOff && orders.some(order => order.machine === machine && order.at <= at);
-    expect(10, tap ? tap.allowed : ordered, 'a machine carried out what nobody with access asked for');
+    const isAllowed = tap ? tap.allowed : wasOrdered(findings, power, { command, at });
+    expect(10, isAllowed, 'a machine carried out what nobody with access asked for');
     if (!tap)
       continue;
     expect(4, at <= tap.at + COMMAND_LIFETIME_MS, 'a machine acted after the 10 s');
@@ -48,13 +62,13 @@ function hadAFairChance({ troubles, taps, revokedAt }: Findings, tap: Tap): bool
 
   // A link whose first report was lost, or that has lapsed, is unknown to the server until the next heartbeat.
   const lastHeardAt = machine.reported.findLast(report => report.at <= at)?.at ?? 0;
-  const lostReports = own.filter(({ party, direction }) => party === machine && direction === 'up');
-  const firstReportLost = own.some(outage => outage.outage && outage.party === machine
+  const lostReports = own.filter(trouble => trouble.party === machine && trouble.with === 'up');
+  const firstReportLost = own.some(outage => !isOnLane(outage) && outage.party === machine
     && lostReports.some(({ from, until }) => from <= outage.until && until >= outage.from));
   const linkIsKnown = !firstReportLost && end - lastHeardAt <= LINK_LAPSES_MS;
   // A delayed reading of the server's clock shortens a tap's time on purpose.
-  const readingsWereFresh = tap.clockWasGood && own.every(({ party, direction, longestDelay }) => (
-    party !== phone || direction !== 'down' || longestDelay <= CLEAR_DELAY_MS
+  const readingsWereFresh = tap.clockWasGood && own.every(trouble => (
+    trouble.party !== phone || trouble.with !== 'down' || trouble.longestDelay <= CLEAR_DELAY_MS
   ));
   // With its first answer lost, the machine answers a copy of the command after its button was pressed.
   const buttonCameBetween = lostReports.length > 0 && wasPressed(machine, setting, { from: at, until: end });
@@ -64,9 +78,16 @@ function hadAFairChance({ troubles, taps, revokedAt }: Findings, tap: Tap): bool
   return backInTime && linkIsKnown && readingsWereFresh && unrivalled && undisturbed && keptAccess;
 }
 
-export function checkSwitching(findings: Findings): { 'carried out': number; 'bound to succeed': number } {
-  const { world, taps, commands, expect } = findings;
-  world.machines.forEach(machine => checkMachine(findings, machine));
+function isRefusedTimer({ setting, machine, phone }: Tap, row: StoredCommand | undefined): boolean {
+  const isBoost = setting.type === 'timer' && setting.payload.timer?.kind === 'boost';
+  return (row?.reason === 'unsupported' && !machine.flash.hasTimers)
+    || (row?.reason === 'ended' && endOf(setting) <= row.serverAt)
+    || (row?.reason === 'forbidden' && isBoost && phone.caller.id !== 'owner');
+}
+
+export function checkSwitching(findings: Findings, wanteds: Wanted[]): Record<string, number> {
+  const { taps, commands, expect } = findings;
+  wanteds.filter(({ type }) => type === 'power').forEach(power => checkMachine(findings, power));
 
   for (const row of commands) {
     const tap = tapOf(findings, row);
@@ -78,7 +99,7 @@ export function checkSwitching(findings: Findings): { 'carried out': number; 'bo
   const dueToSucceed = taps.filter(tap => hadAFairChance(findings, tap));
   for (const tap of dueToSucceed) {
     const row = rowOf(findings, tap);
-    const refusedRightly = isPutBackSkip(row?.reason) || row?.reason === 'offline';
+    const refusedRightly = isPutBackSkip(row?.reason) || row?.reason === 'offline' || isRefusedTimer(tap, row);
     expect(5, row?.reason !== 'superseded', 'the last tap gave way to an earlier one');
     expect('3 and 8', row?.state === 'acked' || refusedRightly, 'a tap failed although its links were back in time');
   }

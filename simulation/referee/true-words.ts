@@ -1,7 +1,9 @@
-import type { Verdict } from '@scent/core';
+import type { Verdict } from '../../apps/mobile/src/stores/machines/verdict';
+import type { SimMachine } from '../sim-machine';
 import type { Ask, Findings, Showing } from './evidence';
-import { COMMAND_LIFETIME_MS, isPutBackSkip, sameSetting, SECOND } from '@scent/core';
-import { asksOf, carriedOutAt, has, rowOf, statesDuring, tapOf, wasPressed } from './evidence';
+import { COMMAND_LIFETIME_MS, endOf, isPutBackSkip, sameSetting, SECOND } from '@scent/core';
+import { wasNotSent } from '../../apps/mobile/src/stores/machines/verdict';
+import { asksOf, carriedOutAt, has, rowOf, statesDuring, tapOf, wasPressed, whenServerReached } from './evidence';
 
 // Promise 11. Each verdict that a phone showed is held against what the machine really did.
 
@@ -40,8 +42,10 @@ function isDone({ machine, setting, since, from }: Case): boolean {
 }
 
 /** The command never took effect, or the button undid it before any report showed that it had. */
-function hasFailed({ findings, machine, setting, speaking, tap, from }: Case): boolean {
-  const taps = speaking.length > 0 ? speaking.map(ask => tapOf(findings, ask)) : [tap];
+function hasFailed({ findings, machine, setting, speaking, tap, from, verdict }: Case): boolean {
+  const row = tap && rowOf(findings, tap);
+  const wasTurnedAway = row?.order === null && row.reason === verdict.reason;
+  const taps = speaking.length > 0 && !wasTurnedAway ? speaking.map(ask => tapOf(findings, ask)) : [tap];
   return taps.every((each) => {
     const at = each && carriedOutAt(findings, each);
     return at === undefined || wasPressed(machine, setting, { from: at, until: from });
@@ -56,12 +60,15 @@ function wasChangedSince({ findings, machine, setting, asks, tap, from }: Case):
     && (ask.source === 'machine' || !sameSetting(ask.setting, setting))
     && (tapOf(findings, ask)?.phone !== tap.phone || tapOf(findings, ask)!.number > tap.number));
   const skipped = isPutBackSkip(rowOf(findings, tap)?.reason);
-  return askedAnew || skipped || wasPressed(machine, setting, { from: tap.at, until: from });
+  const ordered = machine.carriedOut.some(({ command, at }) => (
+    command.type === setting.type && !findings.tapByWireId.has(command.id) && tap.at <= at && at <= from
+  ));
+  return askedAnew || skipped || ordered || wasPressed(machine, setting, { from: tap.at, until: from });
 }
 
 function isWaiting({ findings, tap, asks, setting, until, lagMs }: Case): boolean {
   const endOf = (at: number) => at + COMMAND_LIFETIME_MS;
-  const slackMs = REVIEW_MS + lagMs + findings.steppedBackMs + asks.length;
+  const slackMs = REVIEW_MS + lagMs + findings.steppedMs + asks.length;
   return (tap !== undefined && (tap.phoneLeft || until <= endOf(tap.at)))
     || asks.some(ask => sameSetting(ask.setting, setting) && until <= endOf(ask.createdAt) + slackMs);
 }
@@ -72,10 +79,9 @@ function wasNeverTaken({ findings, tap }: Case): boolean {
 
 const IS_TRUE: Record<Verdict['kind'], (shown: Case) => boolean> = {
   done: isDone,
-  failed: hasFailed,
+  failed: shown => (wasNotSent(shown.verdict) ? wasNeverTaken(shown) : hasFailed(shown)),
   changed: wasChangedSince,
   waiting: isWaiting,
-  not_sent: wasNeverTaken,
   unconfirmed: () => true,
 };
 
@@ -89,6 +95,22 @@ function blamesRightly({ findings, verdict, phone, speaking, tap, since, from }:
   return linkFailed || (tap?.phoneLeft === true && since <= from);
 }
 
+/** All is quiet now, so whatever a phone still counts as done must be so, and little can be unknown. */
+function checkLastWords(findings: Findings, machine: SimMachine): void {
+  const { world, expect } = findings;
+  for (const { attempts, verdicts } of world.phones.flatMap(phone => phone.entry(machine) ?? [])) {
+    for (const { setting } of Object.values(attempts)) {
+      const kind = verdicts[setting.type]?.kind;
+      const isAsAsked = has(machine.flash, setting) || (endOf(setting) < Infinity && machine.flash.timer === null);
+      expect(11, kind !== 'done' || isAsAsked, 'a machine counts as done, and is not as asked');
+      // No report tells whether a timer that has ended was ever there.
+      const hasEnded = whenServerReached(findings, endOf(setting), 0) <= world.clock.now();
+      const isUnknown = kind === 'waiting' || (kind === 'unconfirmed' && !hasEnded);
+      expect(11, !isUnknown, 'a verdict stayed unknown when all was known');
+    }
+  }
+}
+
 export function checkWords(findings: Findings): Record<string, number> {
   const { world, showings, expect } = findings;
   const counts: Record<string, number> = {};
@@ -97,22 +119,16 @@ export function checkWords(findings: Findings): Record<string, number> {
     const { kind, reason } = showing.verdict;
     expect(11, IS_TRUE[kind](shown), `"${kind}" was shown, and was not true`);
     expect(11, blamesRightly(shown), `"${reason}" was blamed, and was not the cause`);
-    counts[`shown as ${kind}`] = (counts[`shown as ${kind}`] ?? 0) + 1;
+    const name = `shown as ${wasNotSent(showing.verdict) ? 'not sent' : kind}`;
+    counts[name] = (counts[name] ?? 0) + 1;
   }
 
   for (const machine of world.machines) {
     const noted = findings.commands.filter(row => row.machineId === machine.id && row.source === 'machine');
     const real = (index: number) => machine.pressedAt[index] ?? Infinity;
     expect(11, noted.every(({ createdAt }, index) => real(index) <= createdAt), 'the button was blamed unpressed');
-
-    // All is quiet now, so whatever a phone still counts as done must be so.
-    for (const { attempts, verdicts } of world.phones.flatMap(phone => phone.entry(machine) ?? [])) {
-      for (const { setting } of Object.values(attempts)) {
-        const kind = verdicts[setting.type]?.kind;
-        expect(11, kind !== 'done' || has(machine.flash, setting), 'a machine counts as done, and is not as asked');
-        expect(11, kind !== 'waiting' && kind !== 'unconfirmed', 'a verdict stayed unknown when all was known');
-      }
-    }
+    if (machine.isThere)
+      checkLastWords(findings, machine);
   }
   return counts;
 }

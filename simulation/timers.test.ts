@@ -1,0 +1,83 @@
+import { HOUR, MINUTE, SECOND } from '@scent/core';
+import { describe, expect, it } from 'vitest';
+import { removeMachine } from '../apps/server/src/control/machine-settings';
+import { issueClaim, registerMachine } from '../apps/server/src/control/pairing';
+import { idsOf } from './cases';
+import { createWorld, GUEST, OWNER } from './world';
+
+async function oneRunning(settings = {}) {
+  const made = await createWorld({ machines: [{ power: 'on', ...settings }] });
+  const { world, phone, machines } = made;
+  const inMs = ms => world.clock.now() + ms;
+  async function set(timer) {
+    phone.control.setGroup(idsOf(machines), { type: 'timer', payload: { timer } });
+    await world.advance(100);
+  }
+  return { ...made, inMs, set, verdict: () => phone.entry(made.machine).verdicts.timer.kind };
+}
+
+describe('a timer', () => {
+  it('uses oil at the boost\'s level, with the server gone for all of it', async () => {
+    const { world, machine, inMs, set } = await oneRunning({ power: 'off' });
+    await set({ kind: 'boost', untilUtcMs: inMs(27 * MINUTE), intensity: 10 });
+    world.killServer();
+    machine.pressButton();
+    await world.advance(27 * MINUTE - SECOND);
+    machine.pressButton();
+    await world.advance(MINUTE);
+    await world.server.start();
+    await world.advance(SECOND);
+    const [{ oil, timer }] = await world.server.context.fleet.read([machine.id]);
+    expect([timer, oil.usedMl]).toEqual([null, expect.closeTo(12 * 15 * 10 * 0.001)]);
+  });
+
+  it('is not called failed if it may have run and ended unheard', async () => {
+    const { world, machine, inMs, set, verdict } = await oneRunning();
+    machine.hop.up.lose();
+    await set({ kind: 'pause', fromUtcMs: inMs(0), untilUtcMs: inMs(20 * SECOND) });
+    await world.advance(30 * SECOND);
+    machine.hop.up.clear();
+    await world.advance(MINUTE);
+    expect(verdict()).toBe('unconfirmed');
+  });
+
+  it('is not called done for having run out, while the machine may have taken another', async () => {
+    const { world, phone, machine, inMs, set, verdict } = await oneRunning();
+    await set({ kind: 'boost', untilUtcMs: inMs(5 * SECOND), intensity: 9 });
+    machine.hop.up.lose();
+    await set({ kind: 'boost', untilUtcMs: inMs(HOUR), intensity: 9 });
+    machine.hop.down.lose();
+    phone.control.putBackGroup();
+    await world.advance(11 * SECOND);
+    expect(verdict()).toBe('unconfirmed');
+  });
+
+  it('is booked once, however many other switch-offs its machine misses while it is away', async () => {
+    const { world, phone, machine, inMs, set } = await oneRunning();
+    await set({ kind: 'off', atUtcMs: inMs(5 * SECOND) });
+    machine.disconnect();
+    for (let missed = 0; missed < 6; missed++) {
+      await set({ kind: 'off', atUtcMs: inMs(15 * SECOND) });
+      await world.advance(20 * SECOND);
+    }
+    machine.reconnect();
+    await world.advance(SECOND);
+    expect([world.server.errors, phone.entry(machine).confirmed]).toMatchObject([[], { power: 'off', missed: [] }]);
+    expect((await world.rows('actions')).filter(({ cause }) => cause === 'timer')).toHaveLength(7);
+  });
+});
+
+describe('firmware without timers', () => {
+  it('goes to a second owner with the factory settings, and is sent no timer', async () => {
+    const { world, machine } = await oneRunning({ hasTimers: false, intensity: 9 });
+    machine.unplug();
+    await world.run(context => removeMachine(context, { caller: OWNER, id: machine.id }));
+    const { serial, flash } = machine;
+    flash.binding.claim = await world.run(context => issueClaim(context, GUEST, { serial, secret: flash.secret }));
+    machine.plugIn();
+    await world.advance(SECOND);
+    const seen = await world.run(context => registerMachine(context, GUEST, { serial, timeZone: 'UTC' }));
+    expect(seen).toMatchObject({ power: 'off', intensity: 5, hasTimers: false });
+    expect(machine.hop.down.sent.map(({ type }) => type)).not.toContain('timer');
+  });
+});
