@@ -29,7 +29,7 @@ export const SharingScreen = machineScreen(({ entry: { confirmed: { id, name } }
               key={grant.id}
               guest={grant}
               details={[t(`sharing.state.${grant.state}`), windowText(grant), grant.canEditSchedule && canEdit]}
-              warning={t('sharing.revokeHelp', { email: grant.guestEmail })}
+              warning={t('sharing.revokeHelp', { email: grant.guestEmail, window: windowText(grant) })}
               revoke={() => sharingApi.revoke(grant)}
             />
           ))}
