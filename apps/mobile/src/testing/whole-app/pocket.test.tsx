@@ -13,6 +13,7 @@ it('schedules a notification on leaving with a machine unconfirmed, which leads 
   await rooms[0].set({ withholdAcks: true });
   await tap(/^All off/);
   await screen.findByText('1 of 2');
+  await tap('Menu');
   await tap('Account');
   await heading('Account');
 
