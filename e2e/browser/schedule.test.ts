@@ -77,7 +77,7 @@ it('asks before it replaces a schedule that changed meanwhile, and before it dis
   const { owner, machine, phone } = await onSchedule();
   await phone.tap('Add slot');
   await owner.put(`/machines/${machine.id}/schedule`, { slots: [EVENING] });
-  await expect(phone.page.getByText('18:00–20:00')).toBeAttached();
+  await expect(phone.page.getByText('18:00–20:00', { exact: true })).toBeAttached();
   await phone.tap('Done');
 
   await phone.tap('Discard changes');
