@@ -19,7 +19,7 @@ it('closes a hotel of 40 with one tap, names the three that did not go off, and 
   await expect(phone.result).toContainText('37 of 40');
   await expect(phone.result).toContainText('37 off · 3 didn\'t respond');
   await expect(phone.summary).toHaveText('37 off · 3 not confirmed');
-  expect(await phone.heard(), 'one toast and one result, however many failed').toHaveLength(2);
+  expect(await phone.heard(), 'one result and no toast, however many failed').toHaveLength(1);
   expect(await topOfList()).toEqual(before);
 
   await rooms[0].do('press-button');
@@ -52,7 +52,6 @@ it('acts on one place, whatever its spelling, or on a selection', async () => {
   await phone.tap('Set level 5');
   await expect(phone.result).toContainText('2 at level 5');
 
-  await phone.tap('Select');
   await phone.tap('Select all');
   await phone.tap('Off');
   await expect(phone.summary).toHaveText('3 off');
@@ -70,7 +69,7 @@ it('never counts an offline machine as off, and offers the retry when it returns
 
   await phone.tap('All off (2)');
   await expect(phone.result).toContainText('1 off · Hall offline');
-  await phone.page.getByRole('tab', { name: /Needs attention/ }).click();
+  await phone.tap(/Needs attention/);
   await expect(phone.page.getByTestId('machine-card')).toHaveCount(1);
 
   await hall.do('plug-in');
@@ -78,7 +77,7 @@ it('never counts an offline machine as off, and offers the retry when it returns
   expect((await hall.state()).power).toBe('on');
   await phone.toast.getByRole('button', { name: 'Retry' }).click();
   await expect(phone.result).toContainText('2 off');
-  await expect(phone.card('Hall'), 'it stays in the tab while that is open').toContainText('Off');
+  await expect(phone.card('Hall'), 'it stays in view while the filter holds').toContainText('Off');
 });
 
 it('shows one phone\'s taps and a machine\'s button on another, and prompts once when the sign-in ends', async () => {
@@ -91,6 +90,7 @@ it('shows one phone\'s taps and a machine\'s button on another, and prompts once
   for (const phone of [first, second])
     await expect(phone.power('Bar')).not.toBeChecked();
 
+  await first.tap('Menu');
   await first.tap('Account');
   await first.tap('Sign out everywhere');
   await first.sheet.getByRole('button', { name: 'Sign out everywhere' }).click();

@@ -93,7 +93,7 @@ it('keeps the mark and the typed slots of a schedule that a machine missed, thro
   await phone.open('Bar 1');
   for (const button of [/^Schedule/, 'Add slot', 'Done', 'Save'])
     await phone.tap(button);
-  const slot = phone.page.getByText(/\d\d:\d\d\s?–\s?\d\d:\d\d/);
+  const slot = phone.text(/\d\d:\d\d\s?–\s?\d\d:\d\d/);
   const typed = await slot.textContent();
   await passDeadline(closing, 1);
 

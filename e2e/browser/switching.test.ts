@@ -102,6 +102,7 @@ it('checks another server\'s address before using it, and keeps nothing of an ac
   const [stand, other] = [await standIn(), await standIn()];
   const phone = await stand.phone(DEMO_ACCOUNT);
   await phone.power('Bar').click();
+  await phone.tap('Menu');
   await phone.tap('Account');
   await phone.tap('Sign out');
   await phone.tap(/^Server/);

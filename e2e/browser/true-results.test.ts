@@ -133,22 +133,18 @@ it('takes a double tap for one, on a selection\'s On and level and on the failur
   const { stand, owner, places, machines } = opening;
   const phone = await stand.phone(owner);
   const twice = (name, across) => phone.doubleTap(phone.button(name), { across, gapMs: 250 });
-  async function selectTwo() {
-    await phone.tap('Select');
-    await phone.open('Bar 1');
-    await phone.open('Bar 2');
-  }
-
-  await selectTwo();
+  await phone.tap('Select');
+  await phone.open('Bar 1');
+  await phone.open('Bar 2');
   await twice('On', 0.9);
   await expect(phone.result).toContainText('2 on');
-  await selectTwo();
   await phone.tap('Level');
   await phone.page.getByRole('slider').press('ArrowRight');
   await twice('Set level 6', 0.25);
   await expect(phone.result).toContainText('2 at level 6');
   expect(await countOn(machines)).toBe(2);
 
+  await phone.tap('Close selection');
   await silence(places.Bar.slice(0, 2));
   await phone.tap('All off (40)');
   await passDeadline(opening, 2);

@@ -21,28 +21,31 @@ const unanswered = () => new Promise(() => {});
 const NO_EXTRAS = { unreadAlerts: 0, newestAlertId: null, upcomingAccess: [], sharedBy: [] };
 const NO_NEWS = { machines: [], partial: true, removed: [], commands: [], ...NO_EXTRAS };
 
-/** Shows a screen over the real control logic. The test plays the server, by answering the held poll. */
-export function showScreen(Screen, machines) {
-  const polls = [];
-  const sent = [];
-  const clock = new FakeClock();
+/** The real control logic. Calls that the test doesn't play stay unanswered. */
+export function startControl(clock, calls, saved) {
   const control = new MachineControl({
     clock,
     wallNow: clock.now,
     random: () => 0,
     numberTap,
-    saved: { machines },
-    transport: {
-      poll: () => new Promise(answer => polls.push(answer)),
-      send: request => new Promise(() => sent.push(request)),
-      ping: unanswered,
-      lookUp: unanswered,
-      dismiss: unanswered,
-    },
+    saved,
+    transport: { send: unanswered, ping: unanswered, lookUp: unanswered, dismiss: unanswered, ...calls },
     onNotice: () => {},
     onSignedOut: () => {},
   });
   control.resume();
+  return control;
+}
+
+/** Shows a screen over the real control logic. The test plays the server, by answering the held poll. */
+export function showScreen(Screen, machines) {
+  const polls = [];
+  const sent = [];
+  const clock = new FakeClock();
+  const control = startControl(clock, {
+    poll: () => new Promise(answer => polls.push(answer)),
+    send: request => new Promise(() => sent.push(request)),
+  }, { machines });
   const Stack = createNativeStackNavigator();
   render(
     <QueryClientProvider client={new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } })}>

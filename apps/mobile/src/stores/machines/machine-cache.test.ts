@@ -1,12 +1,11 @@
 import { MINUTE } from '@scent/core';
 import { accountStorage } from '@/lib/storage';
 import { useSession } from '@/stores/session/session-store';
-import { machine } from '@/testing/machines';
+import { machine, startControl } from '@/testing/machines';
 import { FakeClock } from '../../../../../packages/core/src/testing/fake-clock';
 import released from './fixtures/phone-2.json';
 import { putBackPlan, verdictsOf } from './group';
 import { keepCached, readSaved } from './machine-cache';
-import { MachineControl } from './machine-control';
 
 jest.mock('@/lib/notifications', () => ({}));
 jest.mock('@/lib/background-task', () => ({ defineBackgroundTask: () => {} }));
@@ -27,30 +26,14 @@ afterEach(() => {
 
 function openApp(now = CLOSED_AT) {
   const clock = new FakeClock(now);
-  const [polls, sent] = [[], []];
-  const unanswered = () => new Promise(() => {});
-  const control = new MachineControl({
-    clock,
-    wallNow: clock.now,
-    random: () => 0,
-    numberTap: () => ({ id: `tap ${sent.length}`, clientId: 'phone', seq: sent.length }),
-    saved: readSaved(),
-    transport: {
-      poll: () => new Promise(answer => polls.push(answer)),
-      send: request => new Promise(() => sent.push(request)),
-      ping: unanswered,
-      lookUp: unanswered,
-    },
-    onNotice: () => {},
-    onSignedOut: () => {},
-  });
+  const polls = [];
+  const control = startControl(clock, { poll: () => new Promise(answer => polls.push(answer)) }, readSaved());
   const { flush } = keepCached(control.store, 'token');
-  control.resume();
   async function list(machines) {
     polls.at(-1)({ status: 200, etag: 'list', serverTime: clock.now(), body: { machines, removed: [] } });
     await clock.advance(0);
   }
-  return { control, sent, flush, list, state: control.store.getState };
+  return { control, flush, list, state: control.store.getState };
 }
 
 const marksIn = ({ entries }) => [...entries.values()].map(({ missed }) => Object.values(missed));

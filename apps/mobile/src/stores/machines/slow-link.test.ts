@@ -1,22 +1,11 @@
-import { machine } from '@/testing/machines';
+import { machine, startControl } from '@/testing/machines';
 import { FakeClock } from '../../../../../packages/core/src/testing/fake-clock';
-import { MachineControl } from './machine-control';
 
 function controlOnSlowLink() {
   const clock = new FakeClock();
   const calls = { poll: [], send: [] };
   const note = kind => (_request, options) => new Promise(answer => calls[kind].push({ ...options, answer }));
-  const control = new MachineControl({
-    clock,
-    wallNow: clock.now,
-    random: () => 0,
-    numberTap: () => ({ id: 'tap', clientId: 'phone', seq: 1 }),
-    saved: { machines: [machine('Hall')] },
-    transport: { poll: note('poll'), send: note('send') },
-    onNotice: () => {},
-    onSignedOut: () => {},
-  });
-  control.resume();
+  const control = startControl(clock, { poll: note('poll'), send: note('send') }, { machines: [machine('Hall')] });
 
   async function trickle(call, seconds) {
     for (let second = 0; second < seconds; second++) {
@@ -69,21 +58,10 @@ function controlOverTls(roundTripMs) {
     link.pending.add(fail);
     signal.addEventListener('abort', fail);
   });
-  const control = new MachineControl({
-    clock,
-    wallNow: clock.now,
-    random: () => 0.5,
-    numberTap: () => ({ id: 'tap', clientId: 'phone', seq: 1 }),
-    saved: { machines: [machine('Hall')] },
-    transport: {
-      poll: ({ etag }, options) => call(() => ({ status: etag ? 304 : 200 }), options),
-      send: (request, { signal }) => call(() => ({ status: link.arrived.push(request) && 200 }), { signal }),
-      lookUp: () => new Promise(() => {}),
-    },
-    onNotice: () => {},
-    onSignedOut: () => {},
-  });
-  control.resume();
+  const control = startControl(clock, {
+    poll: ({ etag }, options) => call(() => ({ status: etag ? 304 : 200 }), options),
+    send: (request, { signal }) => call(() => ({ status: link.arrived.push(request) && 200 }), { signal }),
+  }, { machines: [machine('Hall')] });
   const seen = new Set();
   control.store.subscribe(({ server }) => seen.add(server));
   function dropConnections() {
