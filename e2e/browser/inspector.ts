@@ -4,7 +4,7 @@ import axe from 'axe-core';
 // WCAG 2.2 adds only a target size, and `layoutFaults` asks for a larger one.
 const STANDARDS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
-/** Runs in the page. Finds what sticks out sideways, is too small for a thumb, or must not lie under the toast. */
+/** Runs in the page. Finds what sticks out sideways or is too small for a thumb. */
 function layoutFaults() {
   const shown = selector => [...document.querySelectorAll(selector)]
     .filter(node => node.checkVisibility({ visibilityProperty: true }));
@@ -12,19 +12,28 @@ function layoutFaults() {
   const controls = shown(`input, ${roles.map(role => `[role=${role}]:not([aria-hidden])`)}`);
   const scrollsSideways = node => Boolean(node)
     && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
-  const misfits = controls.flatMap((node) => {
+  return controls.flatMap((node) => {
     const { width, height, left, right } = node.getBoundingClientRect();
     const sticksOut = !scrollsSideways(node) && (left < -1 || right > window.innerWidth + 1);
     return width < 43.5 || height < 43.5 || sticksOut ? [`${node.ariaLabel}: ${width}×${height} at ${left}`] : [];
   });
+}
 
-  const toast = shown('[data-testid=toast]')[0]?.getBoundingClientRect();
-  const dock = '[aria-label^="All o"], [data-testid=group-result]';
-  const covered = shown(`[role=tab], [data-testid=summary], [aria-label$=" power"], ${dock}`).filter((node) => {
+/** Runs in the page. Names the tabs, counts, power buttons, section switches and parts of the dock under the toast. */
+export function underToast() {
+  const toast = document.querySelector('[data-testid=toast]')?.getBoundingClientRect();
+  const toolbar = '[role=tab], [data-testid=summary], [aria-label^="Needs attention"]';
+  const switches = '[aria-label$=" power"], [data-testid=switches-many], [data-testid=group-result]';
+  // A card that has scrolled away is still laid out behind the header, but cut off by the list's edge.
+  const topOf = node => Math.max(
+    getComputedStyle(node).overflowY === 'visible' ? -Infinity : node.getBoundingClientRect().top,
+    node.parentElement ? topOf(node.parentElement) : -Infinity,
+  );
+  return [...document.querySelectorAll(`${toolbar}, ${switches}`)].filter((node) => {
     const { top, bottom } = node.getBoundingClientRect();
-    return toast && top < toast.bottom && bottom > toast.top;
-  });
-  return [...misfits, ...covered.map(node => `the toast covers ${node.ariaLabel ?? node.textContent}`)];
+    const overlaps = toast && Math.max(top, topOf(node), toast.top) < Math.min(bottom, toast.bottom);
+    return overlaps && node.checkVisibility({ visibilityProperty: true });
+  }).map(node => `the toast covers ${node.ariaLabel ?? node.textContent}`);
 }
 
 /** An alert's toast can come at any time, and has no contrast to measure while it fades in or out. */
@@ -48,7 +57,8 @@ export function inspector(phone, look) {
     await page.waitForTimeout(450);
     if (process.env.SCREENSHOTS)
       await page.screenshot({ path: join(process.env.SCREENSHOTS, `${look}-${name}.png`) });
-    faults.push(...(await page.evaluate(layoutFaults)).map(fault => `${name}: ${fault}`));
+    for (const check of [layoutFaults, underToast])
+      faults.push(...(await page.evaluate(check)).map(fault => `${name}: ${fault}`));
     const violations = await violationsAtRest(page);
     faults.push(...violations.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0].html.slice(0, 200)}`));
   }

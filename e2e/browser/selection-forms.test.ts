@@ -25,7 +25,7 @@ it('copies one machine\'s schedule to a selection, and can switch on those that 
   await expect(phone.button('Apply to 3')).toBeDisabled();
 
   await phone.tap('Copy from a machine');
-  await phone.tap('Room 1, 18:00–20:00 (Sat, Sun)');
+  await phone.tap('Room 1, Sat, Sun 18:00–20:00');
   await expect(phone.sheet).toContainText('1 schedule will be replaced');
   await phone.tap('Close');
   await phone.tap('Keep editing');
@@ -38,8 +38,10 @@ it('copies one machine\'s schedule to a selection, and can switch on those that 
 
 it('offers On after a refill to just the machines that an empty bottle stopped', async () => {
   const { machines, phone, withAll } = await threeRooms();
-  for (const machine of machines.slice(0, 2))
+  for (const machine of machines.slice(0, 2)) {
+    await machine.do('press-button');
     await machine.do('work', { level: 10, seconds: 20_000 });
+  }
   await expect(phone.toast).toBeVisible();
   await expect(phone.card('Room 2')).toContainText('Out of oil');
   await expect(phone.toast).toBeHidden();

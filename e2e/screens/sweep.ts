@@ -2,8 +2,8 @@ import { availableParallelism } from 'node:os';
 import { beforeAll, it } from 'vitest';
 import { SECOND_TAP_MS } from '../../apps/mobile/src/components/ui/second-tap';
 import { expect, watchInThisTest } from '../browser/harness';
-import { STOPS } from '../release/stops';
 import { reusablePhone } from './reusable-phone';
+import { STOPS } from './stops';
 
 /** A phone spends about half of its time waiting, and the other size of phone runs beside these. */
 const PHONES_AT_ONCE = availableParallelism() > 2 ? 3 : 2;

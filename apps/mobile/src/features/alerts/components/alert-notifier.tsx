@@ -35,7 +35,8 @@ function useAlertChecks(): void {
       timer = setTimeout(check, REST_MS);
       pushChannel.check().catch(() => checked = undefined);
     }
-    const unsubscribe = store.subscribe((state) => {
+    function follow() {
+      const state = store.getState();
       // Signing out clears the storage first, and the store changes once more after that.
       if (!useSession.getState().session)
         return;
@@ -44,7 +45,10 @@ function useAlertChecks(): void {
         seenAlerts.write([]);
       if (hasAlerts && alertStanding(state) !== checked)
         timer ??= setTimeout(check, GATHER_MS);
-    });
+    }
+    // The first list may have come before the screen was drawn.
+    follow();
+    const unsubscribe = store.subscribe(follow);
     return () => {
       unsubscribe();
       clearTimeout(timer);

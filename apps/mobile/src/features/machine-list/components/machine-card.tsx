@@ -105,7 +105,7 @@ function CardFace({ entry, ...props }: MachineCardProps & { entry: MachineEntry 
     oil: oilText(oilPercent, room),
     online: connected && t('machine.reach.online'),
   }), [status.level, oilPercent, room, connected]);
-  const label = [name, place, status.full, until, level, oil, online];
+  const label = [name, place, status.text, until, level, oil, online, status.full !== status.text && status.full];
   const frame = FRAMES[selected ? 'selected' : offline ? 'offline' : 'plain'];
 
   return (

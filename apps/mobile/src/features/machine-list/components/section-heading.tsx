@@ -16,7 +16,7 @@ export function SectionName({ title, count, children }: SectionNameProps) {
   return (
     <View className="flex-1">
       <View className="flex-row gap-1.5">
-        <Text role="heading" aria-level={2} variant="name" numberOfLines={1} className="shrink">{title}</Text>
+        <Text role="heading" aria-level={2} variant="name" numberOfLines={2} className="shrink">{title}</Text>
         <Text variant="label" tone="muted">{`(${count})`}</Text>
       </View>
       {children}

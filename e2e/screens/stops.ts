@@ -1,11 +1,12 @@
 import { DAY } from '@scent/core';
+import { passDeadline } from '../browser/closing-time';
 import { expect } from '../browser/harness';
 
-/** A step is a button to tap, fields to fill, or a function of the phone and the machines. */
-async function walk(phone, steps, rooms) {
+/** A step is a button to tap, fields to fill, or a function of the phone and the scene. */
+async function walk(phone, steps, scene) {
   for (const step of steps) {
     if (typeof step === 'function')
-      await step(phone, rooms);
+      await step(phone, scene);
     else if (typeof step === 'string' || step instanceof RegExp)
       await phone.tap(step);
     else
@@ -15,20 +16,20 @@ async function walk(phone, steps, rooms) {
 }
 
 function signedOut(...steps) {
-  return { reach: async (stand, options) => walk(await stand.phone(undefined, options), steps) };
+  return { reach: async stand => walk(await stand.phone(), steps) };
 }
 
 /** From the list of an owner with four machines that are on, one of them shared. */
 function signedIn(...steps) {
-  async function reach(stand, options) {
+  async function reach(stand) {
     const owner = await stand.signUp('owner@example.com');
     const rooms = await stand.addMachines(owner, { name: 'Room', place: 'Hall', count: 4, power: 'on' });
     const window = { startsAt: new Date().toISOString(), endsAt: new Date(Date.now() + DAY).toISOString() };
     const access = { guestEmail: 'ann@example.com', canEditSchedule: false, ...window };
     await owner.post(`/machines/${rooms[0].id}/grants`, access);
-    const phone = await stand.phone(owner, options);
+    const phone = await stand.phone(owner);
     await expect(phone.card('Room 1')).toBeVisible();
-    return walk(phone, steps, rooms);
+    return walk(phone, steps, { stand, owner, rooms });
   }
   return { reach };
 }
@@ -37,9 +38,14 @@ const openRoom = phone => phone.open('Room 1');
 const selectTwo = ['Select', openRoom, phone => phone.open('Room 2')];
 const allOff = [/^All off/, phone => expect(phone.result).toContainText(/4\soff/)];
 const failedOff = [
-  (_phone, [room]) => room.set({ withholdAcks: true }),
+  (_phone, { rooms: [room] }) => room.set({ withholdAcks: true }),
   /^All off/,
+  (_phone, scene) => passDeadline(scene, 1),
   phone => expect(phone.result.getByRole('button', { name: /^Retry/ })).toBeVisible(),
+];
+const manyMore = [
+  (_phone, { stand, owner }) => stand.addMachines(owner, { name: 'Suite', place: 'Tower', count: 47 }),
+  phone => phone.button('All on (51)').waitFor(),
 ];
 const newSlot = [openRoom, /^Schedule/, 'Add slot'];
 const newGuest = [openRoom, /^Sharing/, 'Add guest', { 'Guest\'s e-mail': 'bob@example.com' }];
@@ -54,6 +60,8 @@ export const STOPS = {
   'the menu': signedIn('Menu'),
   'a result': { ...signedIn(...allOff), within: 'group-result' },
   'a result with a failure': { ...signedIn(...failedOff), within: 'group-result' },
+  'Needs attention': { ...signedIn(...failedOff, /^Needs attention/), within: 'section' },
+  'folded places': { ...signedIn(...manyMore), within: 'section' },
   'the sheet of failures': signedIn(...failedOff, /Show which/),
   'a selection': signedIn(...selectTwo),
   'a selection\'s level': signedIn(...selectTwo, 'Level'),
@@ -83,7 +91,7 @@ export const STOPS = {
   'the scan': signedIn('Add machine', 'Continue', phone => phone.button(/^Diffuser/).first().waitFor()),
   'the Wi-Fi step': signedIn('Add machine', 'Continue', /^Diffuser/),
   'Alerts': signedIn(
-    (_phone, [room]) => room.set({ fault: 'pump' }),
+    (_phone, { rooms: [room] }) => room.set({ fault: 'pump' }),
     phone => phone.toast.getByRole('button', { name: 'Close' }).click(),
     /^Alerts/,
   ),
