@@ -54,5 +54,6 @@ export function onClock(record: MachineRecord, clock: ClockNow): MachineRecord {
   // Nobody knows how old a command is if the step is unknown, or if it seems to come from the future.
   const latestDeadline = stepMs === undefined ? now : now + COMMAND_LIFETIME_MS + SECOND;
   machine.open = machine.open.map(open => (open.expiresAt > latestDeadline ? { ...open, expiresAt: now } : open));
+  machine.nextTryAt = Math.min(machine.nextTryAt, latestDeadline);
   return machine;
 }
