@@ -62,16 +62,18 @@ it('shows the whole time of the next run on a narrow card, on a 12-hour clock to
   const stand = await standIn({ start: MONDAY_NOON });
   const owner = await stand.signUp();
   const [hall] = await stand.addMachines(owner, { name: 'Hall', power: 'on' });
+  await stand.addMachines(owner, { name: 'Study' });
   await giveSlots(owner, hall, [{ ...slot('10:00', '11:00'), days: [3] }]);
   const phone = await stand.phone(owner, { locale: 'en-US' });
   const status = phone.card('Hall').getByText(/Wed 10:00\sAM/);
   const cutOff = () => status.evaluate(node => node.scrollWidth - node.clientWidth);
+  await phone.page.evaluate(() => document.fonts.ready);
   for (const width of [430, 412, 402, 390, 375, 360, 320]) {
     await phone.page.setViewportSize({ width, height: 700 });
     await expect.poll(async () => (await phone.card('Hall').boundingBox()).width).toBeCloseTo(width / 2 - 22, 0);
     await expect.poll(cutOff, `cut off at ${width}`).toBe(0);
   }
-  await expect(phone.button(/^Hall, .*Wed 10:00\sAM/)).toBeVisible();
+  await expect(phone.button(/^Hall, .*At Wed 10:00\sAM/)).toBeVisible();
 });
 
 it('shows on Detail every fault, also while offline, and since when that is', async () => {

@@ -43,7 +43,7 @@ it('gives scent now for 30 minutes outside a slot in 4 taps, and then follows th
   await expect(phone.text(/^Boost until 12:3\d$/)).toBeVisible();
   await expect(phone.text(/^Level 6 · Next run today 18:00/)).toBeVisible();
   expect(await taps()).toBe(4);
-  expect(await hall.state()).toMatchObject({ level: 6, intensity: 5, activity: expect.not.stringMatching('idle') });
+  await expect.poll(hall.state).toMatchObject({ level: 6, intensity: 5, activity: expect.not.stringMatching('idle') });
 
   await phone.tap('Back');
   await expect(phone.card('Hall')).toContainText(/Boost until 12:3\dLevel 6/);
@@ -169,5 +169,5 @@ it('offers a guest no boost without the schedule, and no timer that outlasts the
 
   await choose(phone, 'Now');
   await phone.tap('Set pause');
-  await expect(phone.text(/^Paused until/)).toBeVisible();
+  await expect.poll(() => timerOf(machines[0])).toMatchObject({ kind: 'pause' });
 });

@@ -106,7 +106,7 @@ it('pauses a machine until a time chosen on the wheels, and ends the pause', asy
   turnHourWheel(7);
   await tap('Set pause');
   await screen.findByText(/Paused until .* 07:00/);
-  expect((await room.state()).timer).toMatchObject({ kind: 'pause' });
+  await waitFor(async () => expect((await room.state()).timer).toMatchObject({ kind: 'pause' }));
   await tap('End pause');
   await waitFor(async () => expect((await room.state()).timer).toBeNull());
 });
