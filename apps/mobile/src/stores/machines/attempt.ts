@@ -129,13 +129,13 @@ function placeUnsent(attempt: Attempt, { wallNow, serverNow }: Listed): Attempt 
   return { ...attempt, progress: { ...progress, follows: Math.max(Math.floor(madeAt), knewOrder) } };
 }
 
-function endIfNeedless(attempt: Attempt, { machine, askedAt }: Listed): Attempt {
+function endIfNeedless(attempt: Attempt, { machine, askedAt, serverNow }: Listed): Attempt {
   const { progress, tap, setting } = attempt;
   if (progress.stage !== 'not_sent' || progress.follows === undefined)
     return attempt;
   const isLastWord = (machine.latest[setting.type]?.order ?? 0) <= progress.follows;
   // Before its deadline, an earlier tap for another value could still be on its way.
-  const isNeedless = isLastWord && askedAt >= tap.deadline && isKnownToHave(machine, setting);
+  const isNeedless = isLastWord && askedAt >= tap.deadline && isKnownToHave(machine, setting, serverNow);
   return isNeedless ? { ...attempt, progress: { stage: 'needless', follows: progress.follows } } : attempt;
 }
 

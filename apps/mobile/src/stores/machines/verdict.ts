@@ -1,6 +1,7 @@
 import type { Latest, Machine, PutBackSkip, Reason, Setting } from '@scent/core';
 import type { Attempt, Progress } from './attempt';
 import {
+  asOf,
   asReason,
   COMMAND_LIFETIME_MS,
   endOf,
@@ -46,13 +47,15 @@ export function verdictOfLatest(latest: Pick<Latest, 'state' | 'reason'>): Verdi
 }
 
 /** Connected and at this value, with no command that may have changed that unseen. */
-export function isKnownToHave(machine: Machine, setting: Setting): boolean {
+export function isKnownToHave(machine: Machine, setting: Setting, now: number): boolean {
   const latest = machine.latest[setting.type];
   const result = latest && resultOfLatest(latest);
-  const otherMayHaveActed = latest && result === 'unconfirmed' && !sameSetting(latest, setting);
+  const otherMayHaveActed = latest && result === 'unconfirmed' && !sameSetting(asOf(latest, now), setting);
+  const otherIsOrdered = setting.type === 'power'
+    && (setting.payload.power === 'on' ? machine.offWhenBack : machine.onWhenBack);
   // The server keeps a miss for the value that a machine reports only while it has such a doubt itself.
   const inDoubt = result === 'waiting' || otherMayHaveActed || machine.missed.some(miss => sameSetting(miss, setting));
-  return machine.connected && !inDoubt && hasSetting(machine, setting);
+  return machine.connected && !inDoubt && !otherIsOrdered && hasSetting(machine, setting);
 }
 
 /** What the phone has learned of the tap itself, whatever was asked of the machine later. */
@@ -92,7 +95,7 @@ export function verdictOf(machine: Machine, attempt: Attempt, { now, byServer }:
   const { setting, progress } = attempt;
   const own = ownVerdict(progress);
   if (own.kind === 'changed')
-    return own.reason === 'no_change' && isKnownToHave(machine, setting) ? DONE : own;
+    return own.reason === 'no_change' && isKnownToHave(machine, setting, now) ? DONE : own;
 
   // A later ask for the same value speaks for this one.
   const latest = latestSince(machine, attempt);
@@ -114,5 +117,5 @@ export function verdictOf(machine: Machine, attempt: Attempt, { now, byServer }:
   const isServersWord = latest !== undefined || progress.stage === 'ended' || progress.stage === 'turned_away';
   // The miss of a timer goes at its end, whatever doubt the server still has.
   const mayCount = isServersWord && endOf(setting) > now;
-  return isMissed(verdict) && mayCount && isKnownToHave(machine, setting) ? DONE : verdict;
+  return isMissed(verdict) && mayCount && isKnownToHave(machine, setting, now) ? DONE : verdict;
 }
