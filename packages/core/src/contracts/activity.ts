@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { PUT_BACK_SKIPS, RESULTS } from '../control/outcome';
+import { PUT_BACK_SKIPS, RESULTS } from '../rules/outcome';
 import { beforeSchema, payloadSchema, settingTypeSchema } from './setting';
 
 const nameSchema = z.string().nullable().describe('A display name. A guest is not told that of another guest');

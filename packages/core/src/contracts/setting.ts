@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LATEST_STATES } from '../control/outcome';
+import { LATEST_STATES } from '../rules/outcome';
 import { slotsSchema } from './slots';
 import { intensitySchema, timerSchema } from './timer';
 

@@ -1,3 +1,4 @@
+import type { Timer } from '../rules/timer';
 import { z } from 'zod';
 import { wholeNumber } from './text';
 
@@ -14,6 +15,4 @@ export const timerSchema = z.discriminatedUnion('kind', [
     }),
   z.object({ kind: z.literal('boost'), untilUtcMs: utcMsSchema, intensity: intensitySchema }),
   z.object({ kind: z.literal('off'), atUtcMs: utcMsSchema }),
-], 'Must be null, or of the kind "pause", "boost" or "off"');
-
-export type Timer = z.output<typeof timerSchema>;
+], 'Must be null, or of the kind "pause", "boost" or "off"') satisfies z.ZodType<Timer>;

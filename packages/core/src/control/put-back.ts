@@ -1,5 +1,5 @@
 import type { Latest, Setting } from '../contracts/setting';
-import type { PutBackSkip } from './outcome';
+import type { PutBackSkip } from '../rules/outcome';
 import type { SettingValues } from './settings';
 import { asOf, endOf, hasSetting, sameSetting } from './settings';
 

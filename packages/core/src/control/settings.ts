@@ -1,6 +1,6 @@
 import type { Power, Setting, SettingType } from '../contracts/setting';
-import type { Timer } from '../contracts/timer';
 import type { Slot } from '../rules/schedule';
+import type { Timer } from '../rules/timer';
 import { sameSlots } from '../rules/schedule';
 import { sameTimer, timerEnd } from '../rules/timer';
 

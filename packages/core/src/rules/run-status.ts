@@ -1,5 +1,5 @@
-import type { Timer } from '../contracts/timer';
 import type { Slot } from './schedule';
+import type { Timer } from './timer';
 import { DAY, MINUTE } from '../clock';
 import { firstTimeInSlot, slotAt } from './schedule';
 import { timerAt, timerEnd } from './timer';

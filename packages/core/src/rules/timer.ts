@@ -1,5 +1,9 @@
-import type { Timer } from '../contracts/timer';
 import { DAY, HOUR } from '../clock';
+
+export type Timer
+  = | { kind: 'pause'; fromUtcMs: number; untilUtcMs: number }
+    | { kind: 'boost'; untilUtcMs: number; intensity: number }
+    | { kind: 'off'; atUtcMs: number };
 
 const LONGEST = {
   pause: { ms: 31 * DAY, message: 'A pause can end at most 31 days from now' },
