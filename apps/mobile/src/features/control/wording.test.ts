@@ -1,7 +1,7 @@
 import { HOUR } from '@scent/core';
 import { showToast } from '@/components/ui/toast';
 import { makeEntry } from '@/stores/machines/machine-entry';
-import { machine } from '@/testing/machines';
+import { machine } from '@/testing/control';
 import { tellUser } from './tell-user';
 import { groupResultText, marksText, missedSentences, missedText } from './wording';
 

@@ -1,7 +1,7 @@
 import { MINUTE } from '@scent/core';
 import { accountStorage } from '@/lib/storage';
 import { useSession } from '@/stores/session/session-store';
-import { machine, startControl } from '@/testing/machines';
+import { machine, startControl } from '@/testing/control';
 import { FakeClock } from '../../../../../packages/core/src/testing/fake-clock';
 import released from './fixtures/phone-2.json';
 import { putBackPlan, verdictsOf } from './group';

@@ -1,4 +1,4 @@
-import { machine, startControl } from '@/testing/machines';
+import { machine, startControl } from '@/testing/control';
 import { FakeClock } from '../../../../../packages/core/src/testing/fake-clock';
 
 function controlOnSlowLink() {

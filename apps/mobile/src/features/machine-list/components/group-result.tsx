@@ -1,7 +1,7 @@
 import type { Group, GroupVerdicts } from '@/stores/machines/group';
 import { useNavigation } from '@react-navigation/native';
 import { SECOND } from '@scent/core';
-import { useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -151,8 +151,11 @@ function ResultBar({ group }: { group: Group }) {
   return <Bar group={group} verdicts={verdicts} />;
 }
 
-/** One result for a group action: progress, then a bar that stays longer if anything has failed. */
-export function GroupResult() {
+/**
+ * One result for a group action: progress, then a bar that stays longer if anything has failed. It is kept apart from
+ * the list's renders, as its words take a pass over all the machines.
+ */
+export const GroupResult = memo(() => {
   const group = useMachines(state => (state.loaded ? state.group : null));
   return group && <ResultBar key={group.actions[0].id} group={group} />;
-}
+});
