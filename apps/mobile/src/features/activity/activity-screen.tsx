@@ -32,7 +32,7 @@ function Timeline({ title, machineId }: { title: string; machineId?: string }) {
           ? <View className="px-4 pt-4 pb-2"><SectionTitle>{item}</SectionTitle></View>
           : <ActivityRow {...item} onPress={() => setOpened(item.entry)} />
         )}
-        empty={<EmptyState icon="activity" title={t('activity.empty')} help={t('activity.emptyHelp')} />}
+        empty={<EmptyState icon="list" title={t('activity.empty')} help={t('activity.emptyHelp')} />}
       />
       {opened && <ActivitySheet entry={opened} onClose={() => setOpened(undefined)} />}
     </PageFrame>

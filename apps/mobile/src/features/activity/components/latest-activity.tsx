@@ -10,7 +10,7 @@ export function LatestActivity({ machineId }: { machineId: string }) {
   const [latest] = useActivity({ machineId, changesOnly: true, limit: 1 }).entries;
   return (
     <Row
-      icon="activity"
+      icon="list"
       tile="amber"
       title={t('activity.title')}
       details={latest && [outcomeText(latest), authorAndTime(latest), ...followUpTexts(latest.onMachine)]}
