@@ -4,7 +4,16 @@ type Time = string | number;
 
 const DAY = { day: 'numeric', month: 'short' } as const;
 
-const locale = (): string => getLocales()[0].languageTag;
+let habits: { locale: string; uses24hourClock: boolean | null } | undefined;
+
+/** Read once for all that is drawn together, as asking for each card took a seventh of the time of scrolling. */
+function phoneHabits() {
+  if (!habits)
+    void Promise.resolve().then(() => habits = undefined);
+  return habits ??= { locale: getLocales()[0].languageTag, uses24hourClock: getCalendars()[0].uses24hourClock };
+}
+
+const locale = (): string => phoneHabits().locale;
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
@@ -18,7 +27,7 @@ function formatFor(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
 
 /** The phone's own switch for a 24-hour clock comes before its region's habit. A browser has no such switch. */
 export function uses24Hours(): boolean {
-  return getCalendars()[0].uses24hourClock ?? !formatFor({ hour: 'numeric' }).resolvedOptions().hour12;
+  return phoneHabits().uses24hourClock ?? !formatFor({ hour: 'numeric' }).resolvedOptions().hour12;
 }
 
 function clock(): Intl.DateTimeFormatOptions {
