@@ -1,7 +1,8 @@
 // Builds what is missing or stale in dist/: the server's command, and the web app beside it.
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { root, whenChanged } from './fingerprint.mjs';
 import { runWithProgress } from './run.mjs';
@@ -23,6 +24,12 @@ function withRelativePaths(text) {
   return text.replace(/"\/(?=_expo\/|assets\/|favicon\.ico")/g, '"./');
 }
 
+/** Brotli is a fifth smaller, but browsers take it only over HTTPS or on loopback. */
+async function compress(file) {
+  for (const [ending, pack] of [['gz', gzip], ['br', brotliCompress]])
+    writeFileSync(`${file}.${ending}`, await promisify(pack)(readFileSync(file)));
+}
+
 async function buildWebApp() {
   rmSync(web, { recursive: true, force: true });
   console.error('Building the web app…');
@@ -33,8 +40,7 @@ async function buildWebApp() {
   });
   for (const file of webFiles(/\.(?:html|js)$/))
     writeFileSync(file, withRelativePaths(readFileSync(file, 'utf8')));
-  for (const file of webFiles(/\.(?:js|css|ttf)$/))
-    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+  await Promise.all(webFiles(/\.(?:js|css|ttf)$/).map(compress));
 }
 
 function buildServer() {
