@@ -44,7 +44,7 @@ function useRemedy(entry: MachineEntry): StripAction | undefined {
   return power && {
     icon: 'clock',
     text: t('control.whenBack.retry'),
-    label: t(`control.whenBack.${power}.giveOn`, { name }),
+    label: `${t('control.whenBack.retry')}. ${t(`control.whenBack.${power}.giveOn`, { name })}`,
     run: () => give.mutate({ power, machineIds: [machineId] }),
   };
 }
