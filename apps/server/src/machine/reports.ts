@@ -2,7 +2,7 @@ import type { Report, SettingValues } from '@scent/core';
 import type { Change } from './change';
 import type { MachineRecord, OpenCommand } from './record';
 import { ACK_MARGIN_MS, endOf, hasSetting, sameSlots, sameTimer, withSetting } from '@scent/core';
-import { reviewLatest } from './asks';
+import { confirm, reviewLatest } from './asks';
 import { findPress, takePress } from './button';
 import { noteWentBack, takeCounters } from './counters';
 import { creditChanges } from './credit';
@@ -71,6 +71,14 @@ function beliesItsOk({ machine, now }: Change, report: Report, { what, sendings 
   return !hasSetting(valuesIn(report, withSetting(machine, what)), what);
 }
 
+/** A timer may have run and ended between two reports. `seq` still tells, if it was the last thing carried out. */
+function confirmRunOut(change: Change, report: Report): void {
+  const ask = change.machine.latest.timer;
+  const last = change.machine.unanswered.find(({ seq }) => seq === report.seq);
+  if (ask?.result === 'unconfirmed' && ask.order === last?.ask?.order && report.timer === null)
+    confirm(change, ask);
+}
+
 function drawConclusions(change: Change): void {
   reviewLatest(change);
   alertMissedOff(change);
@@ -92,6 +100,7 @@ export function takeReport(change: Change, { report, link, claimHash }: ReportAr
   const press = newer && !belied && !offByTimer ? findPress(machine, report, okSeq) : undefined;
   if (newer) {
     takeState(change, report);
+    confirmRunOut(change, report);
     dropAnswered(machine, report, report.ack?.reason === 'expired' ? undefined : answered?.seq);
     if (machine.link !== link)
       takeLink(change, link);
