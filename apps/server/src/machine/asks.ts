@@ -82,7 +82,10 @@ export function restsAt(machine: MachineRecord, setting: Setting): boolean {
   const inDoubt = machine.unanswered.some(sent => (
     sent.setting.type === setting.type && !sameSetting(sent.setting, setting)
   ));
-  return machine.link !== null && !inDoubt && hasSetting(machine, setting);
+  // Its last report is from before a switch-off that has fallen due.
+  const isOutdated = setting.type === 'power' && setting.payload.power === 'on'
+    && machine.timer?.kind === 'off' && machine.bookedSwitchOffs.includes(machine.timer.atUtcMs);
+  return machine.link !== null && !inDoubt && !isOutdated && hasSetting(machine, setting);
 }
 
 export function updateAsk(change: Change, ask: Ask, news: Partial<Ask> & Pick<Ask, 'result'>): void {

@@ -3,6 +3,7 @@ import type { Change } from './change';
 import type { MachineRecord, OpenCommand } from './record';
 import { ACK_MARGIN_MS, onReceiverClock, REPEAT_EVERY_MS } from '@scent/core';
 import { nextNumber, tell } from './open-commands';
+import { owe } from './own-commands';
 import { isSetting } from './record';
 import { isOverdue } from './switch-offs';
 import { noteSent } from './unanswered';
@@ -19,6 +20,13 @@ function instructionFor({ machine, now }: Change, { what }: OpenCommand): Instru
 /** An overdue switch-off would undo an On as soon as the machine learns the time, and a new timer would drop it. */
 function waitsForTime(machine: MachineRecord, { what }: OpenCommand, at: number): boolean {
   return isOverdue(machine, at) && (what.type === 'timer' || (what.type === 'power' && what.payload.power === 'on'));
+}
+
+/** The report of the switch-off may have been lost, and the answer to `time` brings another. */
+export function tellTimeIfAwaited({ machine, now }: Change): void {
+  const isAwaited = machine.open.some(command => command.sendAt <= now && waitsForTime(machine, command, now));
+  if (isAwaited && !machine.owed.includes('time'))
+    owe(machine, 'time');
 }
 
 function canStillBeSent(machine: MachineRecord, command: OpenCommand, at: number): boolean {

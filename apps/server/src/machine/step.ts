@@ -9,7 +9,7 @@ import { keepOrder, nextOrderDue } from './orders';
 import { openOwedCommands } from './own-commands';
 import { nextPresenceDue, updatePresence } from './presence';
 import { nextRunOutDue, takeRunOut } from './run-out';
-import { nextCommandDue, sendDueCommands } from './sending';
+import { nextCommandDue, sendDueCommands, tellTimeIfAwaited } from './sending';
 import { nextOffsetDue, refreshOffset } from './time';
 import { raiseVersion } from './version';
 
@@ -29,6 +29,7 @@ function catchUp(change: Change): void {
 function followUp(change: Change): void {
   raiseAlerts(change);
   keepOrder(change);
+  tellTimeIfAwaited(change);
   openOwedCommands(change);
   sendDueCommands(change);
 }
