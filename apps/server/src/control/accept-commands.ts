@@ -167,6 +167,11 @@ export async function acceptCommands(
   const actions = acceptance.actions.groups().flat();
   await saveActions(tx, actions);
   await insertMany(tx, 'commands', { rows: acceptance.commands });
+  for (const { id, action } of items) {
+    const { lost } = prepared.get(action)!.joins;
+    if (lost && !acceptance.joined.has(id))
+      acceptance.joined.set(id, lost);
+  }
   await requests.settle(acceptance.commands, acceptance.joined);
   for (const [action, its] of itemsOf) {
     if (action.joins !== undefined && !prepared.get(action)!.joins.isKnown && actions.length > 0)

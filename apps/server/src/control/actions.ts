@@ -43,7 +43,9 @@ export async function submitPutBack(context: ActionContext, caller: Caller, requ
   const { db, clock } = context;
   const { joins, includeChanged = false } = request;
   const now = clock.now();
-  const actions = await findActions(db, await actionsNamed(db, { userId: caller.id, id: request.action, now }));
+  const named = await actionsNamed(db, { userId: caller.id, id: request.action, now });
+  const actions = await findActions(db, named);
+  actions.sort((left, right) => named.indexOf(left.id) - named.indexOf(right.id));
   const undone = actions[0];
   if (!undone)
     throw new ApiError('not_found');

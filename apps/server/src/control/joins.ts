@@ -15,6 +15,8 @@ export type Joined = NonNullable<CommandAsked['joins']> & { setting: Setting };
 export type Joins = {
   /** What it names is stored, so this is not the first try to arrive. */
   isKnown: boolean;
+  /** The action that it names, if that has only later tries, as its own request never arrived. */
+  lost?: string;
   on: (machine: MachineRecord, access: Access) => Joined | undefined;
 };
 
@@ -40,6 +42,7 @@ export async function loadJoins({ tx, now }: Workspace, { request, joins, type, 
     befores.set(actionId, machineId, before);
   return {
     isKnown: actions.size > 0,
+    lost: actions.size > 0 && !actions.has(named[0]!) ? named[0] : undefined,
     on(machine, access) {
       const ask = machine.latest[type];
       const [action, before] = ask ? [actions.get(ask.actionId), befores.get(ask.actionId, machine.id)] : [];

@@ -47,7 +47,7 @@ async function accessOfGivers(workspace: Workspace, parts: Part[]): Promise<Map<
   return lookups;
 }
 
-/** `actions` are the rows of what is put back: one action, unless a request had joined one and begun another. */
+/** `actions` are the rows of what is put back: mostly one action. If a machine is in several, the first counts. */
 export async function planPutBack(
   workspace: Workspace,
   machineIds: string[],
@@ -55,7 +55,8 @@ export async function planPutBack(
 ): Promise<Plan> {
   const { tx, now } = workspace;
   const found = await partsOn(tx, actions.map(({ id }) => id), machineIds);
-  const parts = new Map(found.sort((left, right) => left.order - right.order).map(part => [part.machineId, part]));
+  const rank = ({ actionId }: Part) => actions.findIndex(({ id }) => id === actionId);
+  const parts = new Map(found.sort((left, right) => rank(right) - rank(left)).map(part => [part.machineId, part]));
   const givers = await accessOfGivers(workspace, found);
 
   function orderToRestore(machine: MachineRecord): Order | undefined {

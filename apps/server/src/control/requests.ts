@@ -7,7 +7,7 @@ import { PairMap } from '../base/pair-map';
 import { newActionId } from '../db/action-queries';
 import { commandsById, ID_REMEMBERED_MS } from '../db/command-queries';
 import { keyList } from '../db/many';
-import { claimIds, findRequests, updateRequests } from '../db/request-queries';
+import { actionsOfRetries, claimIds, findRequests, updateRequests } from '../db/request-queries';
 
 // What a client's id stands for: whether it has come before, and which action it names.
 
@@ -25,7 +25,11 @@ export async function actionsNamed(db: Database, { userId, id, now }: Named): Pr
   // The history outlasts the day for which the id itself is kept.
   const newest = commandsById(db, { userId, ids: [id] }).select('actionId').orderBy('createdAt', 'desc').limit(1);
   const { actionId = id } = request ?? await newest.executeTakeFirst() ?? {};
-  return request?.joined ? [actionId, request.joined] : [actionId];
+  if (!request?.joined)
+    return [actionId];
+  // A request that never arrived may have been tried again for one machine after another.
+  const named = [actionId, request.joined];
+  return request.stored > 0 ? named : [...named, ...await actionsOfRetries(db, userId, named)];
 }
 
 /** The ids of one slice of a request, with what is stored under them already. */

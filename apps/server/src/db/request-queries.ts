@@ -7,6 +7,8 @@ import { insertMany, keyList } from './many';
 // The ids that clients gave their requests. They are kept apart from the history, which a cap may shorten.
 
 const IDS_AT_ONCE = 2000;
+/** More than anyone retries by hand, card after card. */
+const MAX_RETRIES = 500;
 
 type Ids = { userId: string; ids: string[] };
 
@@ -16,6 +18,13 @@ function areThese(db: Database, { userId, ids }: Ids) {
 
 export function findRequests(db: Database, wanted: Ids, now: number): Promise<RequestRow[]> {
   return db.sql.selectFrom('requests').selectAll().where(areThese(db, wanted)).where('keptUntil', '>', now).execute();
+}
+
+/** The actions of a user's requests that tried one of these again, oldest first. */
+export async function actionsOfRetries(db: Database, userId: string, actionIds: string[]): Promise<string[]> {
+  const retries = db.sql.selectFrom('requests').select('actionId').where('userId', '=', userId);
+  const rows = await retries.where('joined', 'in', actionIds).orderBy('at').limit(MAX_RETRIES).execute();
+  return rows.map(({ actionId }) => actionId);
 }
 
 /**

@@ -31,6 +31,7 @@ export const latestSchema = settingSchema({
   state: z.enum(Object.values(LATEST_STATES)),
   reason: z.string().optional(),
   cause: z.enum(['button', 'oil_empty', 'timer']).optional().describe('If no user asked for it'),
+  unmarked: z.literal(true).optional().describe('It is unanswered, and its miss was dismissed or has run out'),
   own: z.object({ id: z.string(), clientId: z.string().nullable(), before: beforeSchema })
     .optional()
     .describe('Only for the user who asked'),

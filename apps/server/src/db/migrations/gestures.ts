@@ -65,6 +65,7 @@ export const GESTURES: MigrationStep[] = [
       max("actionId"), null, count(*), max("createdAt"), max("createdAt") + ${DAY_MS}
     from commands where id <> "actionId" and "userId" <> '' group by "userId", id`,
   `create index requests_by_age on requests ("keptUntil")`,
+  `create index requests_by_joined on requests ("userId", joined, at) where joined is not null`,
 
   `create table "newCommands" (
     "userId" text not null, id text not null, "machineId" text not null, "actionId" text not null,
