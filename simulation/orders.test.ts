@@ -63,6 +63,17 @@ describe('"Switch off when it\'s back"', () => {
     expect((await world.rows('commands')).at(-1)).toMatchObject({ result: 'done', orderedBy: OWNER.id });
   });
 
+  it('goes on trying after a restart with the clock set back', async () => {
+    const { world, machine, powerOnReturn } = await ordered();
+    machine.hop.down.lose();
+    await powerOnReturn();
+    world.server.skewMs = -HOUR;
+    await world.restartServer();
+    machine.hop.down.clear();
+    await world.advance(15 * SECOND);
+    expect(machine.flash.power).toBe('off');
+  });
+
   it('is ended by an On, even one that is refused, but not by a level or a dismissal', async () => {
     const { world, phone, machine } = await ordered();
     phone.control.set(machine.id, level(2));

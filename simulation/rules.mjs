@@ -23,7 +23,7 @@ export const RULES = {
   'commands-explain-changes': rule(11, `${MACHINE}/button.ts`, ['setting.type === \'power\'', 'false']),
   'switch-off-is-no-press': rule(11, `${MACHINE}/reports.ts`, ['newer && takeSwitchOff(change, report)', 'false']),
   'link-is-blamed': rule(11, `${PHONE}/open-taps.ts`, ['return \'network\'', 'return \'timeout\'']),
-  'unheard-is-unknown': rule(11, `${PHONE}/open-taps.ts`, ['(sender.sent', '(false']),
+  'unheard-is-unknown': rule(11, `${PHONE}/open-taps.ts`, ['(sender.sent', '(!isUnanswered(attempt.progress)']),
   'same-value-speaks-for-it': rule(11, PUT_BACK, ['sameSetting(latest, setting) ?', 'false ?']),
   'doubt-is-not-done': rule(11, `${MACHINE}/asks.ts`, [' && !inDoubt', '']),
 
@@ -33,17 +33,17 @@ export const RULES = {
   'phone-saves-marks': rule(12, `${PHONE}/machines-state.ts`, [' || marked', '']),
   'own-taps-are-earlier': rule(12, `${PHONE}/attempt.ts`, ['=== attempt.tap.clientId', '=== 0']),
   'phone-marks-end': rule(12, `${PHONE}/attempt.ts`, ['askedAt >= tap.deadline', 'false']),
-  'orders-are-kept': rule(12, `${MACHINE}/step.ts`, ['  keepOrder(change);', '']),
+  'orders-are-kept': rule(12, `${MACHINE}/orders.ts`, ['tryAgain(change, ask);', 'endOrder(change);']),
   'switch-off-is-missed': rule(12, `${MACHINE}/run-out.ts`, ['takeMissedSwitchOff(change, ask);', '']),
   'put-back-restores-orders': rule(12, `${MACHINE}/commands.ts`, ['if (restores)', 'if (false)']),
-  'pause-ends-on-order': rule('1[02]', `${MACHINE}/commands.ts`, ['endOrderAgainst(change, setting);', '']),
+  'pause-ends-on-order': rule(12, `${MACHINE}/commands.ts`, ['endOrderAgainst(change, setting);', '']),
 
   'put-back-skips-changed': rule(13, PUT_BACK, ['changedSince && !includeChanged', 'false']),
   'put-back-all': rule(13, PUT_BACK, ['changedSince && !includeChanged', 'changedSince']),
   'before-is-what-was-wanted': rule(13, `${MACHINE}/asks.ts`, ['isTried || isOwedOff ?', 'isOwedOff ?']),
   'missed-off-is-wanted': rule(13, `${MACHINE}/asks.ts`, ['isTried || isOwedOff ?', 'isTried ?']),
   'missed-on-is-not-wanted': rule(13, `${MACHINE}/asks.ts`, ['isTried || isOwedOff ?', 'isTried || ask?.marked ?']),
-  'likeness-does-not-join': rule(13, `${PHONE}/gestures.ts`, ['last?.key === key &&', 'last &&']),
+  'likeness-does-not-join': rule(13, `${PHONE}/gestures.ts`, [', ...wish.targets.map(idOf).sort()', '']),
   'double-tap-has-ten-seconds': rule(13, `${PHONE}/gestures.ts`, ['<= COMMAND_LIFETIME_MS', '<= Infinity']),
   'retry-joins': rule(13, `${PHONE}/gestures.ts`, ['joins: actionId,', '']),
 
@@ -51,4 +51,33 @@ export const RULES = {
   'no-scent-without-the-time': rule(14, PUMP, ['utcMs === undefined || (timer.from', '(timer.from']),
   'boost-has-its-level': rule(14, PUMP, ['(this.boost ?? this.flash)', 'this.flash']),
   'pause-starts-on-time': rule(14, PUMP, ['timer.fromUtcMs <= utcMs &&', '']),
+};
+
+const tap = wish => ({ do: 'tap', phone: 0, machine: 0, wish });
+const switchTo = power => tap({ type: 'power', payload: { power } });
+const lose = direction => ({ do: 'machineFaults', machine: 0, direction, fates: [[]] });
+const pause = tap({ type: 'pause', forMs: 1_800_000, startsInMs: 0 });
+const wait = ms => ({ do: 'wait', ms });
+
+/** Chance needs over 500 scenarios to miss these rules, so these steps are played first. */
+export const SHORTCUTS = {
+  'clock-names': [
+    { do: 'phoneFaults', phone: 0, direction: 'up', fates: [[11_000]] },
+    switchTo('on'),
+    { do: 'stepServerClock', skewMs: -5000 },
+    wait(12_000),
+  ],
+  'doubt-is-not-done': [lose('up'), switchTo('on'), wait(100), lose('down'), switchTo('off'), wait(11_000)],
+  'no-scent-without-the-time': [
+    switchTo('on'),
+    pause,
+    wait(100),
+    lose('down'),
+    { do: 'reboot', machine: 0, skewMs: 0, downMs: 0 },
+    wait(5000),
+  ],
+  'pause-ends-on-order': [
+    { do: 'miss', phone: 0, machine: 0, power: 'on', order: true, staysAway: true },
+    pause,
+  ],
 };

@@ -49,7 +49,7 @@ export async function play(scenario: Scenario, db?: Database): Promise<Record<st
 }
 
 /** Rejects with the seed and the smallest scenario that still fails. */
-export async function simulate(options: Pick<fc.Parameters, 'seed' | 'numRuns' | 'endOnFailure'>) {
+export async function simulate(options: fc.Parameters<[Scenario]>) {
   const totals: Record<string, number> = {};
   const db = await newDatabase();
   await fc.assert(fc.asyncProperty(scenarios, async (scenario) => {

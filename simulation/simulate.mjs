@@ -7,7 +7,7 @@ import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 import { isMainThread, parentPort, Worker, workerData } from 'node:worker_threads';
 import { root } from '../scripts/fingerprint.mjs';
-import { RULES } from './rules.mjs';
+import { RULES, SHORTCUTS } from './rules.mjs';
 
 /** Each worker takes this many scenarios at a time, under the next seed. */
 const SCENARIOS_PER_SEED = 1000;
@@ -62,6 +62,8 @@ async function main() {
   let [left, seed, passed] = [wholeNumber(values, 'scenarios'), wholeNumber(values, 'seed'), 0];
   const workers = Math.min(wholeNumber(values, 'workers'), Math.ceil(left / SCENARIOS_PER_SEED));
   const module = await bundle(values.without);
+  const steps = SHORTCUTS[values.without];
+  const examples = steps ? [[{ faultsAtStart: [], steps }]] : [];
   const totals = {};
 
   await Promise.all(Array.from({ length: workers }, async () => {
@@ -70,7 +72,7 @@ async function main() {
     while (left > 0) {
       // A failure that was asked for needs no shrinking.
       const endOnFailure = values.without !== undefined;
-      const options = { seed: seed++, numRuns: Math.min(left, SCENARIOS_PER_SEED), endOnFailure };
+      const options = { seed: seed++, numRuns: Math.min(left, SCENARIOS_PER_SEED), endOnFailure, examples };
       left -= options.numRuns;
       worker.postMessage(options);
       const [counts] = await once(worker, 'message');

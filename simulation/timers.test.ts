@@ -31,10 +31,23 @@ describe('a timer', () => {
     expect([timer, oil.usedMl]).toEqual([null, expect.closeTo(12 * 15 * 10 * 0.001)]);
   });
 
-  it('is not called failed if it may have run and ended unheard', async () => {
+  it('is done if it ran and ended unheard, also by a clock that the server has left behind', async () => {
     const { world, machine, inMs, set, verdict } = await oneRunning();
     machine.hop.up.lose();
     await set({ kind: 'pause', fromUtcMs: inMs(0), untilUtcMs: inMs(20 * SECOND) });
+    await world.advance(30 * SECOND);
+    machine.hop.up.clear();
+    world.server.skewMs = -MINUTE;
+    await world.restartServer();
+    await world.advance(10 * SECOND);
+    expect(verdict()).toBe('done');
+  });
+
+  it('is not called failed if it may have run and ended unheard', async () => {
+    const { world, phone, machine, inMs, set, verdict } = await oneRunning();
+    machine.hop.up.lose();
+    await set({ kind: 'pause', fromUtcMs: inMs(0), untilUtcMs: inMs(20 * SECOND) });
+    phone.switch(machine, 'on');
     await world.advance(30 * SECOND);
     machine.hop.up.clear();
     await world.advance(MINUTE);
@@ -50,6 +63,19 @@ describe('a timer', () => {
     phone.control.putBackGroup();
     await world.advance(11 * SECOND);
     expect(verdict()).toBe('unconfirmed');
+  });
+
+  it('leaves no mark for an unsent "End timer" once the machine has none', async () => {
+    const { world, phone, machine, inMs, set } = await oneRunning();
+    machine.hop.down.lose();
+    await set({ kind: 'boost', untilUtcMs: inMs(5 * SECOND), intensity: 9 });
+    await world.advance(11 * SECOND);
+    phone.hop.up.lose();
+    await set(null);
+    await world.advance(11 * SECOND);
+    phone.hop.up.clear();
+    await world.advance(MINUTE);
+    expect(phone.entry(machine).missed).toEqual({});
   });
 
   it('is booked once, however many other switch-offs its machine misses while it is away', async () => {

@@ -145,7 +145,7 @@ export function whenServerReached({ skews }: Findings, utcMs: number, since: num
 }
 
 /** When the server had heard all that the machine did up to this time. */
-function whenHeard({ reported }: SimMachine, at: number): number {
+export function whenHeard({ reported }: SimMachine, at: number): number {
   return reported.find(({ madeAt }) => madeAt >= at)?.at ?? Infinity;
 }
 

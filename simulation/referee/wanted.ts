@@ -4,7 +4,7 @@ import type { Ask, Findings, Tap } from './evidence';
 import { asOf, COMMAND_LIFETIME_MS, currentSetting, DAY, HOUR, sameSetting } from '@scent/core';
 import { OFF } from '../cases';
 import { LONGEST_DELAY_MS } from '../steps';
-import { asksOf, has, statesDuring, switchOffMayFall, tapOf } from './evidence';
+import { asksOf, has, statesDuring, switchOffMayFall, tapOf, whenHeard } from './evidence';
 
 // The referee's own record of what was wanted of a machine at each moment. It comes from the gestures, the orders
 // and the reports, and never from the product's `before` or `joins`. Where messages crossed, it allows either value.
@@ -95,9 +95,11 @@ export class Wanted {
     const heard = this.machine.reported.filter(report => report.at >= since && report.at <= at && has(report, setting));
     if (heard.some(report => report.at > since + BEYOND_DOUBT_MS && report.at < at))
       return true;
-    const last = this.wants.findLast(({ createdAt }) => createdAt <= at);
-    const isAcked = last?.createdAt === since && last.state === 'acked';
-    return heard.length > 0 || isAcked ? undefined : false;
+    // A report of another value still tells by its `seq` what was carried out before.
+    const wasTaken = this.machine.carriedOut.some(({ command, at: takenAt }) => (
+      since <= takenAt && sameSetting(setting, command as Setting) && whenHeard(this.machine, takenAt) <= at
+    ));
+    return heard.length > 0 || wasTaken ? undefined : false;
   }
 
   private restoredBy({ putsBack }: Tap, { createdAt }: Ask): Order | undefined {
