@@ -57,9 +57,10 @@ const tap = wish => ({ do: 'tap', phone: 0, machine: 0, wish });
 const switchTo = power => tap({ type: 'power', payload: { power } });
 const lose = direction => ({ do: 'machineFaults', machine: 0, direction, fates: [[]] });
 const pause = tap({ type: 'pause', forMs: 1_800_000, startsInMs: 0 });
+const orderOn = { do: 'miss', phone: 0, machine: 0, power: 'on', order: true, staysAway: true };
 const wait = ms => ({ do: 'wait', ms });
 
-/** Chance needs over 500 scenarios to miss these rules, so these steps are played first. */
+/** Chance needs hundreds of scenarios to miss these rules, so these steps are played first. */
 export const SHORTCUTS = {
   'clock-names': [
     { do: 'phoneFaults', phone: 0, direction: 'up', fates: [[11_000]] },
@@ -76,8 +77,6 @@ export const SHORTCUTS = {
     { do: 'reboot', machine: 0, skewMs: 0, downMs: 0 },
     wait(5000),
   ],
-  'pause-ends-on-order': [
-    { do: 'miss', phone: 0, machine: 0, power: 'on', order: true, staysAway: true },
-    pause,
-  ],
+  'orders-are-kept': [orderOn, { do: 'reconnect', machine: 0 }],
+  'pause-ends-on-order': [orderOn, pause],
 };

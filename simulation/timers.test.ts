@@ -78,6 +78,20 @@ describe('a timer', () => {
     expect(phone.entry(machine).missed).toEqual({});
   });
 
+  it.each([
+    ['holds up no On', () => false, { power: 'on', kind: 'done' }],
+    ['lets no On count as done by an older report', () => true, { power: 'off', kind: 'unconfirmed' }],
+  ])('whose switch-off is not heard of %s', async (_what, staysLost, expected) => {
+    const { world, phone, machine, inMs, set } = await oneRunning();
+    await set({ kind: 'off', atUtcMs: inMs(5 * SECOND) });
+    machine.hop.up.lose();
+    await world.advance(6 * SECOND);
+    machine.hop.up.lose(staysLost);
+    phone.switch(machine, 'on');
+    await world.advance(11 * SECOND);
+    expect({ power: machine.flash.power, kind: phone.entry(machine).verdicts.power.kind }).toEqual(expected);
+  });
+
   it('is booked once, however many other switch-offs its machine misses while it is away', async () => {
     const { world, phone, machine, inMs, set } = await oneRunning();
     await set({ kind: 'off', atUtcMs: inMs(5 * SECOND) });
