@@ -118,6 +118,23 @@ describe('put back', () => {
     expect(phone.toasts).toHaveLength(told);
   });
 
+  it('takes every machine of a tap that never arrived, and was tried again on one card after another', async () => {
+    const { world, phone, machines } = await createWorld({ machines: 2 });
+    phone.hop.up.lose();
+    phone.control.setGroup(idsOf(machines), ON);
+    await world.advance(11 * SECOND);
+    phone.hop.up.clear();
+    await world.advance(10 * SECOND);
+    for (const { id } of machines) {
+      phone.control.retry([{ machineId: id, setting: ON }]);
+      await world.advance(SECOND);
+    }
+    expect(powersOf(machines)).toEqual(['on', 'on']);
+    phone.control.putBackGroup();
+    await world.advance(100);
+    expect(powersOf(machines)).toEqual(['off', 'off']);
+  });
+
   it('is not offered while the action may still be on its way to the server', async () => {
     const { world, phone, machines } = await createWorld({ machines: 2 });
     phone.hop.up.hold();

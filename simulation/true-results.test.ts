@@ -24,6 +24,19 @@ async function reopen(world, phone) {
 }
 
 describe('a result', () => {
+  it('does not turn into done when a miss is dismissed that the machine may really have', async () => {
+    const { world, phone, machine } = await createWorld();
+    machine.hop.up.lose();
+    phone.switch(machine, 'on');
+    await world.advance(100);
+    machine.hop.down.lose();
+    phone.switch(machine, 'off');
+    await world.advance(11 * SECOND);
+    phone.control.dismissMiss(machine.id, 'power');
+    await world.advance(SECOND);
+    expect([machine.flash.power, phone.entry(machine).verdicts.power.kind]).toEqual(['on', 'unconfirmed']);
+  });
+
   it('names the machines that failed, although a second phone took its commands over', async () => {
     const { world, phone, machines, silent } = await withThreeSilent();
     const other = await world.addPhone();
