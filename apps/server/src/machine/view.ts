@@ -29,7 +29,8 @@ function latestFor(machine: MachineRecord, { userId, grant }: Access): Machine['
     const { setting, order, result, reason, cause, from } = ask;
     const otherOrder = ask.otherOrder >= since ? ask.otherOrder : 0;
     const own = from?.userId === userId ? { id: from.id, clientId: from.clientId, before: from.before } : undefined;
-    seen[setting.type] = { ...setting, order, otherOrder, state: LATEST_STATES[result], reason, cause, own };
+    const unmarked = (result === 'unconfirmed' && !ask.marked) || undefined;
+    seen[setting.type] = { ...setting, order, otherOrder, state: LATEST_STATES[result], reason, cause, own, unmarked };
   }
   return seen;
 }

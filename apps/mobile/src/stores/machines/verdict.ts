@@ -4,7 +4,6 @@ import {
   asOf,
   asReason,
   COMMAND_LIFETIME_MS,
-  endOf,
   hasSetting,
   isChangedSince,
   isPutBackSkip,
@@ -54,7 +53,10 @@ export function isKnownToHave(machine: Machine, setting: Setting, now: number): 
   const otherIsOrdered = setting.type === 'power'
     && (setting.payload.power === 'on' ? machine.offWhenBack : machine.onWhenBack);
   // The server keeps a miss for the value that a machine reports only while it has such a doubt itself.
-  const inDoubt = result === 'waiting' || otherMayHaveActed || machine.missed.some(miss => sameSetting(miss, setting));
+  // Once that miss is dismissed or has run out, its absence tells nothing.
+  const mayBeMissed = machine.missed.some(miss => sameSetting(miss, setting))
+    || (latest?.unmarked && sameSetting(latest, setting));
+  const inDoubt = result === 'waiting' || otherMayHaveActed || mayBeMissed;
   return machine.connected && !inDoubt && !otherIsOrdered && hasSetting(machine, setting);
 }
 
@@ -115,7 +117,5 @@ export function verdictOf(machine: Machine, attempt: Attempt, { now, byServer }:
     return progress.stage === 'overdue' ? own : UNCONFIRMED;
   }
   const isServersWord = latest !== undefined || progress.stage === 'ended' || progress.stage === 'turned_away';
-  // The miss of a timer goes at its end, whatever doubt the server still has.
-  const mayCount = isServersWord && endOf(setting) > now;
-  return isMissed(verdict) && mayCount && isKnownToHave(machine, setting, now) ? DONE : verdict;
+  return isMissed(verdict) && isServersWord && isKnownToHave(machine, setting, now) ? DONE : verdict;
 }
