@@ -92,6 +92,16 @@ describe('a timer', () => {
     expect({ power: machine.flash.power, kind: phone.entry(machine).verdicts.power.kind }).toEqual(expected);
   });
 
+  it('that is refused as ended is not called done because the machine last reported it', async () => {
+    const { world, machine, inMs, set, verdict } = await oneRunning();
+    const timer = { kind: 'off', atUtcMs: inMs(2 * SECOND) };
+    await set(timer);
+    machine.hop.up.lose();
+    await world.advance(11 * SECOND);
+    await set(timer);
+    expect(verdict()).toBe('failed');
+  });
+
   it('is booked once, however many other switch-offs its machine misses while it is away', async () => {
     const { world, phone, machine, inMs, set } = await oneRunning();
     await set({ kind: 'off', atUtcMs: inMs(5 * SECOND) });

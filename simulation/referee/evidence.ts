@@ -136,12 +136,16 @@ export function wasPressed(machine: SimMachine, { type }: Setting, { from, until
   return type === 'power' && machine.pressedAt.some(at => from <= at && at <= until);
 }
 
-/** The first true time, from `since` on, at which the server's clock had reached this. */
-export function whenServerReached({ skews }: Findings, utcMs: number, since: number): number {
-  return Math.min(...skews.map(({ from, skewMs }, index) => {
+/** The true times, from `since` on, at which the server's clock reached this or was set past it. */
+function timesServerReached({ skews }: Findings, utcMs: number, since: number): number[] {
+  return skews.flatMap(({ from, skewMs }, index) => {
     const at = Math.max(from, since, utcMs - skewMs);
-    return at <= (skews[index + 1]?.from ?? Infinity) ? at : Infinity;
-  }));
+    return at <= (skews[index + 1]?.from ?? Infinity) ? at : [];
+  });
+}
+
+export function whenServerReached(findings: Findings, utcMs: number, since: number): number {
+  return Math.min(...timesServerReached(findings, utcMs, since));
 }
 
 /** When the server had heard all that the machine did up to this time. */
@@ -149,19 +153,24 @@ export function whenHeard({ reported }: SimMachine, at: number): number {
   return reported.find(({ madeAt }) => madeAt >= at)?.at ?? Infinity;
 }
 
+/** By when the server had done what fell due at this time. */
+function whenServerRan({ troubles }: Findings, at: number): number {
+  const outages = troubles.filter(trouble => trouble.with === 'outage' && trouble.from <= at && at <= trouble.until);
+  return Math.max(at + ACK_MARGIN_MS, ...outages.map(({ until }) => until));
+}
+
 /** A switch-off that was asked fell due in this time: by the server's clock, or on the machine until that was heard. */
 export function switchOffMayFall(findings: Findings, machine: SimMachine, { from, until }: Span): boolean {
-  return asksOf(findings, machine, 'timer').some(({ setting, createdAt }) => {
+  return asksOf(findings, machine, 'timer').some(({ setting, createdAt, settledAt }) => {
     if (!isSwitchOff(setting))
       return false;
     const lastHeld = machine.timeline.findLastIndex(state => has(state, setting));
     const droppedAt = lastHeld < 0 ? undefined : machine.timeline[lastHeld + 1]?.at;
-    const dueAt = whenServerReached(findings, endOf(setting), createdAt);
-    const noticedAt = findings.troubles.find(({ with: what, from: began, until: ended }) => (
-      what === 'outage' && began <= dueAt && dueAt <= ended
-    ))?.until ?? dueAt + ACK_MARGIN_MS;
+    // One that is missed is known to be so only when its command has ended.
+    const dues = timesServerReached(findings, endOf(setting), createdAt);
+    const noticedAt = (dueAt: number) => whenServerRan(findings, Math.max(dueAt, settledAt));
     const wasCarriedOut = droppedAt !== undefined && machine.timeline[lastHeld + 1]!.power === 'off';
-    return (dueAt <= until && noticedAt >= from)
+    return dues.some(dueAt => dueAt <= until && noticedAt(dueAt) >= from)
       || (wasCarriedOut && droppedAt <= until && whenHeard(machine, droppedAt) >= from);
   });
 }

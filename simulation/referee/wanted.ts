@@ -4,7 +4,7 @@ import type { Ask, Findings, Tap } from './evidence';
 import { asOf, COMMAND_LIFETIME_MS, currentSetting, DAY, HOUR, sameSetting } from '@scent/core';
 import { OFF } from '../cases';
 import { LONGEST_DELAY_MS } from '../steps';
-import { asksOf, has, statesDuring, switchOffMayFall, tapOf, whenHeard } from './evidence';
+import { asksOf, has, mayHaveChangedUnasked, statesDuring, switchOffMayFall, tapOf, whenHeard } from './evidence';
 
 // The referee's own record of what was wanted of a machine at each moment. It comes from the gestures, the orders
 // and the reports, and never from the product's `before` or `joins`. Where messages crossed, it allows either value.
@@ -116,7 +116,7 @@ export class Wanted {
     if (type === 'power' && switchOffMayFall(findings, machine, { from: since, until: at }))
       return [OFF, ...reported, ...last ? [last.setting] : []];
     if (last?.reason === 'superseded')
-      return [last.setting];
+      return mayHaveChangedUnasked(findings, last, at) ? [last.setting, ...reported] : [last.setting];
     if (order)
       return order.sure ? [order.setting] : [order.setting, ...reported];
     if (!last || !sameSetting(last.setting, OFF) || last.state === 'acked')

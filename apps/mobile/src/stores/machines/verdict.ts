@@ -4,6 +4,7 @@ import {
   asOf,
   asReason,
   COMMAND_LIFETIME_MS,
+  endOf,
   hasSetting,
   isChangedSince,
   isPutBackSkip,
@@ -57,7 +58,8 @@ export function isKnownToHave(machine: Machine, setting: Setting, now: number): 
   const mayBeMissed = machine.missed.some(miss => sameSetting(miss, setting))
     || (latest?.unmarked && sameSetting(latest, setting));
   const inDoubt = result === 'waiting' || otherMayHaveActed || mayBeMissed;
-  return machine.connected && !inDoubt && !otherIsOrdered && hasSetting(machine, setting);
+  // A timer may still be reported after its end.
+  return machine.connected && !inDoubt && !otherIsOrdered && endOf(setting) > now && hasSetting(machine, setting);
 }
 
 /** What the phone has learned of the tap itself, whatever was asked of the machine later. */
