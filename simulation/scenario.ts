@@ -13,6 +13,8 @@ const PUMP = { mlPerWorkSecAtLevel1: 0.00001 };
 const NEVER = { start: '09:00', end: '10:00', workSec: 15, pauseSec: 120, days: [1], enabled: false };
 /** Time for a few tries, each of which may have to connect anew. */
 const SLOW_LINK_RECOVERS_MS = 45 * SECOND;
+/** Time for a held poll to end and the next to be answered, on the slowest link. */
+const NEWS_SETTLES_MS = 15 * SECOND;
 
 /** The second machine is always outside its slots, so only a boost gives it scent. */
 function startingStates({ lastLacksTimers }: Scenario) {
@@ -45,6 +47,8 @@ export async function play(scenario: Scenario, db?: Database): Promise<Record<st
   await world.advance(12 * SECOND);
   await awayFromPhones(stage, () => world.advance(MINUTE + 25 * SECOND));
   await world.advance(world.phones.some(({ roundTripMs }) => roundTripMs > 0) ? SLOW_LINK_RECOVERS_MS : SECOND);
+  while (stage.referee.timerJustEnded(NEWS_SETTLES_MS))
+    await world.advance(NEWS_SETTLES_MS);
   return stage.referee.finish();
 }
 

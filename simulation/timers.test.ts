@@ -2,7 +2,7 @@ import { HOUR, MINUTE, SECOND } from '@scent/core';
 import { describe, expect, it } from 'vitest';
 import { removeMachine } from '../apps/server/src/control/machine-settings';
 import { issueClaim, registerMachine } from '../apps/server/src/control/pairing';
-import { idsOf } from './cases';
+import { idsOf, markOn } from './cases';
 import { createWorld, GUEST, OWNER } from './world';
 
 async function oneRunning(settings = {}) {
@@ -100,6 +100,18 @@ describe('a timer', () => {
     await world.advance(11 * SECOND);
     await set(timer);
     expect(verdict()).toBe('failed');
+  });
+
+  it('that is learned too late to be unsent is a missed Off at once', async () => {
+    const { world, phone, machine, inMs, set } = await oneRunning();
+    phone.hop.up.lose();
+    await set({ kind: 'off', atUtcMs: inMs(5 * SECOND) });
+    await world.advance(11 * SECOND);
+    phone.leave({ asleep: false });
+    phone.hop.up.clear();
+    phone.comeBack();
+    await world.advance(SECOND);
+    expect(markOn(phone, machine)).toEqual({ kind: 'failed', reason: 'network' });
   });
 
   it('is booked once, however many other switch-offs its machine misses while it is away', async () => {

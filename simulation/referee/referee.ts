@@ -108,6 +108,11 @@ export class Referee {
     this.evidence.expect(12, before.every(mark => after.has(mark)), 'a mark was lost when the app was left');
   }
 
+  /** The phones may not have heard of that yet, so it is no time to finish. */
+  timerJustEnded(withinMs: number): boolean {
+    return this.evidence.taps.some(({ setting }) => Math.abs(this.world.server.now() - endOf(setting)) < withinMs);
+  }
+
   /** Throws if a promise was broken. Resolves with what it got to check. */
   async finish(): Promise<Record<string, number>> {
     await Promise.all(this.lookUps);

@@ -128,6 +128,7 @@ export class LiveList {
       edit(change);
       const { now: serverNow, wallNow, byServer } = change.moment;
       const { askedAt } = this;
+      change.takeUnsentSwitchOffs();
       if (byServer)
         change.tellAll(({ confirmed: machine }) => ({ type: 'listed', machine, askedAt, wallNow, serverNow }));
     });

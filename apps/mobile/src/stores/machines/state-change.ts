@@ -100,7 +100,7 @@ export class StateChange {
 
   /** For what time alone changes: the result's stay, a wait on someone else's command, and the mark of a timer. */
   passTime(): void {
-    const { state, moment: { now, wallNow, byServer } } = this;
+    const { state, moment: { now, wallNow } } = this;
     state.now = now;
     if (state.group && Math.abs(wallNow - state.group.at) >= RESULT_LASTS_MS)
       state.group = null;
@@ -111,6 +111,14 @@ export class StateChange {
         || (verdicts.timer !== undefined && isMissed(verdicts.timer));
       if (waitsOnOthers || missedTimer)
         this.edit(machineId, () => ({}));
+    }
+    this.takeUnsentSwitchOffs();
+  }
+
+  /** Both time and the news that a switch-off was never sent can make it a missed Off. */
+  takeUnsentSwitchOffs(): void {
+    const { now, byServer } = this.moment;
+    for (const [machineId, entry] of this.state.entries) {
       const off = byServer && offForUnsentTimer(entry, now);
       if (off) {
         this.tell({ machineId, type: 'timer' }, { type: 'dismissed' });
