@@ -67,6 +67,7 @@ export class User {
 
   putBack(phone: SimPhone): void {
     const { world: { clock, server }, offers, expect } = this.evidence;
+    const clockWasGood = this.knowsTheTime(phone);
     const result = phone.state.group ? this.results.get(phone) : undefined;
     const listed = result?.taps.filter(tap => phone.entry(tap.machine)) ?? [];
     const machines = listed.map(({ machine, setting: { type } }) => {
@@ -82,7 +83,9 @@ export class User {
     expect(13, taps.length === 0 || ageMs <= RESULT_LASTS_MS, 'a result was put back after it should have left');
     const addressed = (machine: SimMachine) => taps.some(tap => tap.machine === machine);
     const offered = machines.map(each => ({ ...each, addressed: addressed(each.machine) }));
-    offers.push({ gesture: result.id, at: clock.now(), serverAt: server.now(), machines: offered });
+    // Whether a timer has ended, and so needs no Put back, is a matter of the time.
+    if (clockWasGood || result.taps[0]!.setting.type !== 'timer')
+      offers.push({ gesture: result.id, at: clock.now(), serverAt: server.now(), machines: offered });
     this.notePutBack(phone, taps, { gesture: result.id, includeChanged: false });
   }
 
@@ -161,11 +164,15 @@ export class User {
     Object.assign(tap, { repeats, putsBack, retriesOrder });
   }
 
+  private knowsTheTime({ control }: SimPhone): boolean {
+    return Math.abs(control.now() - this.evidence.world.server.now()) < 100;
+  }
+
   /** Lets the user act, and notes the taps that come of it. */
   private gesture(phone: SimPhone, { addressed, act }: Act): Tap[] {
-    const { world: { clock, machines, server }, taps, expect } = this.evidence;
+    const { world: { clock, machines }, taps, expect } = this.evidence;
     const before = phone.state.entries;
-    const clockWasGood = Math.abs(phone.control.now() - server.now()) < 100;
+    const clockWasGood = this.knowsTheTime(phone);
     const tapsBefore = phone.tapIds.length;
     act();
     const newIds = phone.tapIds.slice(tapsBefore);
