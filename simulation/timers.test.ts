@@ -112,6 +112,22 @@ describe('a timer', () => {
     expect(markOn(phone, machine)).toEqual({ kind: 'failed', reason: 'network' });
   });
 
+  it.each([
+    ['is sent after the time', () => false, { power: 'on', cause: undefined }],
+    ['is no press if the time is lost', ({ type }) => type === 'time', { power: 'off', cause: 'timer' }],
+  ])('for a machine whose clock is ahead %s', async (_what, isLost, { power, cause }) => {
+    const { world, phone, machine, inMs, set } = await oneRunning();
+    machine.disconnect();
+    world.server.skewMs = -HOUR;
+    await world.advance(10 * SECOND);
+    await set({ kind: 'off', atUtcMs: inMs(-HOUR + MINUTE) });
+    machine.hop.down.lose(isLost);
+    machine.hop.up.lose(({ timer }) => timer !== null);
+    machine.reconnect();
+    await world.advance(SECOND);
+    expect([machine.flash.power, phone.entry(machine).confirmed.latest.power?.cause]).toEqual([power, cause]);
+  });
+
   it('is booked once, however many other switch-offs its machine misses while it is away', async () => {
     const { world, phone, machine, inMs, set } = await oneRunning();
     await set({ kind: 'off', atUtcMs: inMs(5 * SECOND) });

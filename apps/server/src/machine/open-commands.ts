@@ -64,7 +64,8 @@ export function openCommand(change: Change, { what, from, ask, expiresAt, failsA
   // Numbered only once the machine has reported on this link, as it may be ahead of a restored database.
   const { seq, wireId } = machine.link === null ? { seq: 0, wireId: '' } : nextNumber(change);
   const command = { what, wireId, from, ask, seq, sendings: 0, expiresAt, failsAs, sendAt: now };
-  machine.open = [...machine.open, command];
+  // The time goes out first, as a timer is read by the machine's clock.
+  machine.open = what.type === 'time' ? [command, ...machine.open] : [...machine.open, command];
   return command;
 }
 

@@ -101,7 +101,10 @@ function findCarriedOut({ machine, now }: Change, report: Report): SwitchOff | u
   if (taken.length === 0 && !hasForgottenCommands(machine, report))
     return isDue(held) || (isGone(held) && machine.power === 'on' && report.power === 'off') ? held : undefined;
   const candidates = [held, ...taken.map(({ setting, userId }) => switchOffIn(setting, userId))];
-  return report.power === 'off' ? candidates.findLast(isDue) : undefined;
+  // A machine that is yet to be told the time may be ahead, and end a new timer as it arrives.
+  const mayBeAhead = machine.owed.includes('time') && machine.power === 'on';
+  const early = mayBeAhead && isGone(candidates.at(-1)) ? candidates.at(-1) : undefined;
+  return report.power === 'off' ? candidates.findLast(isDue) ?? early : undefined;
 }
 
 /** Call it before a newer report's state is taken. Returns true if a switch-off explains why the machine is off. */
