@@ -128,6 +128,17 @@ describe('a timer', () => {
     expect([machine.flash.power, phone.entry(machine).confirmed.latest.power?.cause]).toEqual([power, cause]);
   });
 
+  it('that has fallen due is no press, although the clock is set back before that is heard', async () => {
+    const { world, phone, machine, inMs, set } = await oneRunning();
+    await set({ kind: 'off', atUtcMs: inMs(2 * SECOND) });
+    machine.hop.up.lose();
+    await world.advance(5 * SECOND);
+    world.server.skewMs = -HOUR;
+    machine.hop.up.lose(({ timer }) => timer === null);
+    await set({ kind: 'boost', untilUtcMs: inMs(HOUR), intensity: 9 });
+    expect(phone.entry(machine).confirmed).toMatchObject({ power: 'off', latest: { power: { cause: 'timer' } } });
+  });
+
   it('is booked once, however many other switch-offs its machine misses while it is away', async () => {
     const { world, phone, machine, inMs, set } = await oneRunning();
     await set({ kind: 'off', atUtcMs: inMs(5 * SECOND) });

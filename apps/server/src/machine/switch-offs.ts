@@ -93,7 +93,8 @@ function findCarriedOut({ machine, now }: Change, report: Report): SwitchOff | u
     return;
   const stillHeld = switchOffIn({ type: 'timer', payload: { timer: report.timer } });
   const isGone = (switchOff?: SwitchOff) => switchOff !== undefined && switchOff.at !== stillHeld?.at;
-  const isDue = (switchOff?: SwitchOff) => isGone(switchOff) && switchOff!.at <= now + ACK_MARGIN_MS;
+  const isDue = (switchOff?: SwitchOff) => isGone(switchOff)
+    && (switchOff!.at <= now + ACK_MARGIN_MS || machine.bookedSwitchOffs.includes(switchOff!.at));
   const held = heldSwitchOff(machine);
   const taken = machine.unanswered.filter(({ setting, seq }) => setting.type === 'timer' && seq <= report.seq);
 
