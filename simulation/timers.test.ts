@@ -139,6 +139,19 @@ describe('a timer', () => {
     expect(phone.entry(machine).confirmed).toMatchObject({ power: 'off', latest: { power: { cause: 'timer' } } });
   });
 
+  it('that fell due only by a wrong clock leaves no On marked on a machine that reports on', async () => {
+    const { world, phone, machine, inMs, set } = await oneRunning();
+    await set({ kind: 'off', atUtcMs: inMs(30 * MINUTE) });
+    machine.hop.down.lose();
+    for (const skewMs of [HOUR, 0]) {
+      world.server.skewMs = skewMs;
+      await world.advance(11 * SECOND);
+    }
+    phone.switch(machine, 'on');
+    await world.advance(MINUTE);
+    expect(markOn(phone, machine)).toBeUndefined();
+  });
+
   it('is booked once, however many other switch-offs its machine misses while it is away', async () => {
     const { world, phone, machine, inMs, set } = await oneRunning();
     await set({ kind: 'off', atUtcMs: inMs(5 * SECOND) });

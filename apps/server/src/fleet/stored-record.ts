@@ -39,6 +39,7 @@ export function stateOf(record: MachineRecord): MachineState {
     hasTimers: record.hasTimers,
     timerSetBy: record.timerSetBy,
     bookedSwitchOffs: record.bookedSwitchOffs,
+    switchOffIsDue: record.switchOffIsDue,
     fault: record.fault,
     alerted: record.alerted,
     clearedAt: record.clearedAt,

@@ -82,9 +82,7 @@ export function restsAt(machine: MachineRecord, setting: Setting): boolean {
   const inDoubt = machine.unanswered.some(sent => (
     sent.setting.type === setting.type && !sameSetting(sent.setting, setting)
   ));
-  // Its last report is from before a switch-off that has fallen due.
-  const isOutdated = setting.type === 'power' && setting.payload.power === 'on'
-    && machine.timer?.kind === 'off' && machine.bookedSwitchOffs.includes(machine.timer.atUtcMs);
+  const isOutdated = machine.switchOffIsDue && setting.type === 'power' && setting.payload.power === 'on';
   return machine.link !== null && !inDoubt && !isOutdated && hasSetting(machine, setting);
 }
 

@@ -154,6 +154,8 @@ export type MachineState = {
   timerSetBy: string;
   /** The times of the last switch-offs that were put in the activity. */
   bookedSwitchOffs: readonly number[];
+  /** The switch-off in its last report has fallen due, so that report's power is out of date. */
+  switchOffIsDue: boolean;
   fault: string;
 
   /** Incidents that the owner has been told of. */
@@ -217,6 +219,7 @@ export function newMachineRecord({ id, serial, claim }: MachineIdentity, now: nu
     hasTimers: false,
     timerSetBy: '',
     bookedSwitchOffs: [],
+    switchOffIsDue: false,
     fault: 'none',
     oil: fullBottle(now),
     meter: { since: null, doubted: null },

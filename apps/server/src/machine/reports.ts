@@ -50,6 +50,7 @@ function takeState(change: Change, report: Report): void {
   machine.hasTimers = report.timer !== undefined;
   const { power, intensity, slots, timer } = machine;
   Object.assign(machine, valuesIn(report, machine));
+  machine.switchOffIsDue = isOverdue(machine, now);
   creditChanges(change, { power, intensity, slots, timer }, report);
 }
 

@@ -75,6 +75,7 @@ export function nextSwitchOffDue(machine: MachineRecord): number {
 }
 
 export function takeDueSwitchOff(change: Change): void {
+  change.machine.switchOffIsDue ||= isOverdue(change.machine, change.now);
   if (change.now >= nextSwitchOffDue(change.machine))
     fallDue(change, heldSwitchOff(change.machine)!, { result: 'unconfirmed' });
 }
