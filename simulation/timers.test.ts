@@ -152,6 +152,19 @@ describe('a timer', () => {
     expect(markOn(phone, machine)).toBeUndefined();
   });
 
+  it('that is withdrawn just in time neither counts as carried out nor stops an On', async () => {
+    const { world, phone, machine, inMs, set } = await oneRunning({ power: 'off' });
+    machine.hop.down.lose();
+    await set({ kind: 'off', atUtcMs: inMs(SECOND) });
+    machine.hop.down.lose(({ type }) => type === 'power');
+    const withdrawn = set(null);
+    phone.switch(machine, 'on');
+    await withdrawn;
+    machine.hop.down.clear();
+    await world.advance(3 * SECOND);
+    expect(machine.flash.power).toBe('on');
+  });
+
   it('is booked once, however many other switch-offs its machine misses while it is away', async () => {
     const { world, phone, machine, inMs, set } = await oneRunning();
     await set({ kind: 'off', atUtcMs: inMs(5 * SECOND) });

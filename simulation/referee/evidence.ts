@@ -6,7 +6,7 @@ import type { SimPhone } from '../sim-phone';
 import type { World } from '../world';
 import type { Skew, StoredCommand } from './server-records';
 import type { Trouble } from './troubles';
-import { ACK_MARGIN_MS, endOf, hasSetting } from '@scent/core';
+import { ACK_MARGIN_MS, endOf, hasSetting, SECOND } from '@scent/core';
 import { OWNER } from '../world';
 
 export const TYPES: SettingType[] = ['power', 'intensity', 'timer'];
@@ -166,11 +166,11 @@ export function switchOffMayFall(findings: Findings, machine: SimMachine, { from
       return false;
     const lastHeld = machine.timeline.findLastIndex(state => has(state, setting));
     const droppedAt = lastHeld < 0 ? undefined : machine.timeline[lastHeld + 1]?.at;
-    // One that is missed is known to be so only when its command has ended.
+    // A timer is on time within a second. One that is missed is known to be so only when its command has ended.
     const dues = timesServerReached(findings, endOf(setting), createdAt);
     const noticedAt = (dueAt: number) => whenServerRan(findings, Math.max(dueAt, settledAt));
     const wasCarriedOut = droppedAt !== undefined && machine.timeline[lastHeld + 1]!.power === 'off';
-    return dues.some(dueAt => dueAt <= until && noticedAt(dueAt) >= from)
+    return dues.some(dueAt => dueAt - SECOND <= until && noticedAt(dueAt) >= from)
       || (wasCarriedOut && droppedAt <= until && whenHeard(machine, droppedAt) >= from);
   });
 }

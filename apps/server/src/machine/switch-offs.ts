@@ -106,7 +106,13 @@ function findCarriedOut({ machine, now }: Change, report: Report): SwitchOff | u
   // A machine that is yet to be told the time may be ahead, and end a new timer as it arrives.
   const mayBeAhead = machine.owed.includes('time') && machine.power === 'on';
   const early = mayBeAhead && isGone(candidates.at(-1)) ? candidates.at(-1) : undefined;
-  return report.power === 'off' ? candidates.findLast(isDue) ?? early : undefined;
+  // One that a later command may have replaced in time counts only if something has stopped the machine.
+  const hasStopped = machine.power === 'on' || machine.unanswered.some(({ setting, seq }) => (
+    setting.type === 'power' && setting.payload.power === 'on' && seq <= report.seq
+  ));
+  const counts = (switchOff: SwitchOff | undefined, index: number) => isDue(switchOff)
+    && (hasStopped || index === candidates.length - 1 || machine.bookedSwitchOffs.includes(switchOff!.at));
+  return report.power === 'off' ? candidates.findLast(counts) ?? early : undefined;
 }
 
 /** Call it before a newer report's state is taken. Returns true if a switch-off explains why the machine is off. */
