@@ -89,13 +89,13 @@ class Acceptance {
     const { origin, basedOn = Infinity } = this.terms;
     const decision = this.workspace.apply(machine.id, {
       type: 'command',
-      ...planned,
       id: request.id,
       actionId: request.actionId,
       origin,
       accessEndsAt: access.grant?.endsAt ?? Infinity,
       // A guest is not told the order of what was asked before their window.
       basedOn: Math.max(basedOn, (access.grant?.startsAt ?? 0) - 1),
+      ...planned,
     });
     return { machine, decision, planned };
   }
@@ -109,7 +109,6 @@ class Acceptance {
     const part = planned?.joins ? undefined : ask;
     const ownerId = part ? machine.ownerId ?? '' : '';
     this.commands.push({
-      ...NOTHING_LEARNED,
       userId,
       id,
       machineId: machine.id,
@@ -125,6 +124,7 @@ class Acceptance {
       beforeOrder: part?.beforeOrder ? JSON.stringify(part.beforeOrder) : null,
       result: part?.result ?? null,
       at: part?.order ?? null,
+      ...NOTHING_LEARNED,
     });
 
     const { type, cause } = action;
@@ -161,7 +161,7 @@ export async function acceptCommands(
     const earlier = requests.earlier(item);
     if (earlier)
       return typeof earlier === 'string' ? { ...failed(earlier), createdAt: now } : acceptedAs(earlier);
-    return acceptance.accept(item, { ...prepared.get(item.action)!, request: requests.of(item) });
+    return acceptance.accept(item, { request: requests.of(item), ...prepared.get(item.action)! });
   });
 
   const actions = acceptance.actions.groups().flat();

@@ -30,8 +30,9 @@ export function partsOn(db: Database, actionIds: string[], machineIds: string[])
 function gather(progress: Progress[]): Progress[][] {
   const byPart = new PairMap<string, string, Progress>();
   for (const { actionId, machineId, news } of progress) {
-    const earlier = byPart.get(actionId, machineId)?.news;
-    byPart.set(actionId, machineId, { actionId, machineId, news: { ...earlier, ...news } });
+    const gathered = byPart.get(actionId, machineId) ?? { actionId, machineId, news: {} };
+    Object.assign(gathered.news, news);
+    byPart.set(actionId, machineId, gathered);
   }
   return byPart.groups().flatMap((ofAction) => {
     const alike = new Map<string, Progress[]>();

@@ -132,5 +132,5 @@ export function takeCommand(change: Change, asked: CommandAsked): Decision {
   // A refused tap is the latest too: an older one that comes after it must not go ahead.
   rememberTap(change, asked, decision);
   const result = obstacle ? 'failed' : 'waiting';
-  return { ...decision, ask: { order: ask.order, result, before, beforeOrder: previous?.whenBack } };
+  return { ask: { order: ask.order, result, before, beforeOrder: previous?.whenBack }, ...decision };
 }

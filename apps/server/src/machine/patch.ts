@@ -1,8 +1,9 @@
-import type { Machine, MachinePatch } from '@scent/core';
+import type { MachinePatch } from '@scent/core';
 import type { MachineRecord } from './record';
 import type { Access } from './view';
+import { isoTime } from '@scent/core';
 import { asksChangedSince, fieldsChangedSince } from './version';
-import { machineView } from './view';
+import { changingView } from './view';
 
 function pick<Whole>(whole: Whole, keys: (keyof Whole)[]): Partial<Whole> {
   const part: Partial<Whole> = {};
@@ -13,12 +14,12 @@ function pick<Whole>(whole: Whole, keys: (keyof Whole)[]): Partial<Whole> {
 
 /** What brings a view of this version, or of any later one, up to date. */
 export function patchSince(machine: MachineRecord, access: Access, version: number): MachinePatch {
-  const view = machineView(machine, access);
-  const fields: (keyof Machine)[] = fieldsChangedSince(machine, version);
+  const view = changingView(machine, access);
+  const fields = fieldsChangedSince(machine, version);
   const patch: MachinePatch = { version: view.version };
   // It moves without a new version, and matters once the machine has gone.
   if (fields.includes('connected') || fields.includes('online'))
-    fields.push('lastSeen');
+    patch.lastSeen = isoTime(machine.lastSeen);
   if (access.grant && access.grant.startsAt > version)
     fields.push('grant');
   const types = asksChangedSince(machine, version);
@@ -26,5 +27,5 @@ export function patchSince(machine: MachineRecord, access: Access, version: numb
   const byType = types.length > 0 && types.every(type => view.latest[type]);
   if (byType)
     patch.newLatest = pick(view.latest, types);
-  return { ...patch, ...pick(view, byType ? fields.filter(field => field !== 'latest') : fields) };
+  return Object.assign(patch, pick(view, byType ? fields.filter(field => field !== 'latest') : fields));
 }

@@ -41,7 +41,10 @@ function tapHasEnded(before: MachineRecord, after: MachineRecord): boolean {
 export function noteChanged({ machine, now }: Change, keys: string[]): void {
   // From the clock, so that it doesn't fall even when the database is restored.
   const version = machine.version = Math.max(machine.version + 1, now);
-  machine.changedAt = { ...machine.changedAt, ...Object.fromEntries(keys.map(key => [key, version])) };
+  const changedAt = { ...machine.changedAt };
+  for (const key of keys)
+    changedAt[key] = version;
+  machine.changedAt = changedAt;
 }
 
 /** Raises `version` if the step changed anything that a user can see. */

@@ -30,7 +30,7 @@ function latestFor(machine: MachineRecord, { userId, grant }: Access): Machine['
     const otherOrder = ask.otherOrder >= since ? ask.otherOrder : 0;
     const own = from?.userId === userId ? { id: from.id, clientId: from.clientId, before: from.before } : undefined;
     const unmarked = (result === 'unconfirmed' && !ask.marked) || undefined;
-    seen[setting.type] = { ...setting, order, otherOrder, state: LATEST_STATES[result], reason, cause, own, unmarked };
+    seen[setting.type] = { order, otherOrder, state: LATEST_STATES[result], reason, cause, own, unmarked, ...setting };
   }
   return seen;
 }
@@ -74,23 +74,28 @@ function versionFor({ version }: MachineRecord, { grant }: Access): number {
   return grant ? Math.max(version, grant.startsAt - 1) : version;
 }
 
-export function machineView(machine: MachineRecord, access: Access): Machine {
+/** The fields of a user's view that a patch may hold. */
+export function changingView(machine: MachineRecord, access: Access) {
   const { grant, userId } = access;
-  const view = versionedView(machine);
+  const view: Omit<ReturnType<typeof versionedView>, 'latest' | 'offWhenBack' | 'onWhenBack'> = versionedView(machine);
   const orderView = (order: Order | undefined) => (
     order ? { until: isoTime(order.until), canCancel: mayCancelOrder(machine, userId) } : null
   );
-  return {
-    ...view,
+  return Object.assign(view, {
     lat: grant ? null : machine.lat,
     lng: grant ? null : machine.lng,
     latest: latestFor(machine, access),
-    offWhenBack: orderView(view.offWhenBack),
-    onWhenBack: orderView(view.onWhenBack),
+    offWhenBack: orderView(orderFor(machine, 'off')),
+    onWhenBack: orderView(orderFor(machine, 'on')),
     version: versionFor(machine, access),
+    grant: grant && { endsAt: isoTime(grant.endsAt), canEditSchedule: grant.canEditSchedule },
+  });
+}
+
+export function machineView(machine: MachineRecord, access: Access): Machine {
+  return Object.assign(changingView(machine, access), {
     lastSeen: isoTime(machine.lastSeen),
     createdAt: isoTime(machine.createdAt),
-    role: grant ? 'guest' : 'owner',
-    grant: grant && { endsAt: isoTime(grant.endsAt), canEditSchedule: grant.canEditSchedule },
-  };
+    role: access.grant ? 'guest' as const : 'owner' as const,
+  });
 }

@@ -79,7 +79,7 @@ export function hasOwnMark({ confirmed, attempts, verdicts }: MachineEntry, type
 
 export function makeEntry(facts: MachineFacts, moment: Moment): MachineEntry {
   const { confirmed, attempts } = facts;
-  const entry: MachineEntry = { ...facts, verdicts: {}, open: {}, missed: {}, refused: {}, shown: confirmed };
+  const entry: MachineEntry = { verdicts: {}, open: {}, missed: {}, refused: {}, shown: confirmed, ...facts };
   for (const type of SETTING_TYPES) {
     const attempt = attempts[type];
     let own: Missed | undefined;
