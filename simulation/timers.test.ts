@@ -165,6 +165,14 @@ describe('a timer', () => {
     expect(machine.flash.power).toBe('on');
   });
 
+  it('is done if it ran and ended while its answer was still awaited', async () => {
+    const { world, machine, inMs, set, verdict } = await oneRunning();
+    machine.hop.up.lose(({ ack }) => ack);
+    await set({ kind: 'off', atUtcMs: inMs(3 * SECOND) });
+    await world.advance(11 * SECOND);
+    expect(verdict()).toBe('done');
+  });
+
   it('is booked once, however many other switch-offs its machine misses while it is away', async () => {
     const { world, phone, machine, inMs, set } = await oneRunning();
     await set({ kind: 'off', atUtcMs: inMs(5 * SECOND) });

@@ -76,7 +76,8 @@ function beliesItsOk({ machine, now }: Change, report: Report, { what, sendings 
 function confirmRunOut(change: Change, report: Report): void {
   const ask = change.machine.latest.timer;
   const last = change.machine.unanswered.find(({ seq }) => seq === report.seq);
-  if (ask?.result === 'unconfirmed' && ask.order === last?.ask?.order && report.timer === null)
+  const isUnanswered = ask?.result === 'unconfirmed' || (ask?.result === 'waiting' && !report.ack);
+  if (isUnanswered && ask.order === last?.ask?.order && report.timer === null)
     confirm(change, ask);
 }
 
