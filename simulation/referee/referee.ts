@@ -96,9 +96,10 @@ export class Referee {
   /** `leave` takes the app out of the user's sight. Its marks must outlast that, also if it is killed. */
   phoneLeaves(phone: SimPhone, leave: () => void): void {
     this.openTaps().filter(tap => tap.phone === phone).forEach(tap => tap.phoneLeft = true);
+    // A phone tells whether a timer has ended by the server's clock, and after a restart by its own date.
+    const latestNow = Math.max(phone.control.now(), phone.clocks.date);
     const marksOf = () => [...phone.state.entries].flatMap(([id, { missed }]) => (
-      // Until it has read the server's clock, a phone tells by its own date whether a timer has ended.
-      Object.values(missed).flatMap(({ setting }) => endOf(setting) > phone.clocks.date ? `${id} ${setting.type}` : [])
+      Object.values(missed).flatMap(({ setting }) => endOf(setting) > latestNow ? `${id} ${setting.type}` : [])
     ));
     const before = marksOf();
     this.screens.get(phone)?.look();
