@@ -1,10 +1,10 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryStatus } from './query-status';
+import { RecycledList } from './recycled-list';
 
 const FOLLOW_THE_TOP = { autoscrollToTopThreshold: 1 };
 
@@ -17,7 +17,7 @@ type PagedListProps<Item> = Pick<FlashListProps<Item>, 'data' | 'keyExtractor' |
 export function PagedList<Item>({ query, empty, ...list }: PagedListProps<Item>) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <FlashList
+    <RecycledList
       {...list}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}

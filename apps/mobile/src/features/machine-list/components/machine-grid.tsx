@@ -3,9 +3,9 @@ import type { ListView } from '../hooks/use-list-view';
 import type { ListRow } from '../rows';
 import type { SelectingProps } from './section-heading';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { RecycledList } from '@/components/base/recycled-list';
 import { useTextScale } from '@/lib/hooks/use-text-scale';
 import { CauseHeading } from './cause-heading';
 import { HostHeading } from './host-heading';
@@ -60,7 +60,7 @@ export const MachineGrid = memo((props: MachineGridProps) => {
 
   return (
     <View className="flex-1 px-2.5">
-      <FlashList
+      <RecycledList
         key={columns}
         ref={listRef}
         data={rows}
