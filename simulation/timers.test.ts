@@ -43,12 +43,13 @@ describe('a timer', () => {
     expect(verdict()).toBe('done');
   });
 
-  it('is not called failed if it may have run and ended unheard', async () => {
+  it.each([0, -HOUR])('is not called failed if it may have run unheard, with a step of %i ms', async (skewMs) => {
     const { world, phone, machine, inMs, set, verdict } = await oneRunning();
     machine.hop.up.lose();
     await set({ kind: 'pause', fromUtcMs: inMs(0), untilUtcMs: inMs(20 * SECOND) });
     phone.switch(machine, 'on');
     await world.advance(30 * SECOND);
+    world.server.skewMs = skewMs;
     machine.hop.up.clear();
     await world.advance(MINUTE);
     expect(verdict()).toBe('unconfirmed');

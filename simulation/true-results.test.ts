@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from '@scent/core';
 import { describe, expect, it } from 'vitest';
 import { isSuccess } from '../apps/mobile/src/stores/machines/group';
 import { failedOn, idsOf, isPoll, level, markOn, OFF, ON, powersOf, running } from './cases';
+import { play } from './scenario';
 import { createWorld } from './world';
 
 const TIMED_OUT = { kind: 'unconfirmed', reason: 'timeout' };
@@ -24,6 +25,22 @@ async function reopen(world, phone) {
 }
 
 describe('a result', () => {
+  it('is not done by an earlier ask in an old list, when the phone reads the time late', async () => {
+    const steps = [
+      { do: 'phoneFaults', phone: 0, direction: 'down', fates: [[7666]] },
+      { do: 'lookAway', ms: 100845 },
+      { do: 'restartServer', downMs: 5658 },
+      { do: 'tapAgain', phone: 1, machines: [0, 1], wish: OFF, afterMs: 1337 },
+      { do: 'rapidTaps', phone: 1, machine: 1, gapMs: 193 },
+      { do: 'putBackFromActivity', phone: 0, entry: 2, includeChanged: false, lookMs: 932 },
+      { do: 'tap', phone: 0, machine: 1, wish: { type: 'power', payload: { power: 'on' } } },
+      { do: 'tapAgain', phone: 1, machines: [0], wish: { type: 'off', forMs: 39324, startsInMs: 0 }, afterMs: 6611 },
+      { do: 'regret', phone: 1, machines: [0], wish: OFF, afterMs: 1412 },
+      { do: 'restartApp', phone: 1, awayMs: 980 },
+    ];
+    await expect(play({ faultsAtStart: [], steps })).resolves.toHaveProperty('shown as not sent');
+  });
+
   it('does not turn into done when a miss is dismissed that the machine may really have', async () => {
     const { world, phone, machine } = await createWorld();
     machine.hop.up.lose();

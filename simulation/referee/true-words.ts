@@ -97,15 +97,17 @@ function blamesRightly({ findings, verdict, phone, speaking, tap, since, from }:
 
 /** All is quiet now, so whatever a phone still counts as done must be so, and little can be unknown. */
 function checkLastWords(findings: Findings, machine: SimMachine): void {
-  const { world, expect } = findings;
+  const { world, skews, expect } = findings;
+  const wentBack = skews.some(({ skewMs }, index) => skewMs < (skews[index - 1]?.skewMs ?? 0));
   for (const { attempts, verdicts } of world.phones.flatMap(phone => phone.entry(machine) ?? [])) {
     for (const { setting } of Object.values(attempts)) {
       const kind = verdicts[setting.type]?.kind;
       const isAsAsked = has(machine.flash, setting) || (endOf(setting) < Infinity && machine.flash.timer === null);
       expect(11, kind !== 'done' || isAsAsked, 'a machine counts as done, and is not as asked');
-      // No report tells whether a timer that has ended was ever there.
+      // No report tells whether a timer was ever there, once it has ended by some setting of the clock.
       const hasEnded = whenServerReached(findings, endOf(setting), 0) <= world.clock.now();
-      const isUnknown = kind === 'waiting' || (kind === 'unconfirmed' && !hasEnded);
+      const mayHaveEnded = hasEnded || (endOf(setting) < Infinity && wentBack && machine.flash.timer === null);
+      const isUnknown = kind === 'waiting' || (kind === 'unconfirmed' && !mayHaveEnded);
       expect(11, !isUnknown, 'a verdict stayed unknown when all was known');
     }
   }

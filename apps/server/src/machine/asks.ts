@@ -115,7 +115,7 @@ export function reviewLatest(change: Change): void {
     const mayStillHappen = machine.unanswered.some(sent => sent.setting.type === ask.setting.type)
       || (ask.cause === 'timer' && !ask.marked && machine.timer?.kind === 'off');
     // A report doesn't tell whether a timer that has ended since was ever there.
-    const mayHaveRun = endOf(ask.setting) <= change.now && machine.timer === null;
+    const mayHaveRun = (endOf(ask.setting) <= change.now || ask.clockWentBack) && machine.timer === null;
     if (restsAt(machine, ask.setting))
       confirm(change, ask);
     else if (ask.result === 'unconfirmed' && !mayStillHappen && !mayHaveRun)

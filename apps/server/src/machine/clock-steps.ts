@@ -1,6 +1,6 @@
 import type { Draft } from './change';
 import type { MachineRecord, OpenCommand } from './record';
-import { COMMAND_LIFETIME_MS, SECOND } from '@scent/core';
+import { COMMAND_LIFETIME_MS, endOf, SECOND } from '@scent/core';
 import { owe } from './own-commands';
 
 /** The server's clock as it is set now. `stepMs` is how far it has stepped since the record's times were stated. */
@@ -51,6 +51,9 @@ export function onClock(record: MachineRecord, clock: ClockNow): MachineRecord {
   const machine: Draft = { ...record, clock: setting };
   if (stepMs)
     shift(machine, stepMs, clock);
+  const { timer } = machine.latest;
+  if (timer && endOf(timer.setting) < Infinity && (stepMs ?? now - Math.max(record.lastSeen, timer.order)) < 0)
+    machine.latest = { ...machine.latest, timer: { ...timer, clockWentBack: true } };
   // Nobody knows how old a command is if the step is unknown, or if it seems to come from the future.
   const latestDeadline = stepMs === undefined ? now : now + COMMAND_LIFETIME_MS + SECOND;
   machine.open = machine.open.map(open => (open.expiresAt > latestDeadline ? { ...open, expiresAt: now } : open));

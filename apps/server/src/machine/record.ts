@@ -40,6 +40,8 @@ export type Ask = AskKey & Readonly<Pick<Latest, 'otherOrder' | 'cause'> & {
   /** It is not known to have taken effect, and nobody has dismissed that. */
   marked?: true;
   alerted?: true;
+  /** The clock has gone back since, so a timer may have ended although its time seems yet to come. */
+  clockWentBack?: true;
   /** The server keeps trying it. */
   whenBack?: Order;
 }>;

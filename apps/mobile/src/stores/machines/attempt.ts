@@ -1,6 +1,6 @@
 import type { CommandResult, Machine, Reason, Setting } from '@scent/core';
 import type { Trouble, Verdict } from './verdict';
-import { asReason, asSetting, sameSetting, SETTINGS } from '@scent/core';
+import { asReason, asSetting, COMMAND_LIFETIME_MS, sameSetting, SETTINGS } from '@scent/core';
 import { isKnownToHave, verdictOfLatest } from './verdict';
 
 /** What a request says besides its machines and their values. One that names an `action` puts that back. */
@@ -121,9 +121,11 @@ function followMachine(known: Attempt, machine: Machine): Attempt {
 }
 
 /** A tap that was never sent has no order, so it is placed among the machine's asks by its time. */
-function placeUnsent(attempt: Attempt, { wallNow, serverNow }: Listed): Attempt {
+function placeUnsent(attempt: Attempt, { askedAt, wallNow, serverNow }: Listed): Attempt {
   const { progress, tap, knewOrder } = attempt;
-  if (progress.stage !== 'not_sent' || progress.follows !== undefined)
+  // An ask in a list from before the tap could seem to come after it, if the phone's reading of the time lags.
+  const listIsOlder = askedAt < tap.deadline - COMMAND_LIFETIME_MS;
+  if (progress.stage !== 'not_sent' || progress.follows !== undefined || listIsOlder)
     return attempt;
   const madeAt = tap.serverAt ?? serverNow - Math.max(0, wallNow - tap.wallAt);
   return { ...attempt, progress: { ...progress, follows: Math.max(Math.floor(madeAt), knewOrder) } };
