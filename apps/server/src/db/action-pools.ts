@@ -18,7 +18,8 @@ export const POOL_SIZES = {
   unlisted: 20_000,
 };
 
-const COMMANDS_AT_ONCE = 2000;
+/** Each may lie on pages of its own in every index. */
+const COMMANDS_AT_ONCE = 250;
 
 type PoolKind = keyof typeof POOL_SIZES;
 export type Period = { after: number; before: number };

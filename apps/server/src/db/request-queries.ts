@@ -6,7 +6,7 @@ import { insertMany, keyList } from './many';
 
 // The ids that clients gave their requests. They are kept apart from the history, which a cap may shorten.
 
-const IDS_AT_ONCE = 2000;
+const IDS_AT_ONCE = 1000;
 /** More than anyone retries by hand, card after card. */
 const MAX_RETRIES = 500;
 

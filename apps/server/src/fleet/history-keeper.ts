@@ -2,12 +2,15 @@ import type { Logger } from 'pino';
 import type { ProcessClock } from '../base/clock';
 import type { Database } from '../db/database';
 import type { ActionRow } from '../db/tables';
+import { sleep } from '@scent/core';
 import { LRUCache } from 'lru-cache';
 import { deleteSomeExcess, sizeOfPool } from '../db/action-pools';
 import { deleteSomeIds } from '../db/request-queries';
 
 /** A pool is checked each time that this much of its size has been added. */
 const CHECK_EVERY = 1 / 10;
+/** A tap takes several turns of the event loop, and without a pause each of them would wait for a round. */
+const PAUSE_MS = 10;
 
 /** Holds the pools of stored actions to their sizes. A busy one could go far past it between two prunings. */
 export class HistoryKeeper {
@@ -28,9 +31,9 @@ export class HistoryKeeper {
 
   /** A little at a time, so that switching never waits behind one long statement. */
   async inRounds(round: () => Promise<boolean | void>): Promise<void> {
-    do
-      await new Promise<void>(resolve => this.clock.soon(resolve));
-    while (await round());
+    await new Promise<void>(resolve => this.clock.soon(resolve));
+    while (await round())
+      await sleep(this.clock, PAUSE_MS);
   }
 
   private async trim(pool: string): Promise<void> {
