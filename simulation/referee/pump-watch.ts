@@ -42,8 +42,8 @@ export class PumpWatch {
     this.endTimerIfDue();
     if (event)
       this.take(event);
-    const isNewBoost = event?.type === 'timer' && this.timer?.kind === 'boost' && this.utcMs !== undefined;
     this.endTimerIfDue();
+    const isNewBoost = event?.type === 'timer' && this.timer?.kind === 'boost' && this.utcMs !== undefined;
     this.stretch = this.newStretch(isNewBoost);
     this.awaitTurn();
   }

@@ -98,14 +98,14 @@ export class Referee {
     this.openTaps().filter(tap => tap.phone === phone).forEach(tap => tap.phoneLeft = true);
     // A phone tells whether a timer has ended by the server's clock, and after a restart by its own date.
     const latestNow = Math.max(phone.control.now(), phone.clocks.date);
-    const marksOf = () => [...phone.state.entries].flatMap(([id, { missed }]) => (
-      Object.values(missed).flatMap(({ setting }) => endOf(setting) > latestNow ? `${id} ${setting.type}` : [])
+    const marksOf = (outlasting: number) => [...phone.state.entries].flatMap(([id, { missed }]) => (
+      Object.values(missed).flatMap(({ setting }) => endOf(setting) > outlasting ? `${id} ${setting.type}` : [])
     ));
-    const before = marksOf();
+    const before = marksOf(latestNow);
     this.screens.get(phone)?.look();
     leave();
     this.screens.get(phone)?.look();
-    const after = new Set(marksOf());
+    const after = new Set(marksOf(0));
     this.evidence.expect(12, before.every(mark => after.has(mark)), 'a mark was lost when the app was left');
   }
 
