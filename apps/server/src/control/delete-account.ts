@@ -1,9 +1,12 @@
 import type { Caller } from '../accounts/caller';
 import type { Database } from '../db/database';
 import type { Context } from '../fleet/context';
-import { deleteSomeActions, disownSomeActions, disownTries, poolsOf } from '../db/action-pools';
+import { deleteActions, poolNamed } from '../db/action-pools';
 import { inTransaction } from '../db/database';
-import { deleteSomeIds } from '../db/request-queries';
+import { disownActions, disownTries, someActionsBy } from '../db/disowning';
+
+/** Each takes its live grants with it, of which it may have 200. */
+const MACHINES_PER_ROUND = 25;
 
 /** Those that the user owns, and those that joined under their claim and have no owner. */
 async function findOwnMachines({ db, fleet }: Context, userId: string): Promise<string[]> {
@@ -14,47 +17,66 @@ async function findOwnMachines({ db, fleet }: Context, userId: string): Promise<
   return [...owned, ...claimed].map(({ id }) => id);
 }
 
-/** Also those of an earlier address, as far as the user's commands show. */
-async function findVisitedMachines(db: Database, user: Caller): Promise<string[]> {
-  const actions = db.sql.selectFrom('actions').select('id').where('userId', '=', user.id);
-  const onOthers = actions.where('ownerId', '!=', user.id);
-  const rows = await db.sql.selectFrom('grants')
-    .select('machineId')
-    .where('guestEmail', '=', user.email)
-    .union(db.sql.selectFrom('commands').select('machineId').where('actionId', 'in', onOthers))
-    .execute();
-  return rows.map(({ machineId }) => machineId);
+async function forgetOn({ fleet, history }: Context, userId: string, machineIds: string[]): Promise<void> {
+  for (let from = 0; from < machineIds.length; from += MACHINES_PER_ROUND) {
+    const ids = machineIds.slice(from, from + MACHINES_PER_ROUND);
+    await history.inOneRound(() => fleet.change(ids, (workspace) => {
+      workspace.findAll(ids).forEach(({ id }) => workspace.apply(id, { type: 'forgetUser', userId }));
+    }, userId));
+  }
 }
 
-async function eraseRows(tx: Database, user: Caller): Promise<void> {
-  for (const table of ['sessions', 'mailedCodes', 'claims', 'alerts'] as const)
-    await tx.sql.deleteFrom(table).where('userId', '=', user.id).execute();
+/** Removing machines deletes their rows too, but all at once. */
+async function removeOwnMachines(context: Context, userId: string): Promise<void> {
+  const { db, history, clock } = context;
+  for (const kind of ['own', 'guests', 'machines'] as const)
+    await history.inRounds(deleteActions(db, poolNamed(kind, userId)));
+  const owned = db.sql.selectFrom('machines').select('id').where('ownerId', '=', userId);
+  await history.delete('commands', row => row('machineId', 'in', owned));
+  await history.delete('alerts', row => row('userId', '=', userId));
+  await history.delete('grants', row => row('ownerId', '=', userId).and(
+    row('revoked', '=', 1).or('endsAt', '<=', clock.now()),
+  ));
+  await forgetOn(context, userId, await findOwnMachines(context, userId));
+}
+
+/** An action is disowned after its machines were left, as it may be all that shows a visit under an earlier address. */
+async function leaveOthersMachines(context: Context, user: Caller): Promise<void> {
+  const { db, history } = context;
+  const left = new Set<string>();
+  async function leave(machineIds: string[]): Promise<void> {
+    const ids = [...new Set(machineIds)].filter(id => !left.has(id));
+    await forgetOn(context, user.id, ids);
+    for (const id of ids) {
+      await history.inRounds(disownTries(db, user.id, id));
+      left.add(id);
+    }
+  }
+
+  const grants = await db.sql.selectFrom('grants').select('machineId').where('guestEmail', '=', user.email).execute();
+  await leave(grants.map(({ machineId }) => machineId));
+  for (let some = await someActionsBy(db, user.id); some.ids.length > 0; some = await someActionsBy(db, user.id)) {
+    await leave(some.machineIds);
+    await history.inOneRound(() => disownActions(db, some.ids));
+  }
+  await history.inRounds(deleteActions(db, poolNamed('unlisted', user.id)));
   // An address that was never confirmed may be someone else's.
   if (user.emailConfirmed)
-    await tx.sql.deleteFrom('grants').where('guestEmail', '=', user.email).execute();
-  await tx.sql.deleteFrom('users').where('id', '=', user.id).execute();
+    await history.delete('grants', row => row('guestEmail', '=', user.email));
 }
 
-async function eraseHistory({ db, history }: Context, userId: string, visitedIds: string[]): Promise<void> {
-  for (const pool of poolsOf(userId))
-    await history.inRounds(() => deleteSomeActions(db, pool));
-  await history.inRounds(() => disownSomeActions(db, userId));
-  await history.inRounds(() => deleteSomeIds(db, { userId }));
-  for (const machineId of visitedIds)
-    await history.inRounds(() => disownTries(db, userId, machineId));
+async function eraseUser(tx: Database, userId: string): Promise<void> {
+  for (const table of ['sessions', 'mailedCodes', 'claims'] as const)
+    await tx.sql.deleteFrom(table).where('userId', '=', userId).execute();
+  await tx.sql.deleteFrom('users').where('id', '=', userId).execute();
 }
 
 /** The account's own row goes last: if this is cut short, it is still there to ask again. */
 async function erase(context: Context, user: Caller): Promise<void> {
-  const { db, fleet } = context;
-  const visitedIds = await findVisitedMachines(db, user);
-  await eraseHistory(context, user.id, visitedIds);
-  const ids = new Set([...await findOwnMachines(context, user.id), ...visitedIds]);
-  await fleet.changeInSlices({ account: user.id, items: [...ids], machineIdOf: id => id }, (workspace, slice) => {
-    for (const id of slice.filter(id => workspace.find(id)))
-      workspace.apply(id, { type: 'forgetUser', userId: user.id });
-  });
-  await inTransaction(db, tx => eraseRows(tx, user));
+  await removeOwnMachines(context, user.id);
+  await leaveOthersMachines(context, user);
+  await context.history.delete('requests', row => row('userId', '=', user.id));
+  await inTransaction(context.db, tx => eraseUser(tx, user.id));
 }
 
 export async function deleteAccount(context: Context, user: Caller): Promise<void> {

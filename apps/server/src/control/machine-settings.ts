@@ -2,7 +2,6 @@ import type { Machine, MachineChanges } from '@scent/core';
 import type { Context } from '../fleet/context';
 import type { OwnedMachine } from '../sharing/guarded-machines';
 import { knownTimeZone } from '../base/time-zones';
-import { deleteSomeCommandsTo } from '../db/action-pools';
 import { machineView } from '../machine/view';
 import { applyAsOwner, asOwner, ownersOnly, readMachine } from '../sharing/guarded-machines';
 
@@ -17,6 +16,7 @@ export function updateMachine(context: Context, machine: OwnedMachine, asked: Ma
 export async function removeMachine(context: Context, machine: OwnedMachine): Promise<void> {
   ownersOnly(await readMachine(context, machine.caller, machine.id));
   // Removing it deletes its history too, but all at once.
-  await context.history.inRounds(() => deleteSomeCommandsTo(context.db, machine.id));
+  for (const table of ['commands', 'alerts'] as const)
+    await context.history.delete(table, row => row('machineId', '=', machine.id));
   await applyAsOwner(context, machine, { type: 'remove' });
 }

@@ -26,3 +26,14 @@ export async function saveActions(tx: Database, rows: ActionRow[]): Promise<void
 export function findActions(db: Database, ids: string[]): Promise<ActionRow[]> {
   return db.sql.selectFrom('actions').selectAll().where('id', 'in', keyList(db, ids)).orderBy('at').execute();
 }
+
+/** A place in the activity, which runs from the newest action to the oldest. */
+export type Cursor = { at: number; id: string };
+export type Stretch = { cursor: Cursor; since: number };
+
+export function actionsIn(db: Database, { cursor, since }: Stretch) {
+  return db.sql.selectFrom('actions')
+    .selectAll()
+    .where('at', '>=', since)
+    .where(({ eb, refTuple, tuple }) => eb(refTuple('at', 'id'), '<', tuple(cursor.at, cursor.id)));
+}

@@ -6,7 +6,6 @@ import { insertMany, keyList } from './many';
 
 // The ids that clients gave their requests. They are kept apart from the history, which a cap may shorten.
 
-const IDS_AT_ONCE = 1000;
 /** More than anyone retries by hand, card after card. */
 const MAX_RETRIES = 500;
 
@@ -61,12 +60,4 @@ export async function updateRequests(tx: Database, userId: string, news: Request
 
 function idOf({ request }: RequestNews): string {
   return request.id;
-}
-
-/** Deletes some of a user's ids, or of those that have run out. Resolves true if there may be more. */
-export async function deleteSomeIds(db: Database, which: { userId: string } | { now: number }): Promise<boolean> {
-  const all = db.sql.selectFrom('requests').select(['userId', 'id']).limit(IDS_AT_ONCE);
-  const some = 'now' in which ? all.where('keptUntil', '<=', which.now) : all.where('userId', '=', which.userId);
-  const deletion = db.sql.deleteFrom('requests').where(sql<boolean>`("userId", id) in ${some}`);
-  return (await deletion.executeTakeFirstOrThrow()).numDeletedRows > 0;
 }

@@ -3,7 +3,7 @@ import type { StorageFault } from '../base/storage-error';
 import type { Database } from './database';
 import type { Tables } from './tables';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, sql, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { StorageError } from '../base/storage-error';
 
@@ -55,4 +55,18 @@ export function openSqlite(source: string | Buffer, options?: Sqlite.Options): D
   const statements = new LRUCache<string, SqliteStatement>({ max: 300, memoMethod: text => prepare(connection, text) });
   const database = { prepare: (text: string) => statements.memo(text), close: () => connection.close() };
   return { sql: new Kysely<Tables>({ dialect: new SqliteDialect({ database }) }), shared: false };
+}
+
+const PAGES_WORTH_COPYING = 500;
+
+/**
+ * For work that writes scattered pages. Left to itself, SQLite copies a full log back in the middle of someone's
+ * commit, and a log in which no two pages are the same takes it a quarter of a second.
+ */
+export async function copyLogBack(db: Database): Promise<void> {
+  if (db.shared)
+    return;
+  const { rows } = await sql<{ log: number; checkpointed: number }>`pragma wal_checkpoint(noop)`.execute(db.sql);
+  if (rows.some(({ log, checkpointed }) => log - checkpointed >= PAGES_WORTH_COPYING))
+    await sql`pragma wal_checkpoint(passive)`.execute(db.sql);
 }

@@ -2,21 +2,22 @@ import type { Cancel } from '@scent/core';
 import type { Period } from '../db/action-pools';
 import type { Context } from './context';
 import { DAY, HOUR, MINUTE } from '@scent/core';
-import { deleteSomeActions, deleteSomeExcess, poolsToPrune } from '../db/action-pools';
+import { deleteActions, deleteExcess, findPoolsToPrune } from '../db/action-pools';
 import { alertIdFloor } from '../db/alert-ids';
-import { deleteSomeIds } from '../db/request-queries';
 
 const PRUNE_EVERY_MS = 10 * MINUTE;
 const ACTIONS_KEPT_MS = 30 * DAY;
 const ALERTS_KEPT_MS = 400 * DAY;
 const ENDED_GRANTS_KEPT_MS = 90 * DAY;
 
-async function pruneActions({ db, history, clock }: Context, tooOld: Period): Promise<void> {
-  for (const pool of await poolsToPrune(db, tooOld)) {
-    await history.inRounds(() => deleteSomeActions(db, pool, tooOld));
-    await history.inRounds(() => deleteSomeExcess(db, pool));
+async function pruneActions({ db, history }: Context, tooOld: Period): Promise<void> {
+  const pools: string[] = [];
+  await history.inRounds(findPoolsToPrune(db, tooOld, pools));
+  for (const pool of pools) {
+    await history.inRounds(deleteActions(db, pool, tooOld));
+    await history.inRounds(deleteExcess(db, pool));
   }
-  await history.inRounds(() => deleteSomeIds(db, { now: clock.now() }));
+  await history.deleteOldIds();
 }
 
 /** Machines that joined and were never registered. */
@@ -29,15 +30,13 @@ async function pruneUnregistered({ db, fleet }: Context): Promise<void> {
 const CLOCK_UNSET_BEFORE = Date.UTC(2020, 0);
 
 export async function prune(context: Context): Promise<void> {
-  const { sql } = context.db;
-  const now = context.clock.now();
+  const { history, clock } = context;
+  const now = clock.now();
   for (const table of ['sessions', 'mailedCodes', 'claims'] as const)
-    await sql.deleteFrom(table).where('expiresAt', '<=', now).execute();
-  await sql.deleteFrom('grants').where('endsAt', '<', now - ENDED_GRANTS_KEPT_MS).execute();
-  await sql.deleteFrom('alerts')
-    .where('id', '>', alertIdFloor(CLOCK_UNSET_BEFORE))
-    .where('id', '<', alertIdFloor(now - ALERTS_KEPT_MS))
-    .execute();
+    await history.delete(table, row => row('expiresAt', '<=', now));
+  await history.delete('grants', row => row('endsAt', '<', now - ENDED_GRANTS_KEPT_MS));
+  const [after, before] = [alertIdFloor(CLOCK_UNSET_BEFORE), alertIdFloor(now - ALERTS_KEPT_MS)];
+  await history.delete('alerts', row => row('id', '>', after).and('id', '<', before));
   await pruneActions(context, { after: CLOCK_UNSET_BEFORE, before: now - ACTIONS_KEPT_MS });
   await pruneUnregistered(context);
 }
