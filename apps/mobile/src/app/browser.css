@@ -19,3 +19,16 @@
   --font-strong: 'Inter_500Medium', sans-serif;
   --font-heavy: 'Inter_700Bold', sans-serif;
 }
+
+/* For motion.web.tsx. */
+@keyframes turn {
+  to {
+    transform: rotate(360deg);
+  }
+}
+
+@keyframes dim {
+  to {
+    opacity: 0.4;
+  }
+}

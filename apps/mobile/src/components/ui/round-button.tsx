@@ -1,33 +1,33 @@
 import type { IconName } from './icon';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useState } from 'react';
+import { Animated, Platform, View } from 'react-native';
 import { tick } from '@/lib/haptics';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const SPRING = { damping: 18, stiffness: 380, mass: 0.8 };
+const SPRING = { damping: 18, stiffness: 380, mass: 0.8, useNativeDriver: Platform.OS !== 'web' };
 const MAX_BADGE = 99;
 
 type RoundButtonProps = { icon: IconName; label: string; onPress: () => void; badge?: number };
 
 /** The floating button of a header. */
 export function RoundButton({ icon, label, onPress, badge = 0 }: RoundButtonProps) {
-  const scale = useSharedValue(1);
-  const spring = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [scale] = useState(() => new Animated.Value(1));
+  const springTo = (toValue: number) => () => Animated.spring(scale, { toValue, ...SPRING }).start();
   return (
     <Touchable
       undimmed
       aria-label={label}
       className="size-11 items-center justify-center rounded-full"
-      onPressIn={() => scale.set(withSpring(0.86, SPRING))}
-      onPressOut={() => scale.set(withSpring(1, SPRING))}
+      onPressIn={springTo(0.86)}
+      onPressOut={springTo(1)}
       onPress={() => {
         tick();
         onPress();
       }}
     >
-      <Animated.View style={spring}>
+      <Animated.View style={{ transform: [{ scale }] }}>
         <View className="size-10 items-center justify-center rounded-full bg-raised shadow-card">
           <Icon name={icon} />
         </View>

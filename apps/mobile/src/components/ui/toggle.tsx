@@ -1,9 +1,7 @@
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { tick } from '@/lib/haptics';
+import { Slide } from './motion';
 import { Touchable } from './touchable';
-
-const KNOB = { width: 22, transitionProperty: 'transform', transitionDuration: 150 } as const;
 
 type ToggleProps = { label: string; value: boolean; onChange: (value: boolean) => void; disabled?: boolean };
 
@@ -22,9 +20,7 @@ export function Toggle({ label, value, onChange, disabled = false }: ToggleProps
       }}
     >
       <View className={`h-8 w-13 justify-center rounded-full border px-1 ${track}`}>
-        <Animated.View style={[KNOB, { transform: [{ translateX: value ? 20 : 0 }] }]}>
-          <View className={`size-5.5 rounded-full ${value ? 'bg-on-accent' : 'bg-edge'}`} />
-        </Animated.View>
+        <Slide x={value ? 20 : 0} className={`size-5.5 rounded-full ${value ? 'bg-on-accent' : 'bg-edge'}`} />
       </View>
     </Touchable>
   );

@@ -1,24 +1,13 @@
 import type { MachineEntry } from '@/stores/machines/machine-entry';
 import { powerAt } from '@scent/core';
 import { View } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/icon';
+import { Spin } from '@/components/ui/motion';
 import { Touchable } from '@/components/ui/touchable';
 import { tick } from '@/lib/haptics';
 import { t } from '@/lib/i18n';
 import { useControl, useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
 import { isPowerInDoubt } from '../machine-status';
-
-// Made once and shared, as a group action starts a ring on every card.
-const TURN = css.keyframes({ from: { transform: [{ rotate: '0deg' }] }, to: { transform: [{ rotate: '360deg' }] } });
-const RING = {
-  position: 'absolute',
-  inset: 0,
-  animationName: TURN,
-  animationDuration: 1100,
-  animationIterationCount: 'infinite',
-  animationTimingFunction: 'linear',
-} as const;
 
 const SIZES = {
   card: { outer: 'size-11', inner: 'size-9', icon: 18 },
@@ -30,14 +19,6 @@ const LOOKS = {
   lastKnownOn: { face: 'border-2 border-dashed border-accent-bar bg-accent-soft', tone: 'accent-ink' },
   off: { face: 'bg-fill', tone: 'muted' },
 } as const;
-
-function WaitingRing() {
-  return (
-    <Animated.View testID="waiting" style={RING}>
-      <View className="flex-1 rounded-full border-2 border-line border-t-accent-bar" />
-    </Animated.View>
-  );
-}
 
 /** It moves at once, and stays usable while it waits. */
 export function PowerButton({ entry, size }: { entry: MachineEntry; size: keyof typeof SIZES }) {
@@ -67,7 +48,7 @@ export function PowerButton({ entry, size }: { entry: MachineEntry; size: keyof 
       onPress={flip}
       className={`items-center justify-center rounded-full ${outer} ${disabled ? 'opacity-40' : ''}`}
     >
-      {open.power && <WaitingRing />}
+      {open.power && <Spin testID="waiting" className="rounded-full border-2 border-line border-t-accent-bar" />}
       <View className={`items-center justify-center rounded-full ${inner} ${face}`}>
         <Icon name="power" size={icon} tone={tone} />
       </View>

@@ -3,10 +3,10 @@ import { isOilLow } from '@scent/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { DiffuserPicture } from '@/components/base/diffuser-picture';
 import { useColors } from '@/components/ui/colors';
 import { Icon } from '@/components/ui/icon';
+import { Fade } from '@/components/ui/motion';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { MachineName } from '@/features/control/components/machine-name';
@@ -31,22 +31,12 @@ const FRAMES = {
   plain: 'border-card bg-card shadow-card',
 };
 
-const WASH = {
-  position: 'absolute',
-  inset: 0,
-  pointerEvents: 'none',
-  transitionProperty: 'opacity',
-  transitionDuration: 300,
-} as const;
-
 const Lime = memo(() => {
   const { accent } = useColors();
   return <LinearGradient colors={[`${accent}38`, `${accent}00`]} style={{ flex: 1, borderRadius: 11 }} />;
 });
 
-const Wash = memo(({ on }: { on: boolean }) => (
-  <Animated.View style={{ ...WASH, opacity: on ? 1 : 0 }}><Lime /></Animated.View>
-));
+const Wash = memo(({ on }: { on: boolean }) => <Fade shown={on}><Lime /></Fade>);
 
 const Note = memo(({ text }: { text: string }) => <Text variant="small" tone="muted" numberOfLines={1}>{text}</Text>);
 
