@@ -2,18 +2,17 @@ import type { Setting } from '@scent/core';
 import type { FastifyReply } from 'fastify';
 import type { Terms } from '../control/submit-commands';
 import type { ApiContext } from './api';
+import { powerOf } from '@scent/core';
 import { holdingOf } from './holding';
 
 /** `settings` has one for each id in the request, or undefined where the server decides what is asked. */
 type Work = { machines: number; settings: (Setting | undefined)[] };
 
-const isOff = (setting: Setting | undefined) => setting?.type === 'power' && setting.payload.power === 'off';
-
 /** Charges a request for commands to its sender's budgets. Running out of ids never stops an Off. */
 export async function commandTerms({ limits }: ApiContext, reply: FastifyReply, work: Work): Promise<Terms> {
   await limits.charge('commanded', work.machines, reply);
   const idsOverLimit = await limits.charge('ids', work.settings.length, reply).then(() => false, (refusal: unknown) => {
-    if (!work.settings.every(isOff))
+    if (!work.settings.every(setting => powerOf(setting) === 'off'))
       throw refusal;
     reply.removeHeader('Retry-After');
     return true;

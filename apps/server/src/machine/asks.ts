@@ -1,7 +1,7 @@
 import type { Setting } from '@scent/core';
 import type { Change, Progress } from './change';
 import type { Ask, Failure, MachineRecord } from './record';
-import { asOf, currentSetting, endOf, hasSetting, sameSetting, SETTING_TYPES } from '@scent/core';
+import { asOf, currentSetting, endOf, hasSetting, powerOf, sameSetting, SETTING_TYPES } from '@scent/core';
 
 // The last thing that was asked of a machine, by type, and whether it took effect.
 
@@ -34,7 +34,7 @@ export function wanted(machine: MachineRecord, type: Setting['type'], now: numbe
   const ask = machine.latest[type];
   const isTried = ask && (ask.result === 'waiting' || ask.whenBack);
   // A switch-off that fell due while the machine was away has no mark, as the machine keeps that timer itself.
-  const isOwedOff = ask && sameSetting<Setting['type']>(ask.setting, OFF)
+  const isOwedOff = ask && powerOf(ask.setting) === 'off'
     && (ask.marked || (ask.cause === 'timer' && ask.result === 'unconfirmed'));
   return asOf(isTried || isOwedOff ? ask.setting : currentSetting(machine, type), now);
 }
@@ -67,6 +67,8 @@ export function openAsk(change: Change, { setting, actionId, cause, from }: NewA
     order,
     otherOrder: cause === 'button' ? order : continued?.otherOrder ?? previous?.order ?? 0,
     result: 'waiting',
+    reason: undefined,
+    marked: undefined,
     followers: followers.length > 0 ? followers.slice(-MAX_FOLLOWERS) : undefined,
     inherited: (continued && (continued.result === 'waiting' || continued.marked)) || undefined,
     whenBack: continued?.whenBack,
@@ -82,7 +84,7 @@ export function restsAt(machine: MachineRecord, setting: Setting): boolean {
   const inDoubt = machine.unanswered.some(sent => (
     sent.setting.type === setting.type && !sameSetting(sent.setting, setting)
   ));
-  const isOutdated = machine.switchOffIsDue && setting.type === 'power' && setting.payload.power === 'on';
+  const isOutdated = machine.switchOffIsDue && powerOf(setting) === 'on';
   return machine.link !== null && !inDoubt && !isOutdated && hasSetting(machine, setting);
 }
 

@@ -1,7 +1,7 @@
 import type { SettingType } from '@scent/core';
 import type { Change } from './change';
 import type { Ask, MachineRecord } from './record';
-import { remainingMl, supports } from '@scent/core';
+import { powerOf, remainingMl, supports } from '@scent/core';
 import { restsAt, setLatest } from './asks';
 
 /**
@@ -14,8 +14,7 @@ export function isMiss(machine: MachineRecord, ask: Ask): boolean {
 
 function missedOff(machine: MachineRecord): Ask | undefined {
   const ask = machine.latest.power;
-  const isOff = ask?.setting.type === 'power' && ask.setting.payload.power === 'off';
-  return isOff && isMiss(machine, ask) ? ask : undefined;
+  return ask && powerOf(ask.setting) === 'off' && isMiss(machine, ask) ? ask : undefined;
 }
 
 /** With an `order`, only that very miss. */

@@ -1,7 +1,7 @@
 import type { Power, Setting } from '@scent/core';
 import type { Change } from './change';
 import type { Ask, MachineRecord, Order } from './record';
-import { COMMAND_LIFETIME_MS, DAY, HOUR, needsOil, remainingMl } from '@scent/core';
+import { COMMAND_LIFETIME_MS, DAY, HOUR, needsOil, powerOf, remainingMl } from '@scent/core';
 import { noteProgress, setLatest } from './asks';
 import { Refusal } from './change';
 import { isMiss } from './misses';
@@ -12,8 +12,7 @@ import { failCommands, openCommand } from './open-commands';
 const LASTS_MS: Record<Power, number> = { off: 7 * DAY, on: 12 * HOUR };
 
 function powerAsk({ latest }: MachineRecord, power: Power): Ask | undefined {
-  const ask = latest.power;
-  return ask?.setting.type === 'power' && ask.setting.payload.power === power ? ask : undefined;
+  return powerOf(latest.power?.setting) === power ? latest.power : undefined;
 }
 
 export function orderFor(machine: MachineRecord, power: Power): Order | undefined {

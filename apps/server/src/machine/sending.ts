@@ -1,7 +1,7 @@
 import type { Instruction } from '@scent/core';
 import type { Change } from './change';
 import type { MachineRecord, OpenCommand } from './record';
-import { ACK_MARGIN_MS, onReceiverClock, REPEAT_EVERY_MS } from '@scent/core';
+import { ACK_MARGIN_MS, onReceiverClock, powerOf, REPEAT_EVERY_MS } from '@scent/core';
 import { nextNumber, tell } from './open-commands';
 import { owe } from './own-commands';
 import { isSetting } from './record';
@@ -19,7 +19,7 @@ function instructionFor({ machine, now }: Change, { what }: OpenCommand): Instru
 
 /** An overdue switch-off would undo an On as soon as the machine learns the time, and a new timer would drop it. */
 function waitsForTime(machine: MachineRecord, { what }: OpenCommand, at: number): boolean {
-  return isOverdue(machine, at) && (what.type === 'timer' || (what.type === 'power' && what.payload.power === 'on'));
+  return isOverdue(machine, at) && (what.type === 'timer' || powerOf(what) === 'on');
 }
 
 /** The report of the switch-off may have been lost, and the answer to `time` brings another. */

@@ -1,7 +1,7 @@
 import type { Report, Setting } from '@scent/core';
 import type { Change } from './change';
 import type { Ask, MachineRecord } from './record';
-import { ACK_MARGIN_MS, currentSetting, sameSetting } from '@scent/core';
+import { ACK_MARGIN_MS, currentSetting, powerOf } from '@scent/core';
 import { confirm, isOwed, nextOrder, noteProgress, OFF, openAsk, setLatest, updateAsk } from './asks';
 import { hasForgottenCommands } from './counters';
 import { noteDeed } from './deeds';
@@ -28,7 +28,7 @@ export function isOverdue({ timer }: MachineRecord, now: number): boolean {
   return timer?.kind === 'off' && timer.atUtcMs <= now;
 }
 
-const isOff = ({ setting }: Ask) => sameSetting<Setting['type']>(setting, OFF);
+const isOff = ({ setting }: Ask) => powerOf(setting) === 'off';
 
 /** A switch-off replaces neither an Off that is still owed, nor an On that was asked after its time. */
 function staysOwed(ask: Ask, { at }: SwitchOff): boolean {
@@ -51,7 +51,7 @@ function book(change: Change, { at, userId }: SwitchOff): string {
 }
 
 function askOff(change: Change, actionId: string): Ask {
-  failCommands(change, ({ what }) => what.type === 'power' && what.payload.power === 'on' && 'superseded');
+  failCommands(change, ({ what }) => powerOf(what) === 'on' && 'superseded');
   return openAsk(change, { setting: OFF, actionId, cause: 'timer' });
 }
 
@@ -88,31 +88,31 @@ export function takeMissedSwitchOff(change: Change, missed: Ask): void {
     fallDue(change, switchOff, missed);
 }
 
-/** Reports don't name the timer either: a switch-off has been carried out when the machine no longer has it. */
+/**
+ * Reports don't name the timer either. A switch-off that the machine had, and has no longer, was either carried out
+ * or replaced by a command in time.
+ */
 function findCarriedOut({ machine, now }: Change, report: Report): SwitchOff | undefined {
   if (report.timer === undefined || report.timer === 'unknown')
     return;
-  const stillHeld = switchOffIn({ type: 'timer', payload: { timer: report.timer } });
-  const isGone = (switchOff?: SwitchOff) => switchOff !== undefined && switchOff.at !== stillHeld?.at;
-  const isDue = (switchOff?: SwitchOff) => isGone(switchOff)
-    && (switchOff!.at <= now + ACK_MARGIN_MS || machine.bookedSwitchOffs.includes(switchOff!.at));
-  const held = heldSwitchOff(machine);
-  const taken = machine.unanswered.filter(({ setting, seq }) => setting.type === 'timer' && seq <= report.seq);
+  const taken = machine.unanswered.filter(({ seq }) => seq <= report.seq);
+  const timers = taken.filter(({ setting }) => setting.type === 'timer');
+  const mayBeReplaced = timers.length > 0 || hasForgottenCommands(machine, report);
+  if (mayBeReplaced && report.power !== 'off')
+    return;
 
-  // No command can have replaced it. If the machine's clock is ahead, only its power tells.
-  if (taken.length === 0 && !hasForgottenCommands(machine, report))
-    return isDue(held) || (isGone(held) && machine.power === 'on' && report.power === 'off') ? held : undefined;
-  const candidates = [held, ...taken.map(({ setting, userId }) => switchOffIn(setting, userId))];
-  // A machine that is yet to be told the time may be ahead, and end a new timer as it arrives.
-  const mayBeAhead = machine.owed.includes('time') && machine.power === 'on';
-  const early = mayBeAhead && isGone(candidates.at(-1)) ? candidates.at(-1) : undefined;
-  // One that a later command may have replaced in time counts only if something has stopped the machine.
-  const hasStopped = machine.power === 'on' || machine.unanswered.some(({ setting, seq }) => (
-    setting.type === 'power' && setting.payload.power === 'on' && seq <= report.seq
+  const had = [heldSwitchOff(machine), ...timers.map(({ setting, userId }) => switchOffIn(setting, userId))];
+  const stillHeld = switchOffIn({ type: 'timer', payload: { timer: report.timer } });
+  const gone = had.filter(each => each !== undefined).filter(({ at }) => at !== stillHeld?.at);
+  const last = gone.find(each => each === had.at(-1));
+  // One that a later command may have replaced counts only if something has stopped the machine.
+  const wasOn = machine.power === 'on' || taken.some(({ setting }) => powerOf(setting) === 'on');
+  const due = gone.findLast(each => (
+    machine.bookedSwitchOffs.includes(each.at) || (each.at <= now + ACK_MARGIN_MS && (wasOn || each === last))
   ));
-  const counts = (switchOff: SwitchOff | undefined, index: number) => isDue(switchOff)
-    && (hasStopped || index === candidates.length - 1 || machine.bookedSwitchOffs.includes(switchOff!.at));
-  return report.power === 'off' ? candidates.findLast(counts) ?? early : undefined;
+  // If the machine's clock is ahead, only its power tells. It may be, until it has been told the time.
+  const mayBeEarly = !mayBeReplaced || machine.owed.includes('time');
+  return due ?? (mayBeEarly && machine.power === 'on' && report.power === 'off' ? last : undefined);
 }
 
 /** Call it before a newer report's state is taken. Returns true if a switch-off explains why the machine is off. */

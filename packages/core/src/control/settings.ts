@@ -1,3 +1,4 @@
+import type { Instruction } from '../contracts/machine-link';
 import type { Power, Setting, SettingType } from '../contracts/setting';
 import type { Slot } from '../rules/schedule';
 import type { Timer } from '../rules/timer';
@@ -88,6 +89,11 @@ export function hasSetting<Type extends SettingType>(machine: SettingValues, set
 
 export function sameSetting<Type extends SettingType>(left: SettingOf<Type>, right: SettingOf<Type>): boolean {
   return left.type === right.type && SETTINGS[left.type].same(left.payload, right.payload);
+}
+
+/** What it switches the machine to, if it is a switch at all. */
+export function powerOf(asked?: Setting | { type: Exclude<Instruction['type'], SettingType> }): Power | undefined {
+  return asked?.type === 'power' ? asked.payload.power : undefined;
 }
 
 export function needsOil<Type extends SettingType>({ type, payload }: SettingOf<Type>): boolean {

@@ -141,25 +141,32 @@ function endIfNeedless(attempt: Attempt, { machine, askedAt, serverNow }: Listed
   return isNeedless ? { ...attempt, progress: { stage: 'needless', follows: progress.follows } } : attempt;
 }
 
+function reviewUnsent(attempt: Attempt, listed: Listed): Attempt {
+  return endIfNeedless(followMachine(placeUnsent(attempt, listed), listed.machine), listed);
+}
+
+function moved(attempt: Attempt, progress: Progress | false): Attempt {
+  return progress ? { ...attempt, progress } : attempt;
+}
+
 /** All that can happen to an attempt. It returns the same one if the event changes nothing. */
 export function advance(attempt: Attempt, event: AttemptEvent): Attempt {
   const { progress } = attempt;
-  const moveTo = (next: Progress | false) => (next ? { ...attempt, progress: next } : attempt);
   switch (event.type) {
     case 'answered':
       return takeAnswer(attempt, event.result);
     case 'machine_changed':
       return followMachine(attempt, event.machine);
     case 'listed':
-      return endIfNeedless(followMachine(placeUnsent(attempt, event), event.machine), event);
+      return progress.stage === 'not_sent' ? reviewUnsent(attempt, event) : attempt;
     case 'ran_out':
-      return moveTo(progress.stage === 'open' && { stage: 'overdue', order: progress.order, reason: event.reason });
+      return moved(attempt, progress.stage === 'open' && { ...progress, stage: 'overdue', reason: event.reason });
     case 'never_taken': {
-      const blamed = progress.stage === 'overdue' ? progress.reason : undefined;
-      return moveTo(isUnanswered(progress) && { stage: 'not_sent', reason: event.reason ?? blamed ?? 'network' });
+      const reason = event.reason ?? (progress.stage === 'overdue' ? progress.reason : undefined) ?? 'network';
+      return moved(attempt, isUnanswered(progress) && { stage: 'not_sent', reason });
     }
     case 'server_unreachable':
-      return moveTo(progress.stage === 'overdue' && !progress.reason && { ...progress, reason: 'network' });
+      return moved(attempt, progress.stage === 'overdue' && !progress.reason && { ...progress, reason: 'network' });
     case 'dismissed':
       return progress.stage === 'open' ? attempt : { ...attempt, dismissed: true };
     case 'left':
