@@ -11,11 +11,12 @@ import { addTo } from '@scent/core';
 import { PairMap } from '../base/pair-map';
 import { poolOf } from '../db/action-pools';
 import { saveActions } from '../db/action-queries';
+import { parsePayload } from '../db/command-queries';
 import { insertMany } from '../db/many';
 import { NOTHING_LEARNED } from '../db/tables';
 import { failed } from '../machine/commands';
 import { loadAccess } from '../sharing/access';
-import { loadJoins, parsePayload } from './joins';
+import { loadJoins } from './joins';
 import { Requests } from './requests';
 
 type Planned = Pick<CommandAsked, 'setting' | 'joins' | 'restores'>;

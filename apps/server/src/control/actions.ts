@@ -6,8 +6,9 @@ import type { MachineLists } from './machine-list';
 import type { Terms } from './submit-commands';
 import { SETTINGS } from '@scent/core';
 import { ApiError, invalid } from '../base/api-error';
-import { findActions, newActionId } from '../db/action-queries';
+import { findActions } from '../db/action-queries';
 import { commandsById } from '../db/command-queries';
+import { newTimeId } from '../db/time-ids';
 import { acceptedAs } from './accept-commands';
 import { listTagIn } from './list-tag';
 import { planPutBack } from './put-back';
@@ -53,7 +54,7 @@ export async function submitPutBack(context: ActionContext, caller: Caller, requ
     throw invalid('action', 'Only a user\'s change of power, level or timer can be put back');
 
   const action: Action = {
-    id: newActionId(now),
+    id: newTimeId(now),
     type: undone.type,
     cause: 'put_back',
     content: `put_back ${request.action} ${includeChanged}`,

@@ -4,8 +4,8 @@ import type { Part } from '../db/command-queries';
 import type { ActionRow } from '../db/tables';
 import type { Context } from '../fleet/context';
 import { isoTime, RESULTS, SETTINGS } from '@scent/core';
+import { parsePayload } from '../db/command-queries';
 import { keyList } from '../db/many';
-import { parsePayload } from './joins';
 
 const NAMES_GIVEN = 3;
 

@@ -12,8 +12,7 @@ import { actionsIn } from '../db/action-queries';
 import { partsOf } from '../db/command-queries';
 import { actionsGranted, hasFewAhead } from '../db/guest-queries';
 import { keyList } from '../db/many';
-import { loadSharing } from '../sharing/access';
-import { isInWindow } from './joins';
+import { isInWindow, loadSharing } from '../sharing/access';
 
 /** What is read at one go, before others get their turn. */
 const ACTIONS_PER_ROUND = 500;

@@ -7,11 +7,10 @@ import type { Seen } from './activity-entries';
 import { asOf, asSetting } from '@scent/core';
 import { ApiError, invalid } from '../base/api-error';
 import { findActions } from '../db/action-queries';
-import { partsOf } from '../db/command-queries';
+import { parsePayload, partsOf } from '../db/command-queries';
 import { loadSharing } from '../sharing/access';
 import { entryOf, loadNames, namedIn, onMachineOf } from './activity-entries';
 import { actionsSeen, sees } from './activity-search';
-import { parsePayload } from './joins';
 import { putBackFor } from './put-back';
 
 /** A page of very large actions is cut short, as each of their commands is counted. */

@@ -5,7 +5,7 @@ import type { Action, Item } from './accept-commands';
 import type { Terms } from './submit-commands';
 import { isoTime } from '@scent/core';
 import { ApiError } from '../base/api-error';
-import { commandsById } from '../db/command-queries';
+import { commandsById, parsePayload } from '../db/command-queries';
 import { viewMachine, viewMachines } from '../sharing/guarded-machines';
 import { submitCommands, uniformAction } from './submit-commands';
 
@@ -68,7 +68,7 @@ export async function getCommand(context: Context, caller: Caller, id: string) {
   if (!row)
     throw new ApiError('not_found');
   const { machineId, type, state, reason, createdAt } = row;
-  const payload = JSON.parse(row.payload) as Command['payload'];
+  const payload = parsePayload(row.payload)!;
   const command = { id, machineId, type, payload, state, reason: reason ?? undefined, createdAt: isoTime(createdAt) };
   return { command, machine: await viewMachine(context, caller, machineId) };
 }

@@ -1,12 +1,13 @@
 import type { Setting, SettingType } from '@scent/core';
-import type { ActionRow, RequestRow } from '../db/tables';
+import type { RequestRow } from '../db/tables';
 import type { Workspace } from '../fleet/workspace';
 import type { CommandAsked } from '../machine/commands';
 import type { MachineRecord } from '../machine/record';
 import type { Access } from '../machine/view';
 import { PairMap } from '../base/pair-map';
 import { findActions } from '../db/action-queries';
-import { partsOn } from '../db/command-queries';
+import { parsePayload, partsOn } from '../db/command-queries';
+import { isInWindow } from '../sharing/access';
 import { actionsNamed } from './requests';
 
 /** The ask that a new try repeats. */
@@ -21,13 +22,6 @@ export type Joins = {
 };
 
 type Asked = { request: RequestRow; joins?: string; type: SettingType; machineIds: string[] };
-
-/** A guest knows nothing from before their window. */
-export function isInWindow({ at }: Pick<ActionRow, 'at'>, { grant }: Access): boolean {
-  return at >= (grant?.startsAt ?? -Infinity);
-}
-
-export const parsePayload = (json: string | null) => JSON.parse(json ?? 'null') as Record<string, unknown> | null;
 
 /** A request joins an earlier action only on machines whose latest ask is still that action's. */
 export async function loadJoins({ tx, now }: Workspace, { request, joins, type, machineIds }: Asked): Promise<Joins> {

@@ -4,10 +4,10 @@ import type { Part } from '../db/command-queries';
 import type { Context } from '../fleet/context';
 import type { PageRequest } from './activity';
 import { findActions } from '../db/action-queries';
+import { isInWindow } from '../sharing/access';
 import { readMachine } from '../sharing/guarded-machines';
 import { parseCursor } from './activity';
 import { entryOf, loadNames, namedIn, onMachineOf } from './activity-entries';
-import { isInWindow } from './joins';
 
 /** A program may send the same Off every minute for a month, and a page must not cost all of those. */
 const SEARCHED_FOR_CHANGES = 1000;

@@ -7,11 +7,10 @@ import type { Access } from '../machine/view';
 import type { AccessLookup } from '../sharing/access';
 import type { Plan } from './accept-commands';
 import { asOf, asSetting, isChangedSince, sameSetting, whatToPutBack } from '@scent/core';
-import { partsOn } from '../db/command-queries';
+import { parsePayload, partsOn } from '../db/command-queries';
 import { keyList } from '../db/many';
 import { machineView } from '../machine/view';
-import { loadAccess } from '../sharing/access';
-import { isInWindow, parsePayload } from './joins';
+import { isInWindow, loadAccess } from '../sharing/access';
 
 type Undone = { action: ActionRow; part: Part | undefined; machine: MachineRecord; access: Access };
 type Choice = Pick<PutBackRequest, 'includeChanged'>;

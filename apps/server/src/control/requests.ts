@@ -4,10 +4,10 @@ import type { Workspace } from '../fleet/workspace';
 import type { Item } from './accept-commands';
 import { MINUTE } from '@scent/core';
 import { PairMap } from '../base/pair-map';
-import { newActionId } from '../db/action-queries';
 import { commandsById, ID_REMEMBERED_MS } from '../db/command-queries';
 import { keyList } from '../db/many';
 import { actionsOfRetries, claimIds, findRequests, updateRequests } from '../db/request-queries';
+import { newTimeId } from '../db/time-ids';
 
 // What a client's id stands for: whether it has come before, and which action it names.
 
@@ -84,7 +84,7 @@ export class Requests {
   async standIn(item: Item, forId: string): Promise<void> {
     const { tx, now } = this.workspace;
     const request = this.of(item);
-    const first = { ...request, id: forId, actionId: newActionId(now), joined: request.actionId, stored: 0 };
+    const first = { ...request, id: forId, actionId: newTimeId(now), joined: request.actionId, stored: 0 };
     await claimIds(tx, [first], now);
   }
 

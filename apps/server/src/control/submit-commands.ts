@@ -5,8 +5,8 @@ import type { Accepted, Action, AskedTerms, Item, Plan } from './accept-commands
 import { asSetting, isSettled, sameSetting, SECOND, timerTooLong } from '@scent/core';
 import { invalid } from '../base/api-error';
 import { PairMap } from '../base/pair-map';
-import { newActionId } from '../db/action-queries';
 import { commandsById } from '../db/command-queries';
+import { newTimeId } from '../db/time-ids';
 import { maySend } from '../sharing/access';
 import { acceptCommands } from './accept-commands';
 import { deadlineOf } from './deadline';
@@ -31,7 +31,7 @@ export function uniformAction({ type, payload }: Setting, now: number): Action {
     return { setting, joins: joined && sameSetting(joined.setting, setting) ? joined : undefined };
   };
   const content = type + JSON.stringify(payload);
-  return { id: newActionId(now), type, cause: null, content, setting, plan: () => plan };
+  return { id: newTimeId(now), type, cause: null, content, setting, plan: () => plan };
 }
 
 /** Slices of a large request are stored in order, with other accounts' work in between. */

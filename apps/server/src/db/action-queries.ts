@@ -1,13 +1,9 @@
 import type { Database } from './database';
 import type { ActionRow } from './tables';
 import { sql } from 'kysely';
-import { newAlertId } from './alert-ids';
 import { keyList } from './many';
 
 const ACTIONS_PER_INSERT = 500;
-
-/** Actions of one millisecond sort in the order in which they were made. */
-export const newActionId = newAlertId;
 
 /** An action grows with each slice of its machines, and nothing else of it changes. */
 export async function saveActions(tx: Database, rows: ActionRow[]): Promise<void> {

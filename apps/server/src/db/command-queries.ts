@@ -9,6 +9,8 @@ export const ID_REMEMBERED_MS = DAY;
 
 type Progress = Pick<CommandRow, 'actionId' | 'machineId'> & { news: Partial<CommandRow> };
 
+export const parsePayload = (json: string | null) => JSON.parse(json ?? 'null') as Record<string, unknown> | null;
+
 /** With `now`, only those that the ids still stand for. */
 export function commandsById(db: Database, { userId, ids, now }: { userId: string; ids: string[]; now?: number }) {
   const all = db.sql.selectFrom('commands').where('id', 'in', keyList(db, ids)).where('userId', '=', userId);

@@ -2,9 +2,9 @@ import type { Database } from '../db/database';
 import type { ActionRow } from '../db/tables';
 import type { Deed, Effect, NewAlert, Outgoing, Progress, UserOutcome } from '../machine/change';
 import type { Records } from './workspace';
-import { newAlertId } from '../db/alert-ids';
 import { saveProgress } from '../db/command-queries';
 import { insertMany, keyList } from '../db/many';
+import { newTimeId } from '../db/time-ids';
 import { saveDeeds } from './deeds';
 
 /** A transaction's effects by kind, so that each kind takes one statement however many machines there are. */
@@ -65,7 +65,7 @@ export function sortEffects(effects: Effect[], records: Records): SortedEffects 
 export async function storeEffects(tx: Database, effects: SortedEffects, now: number): Promise<ActionRow[]> {
   const actions = await saveDeeds(tx, effects.deeds);
   await saveProgress(tx, effects.progress);
-  const alerts = effects.alerts.map(alert => ({ id: newAlertId(now), at: now, read: 0 as const, ...alert }));
+  const alerts = effects.alerts.map(alert => ({ id: newTimeId(now), at: now, read: 0 as const, ...alert }));
   await insertMany(tx, 'alerts', { rows: alerts });
   await insertMany(tx, 'alertsToMail', { rows: alerts.map(({ id, userId, at }) => ({ id, userId, at })) });
 

@@ -4,9 +4,9 @@ import { expect, it } from 'vitest';
 import { deleteAccount } from '../control/delete-account';
 import { removeMachine } from '../control/machine-settings';
 import { POOL_SIZES } from '../db/action-pools';
-import { newAlertId } from '../db/alert-ids';
 import { insertMany } from '../db/many';
 import { ROWS_PER_ROUND } from '../db/rounds';
+import { newTimeId } from '../db/time-ids';
 import { longHistory, times, watched } from '../testing/long-history';
 import { testServer } from '../testing/test-server';
 import { HistoryKeeper } from './history-keeper';
@@ -28,7 +28,7 @@ async function scene(ageMs = DAY) {
     await fill('requests', () => ({ userId, content: '', actionId: '', joined: null, stored: 1, at, keptUntil: at }));
   }
   const alert = { userId: owner.id, machineId, kind: 'offline', message: '', at, read: 0 };
-  await fill('alerts', () => ({ ...alert, id: newAlertId(at) }));
+  await fill('alerts', () => ({ ...alert, id: newTimeId(at) }));
   const terms = { guestEmail: guest.email, startsAt: at, endsAt: at, canEditSchedule: 0, revoked: 0 };
   await fill('grants', () => ({ ...terms, machineId, ownerId: owner.id }));
 

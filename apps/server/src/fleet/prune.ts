@@ -3,7 +3,7 @@ import type { Period } from '../db/action-pools';
 import type { Context } from './context';
 import { DAY, HOUR, MINUTE } from '@scent/core';
 import { deleteActions, deleteExcess, findPoolsToPrune } from '../db/action-pools';
-import { alertIdFloor } from '../db/alert-ids';
+import { timeIdFloor } from '../db/time-ids';
 
 const PRUNE_EVERY_MS = 10 * MINUTE;
 const ACTIONS_KEPT_MS = 30 * DAY;
@@ -35,7 +35,7 @@ export async function prune(context: Context): Promise<void> {
   for (const table of ['sessions', 'mailedCodes', 'claims'] as const)
     await history.delete(table, row => row('expiresAt', '<=', now));
   await history.delete('grants', row => row('endsAt', '<', now - ENDED_GRANTS_KEPT_MS));
-  const [after, before] = [alertIdFloor(CLOCK_UNSET_BEFORE), alertIdFloor(now - ALERTS_KEPT_MS)];
+  const [after, before] = [timeIdFloor(CLOCK_UNSET_BEFORE), timeIdFloor(now - ALERTS_KEPT_MS)];
   await history.delete('alerts', row => row('id', '>', after).and('id', '<', before));
   await pruneActions(context, { after: CLOCK_UNSET_BEFORE, before: now - ACTIONS_KEPT_MS });
   await pruneUnregistered(context);

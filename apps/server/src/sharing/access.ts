@@ -1,7 +1,7 @@
 import type { Setting } from '@scent/core';
 import type { Caller } from '../accounts/caller';
 import type { Database } from '../db/database';
-import type { GrantRow } from '../db/tables';
+import type { ActionRow, GrantRow } from '../db/tables';
 import type { MachineRecord } from '../machine/record';
 import type { Access } from '../machine/view';
 import { grantState, guestMayAsk, MAX_MACHINES_PER_REQUEST } from '@scent/core';
@@ -105,4 +105,9 @@ export function maySend({ grant }: Access, setting: Setting): boolean {
 
 export function mayManage({ grant }: Access): boolean {
   return grant === null;
+}
+
+/** A guest knows nothing from before their window. */
+export function isInWindow({ at }: Pick<ActionRow, 'at'>, { grant }: Access): boolean {
+  return at >= (grant?.startsAt ?? -Infinity);
 }

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { DAY } from '@scent/core';
 import { CompiledQuery } from 'kysely';
 import { poolOf } from '../db/action-pools';
-import { newActionId } from '../db/action-queries';
 import { insertMany } from '../db/many';
 import { NOTHING_LEARNED } from '../db/tables';
+import { newTimeId } from '../db/time-ids';
 import { MachineStore } from '../fleet/machine-store';
 import { newMachineRecord } from '../machine/record';
 
@@ -36,7 +36,7 @@ export function longHistory(rig) {
     async add(actions) {
       const [rows, commands] = [[], []];
       for (const { machines, at, userId = machines[0].ownerId, part } of actions) {
-        const [id, actionId] = [randomUUID(), newActionId(at)];
+        const [id, actionId] = [randomUUID(), newTimeId(at)];
         for (const ownerId of new Set(machines.map(machine => machine.ownerId))) {
           const author = { ownerId, userId, source: 'user', cause: null };
           const size = machines.filter(machine => machine.ownerId === ownerId).length;
