@@ -10,6 +10,7 @@ import type { Caller } from '../accounts/caller';
 import type { MachineLists } from '../control/machine-list';
 import type { Context } from '../fleet/context';
 import type { Mailer } from '../mail/mailer';
+import type { HeadStarts } from './head-starts';
 import type { LimitName, Limits } from './limits';
 import { idSchema } from '@scent/core';
 import { z } from 'zod';
@@ -26,6 +27,7 @@ export type ApiContext = Context & {
   mailer: Mailer;
   limits: Limits;
   lists: MachineLists;
+  headStarts: HeadStarts;
   /** The broker's address for a machine whose phone reached us under this host name. */
   brokerUrl: (hostname: string) => string;
   /** The stand-in takes every address as confirmed. */

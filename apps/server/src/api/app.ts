@@ -17,6 +17,7 @@ import { authenticate } from './authenticate';
 import { addressOf, proxyTest } from './caller-address';
 import { closeSilentConnections, serveConnectionsInTurn } from './connections';
 import { sendError } from './errors';
+import { HeadStarts } from './head-starts';
 import { Limits, MAX_BODY_BYTES } from './limits';
 import { accountRoutes } from './routes/account';
 import { actionRoutes } from './routes/actions';
@@ -34,7 +35,7 @@ import { scheduleRoutes } from './routes/schedule';
 import { addWebApp } from './web-app';
 
 export type AppOptions = { tls?: Tls; trustedProxies?: string[]; webRoot?: string };
-type AppContext = Omit<ApiContext, 'limits' | 'lists'>;
+type AppContext = Omit<ApiContext, 'limits' | 'lists' | 'headStarts'>;
 
 const DESCRIPTION = 'Errors are `{code, message, field?}`. Every answer has a `Server-Time` header, in Unix ms.';
 
@@ -133,7 +134,8 @@ export async function createApp(context: AppContext, options: AppOptions): Promi
     },
     transform: jsonSchemaTransform,
   });
-  const apiContext = { ...context, limits: new Limits(), lists: new MachineLists(context) };
+  const [lists, headStarts] = [new MachineLists(context), new HeadStarts(context.clock)];
+  const apiContext = { ...context, limits: new Limits(), lists, headStarts };
   await app.register(scope => addRoutes(scope, apiContext, webRoot));
   return app;
 }

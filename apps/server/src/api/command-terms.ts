@@ -9,7 +9,8 @@ import { holdingOf } from './holding';
 type Work = { machines: number; settings: (Setting | undefined)[] };
 
 /** Charges a request for commands to its sender's budgets. Running out of ids never stops an Off. */
-export async function commandTerms({ limits }: ApiContext, reply: FastifyReply, work: Work): Promise<Terms> {
+export async function commandTerms(context: ApiContext, reply: FastifyReply, work: Work): Promise<Terms> {
+  const { limits, headStarts } = context;
   await limits.charge('commanded', work.machines, reply);
   const idsOverLimit = await limits.charge('ids', work.settings.length, reply).then(() => false, (refusal: unknown) => {
     if (!work.settings.every(setting => powerOf(setting) === 'off'))
@@ -17,5 +18,10 @@ export async function commandTerms({ limits }: ApiContext, reply: FastifyReply, 
     reply.removeHeader('Retry-After');
     return true;
   });
-  return { ...holdingOf(reply), idsOverLimit };
+  const holding = holdingOf(reply);
+  if (holding.waitMs) {
+    const answered = new Promise(resolve => reply.raw.once('close', resolve));
+    headStarts.give(reply.request.token, { machines: work.machines, answered });
+  }
+  return { ...holding, idsOverLimit };
 }

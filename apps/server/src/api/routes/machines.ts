@@ -38,8 +38,12 @@ export function machineRoutes(api: Api, context: ApiContext): void {
       only: request.query.only,
       caller: request.caller,
       charge: machines => context.limits.charge('listed', machines, reply),
-      // While it is held, the caller may be signed out or confirm their address.
-      recheckCaller: () => authenticate(context, request).then(() => request.caller),
+      async recheckCaller() {
+        await context.headStarts.waitOut(request.token);
+        // While it is held, the caller may be signed out or confirm their address.
+        await authenticate(context, request);
+        return request.caller;
+      },
     });
     return reply.header('ETag', etag).code(list ? 200 : 304).send(list ?? null);
   });
