@@ -2,7 +2,7 @@ import { HOUR, MINUTE, SECOND } from '@scent/core';
 import { describe, expect, it } from 'vitest';
 import { removeMachine } from '../apps/server/src/control/machine-settings';
 import { issueClaim, registerMachine } from '../apps/server/src/control/pairing';
-import { idsOf, markOn } from './cases';
+import { idsOf, isSend, markOn, OFF, ON } from './cases';
 import { createWorld, GUEST, OWNER } from './world';
 
 async function oneRunning(settings = {}) {
@@ -111,6 +111,20 @@ describe('a timer', () => {
     phone.hop.up.clear();
     await world.advance(20 * SECOND);
     expect(markOn(phone, machine)).toEqual({ kind: 'failed', reason: 'network' });
+  });
+
+  it('that was never sent counts, from its time, as a change since an earlier On', async () => {
+    const { world, phone, machines, inMs, set } = await oneRunning({ power: 'off' });
+    phone.hop.up.lose(isSend);
+    await set({ kind: 'off', atUtcMs: inMs(MINUTE) });
+    await world.advance(11 * SECOND);
+    phone.hop.up.clear();
+    phone.control.setGroup(idsOf(machines), ON);
+    await world.advance(SECOND);
+    expect(phone.result).toMatchObject({ done: 1, changed: 0 });
+    await world.advance(MINUTE);
+    expect(phone.result).toMatchObject({ done: 0, changed: 1 });
+    expect(phone.entry(machines[0]).missed.power.setting).toEqual(OFF);
   });
 
   it.each([

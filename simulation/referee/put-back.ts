@@ -1,8 +1,8 @@
 import type { Setting } from '@scent/core';
 import type { Findings, PutBackOffer, Tap } from './evidence';
 import type { Want, Wanted } from './wanted';
-import { asOf, isPutBackSkip, sameSetting } from '@scent/core';
-import { has, mayHaveChangedUnasked, rowOf, statesDuring } from './evidence';
+import { asOf, COMMAND_LIFETIME_MS, endOf, isPutBackSkip, sameSetting } from '@scent/core';
+import { has, isSwitchOff, mayHaveChangedUnasked, rowOf, statesDuring, tapsOn } from './evidence';
 
 // Promise 13: Put back returns each machine to what was wanted just before the gesture, unless it was changed since.
 
@@ -65,6 +65,15 @@ function checkPutBack(findings: Findings, wanted: Wanted, tap: Tap): boolean {
   return true;
 }
 
+/** At its time, a switch-off that never left the phone is that phone's latest ask for the power. */
+function unsentOffCameAfter(findings: Findings, { tap, serverAt }: Want, offer: PutBackOffer): boolean {
+  const timer = tapsOn(findings, { ...tap, type: 'timer' }).findLast(({ at }) => at <= offer.at);
+  if (tap.setting.type !== 'power' || !timer || !isSwitchOff(timer.setting) || rowOf(findings, timer))
+    return false;
+  const [dueAt, slackMs] = [endOf(timer.setting), COMMAND_LIFETIME_MS + findings.steppedMs];
+  return dueAt <= offer.serverAt + slackMs && (dueAt > serverAt - slackMs || !tap.clockWasGood);
+}
+
 /** A phone that knows all there is to know leaves out no machine that is to be put back. */
 function checkOffer(findings: Findings, wanteds: Wanted[], offer: PutBackOffer): void {
   const { gesture, at, serverAt, machines } = offer;
@@ -72,7 +81,8 @@ function checkOffer(findings: Findings, wanteds: Wanted[], offer: PutBackOffer):
     const wanted = wanteds.find(each => each.machine === machine && each.type === lastTap.setting.type)!;
     const earlier = wanted.wants.filter(({ createdAt }) => createdAt <= at);
     const last = earlier.at(-1);
-    const knewAll = last?.tap === lastTap && last.order === knewOrder && (lastTap.repeats ?? lastTap.id) === gesture;
+    const knewAll = last?.tap === lastTap && last.order === knewOrder && (lastTap.repeats ?? lastTap.id) === gesture
+      && !unsentOffCameAfter(findings, last, offer);
     const putsBack = { gesture, includeChanged: false };
     return { knewAll, addressed, ...allowedFor(findings, { wanted, putsBack, when: { at, serverAt, earlier } }) };
   });
