@@ -7,6 +7,7 @@ import { heldAfter, power, signIn, signUp, WAIT } from '../../apps/server/src/te
 import { pairedMachine } from '../../apps/server/src/testing/machines';
 import { scratchFolder } from '../../apps/server/src/testing/scratch';
 import { freshSettings, launch, oneLine, running } from './command-line';
+import { ownerWithMachine } from './one-machine';
 
 const demoUser = ({ url }) => signIn(url, DEMO_ACCOUNT);
 
@@ -127,14 +128,26 @@ describe('demo', () => {
   });
 });
 
-it('backs up while the server runs, and restores only once it has stopped', async () => {
+it('backs up while the server runs, and restores once it has stopped, at no cost to oil or Activity', async () => {
   const settings = await freshSettings();
   const file = join(scratchFolder(), 'backup.db');
   const server = await running(['serve'], settings);
-  await signUp(server.url);
+  const { owner, machine, view, tap } = await ownerWithMachine(server.url);
+  machine.diffuser.addWork(10, 18_000);
+  await expect.poll(view).toMatchObject({ oilPercent: 10 });
   expect(await launch(['backup', file], settings).ended).toMatchObject({ status: 0 });
+  await owner.post(`${machine.path}/oil/reset`);
+  machine.diffuser.addWork(10, 3000);
+  await tap('on');
+
   expect(await launch(['restore', file, '--replace'], settings).ended).toMatchObject(oneLine('Another server'));
   await server.stop('SIGTERM');
   const restored = await launch(['restore', file, '--replace'], settings).ended;
   expect(restored).toMatchObject({ status: 0, stdout: expect.stringContaining('Everyone is signed out') });
+  expect(restored.stdout).toContain('Oil levels date from the backup');
+
+  const back = await signIn((await running(['serve'], settings)).url, owner);
+  const listed = async () => (await back.get('/machines')).body.machines;
+  await expect.poll(listed).toMatchObject([{ connected: true, power: 'on', oilPercent: 10 }]);
+  expect((await back.get('/activity')).body.entries).toEqual([]);
 });

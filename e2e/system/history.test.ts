@@ -3,7 +3,7 @@ import { DAY, isoTime } from '@scent/core';
 import Sqlite from 'better-sqlite3';
 import { expect, it, onTestFinished } from 'vitest';
 import { POOL_SIZES } from '../../apps/server/src/db/action-pools';
-import { httpClient, power, WAIT } from '../../apps/server/src/testing/http-client';
+import { heldAfter, httpClient, power, WAIT } from '../../apps/server/src/testing/http-client';
 import { pairedMachine } from '../../apps/server/src/testing/machines';
 import { seed } from '../../bench/seed';
 import { freshSettings, running } from './command-line';
@@ -11,9 +11,9 @@ import { freshSettings, running } from './command-line';
 const MANY = 2500;
 
 /** An owner of many machines that never answer and of one that does, and two accounts to share them with. */
-async function scene() {
+async function scene(many = MANY) {
   const settings = await freshSettings();
-  const accounts = await seed({ dataDir: settings.DATA_DIR }, { fleets: [MANY, 0, 0] });
+  const accounts = await seed({ dataDir: settings.DATA_DIR }, { fleets: [many, 0, 0] });
   const { url } = await running(['serve'], settings);
   const [owner, ...guests] = accounts.map(({ token, user }) => ({ ...httpClient(url, token), ...user }));
   const machine = await pairedMachine(owner);
@@ -27,7 +27,7 @@ async function scene() {
     owner,
     guests,
     machine,
-    share: ({ email }) => owner.post('/grants', { ...terms, guestEmail: email }),
+    share: ({ email }, other) => owner.post('/grants', { ...terms, ...other, guestEmail: email }),
     tap: (user, value, fields) => user.post('/actions', power(value, { machineIds: [machine.id], ...fields }), WAIT),
     allOff: user => user.post('/actions', power('off', { machineIds })),
     entryIds: async () => (await owner.get('/activity')).body.entries.map(({ id }) => id),
@@ -85,4 +85,28 @@ it('answers a repeat whose results the cap has taken as expired, and carries not
   expect((await owner.post(`${machine.path}/commands`, power('on', { id }))).body.code).toBe('expired');
   expect((await tap(owner, 'off', { id })).body.results).toMatchObject([{ reason: 'id_reused' }]);
   expect(machine.flash.power).toBe('off');
+});
+
+it('keeps a flicker of the power as one entry', async () => {
+  const { owner, machine, entryIds } = await scene(0);
+  for (let presses = 0; presses < 21; presses++)
+    machine.diffuser.pressButton();
+  machine.diffuser.setFault('fan');
+  await expect.poll(async () => (await owner.get('/machines')).body.machines).toMatchObject([{ fault: 'fan' }]);
+  expect(await entryIds()).toHaveLength(1);
+});
+
+it('shows a guest nothing from before a grant with a start in the past, and its extension as news', async () => {
+  const { owner, guests: [guest], share, tap } = await scene(0);
+  await tap(owner, 'on');
+  await share(guest, { startsAt: isoTime(Date.now() - DAY) });
+  await tap(owner, 'off');
+  expect((await guest.get('/activity')).body.entries).toMatchObject([{ payload: { power: 'off' } }]);
+
+  const list = await guest.get('/machines?only=fields');
+  const endsAt = isoTime(Date.now() + 2 * DAY);
+  await owner.post('/guests/extend', { guestEmail: guest.email, endsAt });
+  const { machines, patches } = (await guest.get('/machines?only=fields', heldAfter(list, 1))).body;
+  const newer = [...machines, ...patches].filter(({ version }) => version > list.body.machines[0].version);
+  expect(newer).toMatchObject([{ grant: { endsAt } }]);
 });
