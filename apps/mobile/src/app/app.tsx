@@ -2,23 +2,20 @@ import type { FallbackProps } from 'react-error-boundary';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/base/empty-state';
 import { Button } from '@/components/ui/button';
 import { ColorsContext, useThemeColors } from '@/components/ui/colors';
 import { deliverSignOuts } from '@/features/account/sign-out';
+import { t } from '@/lib/i18n';
 import { useSession } from '@/stores/session/session-store';
+import { InputRoot } from './input-root';
 import { Navigator } from './navigator';
-import '@/lib/i18n';
 import '../global.css';
 import './browser.css';
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
-  const { t } = useTranslation();
   return (
     <View className="flex-1 justify-center">
       <EmptyState icon="alert-triangle" title={t('common.crashed')} help={t('common.crashedHelp')}>
@@ -32,20 +29,18 @@ export function App() {
   const token = useSession(state => state.session?.token);
   useEffect(deliverSignOuts, []);
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <ColorsContext value={useThemeColors()}>
-            <View className="flex-1 bg-page">
-              <StatusBar />
-              <ErrorBoundary FallbackComponent={Crashed}>
-                {/* The key gives each sign-in fresh stores, so nothing in memory outlasts it. */}
-                <Navigator key={token} token={token} />
-              </ErrorBoundary>
-            </View>
-          </ColorsContext>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <InputRoot>
+        <ColorsContext value={useThemeColors()}>
+          <View className="flex-1 bg-page">
+            <StatusBar />
+            <ErrorBoundary FallbackComponent={Crashed}>
+              {/* The key gives each sign-in fresh stores, so nothing in memory outlasts it. */}
+              <Navigator key={token} token={token} />
+            </ErrorBoundary>
+          </View>
+        </ColorsContext>
+      </InputRoot>
+    </SafeAreaProvider>
   );
 }

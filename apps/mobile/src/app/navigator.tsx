@@ -7,24 +7,16 @@ import { useEffect, useState } from 'react';
 import { useColors } from '@/components/ui/colors';
 import { SheetHost } from '@/components/ui/sheet-host';
 import { ToastHost } from '@/components/ui/toast';
-import { AccountScreen } from '@/features/account/account-screen';
-import { ActivityScreen, MachineActivityScreen } from '@/features/activity/activity-screen';
-import { AddMachineScreen } from '@/features/add-machine/add-machine-screen';
-import { AlertsScreen } from '@/features/alerts/alerts-screen';
 import { AlertNotifier } from '@/features/alerts/components/alert-notifier';
 import { RegisterScreen } from '@/features/auth/register-screen';
 import { ResetPasswordScreen } from '@/features/auth/reset-password-screen';
 import { SignInScreen } from '@/features/auth/sign-in-screen';
-import { MachineDetailScreen } from '@/features/machine-detail/machine-detail-screen';
 import { MachineListScreen } from '@/features/machine-list/machine-list-screen';
-import { MachineSettingsScreen } from '@/features/machine-settings/machine-settings-screen';
-import { OilScreen } from '@/features/oil/oil-screen';
-import { ScheduleScreen } from '@/features/schedule/schedule-screen';
-import { GuestsScreen } from '@/features/sharing/guests-screen';
-import { SharingScreen } from '@/features/sharing/sharing-screen';
 import { t } from '@/lib/i18n';
 import { ControlProvider } from './control-provider';
+import { FetchAhead } from './fetch-ahead';
 import { loadFonts } from './fonts';
+import * as others from './other-screens';
 
 const Stack = createNativeStackNavigator<Routes>();
 // Since iOS 26 a swipe anywhere goes back, and would take the level slider's drag. One from the edge still does.
@@ -51,19 +43,20 @@ function SignedInStack() {
     <>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="MachineList" getComponent={() => MachineListScreen} />
-        <Stack.Screen name="MachineDetail" getComponent={() => MachineDetailScreen} />
-        <Stack.Screen name="Schedule" getComponent={() => ScheduleScreen} />
-        <Stack.Screen name="Oil" getComponent={() => OilScreen} />
-        <Stack.Screen name="Sharing" getComponent={() => SharingScreen} />
-        <Stack.Screen name="MachineSettings" getComponent={() => MachineSettingsScreen} />
-        <Stack.Screen name="AddMachine" getComponent={() => AddMachineScreen} />
-        <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
-        <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
-        <Stack.Screen name="MachineActivity" getComponent={() => MachineActivityScreen} />
-        <Stack.Screen name="Account" getComponent={() => AccountScreen} />
-        <Stack.Screen name="Guests" getComponent={() => GuestsScreen} />
+        <Stack.Screen name="MachineDetail" getComponent={() => others.MachineDetailScreen} />
+        <Stack.Screen name="Schedule" getComponent={() => others.ScheduleScreen} />
+        <Stack.Screen name="Oil" getComponent={() => others.OilScreen} />
+        <Stack.Screen name="Sharing" getComponent={() => others.SharingScreen} />
+        <Stack.Screen name="MachineSettings" getComponent={() => others.MachineSettingsScreen} />
+        <Stack.Screen name="AddMachine" getComponent={() => others.AddMachineScreen} />
+        <Stack.Screen name="Alerts" getComponent={() => others.AlertsScreen} />
+        <Stack.Screen name="Activity" getComponent={() => others.ActivityScreen} />
+        <Stack.Screen name="MachineActivity" getComponent={() => others.MachineActivityScreen} />
+        <Stack.Screen name="Account" getComponent={() => others.AccountScreen} />
+        <Stack.Screen name="Guests" getComponent={() => others.GuestsScreen} />
       </Stack.Navigator>
       <AlertNotifier />
+      <FetchAhead />
     </>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { HeaderProps } from '@/components/base/header';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '@/components/base/header';
+import { FormScrollView } from '@/lib/keyboard';
 import { Glow } from './glow';
 
 /** So that the last control can be scrolled clear of a toast. */
@@ -30,9 +30,9 @@ export function Page({ children, ...header }: PageProps) {
   const insets = useSafeAreaInsets();
   return (
     <PageFrame {...header}>
-      <KeyboardAwareScrollView bottomOffset={80} keyboardShouldPersistTaps="handled">
+      <FormScrollView keyboardShouldPersistTaps="handled">
         <View className="gap-4 px-4 pt-2" style={{ paddingBottom: insets.bottom + TOAST_ROOM }}>{children}</View>
-      </KeyboardAwareScrollView>
+      </FormScrollView>
     </PageFrame>
   );
 }

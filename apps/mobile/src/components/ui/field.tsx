@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { announce } from '@/lib/announce';
 import { useTextScale } from '@/lib/hooks/use-text-scale';
+import { Lift } from './motion';
 import { Text } from './text';
 import { TouchCover } from './touchable';
 import { useJustTapped } from './use-tap-guard';
@@ -49,15 +49,6 @@ export function useFilledSize() {
   return { minHeight: 14 + 40 * scale, paddingTop: 6 + 16 * scale, paddingBottom: 6 };
 }
 
-const LABEL = {
-  position: 'absolute',
-  left: 14,
-  right: 4,
-  pointerEvents: 'none',
-  transitionProperty: 'transform',
-  transitionDuration: 150,
-} as const;
-
 type FilledFieldProps = FieldProps & {
   invalid?: boolean;
   focused?: boolean;
@@ -78,11 +69,13 @@ export function FilledField(props: FilledFieldProps) {
     <WithNotes {...notes}>
       <View className={`flex-row items-center rounded-xl border bg-fill ${border}`}>
         <View className="flex-1">
-          <Animated.View aria-hidden style={[LABEL, { transform: [{ translateY: resting ? 7 + 8 * scale : 7 }] }]}>
-            <Text variant={resting ? 'body' : 'small'} tone={invalid ? 'danger' : 'muted'} numberOfLines={1}>
-              {label}
-            </Text>
-          </Animated.View>
+          <View aria-hidden className="pointer-events-none absolute right-1 left-3.5">
+            <Lift y={resting ? 7 + 8 * scale : 7}>
+              <Text variant={resting ? 'body' : 'small'} tone={invalid ? 'danger' : 'muted'} numberOfLines={1}>
+                {label}
+              </Text>
+            </Lift>
+          </View>
           {children}
         </View>
         {accessory}

@@ -40,6 +40,11 @@ export function Slide({ x, className }: { x: number; className: string }) {
   return <Animated.View style={{ transform: [{ translateX }] }}><View className={className} /></Animated.View>;
 }
 
+/** Moves its children up or down to `y`. */
+export function Lift({ y, children }: { y: number; children: ReactNode }) {
+  return <Animated.View style={{ transform: [{ translateY: useFollowing(y, 150) }] }}>{children}</Animated.View>;
+}
+
 /** A shape that fills its parent and turns. */
 export function Spin({ testID, className }: { testID: string; className: string }) {
   const rotate = useLoop(1100).interpolate({ inputRange: [0, 1], outputRange: ['0deg', '360deg'] });

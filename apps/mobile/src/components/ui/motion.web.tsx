@@ -13,6 +13,10 @@ export const Slide: typeof Native.Slide = ({ x, className }) => (
   <View className={`[transition:transform_150ms] ${className}`} style={{ transform: [{ translateX: x }] }} />
 );
 
+export const Lift: typeof Native.Lift = ({ y, children }) => (
+  <View className="[transition:transform_150ms]" style={{ transform: [{ translateY: y }] }}>{children}</View>
+);
+
 export const Spin: typeof Native.Spin = ({ testID, className }) => (
   <View testID={testID} className={`absolute inset-0 animate-[turn_1100ms_linear_infinite] ${className}`} />
 );

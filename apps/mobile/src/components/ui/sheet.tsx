@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { use, useEffect, useEffectEvent, useId, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { takeBackButton } from '@/lib/back-button';
@@ -8,8 +8,7 @@ import { outOfReach, takeFocus } from '@/lib/focus';
 import { t } from '@/lib/i18n';
 import { Button, IconButton } from './button';
 import { InSheetContext } from './in-sheet';
-import { useOpenSheet } from './sheet-host';
-import { SheetModal } from './sheet-modal';
+import { OpenSheet, useIsInFront } from './open-sheets';
 import { Text } from './text';
 import { TouchCover } from './touchable';
 
@@ -56,7 +55,8 @@ type SheetProps = {
 /** Open while it is mounted. Its children get their screen's navigation, but no context that the screen provides. */
 export function Sheet({ title, onClose, edited = false, fixed = false, children }: SheetProps) {
   const { bottom } = useSafeAreaInsets();
-  const inFront = useOpenSheet();
+  const id = useId();
+  const inFront = useIsInFront(id);
   const [inDoubt, setInDoubt] = useState(false);
   const [asked, setAsked] = useState<CloseQuestionProps['words']>();
   const question = inDoubt ? QUESTIONS.inDoubt : edited && QUESTIONS.edited;
@@ -75,7 +75,8 @@ export function Sheet({ title, onClose, edited = false, fixed = false, children 
   useEffect(() => takeBackButton(() => onBack()), []);
 
   return (
-    <SheetModal
+    <OpenSheet
+      id={id}
       fixed={fixed}
       backdrop={<TouchCover className="bg-scrim" onPress={askToClose} />}
       onSwipedAway={question ? undefined : onClose}
@@ -100,6 +101,6 @@ export function Sheet({ title, onClose, edited = false, fixed = false, children 
           </NavigationRouteContext>
         </NavigationContext>
       </View>
-    </SheetModal>
+    </OpenSheet>
   );
 }

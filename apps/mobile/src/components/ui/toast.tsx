@@ -2,14 +2,14 @@ import type { MessageComponentProps, MessageOptions } from 'react-native-flash-m
 import { SECOND } from '@scent/core';
 import { View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '@/lib/announce';
 import { t } from '@/lib/i18n';
+import { useKeyboardShown } from '@/lib/keyboard';
 import { Button, IconButton } from './button';
 import { HEADER_TEXT_SCALE, useHeaderHeight } from './header-height';
 import { Icon } from './icon';
-import { useAnySheetOpen } from './sheet-host';
+import { useAnySheetOpen } from './open-sheets';
 import { Text } from './text';
 
 type Toast = { title: string; detail?: string; kind?: 'good' | 'warn'; action?: { label: string; run: () => void } };
@@ -75,6 +75,6 @@ function ToastCard({ message, position }: MessageComponentProps & { position?: s
  */
 export function ToastHost({ footTaken }: { footTaken: boolean }) {
   const sheetOpen = useAnySheetOpen();
-  const typing = useKeyboardState(state => state.isVisible);
+  const typing = useKeyboardShown();
   return <FlashMessage position={footTaken || sheetOpen || typing ? 'top' : 'bottom'} MessageComponent={ToastCard} />;
 }

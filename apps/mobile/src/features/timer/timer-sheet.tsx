@@ -1,8 +1,8 @@
 import type { TimerForm } from './hooks/use-timer-form';
 import type { SelectionSheetProps } from '@/features/control/selection-sheet-props';
+import { Slider } from '@/components/ui/animated-parts';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { Slider } from '@/components/ui/slider';
 import { Text } from '@/components/ui/text';
 import { OfflineBanner } from '@/features/control/components/offline-banner';
 import { tick } from '@/lib/haptics';

@@ -2,7 +2,7 @@ import type { Machine } from '@scent/core';
 import type { NearbyMachine, RadioState } from '@/lib/radio/types';
 import { serialEnding } from '@scent/core';
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { Ripples } from '@/components/ui/animated-parts';
 import { Banner } from '@/components/ui/banner';
 import { Icon } from '@/components/ui/icon';
 import { Row, RowGroup } from '@/components/ui/rows';
@@ -10,27 +10,10 @@ import { t } from '@/lib/i18n';
 import { useNearbyMachines } from '../hooks/use-nearby-machines';
 import { StepTitle } from './step-title';
 
-const RIPPLE = {
-  position: 'absolute',
-  inset: 0,
-  animationName: {
-    from: { transform: [{ scale: 0.3 }], opacity: 0.8 },
-    to: { transform: [{ scale: 1 }], opacity: 0 },
-  },
-  animationDuration: 2400,
-  animationIterationCount: 'infinite',
-  animationTimingFunction: 'ease-out',
-} as const;
-
 function Radar() {
-  const still = useReducedMotion();
   return (
     <View aria-hidden className="size-44 items-center justify-center self-center rounded-full border border-accent">
-      {!still && [0, -800, -1600].map(delay => (
-        <Animated.View key={delay} style={{ ...RIPPLE, animationDelay: delay }}>
-          <View className="flex-1 rounded-full bg-accent" />
-        </Animated.View>
-      ))}
+      <Ripples />
       <View className="size-14 items-center justify-center rounded-full bg-accent">
         <Icon name="bluetooth" size={26} tone="on-accent" />
       </View>

@@ -1,10 +1,10 @@
 import type { SelectionSheetProps } from '@/features/control/selection-sheet-props';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { Slider } from '@/components/ui/animated-parts';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { Slider } from '@/components/ui/slider';
 import { tick } from '@/lib/haptics';
 import { t } from '@/lib/i18n';
 import { useControl, useMachines, useServerUnreachable } from '@/stores/machines/use-machines';

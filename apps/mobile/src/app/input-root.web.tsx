@@ -1,0 +1,2 @@
+// A browser needs neither.
+export { Fragment as InputRoot } from 'react';

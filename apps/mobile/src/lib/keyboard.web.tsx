@@ -1,0 +1,6 @@
+import type * as Native from './keyboard';
+
+// A browser keeps the focused field in view by itself, and doesn't tell of its keyboard.
+export { ScrollView as FormScrollView } from 'react-native';
+
+export const useKeyboardShown: typeof Native.useKeyboardShown = () => false;
