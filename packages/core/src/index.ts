@@ -111,6 +111,7 @@ export {
   hasSetting,
   isSettingType,
   needsOil,
+  powerOf,
   sameSetting,
   SETTING_TYPES,
   SETTINGS,
