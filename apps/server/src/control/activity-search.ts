@@ -35,10 +35,11 @@ export function sees({ accessTo }: Sharing, action: ActionRow, { machineId, owne
   return typeof access === 'object' && isInWindow(action, access);
 }
 
-async function loadReader({ db, fleet, clock }: Context, caller: Caller): Promise<Reader> {
+async function loadReader({ db, clock }: Context, caller: Caller): Promise<Reader> {
   const sharing = await loadSharing(db, caller, clock.now());
   const reader: Reader = { id: caller.id, sharing, hosts: new Map(), grantIds: [], machineIds: [] };
-  for (const machine of await fleet.read(sharing.machineIds)) {
+  const owners = db.sql.selectFrom('machines').select(['id', 'ownerId']);
+  for (const machine of await owners.where('id', 'in', keyList(db, sharing.machineIds)).execute()) {
     const access = sharing.accessTo(machine);
     if (typeof access === 'object' && access.grant && machine.ownerId) {
       reader.hosts.set(machine.ownerId, Math.min(reader.hosts.get(machine.ownerId) ?? Infinity, access.grant.startsAt));
