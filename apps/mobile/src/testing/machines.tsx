@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
+import { Text } from 'react-native';
 import { SheetHost } from '@/components/ui/sheet-host';
 import { ControlContext } from '@/stores/machines/use-machines';
 import { FakeClock } from '../../../../packages/core/src/testing/fake-clock';
@@ -28,7 +29,12 @@ export function showScreen(Screen, machines) {
     <QueryClientProvider client={new QueryClient({ defaultOptions })}>
       <ControlContext value={control}>
         <NavigationContainer>
-          <SheetHost><Stack.Navigator><Stack.Screen name="Tested" component={Screen} /></Stack.Navigator></SheetHost>
+          <SheetHost>
+            <Stack.Navigator>
+              <Stack.Screen name="Tested" component={Screen} />
+              <Stack.Screen name="MachineDetail">{() => <Text>A machine</Text>}</Stack.Screen>
+            </Stack.Navigator>
+          </SheetHost>
         </NavigationContainer>
       </ControlContext>
     </QueryClientProvider>,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/components/ui/colors';
+import { Gradient } from '@/components/ui/gradient';
 
 const FADE_HEIGHT = 28;
 
@@ -16,7 +16,7 @@ export function Dock({ onHeight, children }: { onHeight: (height: number) => voi
       className="absolute inset-x-0 bottom-0"
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
     >
-      <LinearGradient colors={[`${page}00`, page]} style={{ height: FADE_HEIGHT, pointerEvents: 'none' }} />
+      <Gradient from={`${page}00`} to={page} style={{ height: FADE_HEIGHT, pointerEvents: 'none' }} />
       <View className="gap-2 bg-page px-4" style={{ paddingBottom: bottom + 12 }}>{children}</View>
     </View>
   );

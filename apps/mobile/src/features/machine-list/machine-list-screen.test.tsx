@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useTapGuard } from '@/components/ui/use-tap-guard';
 import { useStatus } from '@/features/control/hooks/use-status';
 import { foldText } from '@/lib/fold-text';
 import { needsAttention } from '@/stores/machines/machine-entry';
@@ -9,6 +10,11 @@ import { MachineListScreen } from './machine-list-screen';
 jest.mock('@/features/control/hooks/use-status', () => ({
   useStatus: jest.fn(jest.requireActual('@/features/control/hooks/use-status').useStatus),
 }));
+// And each control this one.
+jest.mock('@/components/ui/use-tap-guard', () => {
+  const actual = jest.requireActual('@/components/ui/use-tap-guard');
+  return { ...actual, useTapGuard: jest.fn(actual.useTapGuard) };
+});
 jest.mock('@/lib/fold-text', () => ({ foldText: jest.fn(jest.requireActual('@/lib/fold-text').foldText) }));
 // A pass over the machines calls this once for each.
 jest.mock('@/stores/machines/machine-entry', () => {
@@ -33,6 +39,12 @@ function drawnSinceLastAsked() {
   return names;
 }
 
+function controlsDrawnSinceLastAsked() {
+  const names = useTapGuard.mock.calls.map(([, name]) => name);
+  useTapGuard.mockClear();
+  return names;
+}
+
 /** What a machine's view says once the server has ended this request's command. */
 function endedAs({ id, clientId, type, payload }, ending) {
   return { [type]: { type, payload, order: 1, otherOrder: 0, own: { id, clientId, before: null }, ...ending } };
@@ -44,6 +56,14 @@ async function showList() {
   await shown.answerPoll();
   expect(new Set(drawnSinceLastAsked())).toEqual(new Set(NAMES));
   return shown;
+}
+
+async function showHotel() {
+  const room = index => machine(`Room ${index}`, { place: `Floor ${index % 25}` });
+  const { answerPoll } = showScreen(MachineListScreen, Array.from({ length: 50 }, (_, index) => room(index)));
+  await screen.findByText('Room 0');
+  await answerPoll();
+  jest.clearAllMocks();
 }
 
 it('draws one card for a tap, and that card again for its acknowledgement', async () => {
@@ -59,14 +79,43 @@ it('draws one card for a tap, and that card again for its acknowledgement', asyn
   expect(drawnSinceLastAsked()).toEqual(['Study']);
 });
 
-it('counts all sections in one pass for All on, and folds no name again', async () => {
-  const room = index => machine(`Room ${index}`, { place: `Floor ${index % 25}` });
-  const machines = Array.from({ length: 50 }, (_, index) => room(index));
-  const { answerPoll } = showScreen(MachineListScreen, machines);
-  await screen.findByText('Room 0');
-  await answerPoll();
-  jest.clearAllMocks();
+it('draws no control for news that changes nothing on a card', async () => {
+  const { sent, answerPoll } = await showList();
+  fireEvent.press(screen.getByRole('switch', { name: 'Study power' }));
+  expect(controlsDrawnSinceLastAsked()).toContain('Study power');
+  await answerPoll({ patches: [{ id: 'Study', version: 2, latest: endedAs(sent[0], { state: 'open' }) }] });
+  expect(drawnSinceLastAsked()).toEqual(['Study', 'Study']);
+  expect(controlsDrawnSinceLastAsked()).toEqual([]);
+});
 
+it('draws cards out of sight only once the list has been scrolled', async () => {
+  await showHotel();
+  // The screen holds five rows, of which three are headings, and the edge of the next.
+  expect(screen.getAllByTestId('machine-card')).toHaveLength(6);
+  fireEvent.scroll(screen.getByText('Room 0'), { nativeEvent: { contentOffset: { x: 0, y: 1 } } });
+  expect(screen.getAllByTestId('machine-card')).toHaveLength(8);
+});
+
+it('draws neither the header nor the rows for a key that narrows nothing', async () => {
+  await showHotel();
+  fireEvent.press(screen.getByRole('button', { name: 'Search' }));
+  controlsDrawnSinceLastAsked();
+  fireEvent.changeText(screen.getByLabelText('Search'), 'ro');
+  const drawn = controlsDrawnSinceLastAsked();
+  expect(drawn).toContain('All off (50)');
+  expect(drawn.filter(name => /Menu|Add machine|Floor|Room/.test(name))).toEqual([]);
+});
+
+it('draws no control when another screen covers the list', async () => {
+  await showList();
+  controlsDrawnSinceLastAsked();
+  fireEvent.press(screen.getByText('Study'));
+  expect(screen.getByText('A machine')).toBeOnTheScreen();
+  expect(controlsDrawnSinceLastAsked()).toEqual([]);
+});
+
+it('counts all sections in one pass for All on, and folds no name again', async () => {
+  await showHotel();
   fireEvent.press(screen.getByText('All on (50)'));
   expect(screen.getByTestId('summary')).toHaveTextContent('50 switching');
   expect(screen.getAllByText('2 switching').length).toBeGreaterThan(1);

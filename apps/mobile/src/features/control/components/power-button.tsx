@@ -1,5 +1,6 @@
 import type { MachineEntry } from '@/stores/machines/machine-entry';
 import { powerAt } from '@scent/core';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Spin } from '@/components/ui/motion';
@@ -10,7 +11,7 @@ import { useControl, useMachines, useServerUnreachable } from '@/stores/machines
 import { isPowerInDoubt } from '../machine-status';
 
 const SIZES = {
-  card: { outer: 'size-11', inner: 'size-9', icon: 18 },
+  card: { outer: 'absolute top-1.5 right-1.5 size-11', inner: 'size-9', icon: 18 },
   large: { outer: 'size-25', inner: 'size-22', icon: 36 },
 };
 
@@ -20,38 +21,47 @@ const LOOKS = {
   off: { face: 'bg-fill', tone: 'muted' },
 } as const;
 
-/** It moves at once, and stays usable while it waits. */
-export function PowerButton({ entry, size }: { entry: MachineEntry; size: keyof typeof SIZES }) {
-  const { shown, open } = entry;
+type Size = keyof typeof SIZES;
+type SwitchProps = { id: string; name: string; size: Size; look: keyof typeof LOOKS; waiting: boolean };
+
+const PowerSwitch = memo(({ id, name, size, look, waiting }: SwitchProps) => {
   const control = useControl();
   const disabled = useServerUnreachable();
-  const on = useMachines(({ now }) => powerAt(shown, now) === 'on');
-  const current = (shown.connected && !isPowerInDoubt(entry)) || open.power !== undefined;
-  const { face, tone } = LOOKS[on ? (current ? 'on' : 'lastKnownOn') : 'off'];
+  const { face, tone } = LOOKS[look];
   const { outer, inner, icon } = SIZES[size];
 
   function flip() {
     // From the store, as two taps can come before the screen is drawn again.
     const { entries, now } = control.store.getState();
-    const power = powerAt(entries.get(shown.id)?.shown ?? shown, now) === 'on' ? 'off' : 'on';
-    control.set(shown.id, { type: 'power', payload: { power } });
+    const shown = entries.get(id)?.shown;
+    control.set(id, { type: 'power', payload: { power: shown && powerAt(shown, now) === 'on' ? 'off' : 'on' } });
     tick();
   }
 
   return (
     <Touchable
       role="switch"
-      aria-label={t('machine.powerOf', { name: shown.name })}
-      aria-checked={on}
-      aria-busy={open.power !== undefined}
+      aria-label={t('machine.powerOf', { name })}
+      aria-checked={look !== 'off'}
+      aria-busy={waiting}
       disabled={disabled}
       onPress={flip}
       className={`items-center justify-center rounded-full ${outer} ${disabled ? 'opacity-40' : ''}`}
     >
-      {open.power && <Spin testID="waiting" className="rounded-full border-2 border-line border-t-accent-bar" />}
+      {waiting && <Spin testID="waiting" className="rounded-full border-2 border-line border-t-accent-bar" />}
       <View className={`items-center justify-center rounded-full ${inner} ${face}`}>
         <Icon name="power" size={icon} tone={tone} />
       </View>
     </Touchable>
   );
+});
+
+/** It moves at once, and stays usable while it waits. A card's lies in the card's corner. */
+export function PowerButton({ entry, size }: { entry: MachineEntry; size: Size }) {
+  const { shown, open } = entry;
+  const on = useMachines(({ now }) => powerAt(shown, now) === 'on');
+  const waiting = open.power !== undefined;
+  const current = (shown.connected && !isPowerInDoubt(entry)) || waiting;
+  const look = on ? (current ? 'on' : 'lastKnownOn') : 'off';
+  return <PowerSwitch id={shown.id} name={shown.name} size={size} look={look} waiting={waiting} />;
 }

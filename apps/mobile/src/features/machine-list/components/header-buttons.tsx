@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { HeaderTitle } from '@/components/base/header';
 import { IconButton } from '@/components/ui/button';
@@ -26,7 +26,7 @@ function MenuSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-export function MenuAndTitle() {
+export const MenuAndTitle = memo(() => {
   const [open, setOpen] = useState(false);
   return (
     <View className="-ml-2 shrink flex-row items-center">
@@ -35,9 +35,9 @@ export function MenuAndTitle() {
       {open && <MenuSheet onClose={() => setOpen(false)} />}
     </View>
   );
-}
+});
 
-export function HeaderButtons() {
+export const HeaderButtons = memo(() => {
   const navigation = useNavigation();
   const count = useMachines(unreadAlertsIn);
   return (
@@ -51,4 +51,4 @@ export function HeaderButtons() {
       <RoundButton icon="plus" label={t('add.title')} onPress={() => navigation.navigate('AddMachine')} />
     </>
   );
-}
+});

@@ -1,10 +1,14 @@
+import type { Machine } from '@scent/core';
+import type { ReactNode } from 'react';
+import type { Status } from '@/features/control/machine-status';
 import type { MachineEntry } from '@/stores/machines/machine-entry';
 import { isOilLow } from '@scent/core';
-import { LinearGradient } from 'expo-linear-gradient';
+import { dequal } from 'dequal';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { DiffuserPicture } from '@/components/base/diffuser-picture';
 import { useColors } from '@/components/ui/colors';
+import { Gradient } from '@/components/ui/gradient';
 import { Icon } from '@/components/ui/icon';
 import { Fade } from '@/components/ui/motion';
 import { Text } from '@/components/ui/text';
@@ -33,7 +37,7 @@ const FRAMES = {
 
 const Lime = memo(() => {
   const { accent } = useColors();
-  return <LinearGradient colors={[`${accent}38`, `${accent}00`]} style={{ flex: 1, borderRadius: 11 }} />;
+  return <Gradient from={`${accent}38`} to={`${accent}00`} style={{ flex: 1, borderRadius: 11 }} />;
 });
 
 const Wash = memo(({ on }: { on: boolean }) => <Fade shown={on}><Lime /></Fade>);
@@ -58,10 +62,12 @@ function oilText(percent: number, room: number): string {
   return t(room < FULL_OIL_FROM ? 'list.lowOilBrief' : 'list.lowOil', { percent });
 }
 
+const MARK = 'pointer-events-none absolute top-3.5 right-3.5 size-7 items-center justify-center rounded-full border-2';
+
 function SelectedMark({ selected }: { selected: boolean }) {
   const look = selected ? 'border-ink bg-ink' : 'border-edge';
   return (
-    <View className={`m-2 size-7 items-center justify-center rounded-full border-2 ${look}`}>
+    <View className={`${MARK} ${look}`}>
       {selected && <Icon name="check" size={16} tone="on-ink" />}
     </View>
   );
@@ -79,59 +85,89 @@ type MachineCardProps = {
   onSelect: (id: string) => void;
 };
 
-/** A mark takes the room of the place and the status, and they take that of the picture: the height stays. */
-function CardFace({ entry, ...props }: MachineCardProps & { entry: MachineEntry }) {
-  const { id, selected, saysUntil, room, onOpen, onSelect } = props;
-  const { name, oilPercent, grant, connected } = entry.shown;
-  const fullStatus = useStatus(entry);
-  const status = room < FULL_STATUS_FROM && fullStatus.brief ? { ...fullStatus, text: fullStatus.brief } : fullStatus;
+/** Reversed, so that the name is read first. */
+function Head({ name, children }: { name: string; children: ReactNode }) {
+  return (
+    <View className="flex-col-reverse">
+      <MachineName name={name} />
+      <View className="h-13 justify-center pr-9">{children}</View>
+    </View>
+  );
+}
+
+const PictureHead = memo(({ name, ...picture }: { name: string; on: boolean; faded: boolean }) => (
+  <Head name={name}><DiffuserPicture size={48} className="-ml-2" {...picture} /></Head>
+));
+
+type BodyProps = Omit<MachineCardProps, 'saysUntil'> & Pick<Machine, 'name' | 'oilPercent' | 'connected'> & {
+  place: string;
+  status: Status;
+  until: string | undefined;
+  marked: boolean;
+};
+
+/**
+ * A mark takes the room of the place and the status, and they take that of the picture: the height stays.
+ * Its props are compared by value, as much of a machine's news changes nothing that its card says.
+ */
+const Body = memo((props: BodyProps) => {
+  const { id, selected, room, onOpen, onSelect, name, oilPercent, connected, place, status, until, marked } = props;
   const selecting = selected !== undefined;
-  const marked = !selecting && hasMark(entry);
-  const offline = status.condition === 'offline';
-  const until = saysUntil && grant && t('list.until', { when: formatDateTime(grant.endsAt) });
-  const place = entry.shown.place || t('list.noPlace');
   const { level, oil, online } = useMemo(() => ({
     level: t('machine.level', { level: status.level }),
     oil: oilText(oilPercent, room),
     online: connected && t('machine.reach.online'),
   }), [status.level, oilPercent, room, connected]);
   const label = [name, place, status.text, until, level, oil, online, status.full !== status.text && status.full];
-  const frame = FRAMES[selected ? 'selected' : offline ? 'offline' : 'plain'];
+  return (
+    <Touchable
+      role={selecting ? 'checkbox' : 'button'}
+      aria-checked={selected}
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={() => (selecting ? onSelect : onOpen)(id)}
+      onLongPress={() => onSelect(id)}
+      className="px-3"
+    >
+      {marked
+        ? (
+            <Head name={name}>
+              <Note text={place} />
+              <StatusLine status={status} lines={2} />
+            </Head>
+          )
+        : (
+            <>
+              <PictureHead name={name} on={status.diffusing} faded={status.condition === 'offline'} />
+              <View className={`-mt-1 mb-1 justify-center gap-0.5 ${STRIP_HEIGHT}`}>
+                <Note text={place} />
+                <StatusLine status={status} lines={1} />
+              </View>
+            </>
+          )}
+      {until && <Note text={until} />}
+      <Meters level={level} oil={oil} oilPercent={oilPercent} />
+    </Touchable>
+  );
+}, dequal);
 
+function CardFace({ entry, saysUntil, ...props }: MachineCardProps & { entry: MachineEntry }) {
+  const { id, selected, room } = props;
+  const { name, place, oilPercent, grant, connected } = entry.shown;
+  const status = useStatus(entry);
+  const marked = selected === undefined && hasMark(entry);
+  const frame = FRAMES[selected ? 'selected' : status.condition === 'offline' ? 'offline' : 'plain'];
   return (
     <View testID="machine-card" className={`m-1.5 rounded-xl border ${frame}`}>
       {/* The key keeps a recycled card from fading out of another machine's state. */}
       <Wash key={id} on={status.active && status.condition === 'online'} />
-      <Touchable
-        role={selecting ? 'checkbox' : 'button'}
-        aria-checked={selected}
-        aria-label={label.filter(Boolean).join(', ')}
-        onPress={() => (selecting ? onSelect : onOpen)(id)}
-        onLongPress={() => onSelect(id)}
-        className="px-3"
-      >
-        {/* Reversed, so that the name is read first. */}
-        <View className="flex-col-reverse">
-          <MachineName name={name} />
-          <View className="h-13 justify-center pr-9">
-            {marked && <Note text={place} />}
-            {marked
-              ? <StatusLine status={status} lines={2} />
-              : <DiffuserPicture size={48} on={status.diffusing} faded={offline} className="-ml-2" />}
-          </View>
-        </View>
-        {!marked && (
-          <View className={`-mt-1 mb-1 justify-center gap-0.5 ${STRIP_HEIGHT}`}>
-            <Note text={place} />
-            <StatusLine status={status} lines={1} />
-          </View>
-        )}
-        {until && <Note text={until} />}
-        <Meters level={level} oil={oil} oilPercent={oilPercent} />
-      </Touchable>
-      <View className={`absolute top-1.5 right-1.5 ${selecting ? 'pointer-events-none' : ''}`}>
-        {selecting ? <SelectedMark selected={selected} /> : <PowerButton entry={entry} size="card" />}
-      </View>
+      <Body
+        {...props}
+        {...{ name, oilPercent, connected, marked }}
+        place={place || t('list.noPlace')}
+        status={room < FULL_STATUS_FROM && status.brief ? { ...status, text: status.brief } : status}
+        until={saysUntil && grant ? t('list.until', { when: formatDateTime(grant.endsAt) }) : undefined}
+      />
+      {selected === undefined ? <PowerButton entry={entry} size="card" /> : <SelectedMark selected={selected} />}
       {marked && <MissedMark entry={entry} />}
     </View>
   );

@@ -14,8 +14,6 @@ import { PlaceHeading } from './place-heading';
 
 /** Below this width, counted at the user's text size, two cards side by side would cut their words. */
 const TWO_COLUMNS_FROM = 310;
-/** What phones have by default. A browser would keep twice as many cards out of sight, for a group action to draw. */
-const DRAW_DISTANCE = 250;
 const KEEP_POSITION = { disabled: true };
 
 const keyOf = (row: ListRow) => (row.kind ? row.key : row.id);
@@ -65,7 +63,6 @@ export const MachineGrid = memo((props: MachineGridProps) => {
         ref={listRef}
         data={rows}
         numColumns={columns}
-        drawDistance={DRAW_DISTANCE}
         keyExtractor={keyOf}
         getItemType={kindOf}
         overrideItemLayout={(layout, row) => layout.span = row.kind ? columns : 1}

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { EndTimersButton } from '@/features/timer/components/end-timers-button';
 import { TimerSheet } from '@/features/timer/timer-sheet';
 import { tick } from '@/lib/haptics';
+import { useBack } from '@/lib/hooks/use-back';
 import { t } from '@/lib/i18n';
 import { useControl, useMachines, useServerUnreachable } from '@/stores/machines/use-machines';
 import { offersFor } from '../selection-tasks';
@@ -21,8 +22,9 @@ type SelectionActionsProps = { selection: Selection; shownIds: string[] };
  * They address all that is selected, and say how much of that a tab or a filter now hides. They stay after an action,
  * as All on and All off would otherwise come to lie under the finger.
  */
-export function SelectionActions({ selection: { ids, chosen }, shownIds }: SelectionActionsProps) {
+export function SelectionActions({ selection: { ids, chosen, end }, shownIds }: SelectionActionsProps) {
   const control = useControl();
+  useBack(end);
   const [sheet, setSheet] = useState<keyof typeof SHEETS>();
   const hidden = ids.length - shownIds.filter(id => chosen?.has(id)).length;
   const machines = useMachines(useShallow(({ entries }) => ids.flatMap(id => entries.get(id)?.confirmed ?? [])));

@@ -3,6 +3,7 @@ import type { Condition } from '../conditions';
 import type { Layout } from '../layout';
 import type { Place } from '@/lib/places';
 import { useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useMachines } from '@/stores/machines/use-machines';
 import { idsOf } from '../catalog';
 import { causeOf, CAUSES, conditionOf } from '../conditions';
@@ -61,10 +62,12 @@ export function useListView(catalog: Catalog, selecting: boolean) {
   const layout = useLayout(catalog, selecting || tab !== 'all' || search !== null || filter !== null);
   const { unfolded, toggleFold } = useUnfolded();
 
-  const counted = useMemo(() => {
+  // A key that narrows nothing leaves the rows as they are.
+  const unlessSame = useShallow((found: Listing[]) => found);
+  const counted = unlessSame(useMemo(() => {
     const inTab = tab === 'all' ? listings : listings.filter(({ place }) => place.key === tab.key);
     return searchIn(inTab, search ?? '');
-  }, [listings, tab, search]);
+  }, [listings, tab, search]));
   const { inCondition, troubled } = useFiltered(counted, scope);
   const shown = troubled ?? inCondition ?? counted;
 

@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useBack } from '@/lib/hooks/use-back';
 
 /** How each machine came into the selection. */
 type Chosen = ReadonlyMap<string, 'picked' | 'by_select_all'>;
@@ -9,8 +8,6 @@ export function useSelection(allIds: string[]) {
   // Null while not selecting.
   const [chosen, setChosen] = useState<Chosen | null>(null);
   const ids = useMemo(() => (chosen ? allIds.filter(id => chosen.has(id)) : []), [allIds, chosen]);
-  const end = useCallback(() => setChosen(null), []);
-  useBack(chosen !== null && end);
 
   /** Picks these machines, or drops them if all are picked already. */
   const toggle = useCallback((machineIds: string | string[]) => setChosen((before) => {
@@ -31,7 +28,7 @@ export function useSelection(allIds: string[]) {
     toggle(added.length > 0 ? added : shownIds);
   }
 
-  return { chosen, ids, toggle, selectAll, selectNone, begin: () => setChosen(new Map()), end };
+  return { chosen, ids, toggle, selectAll, selectNone, begin: () => setChosen(new Map()), end: () => setChosen(null) };
 }
 
 export type Selection = ReturnType<typeof useSelection>;
