@@ -82,6 +82,8 @@ it('sends the slider\'s level on release, and works by keyboard', async () => {
   await slider.press('ArrowLeft');
   await phone.power('Bar').press('Space');
   await machineNow().toMatchObject({ intensity: 8, power: 'on' });
+  await phone.power('Bar').press('Enter');
+  await machineNow().toMatchObject({ power: 'off' });
 });
 
 it('opens from the cache without the server, with switches disabled, and stays signed in', async () => {

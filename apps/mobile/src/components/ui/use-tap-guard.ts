@@ -14,8 +14,8 @@ export const SwitchesManyContext = createContext(false);
 export const useJustTapped = (): boolean => useLastTap(state => state.recent);
 
 function counts(control: Control, event?: GestureResponderEvent, view?: View | null): boolean {
-  // A key or a screen reader presses a control at no spot.
-  if (!event?.nativeEvent.pageX && !event?.nativeEvent.pageY)
+  // A key or a screen reader presses a control at no spot. For Enter on a switch, a browser gives its bare event.
+  if (!event?.nativeEvent?.pageX && !event?.nativeEvent?.pageY)
     return true;
   // The event's own time, as drawing what the first tap did may hold the second one up.
   const { pageX: x, pageY: y, timestamp: at = event.timeStamp } = event.nativeEvent;
