@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@scent/core';
 import { expect, it } from 'vitest';
-import { deleteSomeExcess, POOL_SIZES } from '../../apps/server/src/db/action-pools';
+import { deleteExcess, POOL_SIZES } from '../../apps/server/src/db/action-pools';
+import { HistoryKeeper } from '../../apps/server/src/fleet/history-keeper';
 import { prune } from '../../apps/server/src/fleet/prune';
 import { heldAfter, httpClient, power, signUp, WAIT } from '../../apps/server/src/testing/http-client';
 import { pairedMachine } from '../../apps/server/src/testing/machines';
@@ -120,13 +121,14 @@ it('drops no more than an account\'s excess activity when two prunings overlap',
     await owner.post('/actions', power(value, { machineIds: [machine.id] }), WAIT);
   const [{ id }] = await entries();
   const [user] = await rig.rows('users');
-  const { db } = rig.context();
+  const { db, clock, log } = rig.context();
   await db.sql.updateTable('actions').set({ size: POOL_SIZES.own }).where('id', '=', id).execute();
 
   const overtakenAfterEachStatement = db.sql.withPlugin({
     transformQuery: ({ node }) => node,
     transformResult: ({ result }) => prune(rig.context()).then(() => result),
   });
-  await deleteSomeExcess({ ...db, sql: overtakenAfterEachStatement }, `own ${user.id}`);
+  const otherServer = new HistoryKeeper(db, clock, log);
+  await otherServer.inRounds(deleteExcess({ ...db, sql: overtakenAfterEachStatement }, `own ${user.id}`));
   expect(await entries()).toMatchObject([{ id }]);
 });
