@@ -32,6 +32,8 @@ export function laterPart<Module>(fetchModule: () => Promise<Module>) {
   const usePart = create<{ module?: Module; problem?: Problem }>(() => ({}));
 
   function load(): void {
+    if (usePart.getState().module)
+      return;
     usePart.setState({ problem: undefined });
     fetchModule().then(
       module => usePart.setState({ module }),

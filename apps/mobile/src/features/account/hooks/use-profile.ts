@@ -20,10 +20,10 @@ async function saveTimeZone(): Promise<null> {
   return null;
 }
 
-/** The stored profile at once. It is fetched again when the poll says that it has changed, on any phone. */
+/** The stored profile at once. It is fetched after the first poll, and when one says that it has changed. */
 export function useProfile(): User | undefined {
   const stamp = useMachines(state => state.extras?.profileStamp);
-  useQuery({ queryKey: ['profile', stamp], queryFn: refreshProfile, retry: 3 });
+  useQuery({ queryKey: ['profile', stamp], queryFn: refreshProfile, retry: 3, enabled: stamp !== undefined });
   // Not with each change: two phones in different zones would answer each other for ever.
   useQuery({ queryKey: ['profile-zone'], queryFn: saveTimeZone });
   return useSession(state => state.session?.user);
