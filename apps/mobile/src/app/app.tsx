@@ -2,20 +2,22 @@ import type { FallbackProps } from 'react-error-boundary';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/base/empty-state';
 import { Button } from '@/components/ui/button';
 import { ColorsContext, useThemeColors } from '@/components/ui/colors';
 import { deliverSignOuts } from '@/features/account/sign-out';
-import { t } from '@/lib/i18n';
 import { useSession } from '@/stores/session/session-store';
 import { InputRoot } from './input-root';
 import { Navigator } from './navigator';
+import '@/lib/i18n';
 import '../global.css';
 import './browser.css';
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
+  const { t } = useTranslation();
   return (
     <View className="flex-1 justify-center">
       <EmptyState icon="alert-triangle" title={t('common.crashed')} help={t('common.crashedHelp')}>

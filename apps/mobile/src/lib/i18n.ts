@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
 import { en } from '@/translations/en';
 
 declare module 'i18next' {
@@ -23,7 +24,7 @@ export function isolate(text: string): string {
 const resources = { en: { translation: en } };
 const i18n = createInstance();
 
-void i18n.init({
+void i18n.use(initReactI18next).init({
   resources,
   lng: getLocales().find(({ languageCode }) => languageCode && languageCode in resources)?.languageCode ?? 'en',
   fallbackLng: 'en',
