@@ -74,6 +74,21 @@ it('blames the connection for a tap made while it is stalled, and never carries 
   expect(await countOn(machines)).toBe(40);
 });
 
+it('keeps an unsent tap through a restart in a browser that has no room for the machines', async () => {
+  const { stand, owner } = await hotelAtClosingTime();
+  const phone = await stand.phone();
+  // Chromium has room for 5 MiB of characters, and the 40 machines need more than is left.
+  await phone.page.evaluate(() => localStorage.setItem('ballast', 'x'.repeat(5 * 2 ** 20 - 10_000)));
+  await phone.signIn(owner);
+  await phone.page.route(/\/actions$/, route => route.abort());
+  await phone.power('Bar 1').click();
+  await expect(phone.card('Bar 1')).toContainText('Not sent: Off');
+
+  await phone.page.reload();
+  await expect(phone.card('Bar 1')).toContainText('Not sent: Off');
+  expect(await phone.page.evaluate(() => JSON.stringify(localStorage).includes('Bar 2'))).toBe(false);
+});
+
 it('sends a tap made before the first answer, or says that it was not sent, when the app is left', async () => {
   const { stand, owner, bar } = await hotelAtClosingTime();
   const phone = await stand.phone(owner);
