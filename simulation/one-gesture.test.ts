@@ -34,6 +34,17 @@ async function underFailedResult(settings, setting, unpluggedForMs = 0) {
   return { ...made, dead };
 }
 
+it('makes a repeat an entry of its own, with its own before, if another phone asked in between', async () => {
+  const { world, phone, machines } = await createWorld({ machines: 2 });
+  const other = await world.addPhone();
+  for (const each of [phone, other, phone]) {
+    each.control.setGroup(idsOf(machines), ON);
+    await world.advance(100);
+  }
+  const details = await Promise.all((await activityOf(world)).map(entry => detailOf(world, entry)));
+  expect(details.map(({ machines: [first] }) => first.before.power)).toEqual(['on', 'on', 'off']);
+});
+
 describe('under a result that still shows', () => {
   it('all on again is an action of its own, whose Put back returns only the one that was off', async () => {
     const { world, phone, machines } = await underFailedResult(4, ON);

@@ -54,7 +54,8 @@ function missedSwitchOff(findings: Findings, { machine, type }: Spot): Setting |
   if (type !== 'power' || !ask || !isSwitchOff(ask.setting) || ask.reason === 'access_expired')
     return;
   const offAt = endOf(ask.setting);
-  const dueAt = whenServerReached(findings, offAt, ask.createdAt);
+  // It is missed only once its command has ended, and the clock may have been set back by then.
+  const dueAt = whenServerReached(findings, offAt, ask.settledAt);
   const isMissed = dueAt + SECOND < findings.world.clock.now() && !wasEverAt(machine, ask.setting, 0);
   const askedAnew = asksOf(findings, machine, type).some(({ source, order }) => source !== 'server' && order >= offAt);
   const dismissed = findings.dismissals.some(each => each.machine === machine && each.at >= ask.createdAt);

@@ -74,6 +74,14 @@ function unsentOffCameAfter(findings: Findings, { tap, serverAt }: Want, offer: 
   return dueAt <= offer.serverAt + slackMs && (dueAt > serverAt - slackMs || !tap.clockWasGood);
 }
 
+/** With someone else's ask between, the very same tap is a gesture of its own, which may have changed nothing. */
+function isRepeatAfterAnother(earlier: Want[], gesture: string): boolean {
+  const isOwn = ({ tap }: Want) => (tap.repeats ?? tap.id) === gesture;
+  const since = earlier.slice(earlier.findIndex(isOwn));
+  const repeat = since[since.findLastIndex(want => !isOwn(want)) + 1];
+  return repeat !== since[0] && Boolean(repeat?.befores.some(before => sameSetting(before, repeat.setting)));
+}
+
 /** A phone that knows all there is to know leaves out no machine that is to be put back. */
 function checkOffer(findings: Findings, wanteds: Wanted[], offer: PutBackOffer): void {
   const { gesture, at, serverAt, machines } = offer;
@@ -84,7 +92,8 @@ function checkOffer(findings: Findings, wanteds: Wanted[], offer: PutBackOffer):
     const knewAll = last?.tap === lastTap && last.order === knewOrder && (lastTap.repeats ?? lastTap.id) === gesture
       && !unsentOffCameAfter(findings, last, offer);
     const putsBack = { gesture, includeChanged: false };
-    return { knewAll, addressed, ...allowedFor(findings, { wanted, putsBack, when: { at, serverAt, earlier } }) };
+    const { maySkip } = allowedFor(findings, { wanted, putsBack, when: { at, serverAt, earlier } });
+    return { knewAll, addressed, maySkip: maySkip || isRepeatAfterAnother(earlier, gesture) };
   });
   if (cases.some(({ addressed }) => addressed) || cases.every(({ knewAll }) => knewAll)) {
     const leftOut = cases.some(({ knewAll, addressed, maySkip }) => knewAll && !addressed && !maySkip);
