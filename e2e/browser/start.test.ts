@@ -53,21 +53,24 @@ it('fetches the rest unasked, but not beside a tap, and then opens it without a 
   const { page } = phone;
   await expect.poll(() => page.evaluate(() => localStorage.getItem('account\\machines-2'))).not.toBeNull();
   await page.route('**/actions', () => {});
-  await page.route(/\/machines\?/, async (route) => {
-    await expect(phone.card('Reception').getByTestId('waiting')).toBeVisible();
-    await route.continue();
-  }, { times: 1 });
+  // The list's first answer comes only after the tap, as it may on a slow link.
+  let tapped;
+  const afterTap = new Promise(resolve => tapped = resolve);
+  await page.route(/\/machines\?/, route => afterTap.then(() => route.continue()));
   await page.clock.install();
   await page.reload();
-  const fetched = [];
-  page.on('requestfinished', request => LATER_SCRIPTS.test(request.url()) && fetched.push(request));
+  const asked = [];
+  page.on('request', request => LATER_SCRIPTS.test(request.url()) && asked.push(request));
 
-  await Promise.all([page.waitForRequest('**/actions'), phone.power('Reception').click()]);
+  await phone.power('Reception').click();
+  // The profile is asked for once that answer has been drawn.
+  await Promise.all([page.waitForResponse('**/me'), tapped()]);
   await page.clock.runFor(1000);
-  await page.evaluate(() => fetch('health'));
-  expect(fetched).toHaveLength(0);
+  await page.evaluate(() => document.fonts.ready.then(() => fetch('health')));
+  expect(asked).toHaveLength(0);
   await page.unroute('**/actions');
-  await expect.poll(() => fetched.length).toBe(2);
+  await expect.poll(() => asked.length).toBe(2);
+  await Promise.all(asked.map(async request => (await request.response()).finished()));
 
   await page.context().setOffline(true);
   await phone.tap('Menu');
