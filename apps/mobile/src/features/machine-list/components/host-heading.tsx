@@ -19,7 +19,7 @@ export const HostHeading = memo(({ row: { host, ids }, ...selecting }: Selecting
   return (
     <View testID="shared-heading" className={`py-1 ${HEADING_ROW}`}>
       <SectionName title={t('list.shared')} count={ids.length}>
-        <Text variant="small" tone="muted" numberOfLines={2}>{terms.filter(Boolean).join(' · ') || ' '}</Text>
+        <Text variant="small" tone="muted">{terms.filter(Boolean).join(' · ') || ' '}</Text>
       </SectionName>
       {selecting.chosen
         ? <SectionPicker title={t('list.shared')} ids={ids} {...selecting} />
