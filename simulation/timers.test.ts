@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, SECOND } from '@scent/core';
 import { describe, expect, it } from 'vitest';
 import { removeMachine } from '../apps/server/src/control/machine-settings';
+import { giveOrders } from '../apps/server/src/control/misses';
 import { issueClaim, registerMachine } from '../apps/server/src/control/pairing';
 import { idsOf, isSend, markOn, OFF, ON } from './cases';
 import { createWorld, GUEST, OWNER } from './world';
@@ -125,6 +126,35 @@ describe('a timer', () => {
     await world.advance(MINUTE);
     expect(phone.result).toMatchObject({ done: 0, changed: 1 });
     expect(phone.entry(machines[0]).missed.power.setting).toEqual(OFF);
+  });
+
+  it('that was never sent comes after all that its phone knew, even if the phone\'s date is behind', async () => {
+    const { world, phone, machine, set } = await oneRunning({ power: 'off' });
+    machine.pressButton();
+    await world.advance(SECOND);
+    phone.leave({ asleep: false });
+    phone.skewMs = -HOUR;
+    phone.hop.up.lose();
+    phone.comeBack();
+    await set({ kind: 'off', atUtcMs: phone.control.now() + MINUTE });
+    await world.advance(11 * SECOND);
+    phone.hop.up.clear();
+    await world.advance(20 * SECOND);
+    expect(markOn(phone, machine)).toMatchObject({ kind: 'failed' });
+  });
+
+  it('that is missed under an order for Off is marked, though the first miss was dismissed', async () => {
+    const { world, phone, machine, inMs, set } = await oneRunning();
+    machine.disconnect();
+    phone.switch(machine, 'off');
+    await world.advance(11 * SECOND);
+    await world.run(context => giveOrders(context, { caller: OWNER, machineIds: [machine.id] }, 'off'));
+    phone.control.dismissMiss(machine.id, 'power');
+    await set({ kind: 'off', atUtcMs: inMs(MINUTE) });
+    expect(markOn(phone, machine)).toBeUndefined();
+    await world.advance(2 * MINUTE);
+    expect(phone.entry(machine).confirmed).toMatchObject({ missed: [OFF], offWhenBack: { canCancel: true } });
+    expect(markOn(phone, machine)).toMatchObject({ kind: 'unconfirmed' });
   });
 
   it.each([

@@ -30,9 +30,9 @@ export function isOverdue({ timer }: MachineRecord, now: number): boolean {
 
 const isOff = ({ setting }: Ask) => powerOf(setting) === 'off';
 
-/** A switch-off replaces neither an Off that is still owed, nor an On that was asked after its time. */
+/** A switch-off replaces neither an Off that is open or marked, nor an On that was asked after its time. */
 function staysOwed(ask: Ask, { at }: SwitchOff): boolean {
-  return isOwed(ask) && (isOff(ask) || ask.order >= at);
+  return isOff(ask) ? ask.result === 'waiting' || ask.marked === true : isOwed(ask) && ask.order >= at;
 }
 
 /** Puts it in the activity, once. Returns the id of its action. */

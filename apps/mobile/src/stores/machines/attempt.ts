@@ -41,7 +41,7 @@ export type Attempt = {
   tap: Tap;
   setting: Setting;
   progress: Progress;
-  /** The `order` of the machine's latest ask that the phone knew of at the tap. */
+  /** The `order` of the machine's latest ask, of any type, that the phone knew of at the tap. */
   knewOrder: number;
   /** The action in whose result it is counted: the tap's, or an earlier one that asked for the same. */
   countsFor: string;

@@ -110,7 +110,7 @@ export function newAttempt(entry: MachineEntry, { tap, setting }: Asked, group: 
     tap,
     setting,
     progress: { stage: 'open' },
-    knewOrder: entry.confirmed.latest[type]?.order ?? 0,
+    knewOrder: Math.max(0, ...Object.values(entry.confirmed.latest).map(({ order }) => order)),
     countsFor,
     before: earlier?.countsFor === countsFor ? earlier.before : undefined,
   };

@@ -112,7 +112,9 @@ export function offForUnsentTimer({ attempts, verdicts }: MachineEntry, now: num
   if (timer.progress.stage !== 'not_sent' || !wasNotSent(verdicts.timer!) || dueAt > now || tappedSince)
     return;
   const setting: Setting = { type: 'power', payload: { power: 'off' } };
-  return { ...timer, setting, progress: { ...timer.progress, follows: dueAt } };
+  // A phone whose date is behind can name a time from before the tap.
+  const follows = Math.max(dueAt, timer.progress.follows ?? timer.knewOrder);
+  return { ...timer, setting, progress: { ...timer.progress, follows } };
 }
 
 export type Reach = 'online' | 'not_responding' | 'offline';
