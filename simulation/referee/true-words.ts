@@ -52,11 +52,15 @@ function hasFailed({ findings, machine, setting, speaking, tap, from, verdict }:
   });
 }
 
-function wasChangedSince({ findings, machine, setting, asks, tap, from }: Case): boolean {
+function wasChangedSince({ findings, machine, setting, asks, tap, from, latestOrder }: Case): boolean {
   if (!tap)
     return false;
   const after = asks.find(({ id }) => id === tap.id)?.order ?? tap.knewOrder;
-  const askedAnew = asks.some(ask => ask.order > after && ask.createdAt <= from
+  // Presses that follow each other share a row, whose `at` is the last one's order.
+  const orderOf = ({ source, order, at }: Ask) => (
+    source === 'machine' ? Math.max(order, Math.min(at ?? order, latestOrder)) : order
+  );
+  const askedAnew = asks.some(ask => orderOf(ask) > after && ask.createdAt <= from
     && (ask.source === 'machine' || !sameSetting(ask.setting, setting))
     && (tapOf(findings, ask)?.phone !== tap.phone || tapOf(findings, ask)!.number > tap.number));
   const skipped = isPutBackSkip(rowOf(findings, tap)?.reason);
