@@ -62,7 +62,8 @@ export function phoneOn(page) {
     result: page.getByTestId('group-result'),
     sheet: page.getByRole('dialog'),
     heard: () => page.getByRole('log', { includeHidden: true }).locator('p').allTextContents(),
-    tap: name => button(name).last().click(),
+    // A sheet or a screen may still be loading, over a button of the same name.
+    tap: name => button(name).and(page.locator(':not([inert] *)')).last().click(),
     doubleTap,
     open: name => card(name).getByText(name, { exact: true }).click(),
     async fill(fields) {
