@@ -24,11 +24,19 @@ it('draws the list and switches a machine while no font has arrived', async () =
 
 const LATER_SCRIPTS = /\/js\/web\/(?!index-)/;
 
-/** Signs in while the scripts that come after the list get this answer. */
-async function withoutLaterScripts(answer) {
+/** Signs in while the later scripts get this answer. Only the click ends that, as the app also tries by itself. */
+async function withoutLaterScripts(answer, { untilClickOn }) {
   const demo = await standIn();
   const phone = await demo.phone();
-  await phone.page.route(LATER_SCRIPTS, answer);
+  const { page } = phone;
+  await page.evaluate(label => document.addEventListener('click', ({ target }) => {
+    if (target.closest('button')?.ariaLabel === label)
+      sessionStorage.setItem('clicked', label);
+  }, { capture: true }), untilClickOn);
+  await page.route(LATER_SCRIPTS, async (route) => {
+    const clicked = await page.evaluate(() => sessionStorage.getItem('clicked')).catch(() => null);
+    await (clicked ? route.continue() : answer(route));
+  });
   await phone.signIn(DEMO_ACCOUNT);
   return { phone, ...await demo.demoMachines() };
 }
@@ -79,7 +87,7 @@ it('fetches the rest unasked, but not beside a tap, and then opens it without a 
 });
 
 it('switches without the rest of the app, says that it did not load, and gets it on Retry', async () => {
-  const { phone, Reception } = await withoutLaterScripts(route => route.abort());
+  const { phone, Reception } = await withoutLaterScripts(route => route.abort(), { untilClickOn: 'Retry' });
   await phone.tap('Menu');
   await expect(phone.text('This part of the app didn\'t load')).toBeVisible();
   await phone.tap('Close');
@@ -92,8 +100,6 @@ it('switches without the rest of the app, says that it did not load, and gets it
   await phone.open('Reception');
   await phone.tap('Back');
   await phone.open('Reception');
-  await expect(phone.button('Retry').last()).toBeVisible();
-  await phone.page.unroute(LATER_SCRIPTS);
   await phone.tap('Retry');
   await expect(phone.page.getByRole('slider')).toBeVisible();
 });
@@ -101,13 +107,12 @@ it('switches without the rest of the app, says that it did not load, and gets it
 it('goes on switching after an upgrade took its later scripts away, and offers to reload', async () => {
   const { phone, Reception } = await withoutLaterScripts(route => (
     route.continue({ url: route.request().url().replace(/-\w+\.js$/, `-${'0'.repeat(32)}.js`) })
-  ));
+  ), { untilClickOn: 'Reload' });
   await phone.power('Reception').click();
   await expect.poll(async () => (await Reception.state()).power).toBe('off');
 
   await phone.open('Reception');
   await expect(phone.page.getByRole('main').getByText('The app has been updated')).toBeVisible();
-  await phone.page.unroute(LATER_SCRIPTS);
   await reachList(phone.page, () => phone.tap('Reload'));
   await phone.open('Reception');
   await expect(phone.page.getByRole('slider')).toBeVisible();
