@@ -19,7 +19,8 @@ export async function commandTerms(context: ApiContext, reply: FastifyReply, wor
     return true;
   });
   const holding = holdingOf(reply);
-  if (holding.waitMs) {
+  // The poll's news of one machine is too short to hold its answer up.
+  if (holding.waitMs && work.machines > 1) {
     const answered = new Promise(resolve => reply.raw.once('close', resolve));
     headStarts.give(reply.request.token, { machines: work.machines, answered });
   }
